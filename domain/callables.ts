@@ -1,0 +1,25 @@
+import type { z } from 'zod';
+
+import { authCallables } from './auth';
+import { contactsCallables } from './contacts';
+import { conversationCallables } from './conversation';
+import { directoryCallables } from './directory';
+import { providerCallables } from './provider';
+
+/** The contract of every callable function, by its deployed name. */
+export const callables = {
+  ...authCallables,
+  ...contactsCallables,
+  ...conversationCallables,
+  ...directoryCallables,
+  ...providerCallables,
+};
+
+type Callables = typeof callables;
+export type CallableName = keyof Callables;
+
+/** The value that a client sends. */
+export type CallableInput<Name extends CallableName> = z.input<Callables[Name]['input']>;
+/** The value that a handler receives, with defaults applied. */
+export type ParsedCallableInput<Name extends CallableName> = z.output<Callables[Name]['input']>;
+export type CallableOutput<Name extends CallableName> = z.output<Callables[Name]['output']>;

@@ -1,0 +1,63 @@
+import { z } from 'zod';
+
+import { categoryIdSchema } from './category';
+import { coordinatesSchema } from './geo';
+import { publishableProviderSchema } from './provider';
+import { userIdSchema } from './schemas';
+
+export const SEARCH_RADII_KM = [1, 5, 10, 25, 50] as const;
+export const searchRadiusSchema = z.literal(SEARCH_RADII_KM);
+export type SearchRadiusKm = z.infer<typeof searchRadiusSchema>;
+
+export const DEFAULT_SEARCH_RADIUS_KM: SearchRadiusKm = 5;
+export const SEARCH_PAGE_SIZE = 20;
+
+/** The public snapshot of a published profile. `id` is the owner's user id. */
+export const providerListingSchema = publishableProviderSchema.extend({
+  id: userIdSchema,
+  timeZone: z.string(),
+});
+export type ProviderListing = z.infer<typeof providerListingSchema>;
+
+/** The fields of a listing that a result row shows. */
+export const providerSummarySchema = providerListingSchema.pick({
+  id: true,
+  name: true,
+  categoryId: true,
+  lat: true,
+  lng: true,
+  areaLabel: true,
+  photoPaths: true,
+  promotions: true,
+  timeZone: true,
+});
+export type ProviderSummary = z.infer<typeof providerSummarySchema>;
+
+/** The sort key of the last result of a page. */
+const searchCursorSchema = z.strictObject({
+  distanceKm: z.number().min(0).max(50),
+  id: z.string().max(64),
+});
+export type SearchCursor = z.infer<typeof searchCursorSchema>;
+
+export const directoryCallables = {
+  searchProviders: {
+    input: z.strictObject({
+      center: coordinatesSchema,
+      radiusKm: searchRadiusSchema,
+      /** A category or a sub-category. */
+      categoryId: categoryIdSchema.nullable().default(null),
+      cursor: searchCursorSchema.nullable().default(null),
+    }),
+    output: z.object({
+      providers: z.array(providerSummarySchema),
+      nextCursor: searchCursorSchema.nullable(),
+      /** True if paging stopped at the maximum depth and not at the radius. */
+      isTruncated: z.boolean(),
+    }),
+  },
+  getProvider: {
+    input: z.strictObject({ providerId: userIdSchema }),
+    output: providerListingSchema,
+  },
+};
