@@ -1,0 +1,196 @@
+rules_version = '2';
+
+// Access that no rule below allows is denied. Functions use the Admin SDK, which bypasses rules.
+// The numeric limits repeat those in domain/, and the rules tests compare them.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    function isUser(userId) {
+      return request.auth != null && request.auth.uid == userId;
+    }
+
+    function isMember(memberIds) {
+      return request.auth != null && request.auth.uid in memberIds;
+    }
+
+    // An ID token outlives the suspension or deletion of its account.
+    function isActive(userId) {
+      return get(/databases/$(database)/documents/users/$(userId)).data.status == 'active';
+    }
+
+    function isActiveOwner(userId) {
+      return isUser(userId) && isActive(userId);
+    }
+
+    function hasBlocked(userId, blockedUserId) {
+      return exists(/databases/$(database)/documents/users/$(userId)/blockedUsers/$(blockedUserId));
+    }
+
+    function canCommunicate(memberIds) {
+      return memberIds[0] != memberIds[1]
+        && isActive(memberIds[0]) && isActive(memberIds[1])
+        && !hasBlocked(memberIds[0], memberIds[1]) && !hasBlocked(memberIds[1], memberIds[0]);
+    }
+
+    function isText(value, minLength, maxLength) {
+      return value is string && value.size() >= minLength && value.size() <= maxLength;
+    }
+
+    function isInRange(value, min, max) {
+      return value is number && value >= min && value <= max;
+    }
+
+    function hasExactly(data, fields) {
+      return data.keys().hasAll(fields) && data.keys().hasOnly(fields);
+    }
+
+    function isChanged(field) {
+      return request.resource.data.diff(resource.data).affectedKeys().hasAny([field]);
+    }
+
+    function changesOnly(fields) {
+      return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
+    }
+
+    match /users/{userId} {
+      function isValidUser(user) {
+        return (!isChanged('displayName') || isText(user.displayName, 1, 40))
+          && user.language in ['en', 'ms', 'zh', 'id']
+          && user.notificationsEnabled is bool;
+      }
+
+      allow get: if isUser(userId);
+      allow update: if isUser(userId)
+        && resource.data.status == 'active'
+        && changesOnly(['displayName', 'language', 'notificationsEnabled'])
+        && isValidUser(request.resource.data);
+
+      match /blockedUsers/{blockedUserId} {
+        allow read: if isUser(userId);
+        allow create, update: if isActiveOwner(userId)
+          && blockedUserId != userId
+          && hasExactly(request.resource.data, ['displayName', 'createdAt'])
+          && isText(request.resource.data.displayName, 0, 60)
+          && request.resource.data.createdAt == request.time;
+        allow delete: if isActiveOwner(userId);
+      }
+    }
+
+    match /conversations/{conversationId} {
+      allow read: if isMember(resource.data.memberIds);
+    }
+
+    match /memberships/{membershipId} {
+      function isValidWatermark(field) {
+        let value = request.resource.data[field];
+        return value is timestamp && value >= resource.data[field] && value <= request.time;
+      }
+
+      allow read: if isUser(resource.data.userId);
+      allow update: if isActiveOwner(resource.data.userId)
+        && changesOnly(['lastDeliveredAt', 'lastReadAt', 'updatedAt'])
+        && isValidWatermark('lastDeliveredAt')
+        && isValidWatermark('lastReadAt')
+        && request.resource.data.updatedAt == request.time;
+    }
+
+    match /messages/{messageId} {
+      function hasContentFields(message, contentFields) {
+        return hasExactly(message, contentFields.concat(
+          ['conversationId', 'senderId', 'memberIds', 'createdAt', 'updatedAt', 'kind', 'body']));
+      }
+
+      function isValidContent(message) {
+        return message.kind == 'text' && hasContentFields(message, []) && isText(message.body, 1, 4000);
+      }
+
+      function getConversation(conversationId) {
+        return get(/databases/$(database)/documents/conversations/$(conversationId)).data;
+      }
+
+      function isValidNewMessage(message) {
+        return isUser(message.senderId)
+          && isMember(message.memberIds)
+          && messageId.matches('[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}')
+          && isValidContent(message)
+          && message.createdAt == request.time
+          && message.updatedAt == request.time
+          && message.memberIds == getConversation(message.conversationId).memberIds
+          && canCommunicate(message.memberIds);
+      }
+
+      // After a denied send, the outbox reads the id to learn whether an earlier attempt committed.
+      allow get: if request.auth != null && resource == null;
+      allow read: if isMember(resource.data.memberIds);
+      allow create: if isValidNewMessage(request.resource.data);
+    }
+
+    match /providers/{ownerId} {
+      function getEditableFields() {
+        return ['name', 'categoryId', 'description', 'lat', 'lng', 'areaLabel', 'radiusKm', 'hours',
+          'photoPaths', 'updatedAt'];
+      }
+
+      // A draft may be incomplete. publishProvider checks the required fields.
+      function isValidDraft(provider) {
+        return isText(provider.name, 0, 60)
+          && (provider.categoryId == null || isText(provider.categoryId, 1, 40))
+          && isText(provider.description, 0, 1000)
+          && ((provider.lat == null && provider.lng == null)
+            || (isInRange(provider.lat, -90, 90) && isInRange(provider.lng, -180, 180)))
+          && isText(provider.areaLabel, 0, 60)
+          && provider.radiusKm is int && isInRange(provider.radiusKm, 1, 50)
+          && isText(provider.hours, 0, 120)
+          && provider.photoPaths is list && provider.photoPaths.size() <= 10
+          && provider.photoPaths.join('').size() <= 2000
+          && provider.updatedAt == request.time;
+      }
+
+      allow get: if isUser(ownerId);
+      allow create: if isActiveOwner(ownerId)
+        && hasExactly(request.resource.data, getEditableFields().concat(['ownerId', 'status']))
+        && request.resource.data.ownerId == ownerId
+        && request.resource.data.status == 'draft'
+        && isValidDraft(request.resource.data);
+      allow update: if isActiveOwner(ownerId)
+        && changesOnly(getEditableFields())
+        && isValidDraft(request.resource.data);
+
+      match /offerings/{offeringId} {
+        function isValidOffering(offering) {
+          return hasExactly(offering, ['kind', 'title', 'priceText', 'detail', 'sortOrder'])
+            && offering.kind in ['product', 'service']
+            && isText(offering.title, 1, 60)
+            && (offering.priceText == null || isText(offering.priceText, 1, 30))
+            && isText(offering.detail, 0, 300)
+            && offering.sortOrder is int;
+        }
+
+        allow read: if isUser(ownerId);
+        allow create, update: if isActiveOwner(ownerId) && isValidOffering(request.resource.data);
+        allow delete: if isActiveOwner(ownerId);
+      }
+
+      match /promotions/{promotionId} {
+        function isDate(value) {
+          return value is string && value.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
+        }
+
+        function isValidPromotion(promotion) {
+          return hasExactly(promotion, ['title', 'detail', 'startsOn', 'endsOn'])
+            && isText(promotion.title, 1, 60)
+            && isText(promotion.detail, 0, 300)
+            && isDate(promotion.startsOn) && isDate(promotion.endsOn)
+            && promotion.endsOn >= promotion.startsOn;
+        }
+
+        allow read: if isUser(ownerId);
+        allow create, update: if isActiveOwner(ownerId) && isValidPromotion(request.resource.data);
+        allow delete: if isActiveOwner(ownerId);
+      }
+    }
+
+    match /categories/{categoryId} {
+      allow read: if request.auth != null;
+    }
+  }
+}

@@ -1,0 +1,55 @@
+import { membershipSchema } from '@domain/conversation';
+import { HOUR_MS } from '@domain/time';
+import { onDocumentUpdated, onDocumentWritten } from 'firebase-functions/v2/firestore';
+
+import { defineCallable } from '../shared/callable';
+import { type BackendContext, type FunctionGroup, getDeployOptions } from '../shared/context';
+import { forwardReceipts } from './forward-receipts';
+import { openConversation } from './open-conversation';
+import { refreshBusinessProfile, refreshPeerProfile } from './refresh-profiles';
+import { refreshSummary } from './refresh-summary';
+
+export function createChatFunctions(context: BackendContext): FunctionGroup {
+  const { firestore } = context;
+  const triggerOptions = { ...getDeployOptions(context), retry: true };
+
+  return {
+    ...defineCallable(context, {
+      name: 'openConversation',
+      handler: openConversation,
+      rateLimit: { limit: 120, windowMs: HOUR_MS },
+    }),
+
+    refreshSummaryOnMessage: onDocumentWritten(
+      { ...triggerOptions, document: 'messages/{messageId}' },
+      async ({ data }) => {
+        if (!data?.after.exists) return;
+        await refreshSummary(firestore, String(data.after.get('conversationId')));
+      },
+    ),
+
+    forwardReceiptsOnMembership: onDocumentUpdated(
+      { ...triggerOptions, document: 'memberships/{membershipId}' },
+      async ({ data }) => {
+        if (!data) return;
+        const before = membershipSchema.parse(data.before.data());
+        await forwardReceipts(firestore, before, membershipSchema.parse(data.after.data()));
+      },
+    ),
+
+    refreshPeerProfileOnUser: onDocumentUpdated(
+      { ...triggerOptions, document: 'users/{userId}' },
+      async ({ data, params }) => {
+        const hasProfileChanged = ['displayName', 'photoPath', 'status'].some(
+          (field) => data?.before.get(field) !== data?.after.get(field),
+        );
+        if (hasProfileChanged) await refreshPeerProfile(firestore, params.userId);
+      },
+    ),
+
+    refreshBusinessProfileOnListing: onDocumentWritten(
+      { ...triggerOptions, document: 'providerListings/{providerId}' },
+      ({ params }) => refreshBusinessProfile(firestore, params.providerId),
+    ),
+  };
+}

@@ -1,0 +1,26 @@
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+
+import { createAuthFunctions } from './auth/auth.functions';
+import { createChatFunctions } from './chat/chat.functions';
+import { createContactsFunctions } from './contacts/contacts.functions';
+import { createDirectoryFunctions } from './directory/directory.functions';
+import { createProviderFunctions } from './provider/provider.functions';
+import type { BackendContext, BackendOptions, FunctionGroup } from './shared/context';
+
+/** Defines every function of the backend. The entry initializes the Admin SDK first. */
+export function createFunctions(options: BackendOptions): FunctionGroup {
+  const context: BackendContext = {
+    ...options,
+    firestore: getFirestore(),
+    auth: getAuth(),
+    getNowMs: Date.now,
+  };
+  return {
+    ...createAuthFunctions(context),
+    ...createChatFunctions(context),
+    ...createContactsFunctions(context),
+    ...createDirectoryFunctions(context),
+    ...createProviderFunctions(context),
+  };
+}

@@ -1,0 +1,40 @@
+import type { Auth } from 'firebase-admin/auth';
+import type { Firestore } from 'firebase-admin/firestore';
+import type { Expression } from 'firebase-functions/params';
+import type { GlobalOptions } from 'firebase-functions/v2';
+
+import type { SmsGateway } from '../gateways/sms.gateway';
+
+export interface Gateways {
+  sms: SmsGateway;
+}
+
+/** Names a group of secrets. A function can read only the groups that it declares. */
+export type SecretScope = keyof Gateways | 'codeHash';
+
+type SecretBindings = NonNullable<GlobalOptions['secrets']>;
+
+export interface BackendOptions {
+  region: string | Expression<string>;
+  gateways: Gateways;
+  secrets: {
+    getCodeHashKey: () => string;
+    bindings: Partial<Record<SecretScope, SecretBindings>>;
+  };
+}
+
+export interface BackendContext extends BackendOptions {
+  firestore: Firestore;
+  auth: Auth;
+  getNowMs: () => number;
+}
+
+/** Cloud Functions by deployed name. */
+export type FunctionGroup = Record<string, object>;
+
+export function getDeployOptions(
+  { region, secrets }: BackendContext,
+  secretScopes: SecretScope[] = [],
+): { region: BackendOptions['region']; secrets: SecretBindings } {
+  return { region, secrets: secretScopes.flatMap((scope) => secrets.bindings[scope] ?? []) };
+}
