@@ -1,0 +1,11 @@
+// Each export is a section of the translation keys: `chat.send` is the key "send" of `chat`.
+export * from './auth';
+export * from './chat';
+export * from './common';
+export * from './contacts';
+export * from './directory';
+export * from './errors';
+export * from './message-status';
+export * from './profile';
+export * from './provider';
+export * from './settings';

@@ -1,0 +1,38 @@
+import { disableNetwork, enableNetwork } from 'firebase/firestore';
+
+import type { CrashReporter } from '@/platform/crash-reporter/crash-reporter';
+import type { FirebaseClient } from '@/platform/firebase/firebase';
+
+import { type AccountApi, createAccountApi } from '../account/account.api';
+import { type AuthApi, createAuthApi } from '../auth/auth.api';
+import { type ChatApi, createChatApi } from '../chat/chat.api';
+import { type CategoriesApi, createCategoriesApi } from '../directory/categories.api';
+import { type CallFunction, createCallFunction } from './callable.api';
+
+/** Every operation that the app performs on Firebase. Expected failures reject with AppError. */
+export interface Backend {
+  callFunction: CallFunction;
+  /** Reconnects the listeners at once. The SDK's own backoff takes up to a minute. */
+  reconnect: () => Promise<void>;
+  account: AccountApi;
+  auth: AuthApi;
+  categories: CategoriesApi;
+  chat: ChatApi;
+}
+
+export function createBackend(
+  { auth, firestore, functions }: FirebaseClient,
+  crashReporter: CrashReporter,
+): Backend {
+  return {
+    callFunction: createCallFunction(functions),
+    async reconnect() {
+      await disableNetwork(firestore);
+      await enableNetwork(firestore);
+    },
+    account: createAccountApi(firestore),
+    auth: createAuthApi(auth),
+    categories: createCategoriesApi(firestore, crashReporter),
+    chat: createChatApi(firestore, crashReporter),
+  };
+}

@@ -1,0 +1,72 @@
+import { AppError } from '@domain/errors';
+import { type EpochMicros, SECOND_MS, toTimestampParts } from '@domain/time';
+import {
+  type Firestore,
+  type FirestoreError,
+  getDocsFromServer,
+  type Query,
+  type QueryDocumentSnapshot,
+  runTransaction,
+  Timestamp,
+  type Transaction,
+} from 'firebase/firestore';
+import pTimeout from 'p-timeout';
+import type { z } from 'zod';
+
+import type { CrashReporter } from '@/platform/crash-reporter/crash-reporter';
+
+const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
+
+/** Rejects with "permission-denied" if the rules denied `request`, and else with "unavailable". */
+export async function awaitRequest<Result>(request: Promise<Result>): Promise<Result> {
+  try {
+    return await pTimeout(request, { milliseconds: REQUEST_TIMEOUT_MS });
+  } catch (error) {
+    const { code, message } = error as FirestoreError;
+    throw new AppError(code === 'permission-denied' ? code : 'unavailable', message);
+  }
+}
+
+/**
+ * Sends writes once. `setDoc` would wait indefinitely while offline and replay from its own queue,
+ * whereas a write-only transaction fails and leaves the retry to the caller.
+ */
+export function commitWrites(
+  firestore: Firestore,
+  addWrites: (transaction: Transaction) => void,
+): Promise<void> {
+  return awaitRequest(
+    runTransaction(
+      firestore,
+      async (transaction) => {
+        addWrites(transaction);
+      },
+      { maxAttempts: 1 },
+    ),
+  );
+}
+
+/** Rejects while offline, where `getDocs` would resolve with an empty cached result. */
+export async function fetchDocuments(query: Query): Promise<QueryDocumentSnapshot[]> {
+  return (await awaitRequest(getDocsFromServer(query))).docs;
+}
+
+/** Parses each document with its id. A malformed one is reported and skipped. */
+export function parseDocuments<Value>(
+  documents: QueryDocumentSnapshot[],
+  schema: z.ZodType<Value>,
+  crashReporter: CrashReporter,
+): Value[] {
+  return documents.flatMap((document) => {
+    const result = schema.safeParse({ ...document.data(), id: document.id });
+    if (result.success) return [result.data];
+    const fields = result.error.issues.map((issue) => issue.path.join('.')).join(', ');
+    crashReporter.recordError(new Error(`${document.ref.path} has invalid fields: ${fields}`));
+    return [];
+  });
+}
+
+export function toTimestamp(micros: EpochMicros): Timestamp {
+  const { seconds, nanoseconds } = toTimestampParts(micros);
+  return new Timestamp(seconds, nanoseconds);
+}

@@ -1,0 +1,71 @@
+import { getErrorCode } from '@domain/errors';
+import { MINUTE_MS, SECOND_MS } from '@domain/time';
+import { Mutex } from 'async-mutex';
+
+import type { Unsubscribe } from '@/platform/subscription';
+
+import type { TaskScope } from '../tasks/task-scope';
+
+const MAX_RESTART_DELAY_MS = MINUTE_MS;
+
+export interface Observer<Value> {
+  next: (value: Value) => void;
+  error: (error: Error) => void;
+}
+
+export type Subscribe<Value> = (observer: Observer<Value>) => Unsubscribe;
+
+interface ListenerOptions<Value> {
+  /** Runs before each start, so that it can read the latest stored cursor. */
+  prepare: () => Subscribe<Value> | Promise<Subscribe<Value>>;
+  /** Runs for one value at a time, in order. After a failure, it skips the later values. */
+  handleValue: (value: Value) => void | Promise<void>;
+}
+
+/**
+ * Keeps a listener running until `tasks` is disposed. Firestore ends a listener at its first
+ * error, so any failure, one in `handleValue` included, restarts it after a backoff delay.
+ */
+export function startListener<Value>(tasks: TaskScope, options: ListenerOptions<Value>): void {
+  tasks.run(async () => {
+    for (let failureCount = 0; !tasks.isDisposed(); failureCount += 1) {
+      try {
+        const subscribe = await options.prepare();
+        if (!tasks.isDisposed()) await consumeValues(tasks, subscribe, options.handleValue);
+      } catch (error) {
+        if (getErrorCode(error) !== 'unavailable') tasks.reportError(error);
+        await tasks.delay(Math.min(SECOND_MS * 2 ** failureCount, MAX_RESTART_DELAY_MS));
+      }
+    }
+  });
+}
+
+/** Resolves when `tasks` is disposed, and rejects on the first failure. */
+function consumeValues<Value>(
+  tasks: TaskScope,
+  subscribe: Subscribe<Value>,
+  handleValue: ListenerOptions<Value>['handleValue'],
+): Promise<void> {
+  const mutex = new Mutex();
+  const cleanups: Unsubscribe[] = [];
+  let hasFailed = false;
+
+  return new Promise<void>((resolve, reject) => {
+    async function processValue(value: Value): Promise<void> {
+      if (hasFailed || tasks.isDisposed()) return;
+      try {
+        await handleValue(value);
+      } catch (error) {
+        hasFailed = true;
+        throw error;
+      }
+    }
+    cleanups.push(
+      tasks.onDispose(resolve),
+      subscribe({
+        next: (value) => void mutex.runExclusive(() => processValue(value)).catch(reject),
+        error: reject,
+      }),
+    );
+  }).finally(() => cleanups.forEach((cleanup) => cleanup()));
+}

@@ -1,0 +1,52 @@
+import { createNanoEvents } from 'nanoevents';
+
+import type { Unsubscribe } from '@/platform/subscription';
+
+import type { Database } from '../database/database';
+import { type Sql, sql, toSqlList } from '../database/sql';
+
+export interface ChatChange {
+  conversationIds: string[];
+  messageIds: string[];
+}
+
+/** The chat tables. Every write goes through `commit`, which keeps derived columns current. */
+export interface ChatDatabase {
+  query: Database['query'];
+  commit: (statements: Sql[], change: ChatChange) => Promise<void>;
+  subscribe: (listener: (change: ChatChange) => void) => Unsubscribe;
+}
+
+export function createChatDatabase(database: Database): ChatDatabase {
+  const events = createNanoEvents<{ change: (change: ChatChange) => void }>();
+  return {
+    query: database.query,
+    async commit(statements, change) {
+      await database.write([...statements, buildDerivedColumnsUpdate(change.conversationIds)]);
+      events.emit('change', change);
+    },
+    subscribe: (listener) => events.on('change', listener),
+  };
+}
+
+/**
+ * The server's unread count includes messages that this device never downloaded, but it arrives
+ * after the messages do, and it is valid only for the read watermark that it was computed from.
+ */
+function buildDerivedColumnsUpdate(conversationIds: string[]): Sql {
+  const threadMessages = sql`messages WHERE conversation_id = conversations.id`;
+  const peerMessages = sql`${threadMessages} AND sender_id = membership ->> '$.peer.userId'`;
+  return sql`
+    UPDATE conversations SET
+      received_at = IFNULL((SELECT MAX(created_at) FROM ${peerMessages}), 0),
+      unread_count = MAX(
+        (SELECT COUNT(*) FROM ${peerMessages} AND created_at > read_at),
+        IIF(membership ->> 'unreadSince' = read_at, membership ->> 'unreadCount', 0)
+      ),
+      activity_at = MAX(
+        activity_at,
+        IFNULL(membership ->> '$.lastMessage.createdAt', 0),
+        IFNULL((SELECT MAX(created_at) FROM ${threadMessages}), 0)
+      )
+    WHERE id IN ${toSqlList(conversationIds)}`;
+}

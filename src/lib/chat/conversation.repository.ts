@@ -1,0 +1,144 @@
+import type { Membership, Watermarks } from '@domain/conversation';
+import type { Message } from '@domain/message';
+import type { EpochMicros } from '@domain/time';
+
+import { sql, toSqlList } from '../database/sql';
+import type { ChatDatabase } from './chat-database';
+import { MESSAGE_JSON } from './message.repository';
+
+export type LastMessage = Omit<Message, 'id' | 'conversationId'>;
+
+/** A membership combined with what this device knows and the server may not know yet. */
+export interface Conversation {
+  membership: Membership;
+  lastMessage: LastMessage | null;
+  unreadCount: number;
+  readAt: EpochMicros;
+  receivedAt: EpochMicros;
+}
+
+export interface PendingReceipt extends Watermarks {
+  conversationId: string;
+}
+
+export interface ConversationRepository {
+  upsertMemberships: (memberships: Membership[]) => Promise<void>;
+  /** Does nothing if the conversation is already stored. */
+  insertMembership: (membership: Membership) => Promise<void>;
+  getConversations: (conversationIds: string[]) => Promise<Conversation[]>;
+  /** Lists conversations that have a message, most recent first. */
+  listRecentIds: (maxCount: number) => Promise<string[]>;
+  countUnreadConversations: () => Promise<number>;
+  markRead: (conversationId: string) => Promise<void>;
+  /** Lists the watermarks that are ahead of the server's. */
+  listPendingReceipts: () => Promise<PendingReceipt[]>;
+}
+
+interface ConversationRow {
+  membership: string;
+  read_at: EpochMicros;
+  received_at: EpochMicros;
+  unread_count: number;
+  activity_at: EpochMicros;
+  last_synced_message: string | null;
+  last_unsynced_message: string | null;
+}
+
+export function createConversationRepository(database: ChatDatabase): ConversationRepository {
+  return {
+    upsertMemberships: (memberships) =>
+      database.commit(
+        memberships.map(
+          (membership) => sql`
+            INSERT INTO conversations (id, membership, read_at)
+            VALUES (${membership.conversationId}, ${JSON.stringify(membership)}, ${membership.lastReadAt})
+            ON CONFLICT (id) DO UPDATE SET
+              membership = excluded.membership, read_at = MAX(read_at, excluded.read_at)`,
+        ),
+        {
+          conversationIds: memberships.map(({ conversationId }) => conversationId),
+          messageIds: [],
+        },
+      ),
+
+    insertMembership: (membership) =>
+      database.commit(
+        [
+          sql`INSERT OR IGNORE INTO conversations (id, membership)
+            VALUES (${membership.conversationId}, ${JSON.stringify(membership)})`,
+        ],
+        { conversationIds: [membership.conversationId], messageIds: [] },
+      ),
+
+    async getConversations(conversationIds) {
+      const threadMessages = sql`
+        SELECT ${MESSAGE_JSON} FROM messages WHERE conversation_id = conversations.id`;
+      const rows = await database.query<ConversationRow>(sql`
+        SELECT membership, read_at, received_at, unread_count, activity_at,
+          (${threadMessages} AND created_at IS NOT NULL ORDER BY created_at DESC, id DESC LIMIT 1)
+            AS last_synced_message,
+          (${threadMessages} AND created_at IS NULL ORDER BY local_order DESC LIMIT 1)
+            AS last_unsynced_message
+        FROM conversations WHERE id IN ${toSqlList(conversationIds)}`);
+      return rows.map(toConversation);
+    },
+
+    async listRecentIds(maxCount) {
+      const rows = await database.query<{ id: string }>(sql`
+        SELECT id FROM conversations WHERE activity_at > 0
+        ORDER BY activity_at DESC, id DESC LIMIT ${maxCount}`);
+      return rows.map(({ id }) => id);
+    },
+
+    async countUnreadConversations() {
+      const [row] = await database.query<{ count: number }>(
+        sql`SELECT COUNT(*) AS count FROM conversations WHERE unread_count > 0`,
+      );
+      return row?.count ?? 0;
+    },
+
+    markRead: (conversationId) =>
+      database.commit(
+        [
+          sql`UPDATE conversations SET read_at = MAX(read_at, received_at) WHERE id = ${conversationId}`,
+        ],
+        { conversationIds: [conversationId], messageIds: [] },
+      ),
+
+    listPendingReceipts: () =>
+      database.query<PendingReceipt>(sql`
+        SELECT id AS conversationId, read_at AS lastReadAt,
+          MAX(received_at, membership ->> 'lastDeliveredAt') AS lastDeliveredAt
+        FROM conversations
+        WHERE received_at > membership ->> 'lastDeliveredAt' OR read_at > membership ->> 'lastReadAt'`),
+  };
+}
+
+function toConversation(row: ConversationRow): Conversation {
+  const membership = JSON.parse(row.membership) as Membership;
+  return {
+    membership,
+    lastMessage: selectLastMessage(row, membership.lastMessage),
+    unreadCount: row.unread_count,
+    readAt: row.read_at,
+    receivedAt: row.received_at,
+  };
+}
+
+/** Selects the newest of the outbox's message, the stored message and the server's summary. */
+function selectLastMessage(
+  row: ConversationRow,
+  summary: Membership['lastMessage'],
+): LastMessage | null {
+  const synced = row.last_synced_message ? (JSON.parse(row.last_synced_message) as Message) : null;
+  const syncedAt = synced?.createdAt ?? 0;
+  const summaryAt = summary?.createdAt ?? 0;
+
+  // Only queueing a message moves activity_at past every server time.
+  if (row.last_unsynced_message && row.activity_at > Math.max(syncedAt, summaryAt)) {
+    return JSON.parse(row.last_unsynced_message) as Message;
+  }
+  if (summary === null || syncedAt >= summaryAt) return synced;
+  const { senderId, snippet, createdAt } = summary;
+  return { senderId, content: snippet, sendState: 'sent', createdAt, displayedAt: createdAt };
+}

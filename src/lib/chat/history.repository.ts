@@ -1,0 +1,32 @@
+import type { Membership } from '@domain/conversation';
+import type { MessageKey } from '@domain/message';
+
+import type { Database } from '../database/database';
+import { sql } from '../database/sql';
+
+interface HistoryState {
+  membership: Membership;
+  /** Null before the first page of history is fetched. */
+  boundary: MessageKey | null;
+}
+
+export interface HistoryRepository {
+  getHistoryState: (conversationId: string) => Promise<HistoryState | null>;
+  setBoundary: (conversationId: string, boundary: MessageKey) => Promise<void>;
+}
+
+export function createHistoryRepository(database: Database): HistoryRepository {
+  return {
+    async getHistoryState(conversationId) {
+      const [row] = await database.query<{ state: string }>(sql`
+        SELECT json_object('membership', json(membership), 'boundary', json(history_boundary)) AS state
+        FROM conversations WHERE id = ${conversationId}`);
+      return row ? (JSON.parse(row.state) as HistoryState) : null;
+    },
+    setBoundary: (conversationId, boundary) =>
+      database.write([
+        sql`UPDATE conversations SET history_boundary = ${JSON.stringify(boundary)}
+          WHERE id = ${conversationId}`,
+      ]),
+  };
+}

@@ -1,0 +1,79 @@
+import type { Membership } from '@domain/conversation';
+import type { Message, SendState } from '@domain/message';
+
+import { sql } from '../database/sql';
+import type { ChatDatabase } from './chat-database';
+import { MESSAGE_JSON } from './message.repository';
+
+export type MessageReference = Pick<Message, 'id' | 'conversationId'>;
+
+export interface OutboxEntry {
+  message: Message;
+  membership: Membership;
+  failedAttemptCount: number;
+}
+
+/** The queue is the rows of `messages` whose send_state is "sending", in local order. */
+export interface OutboxRepository {
+  insertMessage: (message: Message) => Promise<void>;
+  listPendingConversationIds: () => Promise<string[]>;
+  getNextEntry: (conversationId: string) => Promise<OutboxEntry | null>;
+  /** Does nothing to a message that is already "sent". */
+  setSendState: (
+    message: MessageReference,
+    sendState: SendState,
+    failedAttemptCount: number,
+  ) => Promise<void>;
+}
+
+export function createOutboxRepository(database: ChatDatabase): OutboxRepository {
+  return {
+    insertMessage: ({ id, conversationId, senderId, content, displayedAt }) =>
+      database.commit(
+        [
+          sql`INSERT INTO messages (id, conversation_id, sender_id, content, send_state, queued_at)
+            VALUES (${id}, ${conversationId}, ${senderId}, ${JSON.stringify(content)}, 'sending',
+              ${displayedAt})`,
+          // This moves the conversation to the top of the list without using the device clock.
+          sql`UPDATE conversations SET activity_at = (SELECT MAX(activity_at) + 1 FROM conversations)
+            WHERE id = ${conversationId}`,
+        ],
+        { conversationIds: [conversationId], messageIds: [id] },
+      ),
+
+    async listPendingConversationIds() {
+      const rows = await database.query<{ conversation_id: string }>(
+        sql`SELECT DISTINCT conversation_id FROM messages WHERE send_state = 'sending'`,
+      );
+      return rows.map((row) => row.conversation_id);
+    },
+
+    async getNextEntry(conversationId) {
+      const [row] = await database.query<{
+        message: string;
+        membership: string;
+        failed_attempt_count: number;
+      }>(sql`
+        SELECT ${MESSAGE_JSON} AS message, membership, failed_attempt_count
+        FROM messages JOIN conversations ON conversations.id = conversation_id
+        WHERE conversation_id = ${conversationId} AND send_state = 'sending'
+        ORDER BY local_order LIMIT 1`);
+      if (!row) return null;
+      return {
+        message: JSON.parse(row.message) as Message,
+        membership: JSON.parse(row.membership) as Membership,
+        failedAttemptCount: row.failed_attempt_count,
+      };
+    },
+
+    setSendState: ({ id, conversationId }, sendState, failedAttemptCount) =>
+      database.commit(
+        [
+          sql`UPDATE messages
+            SET send_state = ${sendState}, failed_attempt_count = ${failedAttemptCount}
+            WHERE id = ${id} AND send_state != 'sent'`,
+        ],
+        { conversationIds: [conversationId], messageIds: [id] },
+      ),
+  };
+}

@@ -1,0 +1,4 @@
+import { CREATE_CHAT_TABLES } from './001-chat';
+
+/** A released migration never changes. A schema change is a new entry at the end. */
+export const MIGRATIONS: readonly string[] = [CREATE_CHAT_TABLES];

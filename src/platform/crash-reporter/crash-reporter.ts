@@ -1,0 +1,4 @@
+export interface CrashReporter {
+  /** `error` must not contain a phone number, a code or message text. */
+  recordError: (error: unknown) => void;
+}

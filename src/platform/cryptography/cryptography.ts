@@ -1,0 +1,5 @@
+export interface Cryptography {
+  createUuid: () => string;
+  /** Returns the digest in lower-case hexadecimal. */
+  computeSha256: (text: string) => Promise<string>;
+}

@@ -1,0 +1,16 @@
+import type { Auth } from 'firebase/auth';
+import type { Firestore } from 'firebase/firestore';
+import type { Functions } from 'firebase/functions';
+
+export interface FirebaseConfig {
+  apiKey: string;
+  appId: string;
+  projectId: string;
+  functionsRegion: string;
+}
+
+export interface FirebaseClient {
+  auth: Auth;
+  firestore: Firestore;
+  functions: Functions;
+}

@@ -1,0 +1,34 @@
+import { createConnectivity } from './connectivity/connectivity.adapter';
+import { consoleCrashReporter } from './crash-reporter/crash-reporter.adapter';
+import { cryptography } from './cryptography/cryptography.adapter';
+import { createEncryptedDatabaseFiles } from './database/database.adapter';
+import type { FirebaseConfig } from './firebase/firebase';
+import { createFirebaseClient } from './firebase/firebase.adapter';
+import { createEncryptedStorage } from './key-value/key-value.adapter';
+import { lifecycle } from './lifecycle/lifecycle.adapter';
+import { readDeviceLocale } from './locale/locale.adapter';
+import { location } from './location/location.adapter';
+import type { AppServices, ExternalLinks } from './services';
+import { loadStorageKeys } from './storage-keys/storage-keys.adapter';
+
+export interface PhoneConfig {
+  firebase: FirebaseConfig;
+  links: ExternalLinks;
+}
+
+export function createPhoneServices(config: PhoneConfig): AppServices {
+  const storageKeys = loadStorageKeys();
+  const storage = createEncryptedStorage(storageKeys);
+  return {
+    connectivity: createConnectivity(),
+    crashReporter: consoleCrashReporter,
+    cryptography,
+    databaseFiles: createEncryptedDatabaseFiles(storageKeys),
+    firebase: createFirebaseClient(config.firebase, storage),
+    lifecycle,
+    links: config.links,
+    locale: readDeviceLocale(),
+    location,
+    storage,
+  };
+}

@@ -1,0 +1,32 @@
+import { type Language, resolveLanguage } from '@domain/language';
+import type { Observable } from '@legendapp/state';
+import type { i18n as I18n } from 'i18next';
+
+import { createI18n } from '@/i18n/i18n';
+import type { TaskScope } from '@/lib/tasks/task-scope';
+import type { DeviceServices } from '@/platform/services';
+
+import { createPersistedObservable } from '../shared/persisted-observable';
+
+/** The settings of the device. They apply before sign-in and stay after sign-out. */
+export interface PreferencesStore {
+  i18n: I18n;
+  /** Null until the user selects a language. */
+  selectedLanguage$: Observable<Language | null>;
+  /** Returns the selected language, or else the device's. */
+  getLanguage: () => Language;
+}
+
+export function createPreferencesStore(
+  { storage, locale }: DeviceServices,
+  tasks: TaskScope,
+): PreferencesStore {
+  const selectedLanguage$ = createPersistedObservable<Language | null>(storage, 'language', null);
+  const getLanguage = (): Language =>
+    selectedLanguage$.get() ?? resolveLanguage(locale.languageTag);
+
+  const i18n = createI18n(getLanguage());
+  selectedLanguage$.onChange(() => tasks.run(() => i18n.changeLanguage(getLanguage())));
+
+  return { i18n, selectedLanguage$, getLanguage };
+}

@@ -1,0 +1,93 @@
+import type { Account } from '@domain/user';
+
+import type { Backend } from '@/lib/backend/backend';
+import { startChatClient } from '@/lib/chat/chat-client';
+import { openDatabase } from '@/lib/database/database';
+import { MIGRATIONS } from '@/lib/database/migrations';
+import type { SessionScope } from '@/lib/session/session-scope';
+import { createPrefixedStorage } from '@/lib/storage/prefixed-storage';
+import { createTaskScope } from '@/lib/tasks/task-scope';
+import type { DeviceServices } from '@/platform/services';
+
+import { type AccountStore, createAccountStore } from '../account/account.store';
+import type { DeviceStatusStore } from '../application/device-status.store';
+import { type ChatsStore, createChatsStore } from '../chat/chats.store';
+import { createDraftsStore, type DraftsStore } from '../chat/drafts.store';
+import { createThreadStore, type ThreadStore } from '../chat/thread.store';
+import { type ContactsStore, createContactsStore } from '../contacts/contacts.store';
+import { type CategoriesStore, createCategoriesStore } from '../directory/categories.store';
+import { createDirectoryStore, type DirectoryStore } from '../directory/directory.store';
+import { createLocationStore, type LocationStore } from '../location/location.store';
+import type { PreferencesStore } from '../preferences/preferences.store';
+
+export interface SignedInUser {
+  userId: string;
+  /** The account at the time of sign-in. */
+  account: Account;
+}
+
+/** Everything that belongs to one signed-in user. */
+export interface Session {
+  userId: string;
+  account: AccountStore;
+  categories: CategoriesStore;
+  chats: ChatsStore;
+  contacts: ContactsStore;
+  directory: DirectoryStore;
+  drafts: DraftsStore;
+  location: LocationStore;
+  createThread: (conversationId: string) => ThreadStore;
+  /** Stops all background work and closes the database. */
+  close: () => Promise<void>;
+  /** The session must be closed. */
+  deleteLocalData: () => Promise<void>;
+}
+
+interface SessionOptions {
+  user: SignedInUser;
+  device: DeviceServices;
+  backend: Backend;
+  deviceStatus: DeviceStatusStore;
+  preferences: PreferencesStore;
+  /** Called when the server reports that the account no longer exists. */
+  onRevoked: () => void;
+}
+
+export async function createSession(options: SessionOptions): Promise<Session> {
+  const { user, device, backend, deviceStatus, preferences, onRevoked } = options;
+  const { userId } = user;
+  const database = await openDatabase(await device.databaseFiles.open(userId), MIGRATIONS);
+  const userStorage = createPrefixedStorage(device.storage, `users/${userId}/`);
+  const tasks = createTaskScope(device.crashReporter);
+  const scope: SessionScope = { userId, backend, device, database, userStorage, tasks };
+
+  const account = createAccountStore(scope, {
+    initialAccount: user.account,
+    preferences,
+    onRevoked,
+  });
+  const chatClient = startChatClient(scope);
+  const chats = createChatsStore(scope, chatClient);
+  const location = createLocationStore(scope, deviceStatus);
+
+  return {
+    userId,
+    account,
+    categories: createCategoriesStore(scope),
+    chats,
+    contacts: createContactsStore(scope),
+    directory: createDirectoryStore(scope, { location, deviceStatus }),
+    drafts: createDraftsStore(scope),
+    location,
+    createThread: (conversationId) => createThreadStore(scope, chatClient, conversationId),
+    async close() {
+      tasks.dispose();
+      userStorage.disableWrites();
+      await database.close();
+    },
+    async deleteLocalData() {
+      userStorage.getAllKeys().forEach(userStorage.remove);
+      await device.databaseFiles.remove(userId);
+    },
+  };
+}
