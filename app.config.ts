@@ -1,0 +1,92 @@
+import type { ExpoConfig } from 'expo/config';
+
+const APPLICATION_ID = 'app.dekat.messenger';
+const BRAND_COLOR = '#00BB77';
+
+const FONT_FACES = ['400Regular', '500Medium', '600SemiBold', '700Bold'].map((face) => ({
+  path: `./node_modules/@expo-google-fonts/gantari/${face}/Gantari_${face}.ttf`,
+  weight: parseInt(face, 10),
+}));
+
+function readVariable(name: string): string {
+  const value = process.env[name]?.trim();
+  if (!value) throw new Error(`Environment variable ${name} is not set. See .env.example.`);
+  return value;
+}
+
+const config: ExpoConfig = {
+  name: 'Dekat',
+  slug: 'dekat',
+  scheme: 'dekat',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  ios: { bundleIdentifier: APPLICATION_ID },
+  android: {
+    package: APPLICATION_ID,
+    // A backup would hold encrypted files without their keys.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: BRAND_COLOR,
+    },
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_CONTACTS',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  plugins: [
+    'expo-router',
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-sqlite', { useSQLCipher: true }],
+    ['expo-localization', { supportedLocales: ['en', 'ms', 'zh-Hans', 'id'] }],
+    [
+      'expo-font',
+      {
+        ios: { fonts: FONT_FACES.map(({ path }) => path) },
+        android: { fonts: [{ fontFamily: 'Gantari', fontDefinitions: FONT_FACES }] },
+      },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Dekat uses your location to show the providers closest to you.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 160,
+        backgroundColor: '#FFFFFF',
+        dark: { backgroundColor: '#0D0F0E' },
+      },
+    ],
+  ],
+  experiments: { reactCompiler: true, typedRoutes: true },
+  extra: {
+    phoneConfig: {
+      firebase: {
+        apiKey: readVariable('FIREBASE_API_KEY'),
+        appId: readVariable('FIREBASE_APP_ID'),
+        projectId: readVariable('FIREBASE_PROJECT_ID'),
+        functionsRegion: readVariable('FUNCTIONS_REGION'),
+      },
+      links: {
+        termsUrl: readVariable('TERMS_URL'),
+        privacyUrl: readVariable('PRIVACY_URL'),
+        supportUrl: readVariable('SUPPORT_URL'),
+      },
+    },
+  },
+};
+
+export default config;

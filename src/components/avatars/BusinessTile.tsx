@@ -1,0 +1,34 @@
+import type { Category } from '@domain/category';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { createBrandCorners } from '@/constants/layout';
+
+import { Icon } from '../ui/Icon';
+import { CategoryGradient, getCategoryIcon } from './CategoryGradient';
+
+interface BusinessTileProps {
+  category: Category | undefined;
+  size: number;
+}
+
+export function BusinessTile({ category, size }: BusinessTileProps): ReactNode {
+  return (
+    <View aria-hidden style={styles.tile(size)}>
+      <CategoryGradient category={category} />
+      <Icon name={getCategoryIcon(category)} size={size / 2} color="onImage" />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: (size: number) => ({
+    ...createBrandCorners(size * 0.75),
+    alignItems: 'center',
+    height: size,
+    justifyContent: 'center',
+    overflow: 'hidden',
+    width: size,
+  }),
+});

@@ -1,0 +1,69 @@
+import { type Category, getCategoryName } from '@domain/category';
+import type { ProviderSummary } from '@domain/directory';
+import { computeDistanceKm, type Coordinates, formatDistance } from '@domain/geo';
+import { filterActivePromotions } from '@domain/promotion';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { SCREEN_MARGIN } from '@/constants/layout';
+import { useLanguage } from '@/i18n/useLanguage';
+
+import { BusinessTile } from '../avatars/BusinessTile';
+import { AppText } from '../ui/AppText';
+import { Tag } from '../ui/Tag';
+import { Touchable } from '../ui/Touchable';
+
+export const PROVIDER_TILE_SIZE = 72;
+
+interface ProviderRowProps {
+  provider: ProviderSummary;
+  category: Category | undefined;
+  /** The point from which the distance is measured. */
+  center: Coordinates | null;
+  onPress: () => void;
+}
+
+export function ProviderRow({ provider, category, center, onPress }: ProviderRowProps): ReactNode {
+  const language = useLanguage();
+  const [promotion] = filterActivePromotions(provider.promotions, provider.timeZone, new Date());
+  const categoryName = category && getCategoryName(category, language);
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      <BusinessTile category={category} size={PROVIDER_TILE_SIZE} />
+      <View style={styles.details}>
+        <View style={styles.line}>
+          <AppText weight="semibold" numberOfLines={2} style={styles.name}>
+            {provider.name}
+          </AppText>
+          {center && (
+            <AppText variant="secondary" weight="semibold" color="accent">
+              {formatDistance(computeDistanceKm(center, provider), language)}
+            </AppText>
+          )}
+        </View>
+        <AppText variant="secondary" color="foregroundMuted" numberOfLines={1}>
+          {[categoryName, provider.areaLabel].filter(Boolean).join(' · ')}
+        </AppText>
+        {promotion && (
+          <View style={styles.line}>
+            <Tag label={promotion.title} tone="promotion" icon="tag-outline" />
+          </View>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: 14,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: 11,
+  },
+  details: { flex: 1, gap: 3 },
+  line: { alignItems: 'baseline', flexDirection: 'row', gap: 8 },
+  name: { flex: 1 },
+});

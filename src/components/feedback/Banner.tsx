@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { type ColorName, type Tone, TONES } from '@/constants/colors';
+import { SCREEN_MARGIN } from '@/constants/layout';
+
+import { AppText } from '../ui/AppText';
+import { Icon, type IconName } from '../ui/Icon';
+
+interface BannerProps {
+  icon: IconName;
+  message: string;
+  tone: Tone;
+}
+
+/** A full-width strip that describes a lasting condition. */
+export function Banner({ icon, message, tone }: BannerProps): ReactNode {
+  const { content, container } = TONES[tone];
+  return (
+    <View accessible role="status" aria-live="polite" style={styles.banner(container)}>
+      <Icon name={icon} size={18} color={content} />
+      <AppText variant="secondary" color={content} style={styles.message}>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  banner: (container: ColorName) => ({
+    alignItems: 'center',
+    backgroundColor: theme.colors[container],
+    flexDirection: 'row',
+    gap: 8,
+    justifyContent: 'center',
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: 8,
+  }),
+  message: { flexShrink: 1 },
+}));

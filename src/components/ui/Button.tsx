@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { type ColorName, type ColorPair, TONES } from '@/constants/colors';
+import { createBrandCorners } from '@/constants/layout';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Spinner } from './Spinner';
+import { Touchable } from './Touchable';
+
+const BUTTON_HEIGHT = 52;
+
+const VARIANTS = {
+  primary: TONES.brand,
+  secondary: TONES.accent,
+  destructive: TONES.error,
+  text: { content: 'accent', container: 'transparent' },
+} satisfies Record<string, ColorPair>;
+
+export interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: keyof typeof VARIANTS;
+  icon?: IconName;
+  isDisabled?: boolean;
+  /** Shows a spinner and ignores presses. */
+  isBusy?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isDisabled = false,
+  isBusy = false,
+  style,
+}: ButtonProps): ReactNode {
+  const { content, container } = VARIANTS[variant];
+  return (
+    <Touchable
+      onPress={() => onPress()}
+      disabled={isDisabled || isBusy}
+      aria-label={label}
+      aria-busy={isBusy}
+      style={[styles.button(container), isDisabled && styles.disabled, style]}
+    >
+      {isBusy ? (
+        <Spinner color={content} />
+      ) : (
+        icon && <Icon name={icon} size={20} color={content} />
+      )}
+      <AppText weight="semibold" color={content} isCentered style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  button: (container: ColorName) => ({
+    ...createBrandCorners(BUTTON_HEIGHT),
+    alignItems: 'center',
+    backgroundColor: theme.colors[container],
+    flexDirection: 'row',
+    gap: 8,
+    justifyContent: 'center',
+    minHeight: BUTTON_HEIGHT,
+    paddingHorizontal: 20,
+    paddingVertical: 8,
+  }),
+  disabled: { opacity: 0.45 },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { MIN_TOUCH_SIZE, RADII } from '@/constants/layout';
+
+import { AppText } from './AppText';
+import { playHaptic } from './haptics';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  icon?: IconName;
+  trailingIcon?: IconName;
+  /** Set this on a chip that is one of several options, and omit it on one that is an action. */
+  isSelected?: boolean;
+  isDestructive?: boolean;
+}
+
+export function Chip({
+  label,
+  onPress,
+  icon,
+  trailingIcon,
+  isSelected,
+  isDestructive = false,
+}: ChipProps): ReactNode {
+  const unselectedColor = isDestructive ? 'error' : 'foreground';
+  const color = isSelected ? 'accent' : unselectedColor;
+
+  function handlePress(): void {
+    playHaptic('selection');
+    onPress();
+  }
+
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-label={label}
+      aria-checked={isSelected}
+      onPress={handlePress}
+      style={styles.touchTarget}
+    >
+      <View style={[styles.chip, isSelected && styles.selected]}>
+        {icon && <Icon name={icon} size={18} color={color} />}
+        <AppText
+          variant="secondary"
+          weight={isSelected ? 'semibold' : 'medium'}
+          color={color}
+          numberOfLines={1}
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+        {trailingIcon && <Icon name={trailingIcon} size={18} color={color} />}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  touchTarget: { justifyContent: 'center', maxWidth: '100%', minHeight: MIN_TOUCH_SIZE },
+  chip: {
+    alignItems: 'center',
+    backgroundColor: theme.colors.background,
+    borderColor: theme.colors.border,
+    borderRadius: RADII.pill,
+    borderWidth: 1,
+    flexDirection: 'row',
+    gap: 6,
+    minHeight: 36,
+    paddingHorizontal: 14,
+  },
+  selected: {
+    backgroundColor: theme.colors.accentContainer,
+    borderColor: theme.colors.accentContainer,
+  },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,82 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { RADII } from '@/constants/layout';
+
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+
+export interface ListRowProps {
+  label: string;
+  onPress: () => void;
+  description?: string;
+  icon?: IconName;
+  /** Content before the label that is not an icon, such as an avatar. */
+  leading?: ReactNode;
+  value?: string;
+  hasChevron?: boolean;
+  /** Set this on a row that is one of several options, and omit it on one that is an action. */
+  isSelected?: boolean;
+  isDestructive?: boolean;
+}
+
+export function ListRow({
+  label,
+  onPress,
+  description,
+  icon,
+  leading,
+  value,
+  hasChevron = false,
+  isSelected,
+  isDestructive = false,
+}: ListRowProps): ReactNode {
+  const color = isDestructive ? 'error' : 'foreground';
+  return (
+    <Touchable
+      role={isSelected === undefined ? 'button' : 'radio'}
+      aria-checked={isSelected}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      {icon ? <Icon name={icon} color={color} /> : leading}
+      <View style={styles.text}>
+        <AppText color={color} weight={isSelected ? 'semibold' : 'regular'}>
+          {label}
+        </AppText>
+        {description !== undefined && (
+          <AppText variant="secondary" color="foregroundMuted">
+            {description}
+          </AppText>
+        )}
+      </View>
+      {value !== undefined && (
+        <AppText variant="secondary" color="foregroundMuted">
+          {value}
+        </AppText>
+      )}
+      {isSelected && <Icon name="check-circle" color="accent" />}
+      {hasChevron && <Icon name="chevron-right" size={22} color="foregroundMuted" />}
+    </Touchable>
+  );
+}
+
+/** A card that holds related rows. */
+export function ListGroup({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.group}>{children}</View>;
+}
+
+const styles = StyleSheet.create((theme) => ({
+  row: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: 12,
+    minHeight: 52,
+    paddingHorizontal: 16,
+    paddingVertical: 8,
+  },
+  text: { flex: 1 },
+  group: { backgroundColor: theme.colors.surface, borderRadius: RADII.card },
+}));

@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { MIN_TOUCH_SIZE } from '@/constants/layout';
+import type { TextVariant } from '@/constants/typography';
+
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+interface TextLinkProps {
+  label: string;
+  onPress: () => void;
+  variant?: TextVariant;
+}
+
+/** A text action without padding, so that it aligns with the text around it. */
+export function TextLink({ label, onPress, variant }: TextLinkProps): ReactNode {
+  return (
+    <Touchable onPress={() => onPress()} style={styles.touchTarget}>
+      <AppText variant={variant} weight="semibold" color="accent">
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  touchTarget: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: MIN_TOUCH_SIZE,
+    minWidth: MIN_TOUCH_SIZE,
+  },
+});

@@ -1,0 +1,86 @@
+import { LegendList } from '@legendapp/list/react-native';
+import { useValue } from '@legendapp/state/react';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { EmptyView } from '@/components/feedback/EmptyView';
+import { ListSkeleton } from '@/components/feedback/Skeleton';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import {
+  createBrandCorners,
+  FILL_STYLE,
+  FLOATING_SHADOW,
+  RADII,
+  SCREEN_MARGIN,
+} from '@/constants/layout';
+import { useSession } from '@/state/session/session.context';
+
+import { CHAT_AVATAR_SIZE, ChatRow } from './ChatRow';
+
+// The padding lets the last row scroll clear of the floating button.
+const LIST_CONTENT_STYLE = { paddingBottom: 88 };
+
+function openNewChat(): void {
+  router.navigate('/new-chat');
+}
+
+export function ChatList(): ReactNode {
+  const { t } = useTranslation();
+  const { chats } = useSession();
+  const conversationIds = useValue(chats.state$.conversationIds);
+  const hasSynced = useValue(chats.state$.hasSynced);
+
+  if (conversationIds.length === 0 && !hasSynced) {
+    return <ListSkeleton rowCount={7} avatarSize={CHAT_AVATAR_SIZE} avatarRadius={RADII.pill} />;
+  }
+  if (conversationIds.length === 0) {
+    return (
+      <EmptyView
+        icon="message-text-outline"
+        title={t('chat.emptyTitle')}
+        message={t('chat.emptyMessage')}
+        primaryAction={{ label: t('chat.startChat'), onPress: openNewChat }}
+        secondaryAction={{
+          label: t('chat.browseDirectory'),
+          onPress: () => router.navigate('/directory'),
+        }}
+      />
+    );
+  }
+  return (
+    <>
+      <LegendList
+        data={conversationIds}
+        keyExtractor={(conversationId) => conversationId}
+        renderItem={({ item }) => <ChatRow conversationId={item} />}
+        estimatedItemSize={76}
+        recycleItems
+        onEndReached={chats.loadMore}
+        style={FILL_STYLE}
+        contentContainerStyle={LIST_CONTENT_STYLE}
+      />
+      <Touchable
+        aria-label={t('chat.startChat')}
+        onPress={openNewChat}
+        style={styles.floatingButton}
+      >
+        <Icon name="message-plus-outline" size={26} color="onBrand" />
+      </Touchable>
+    </>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  floatingButton: {
+    ...createBrandCorners(52),
+    backgroundColor: theme.colors.brand,
+    bottom: 16,
+    boxShadow: FLOATING_SHADOW,
+    padding: 16,
+    position: 'absolute',
+    right: SCREEN_MARGIN,
+  },
+}));

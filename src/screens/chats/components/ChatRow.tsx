@@ -1,0 +1,91 @@
+import { isEnquiry } from '@domain/conversation';
+import { toDate } from '@domain/time';
+import { useValue } from '@legendapp/state/react';
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { AppText } from '@/components/ui/AppText';
+import { CountBadge } from '@/components/ui/CountBadge';
+import { Tag } from '@/components/ui/Tag';
+import { Touchable } from '@/components/ui/Touchable';
+import { SCREEN_MARGIN } from '@/constants/layout';
+import type { Conversation } from '@/lib/chat/conversation.repository';
+import { ConversationAvatar } from '@/screens/shared/ConversationAvatar';
+import { useConversationTitle } from '@/screens/shared/useConversationTitle';
+import { useDateFormatter } from '@/screens/shared/useDateFormatter';
+import { useSession } from '@/state/session/session.context';
+
+import { ChatSnippet } from './ChatSnippet';
+
+export const CHAT_AVATAR_SIZE = 52;
+
+export const ChatRow = memo(function ChatRow({
+  conversationId,
+}: {
+  conversationId: string;
+}): ReactNode {
+  const { chats } = useSession();
+  const conversation = useValue(() => chats.getConversation(conversationId));
+  return conversation && <ChatRowContent conversation={conversation} />;
+});
+
+function ChatRowContent({ conversation }: { conversation: Conversation }): ReactNode {
+  const { t } = useTranslation();
+  const { formatRelativeTime } = useDateFormatter();
+  const { membership, lastMessage, unreadCount } = conversation;
+  const title = useConversationTitle(membership);
+  const hasUnread = unreadCount > 0;
+
+  return (
+    <Touchable
+      onPress={() => router.navigate(`/conversation/${membership.conversationId}`)}
+      style={styles.row}
+    >
+      <ConversationAvatar membership={membership} size={CHAT_AVATAR_SIZE} />
+      <View style={styles.details}>
+        <View style={styles.line}>
+          <AppText weight="semibold" numberOfLines={1} style={styles.title}>
+            {title}
+          </AppText>
+          {isEnquiry(membership) && <Tag label={t('chat.enquiry')} />}
+          {lastMessage && (
+            <AppText
+              variant="caption"
+              weight={hasUnread ? 'semibold' : 'regular'}
+              color={hasUnread ? 'accent' : 'foregroundMuted'}
+              style={styles.time}
+            >
+              {formatRelativeTime(toDate(lastMessage.displayedAt))}
+            </AppText>
+          )}
+        </View>
+        <View style={styles.line}>
+          <ChatSnippet conversation={conversation} />
+          {hasUnread && (
+            <CountBadge
+              count={unreadCount}
+              label={t('chat.unreadMessages', { count: unreadCount })}
+            />
+          )}
+        </View>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: 12,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: 12,
+  },
+  details: { flex: 1, gap: 2 },
+  line: { alignItems: 'center', flexDirection: 'row', gap: 8, minHeight: 22 },
+  title: { flexShrink: 1 },
+  time: { flexShrink: 0, marginLeft: 'auto' },
+});

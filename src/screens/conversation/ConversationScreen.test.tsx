@@ -1,0 +1,112 @@
+import { MAX_MESSAGE_LENGTH } from '@domain/message-content';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createChatFixture } from '@tests/support/fake-client';
+import { advanceTime, layOutLists, renderApp } from '@tests/support/render-app';
+import { Linking } from 'react-native';
+
+async function renderConversation() {
+  const fixture = await createChatFixture();
+  await renderApp(fixture.client, `/conversation/${fixture.conversationId}`);
+  return fixture;
+}
+
+const getComposer = () => screen.getByLabelText('Message');
+const getSendButton = () => screen.getByRole('button', { name: 'Send' });
+
+test('five quick taps on Send make one message', async () => {
+  const { listServerBodies } = await renderConversation();
+  fireEvent.changeText(getComposer(), 'Hi');
+  const sendButton = getSendButton();
+
+  // One act() holds back the render between the taps, as a busy JavaScript thread does.
+  act(() => {
+    for (let index = 0; index < 5; index += 1) fireEvent.press(sendButton);
+  });
+  await advanceTime();
+
+  expect(listServerBodies()).toEqual(['Hi']);
+});
+
+test('refuses a 4,001-character paste and keeps the text', async () => {
+  const { listServerBodies } = await renderConversation();
+  const text = 'a'.repeat(MAX_MESSAGE_LENGTH + 1);
+
+  fireEvent.changeText(getComposer(), text);
+  fireEvent.press(getSendButton());
+  await advanceTime();
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/up to 4000 characters. Remove 1 /);
+  expect(getComposer()).toHaveDisplayValue(text);
+  expect(listServerBodies()).toEqual([]);
+});
+
+test('restores the text when the message cannot be stored', async () => {
+  const { client } = await renderConversation();
+  client.device.databaseFiles.setDiskFull(true);
+
+  fireEvent.changeText(getComposer(), 'Hi');
+  fireEvent.press(getSendButton());
+  await advanceTime();
+
+  expect(getComposer()).toHaveDisplayValue('Hi');
+});
+
+test('keeps a draft across a restart', async () => {
+  const { client, conversationId } = await renderConversation();
+  fireEvent.changeText(getComposer(), 'Bringing dessert');
+
+  screen.unmount();
+  await client.restart();
+  await renderApp(client, `/conversation/${conversationId}`);
+
+  expect(getComposer()).toHaveDisplayValue('Bringing dessert');
+});
+
+test('sends a failed message when Retry is pressed', async () => {
+  const { client, listServerBodies } = await renderConversation();
+  client.connection.injectFaults('createMessage', 'request-lost', 'request-lost', 'request-lost');
+  fireEvent.changeText(getComposer(), 'Hi');
+  fireEvent.press(getSendButton());
+  await advanceTime(10_000);
+  await layOutLists();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
+  await advanceTime();
+
+  expect(listServerBodies()).toEqual(['Hi']);
+});
+
+test('shows a divider above the unread messages', async () => {
+  const { client, conversationId, receiveText } = await createChatFixture();
+  receiveText('First');
+  receiveText('Second');
+  await renderApp(client);
+  screen.unmount();
+
+  await renderApp(client, `/conversation/${conversationId}`);
+  await layOutLists();
+
+  expect(screen.getByText('2 unread messages')).toBeOnTheScreen();
+});
+
+test('does not mark a message read while the app is in the background', async () => {
+  const { client, conversationId, receiveText } = await renderConversation();
+
+  act(() => client.device.lifecycle.setForeground(false));
+  receiveText('Hi');
+  await advanceTime();
+
+  expect(client.session.chats.getConversation(conversationId).unreadCount).toBe(1);
+});
+
+test('opens a tapped link', async () => {
+  const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+  const { receiveText } = await renderConversation();
+  receiveText('Menu: example.com/menu, take a look');
+  await advanceTime();
+  await layOutLists();
+
+  fireEvent.press(screen.getByRole('link'));
+
+  expect(openUrl).toHaveBeenCalledWith('https://example.com/menu');
+});

@@ -1,0 +1,33 @@
+import { deriveMessageStatus, type Message } from '@domain/message';
+import { toDate } from '@domain/time';
+import { useValue } from '@legendapp/state/react';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { MessageStatusIcon } from '@/components/chat/MessageStatusIcon';
+import { AppText } from '@/components/ui/AppText';
+import { useDateFormatter } from '@/screens/shared/useDateFormatter';
+
+import { useThread } from '../thread.context';
+
+export function BubbleFooter({ message, isOwn }: { message: Message; isOwn: boolean }): ReactNode {
+  const { formatTime } = useDateFormatter();
+  const { getConversation } = useThread();
+  const status = useValue(() => {
+    const membership = isOwn ? getConversation()?.membership : undefined;
+    return membership && deriveMessageStatus(message, membership);
+  });
+  return (
+    <View style={styles.footer}>
+      <AppText variant="caption" color="foregroundMuted">
+        {formatTime(toDate(message.displayedAt))}
+      </AppText>
+      {status && <MessageStatusIcon status={status} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { alignItems: 'center', flexDirection: 'row', gap: 3 },
+});

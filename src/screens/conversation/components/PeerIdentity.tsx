@@ -1,0 +1,69 @@
+import { getCategoryName } from '@domain/category';
+import { isEnquiry, type Membership } from '@domain/conversation';
+import { computeDistanceKm, formatDistance } from '@domain/geo';
+import { useValue } from '@legendapp/state/react';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { AppText } from '@/components/ui/AppText';
+import { Touchable } from '@/components/ui/Touchable';
+import { MIN_TOUCH_SIZE } from '@/constants/layout';
+import { useLanguage } from '@/i18n/useLanguage';
+import { ConversationAvatar } from '@/screens/shared/ConversationAvatar';
+import { useConversationTitle } from '@/screens/shared/useConversationTitle';
+import { useSession } from '@/state/session/session.context';
+
+/** The avatar and name in the header. For a business, it opens the provider's profile. */
+export function PeerIdentity({ membership }: { membership: Membership }): ReactNode {
+  const { peer, business } = membership;
+  const title = useConversationTitle(membership);
+  const subtitle = useSubtitle(membership);
+
+  const content = (
+    <>
+      <ConversationAvatar membership={membership} size={40} />
+      <View style={styles.text}>
+        <AppText role="heading" weight="semibold" numberOfLines={1}>
+          {title}
+        </AppText>
+        {subtitle !== '' && (
+          <AppText variant="caption" color="foregroundMuted" numberOfLines={1}>
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+    </>
+  );
+  if (business === null || peer.isDeleted) return <View style={styles.identity}>{content}</View>;
+  return (
+    <Touchable
+      onPress={() => router.navigate(`/provider/${peer.userId}`, { dangerouslySingular: true })}
+      style={styles.identity}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+function useSubtitle(membership: Membership): string {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { categories, location } = useSession();
+  const { business } = membership;
+  const category = useValue(() => categories.getCategory(business?.categoryId));
+  const position = useValue(location.state$.position);
+
+  if (isEnquiry(membership)) return t('chat.enquiry');
+  if (business === null || membership.peer.isDeleted) return '';
+  const categoryName = category && getCategoryName(category, language);
+  const distance = position && formatDistance(computeDistanceKm(position, business), language);
+  return [categoryName, distance].filter(Boolean).join(' · ');
+}
+
+const styles = StyleSheet.create({
+  identity: { alignItems: 'center', flexDirection: 'row', gap: 10, minHeight: MIN_TOUCH_SIZE },
+  text: { flex: 1, paddingRight: 8 },
+});

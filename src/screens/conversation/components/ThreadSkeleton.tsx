@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { Skeleton, SkeletonBlock } from '@/components/feedback/Skeleton';
+import { RADII } from '@/constants/layout';
+
+const BUBBLE_WIDTHS = ['55%', '40%', '70%', '50%', '35%'] as const;
+
+export function ThreadSkeleton(): ReactNode {
+  return (
+    <View style={styles.container}>
+      <Skeleton>
+        {BUBBLE_WIDTHS.map((width, index) => (
+          <View key={width} style={[styles.row, index % 2 === 1 && styles.ownRow]}>
+            <SkeletonBlock width={width} height={40} radius={RADII.card} />
+          </View>
+        ))}
+      </Skeleton>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, justifyContent: 'flex-end' },
+  row: { paddingHorizontal: 14, paddingVertical: 4 },
+  ownRow: { alignItems: 'flex-end' },
+});

@@ -1,0 +1,48 @@
+import { MAX_MESSAGE_LENGTH } from '@domain/message-content';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { playHaptic } from '@/components/ui/haptics';
+import { useApplication } from '@/state/application/application.context';
+import { useSession } from '@/state/session/session.context';
+
+import { useThread } from './thread.context';
+
+interface ComposerFlows {
+  text: string;
+  /** The number of characters over the limit, or 0. */
+  excessLength: number;
+  changeText: (text: string) => void;
+  sendText: () => void;
+}
+
+export function useComposerFlows(): ComposerFlows {
+  const { t } = useTranslation();
+  const { device, toasts } = useApplication();
+  const { drafts } = useSession();
+  const { conversationId, sendMessage } = useThread();
+  const [text, setText] = useState(() => drafts.readDraft(conversationId));
+
+  useEffect(() => () => drafts.publishDraft(conversationId), [drafts, conversationId]);
+
+  function changeText(nextText: string): void {
+    drafts.writeDraft(conversationId, nextText);
+    setText(nextText);
+  }
+
+  function sendText(): void {
+    // Unlike `text`, the stored draft is cleared synchronously, so a repeated tap finds it empty.
+    const body = drafts.readDraft(conversationId).trim();
+    if (body === '' || body.length > MAX_MESSAGE_LENGTH) return;
+    changeText('');
+    playHaptic('impact');
+    sendMessage({ kind: 'text', body }).catch((error: unknown) => {
+      changeText(`${body}\n${drafts.readDraft(conversationId)}`.trim());
+      device.crashReporter.recordError(error);
+      toasts.showToast(t('chat.saveFailed'));
+    });
+  }
+
+  const excessLength = Math.max(text.trim().length - MAX_MESSAGE_LENGTH, 0);
+  return { text, excessLength, changeText, sendText };
+}

@@ -1,0 +1,27 @@
+import { useValue } from '@legendapp/state/react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState } from 'react';
+
+import { useApplication } from '@/state/application/application.context';
+import type { ThreadStore } from '@/state/chat/thread.store';
+import { useSession } from '@/state/session/session.context';
+
+/** Follows a conversation while the screen is mounted, and marks it read while it is visible. */
+export function useOpenThread(conversationId: string): ThreadStore {
+  const session = useSession();
+  const [thread] = useState(() => session.createThread(conversationId));
+  const isForeground = useValue(useApplication().deviceStatus.isForeground$);
+  const isFocused = useIsFocused();
+  // The unread divider is placed during loading, from the watermark that markRead changes.
+  const isLoaded = useValue(thread.state$.isLoaded);
+  const receivedAt = useValue(() => thread.getConversation()?.receivedAt ?? 0);
+  const readAt = useValue(() => thread.getConversation()?.readAt ?? 0);
+
+  useEffect(() => thread.start(), [thread]);
+
+  useEffect(() => {
+    if (isLoaded && isFocused && isForeground && receivedAt > readAt) thread.markRead();
+  }, [thread, isLoaded, isFocused, isForeground, receivedAt, readAt]);
+
+  return thread;
+}

@@ -1,0 +1,28 @@
+import type { Message } from '@domain/message';
+import type { TFunction } from 'i18next';
+import type { ComponentType, ReactNode } from 'react';
+
+import type { IconName } from '@/components/ui/Icon';
+import type { ColorName } from '@/constants/colors';
+
+export interface MessageBodyProps<Content> {
+  message: Message;
+  content: Content;
+  isOwn: boolean;
+  /** The time and the status. Each kind decides where they go. */
+  footer: ReactNode;
+}
+
+/** The one-line form of a message, for the Chats list. */
+export interface MessageSummary {
+  text: string;
+  icon?: IconName;
+  iconColor?: ColorName;
+}
+
+/** All that the app needs to display one kind of message. */
+export interface MessageKind<Content> {
+  /** The inside of the bubble, including its padding. */
+  Body: ComponentType<MessageBodyProps<Content>>;
+  summarizeContent: (content: Content, context: { t: TFunction; isOwn: boolean }) => MessageSummary;
+}

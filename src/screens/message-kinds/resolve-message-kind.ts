@@ -1,0 +1,20 @@
+import { type MessageContent, parseMessageContent, type RawContent } from '@domain/message-content';
+
+import type { MessageKind } from './message-kind';
+import { textMessageKind } from './TextMessage';
+import { unsupportedMessageKind } from './UnsupportedMessage';
+
+const MESSAGE_KINDS: { [Content in MessageContent as Content['kind']]: MessageKind<Content> } = {
+  text: textMessageKind,
+};
+
+/** Parses `rawContent`, and returns it with the definition that can display it. */
+export function resolveMessageKind(
+  rawContent: RawContent,
+): MessageKind<unknown> & { content: unknown } {
+  const content = parseMessageContent(rawContent);
+  const kind = content
+    ? (MESSAGE_KINDS[content.kind] as MessageKind<unknown>)
+    : unsupportedMessageKind;
+  return { ...kind, content };
+}

@@ -1,0 +1,26 @@
+import { useValue } from '@legendapp/state/react';
+import { Stack } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useApplication } from '@/state/application/application.context';
+import { SessionContext } from '@/state/session/session.context';
+
+export function SessionLayout(): ReactNode {
+  const session = useValue(useApplication().auth.getSession);
+  const hasProfile = useValue(() => session?.account.getAccount().displayName !== null);
+
+  // The session ends one render before the root guard removes this layout.
+  if (session === null) return null;
+  return (
+    <SessionContext value={session}>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={hasProfile}>
+          <Stack.Screen name="(main)" />
+        </Stack.Protected>
+        <Stack.Protected guard={!hasProfile}>
+          <Stack.Screen name="profile-setup" />
+        </Stack.Protected>
+      </Stack>
+    </SessionContext>
+  );
+}

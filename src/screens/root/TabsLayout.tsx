@@ -1,0 +1,8 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+
+import { TabBar } from './components/TabBar';
+
+export function TabsLayout(): ReactNode {
+  return <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }} />;
+}

@@ -1,0 +1,35 @@
+import * as Linking from 'expo-linking';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { AppText } from '@/components/ui/AppText';
+import { TextLink } from '@/components/ui/TextLink';
+import { useAction } from '@/screens/shared/useAction';
+import { useApplication } from '@/state/application/application.context';
+
+export function LegalNotice(): ReactNode {
+  const { t } = useTranslation();
+  const { termsUrl, privacyUrl } = useApplication().device.links;
+  const openUrl = useAction((url: string) => Linking.openURL(url)).run;
+  return (
+    <View>
+      <AppText variant="caption" color="foregroundMuted" isCentered>
+        {t('auth.dataNotice')}
+      </AppText>
+      <View style={styles.links}>
+        <TextLink variant="caption" label={t('common.terms')} onPress={() => openUrl(termsUrl)} />
+        <TextLink
+          variant="caption"
+          label={t('common.privacy')}
+          onPress={() => openUrl(privacyUrl)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: { flexDirection: 'row', gap: 16, justifyContent: 'center' },
+});
