@@ -1,0 +1,50 @@
+import { context as createBuildContext } from 'esbuild';
+import waitOn from 'wait-on';
+
+import {
+  FIREBASE_CONFIG_FILE,
+  FUNCTIONS_REGION,
+  LOOPBACK_HOST,
+  PORTS,
+  PROJECT_ID,
+} from './endpoints';
+import { type FakesOptions, startFakesServer } from './fakes/server';
+import type { ProcessGroup } from './processes.mjs';
+
+const STARTUP_TIMEOUT_MS = 180_000;
+
+interface BackendOptions extends FakesOptions {
+  emulatorArguments: string[];
+}
+
+/** Starts the fakes and the emulators, and rebuilds the functions when their source changes. */
+export async function startBackend(group: ProcessGroup, options: BackendOptions): Promise<void> {
+  await startFakesServer(options);
+
+  const functionsBuild = await createBuildContext({
+    entryPoints: ['dev/functions/index.ts'],
+    outfile: 'dev/functions/dist/index.js',
+    bundle: true,
+    platform: 'node',
+    packages: 'external',
+  });
+  await functionsBuild.rebuild();
+  await functionsBuild.watch();
+
+  group.startProcess('firebase', [
+    'emulators:start',
+    '--only=auth,firestore,functions',
+    '--log-verbosity=QUIET',
+    `--config=${FIREBASE_CONFIG_FILE}`,
+    `--project=${PROJECT_ID}`,
+    ...options.emulatorArguments,
+  ]);
+  await waitOn({
+    resources: [
+      `tcp:${LOOPBACK_HOST}:${PORTS.auth}`,
+      `http-get://${LOOPBACK_HOST}:${PORTS.functions}/${PROJECT_ID}/${FUNCTIONS_REGION}/checkHealth`,
+    ],
+    simultaneous: 1,
+    timeout: STARTUP_TIMEOUT_MS,
+  });
+}

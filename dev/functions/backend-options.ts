@@ -1,0 +1,9 @@
+import type { BackendOptions } from '../../functions/src/shared/context';
+import { FUNCTIONS_REGION } from '../endpoints';
+import { fakeSmsGateway } from '../fakes/sms/sms.gateway';
+
+export const DEV_BACKEND_OPTIONS: BackendOptions = {
+  region: FUNCTIONS_REGION,
+  gateways: { sms: fakeSmsGateway },
+  secrets: { getCodeHashKey: () => 'development-code-hash-key', bindings: {} },
+};

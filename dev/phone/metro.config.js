@@ -1,0 +1,3 @@
+const createMetroConfig = require('../workspace-config/metro.config');
+
+module.exports = createMetroConfig(__dirname);

@@ -1,0 +1,5 @@
+module.exports = {
+  ...require('../workspace-config/app.config'),
+  platforms: ['web'],
+  web: { output: 'single' },
+};

@@ -1,0 +1,7 @@
+const createMetroConfig = require('../workspace-config/metro.config');
+
+const config = createMetroConfig(__dirname);
+// In a browser, expo-sqlite loads SQLite as WebAssembly.
+config.resolver.assetExts.push('wasm');
+
+module.exports = config;

@@ -1,0 +1,61 @@
+import { once } from 'node:events';
+
+import { execa } from 'execa';
+
+const SHUTDOWN_TIMEOUT_MS = 60_000;
+
+/** Child processes that stop together: on a signal, or when one of them exits. */
+export interface ProcessGroup {
+  startProcess: (command: string, commandArguments: string[]) => void;
+  signal: AbortSignal;
+  /** Resolves when every process has exited. */
+  stopProcesses: () => Promise<void>;
+}
+
+function createProcessGroup(): ProcessGroup {
+  const controller = new AbortController();
+  const exits: Promise<void>[] = [];
+  for (const signalName of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+    process.on(signalName, () => controller.abort());
+  }
+
+  async function runProcess(command: string, commandArguments: string[]): Promise<void> {
+    const result = await execa(command, commandArguments, {
+      // A detached child does not receive the terminal's Ctrl-C, so it gets exactly one SIGINT.
+      // On a second one, the Firebase CLI would exit without exporting its data.
+      detached: true,
+      cancelSignal: controller.signal,
+      killSignal: 'SIGINT',
+      forceKillAfterDelay: SHUTDOWN_TIMEOUT_MS,
+      preferLocal: true,
+      reject: false,
+      stdio: ['ignore', 'inherit', 'inherit'],
+    });
+    if (controller.signal.aborted) return;
+    console.error(result.shortMessage ?? `${command} exited unexpectedly`);
+    process.exitCode = 1;
+    controller.abort();
+  }
+
+  return {
+    startProcess: (command, commandArguments) => exits.push(runProcess(command, commandArguments)),
+    signal: controller.signal,
+    async stopProcesses() {
+      controller.abort();
+      await Promise.all(exits);
+    },
+  };
+}
+
+/** Runs `main`, then stops the group and exits. A stopped group also ends `main` early. */
+export async function runWithProcessGroup(
+  main: (group: ProcessGroup) => Promise<void>,
+): Promise<never> {
+  const group = createProcessGroup();
+  try {
+    await Promise.race([main(group), once(group.signal, 'abort')]);
+  } finally {
+    await group.stopProcesses();
+  }
+  process.exit();
+}

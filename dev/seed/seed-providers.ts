@@ -1,0 +1,68 @@
+import { getCalendarDate } from '@domain/promotion';
+import type { Offering } from '@domain/provider';
+import { DAY_MS } from '@domain/time';
+
+import type { BackendContext } from '../../functions/src/shared/context';
+import jakartaProviders from './data/jakarta-providers.json';
+import petalingJayaProviders from './data/petaling-jaya-providers.json';
+import { createPublishedProvider, createUser, type ProviderSeed, type UserSeed } from './factories';
+import { AREAS } from './locations';
+import { PEOPLE } from './people';
+import type { ProviderRecord } from './provider-record';
+
+const CITIES = [
+  { records: petalingJayaProviders, timeZone: 'Asia/Kuala_Lumpur', phonePrefix: '+601955501' },
+  { records: jakartaProviders, timeZone: 'Asia/Jakarta', phonePrefix: '+62813555501' },
+];
+
+/** About 300 m. It separates the providers of one area. */
+const SCATTER_DEGREES = 0.0027;
+
+export async function seedProviders(context: BackendContext): Promise<void> {
+  const people: Record<string, UserSeed> = PEOPLE;
+  for (const { records, timeZone, phonePrefix } of CITIES) {
+    for (const [index, record] of (records as ProviderRecord[]).entries()) {
+      const phone = phonePrefix + String(index).padStart(2, '0');
+      const owner = await createUser(
+        context,
+        people[record.owner] ?? { displayName: record.owner, phone },
+      );
+      await createPublishedProvider(
+        context,
+        owner,
+        toProviderSeed(record, index, timeZone),
+        timeZone,
+      );
+    }
+  }
+}
+
+function toProviderSeed(record: ProviderRecord, index: number, timeZone: string): ProviderSeed {
+  const { name, categoryId, area, radiusKm, hours, description, promotion } = record;
+  const getDate = (dayOffset: number): string =>
+    getCalendarDate(new Date(Date.now() + dayOffset * DAY_MS), timeZone);
+  return {
+    name,
+    categoryId,
+    description,
+    radiusKm,
+    hours,
+    areaLabel: area,
+    lat: AREAS[area].lat + Math.sin(index * 2.4) * SCATTER_DEGREES,
+    lng: AREAS[area].lng + Math.sin(index * 1.7) * SCATTER_DEGREES,
+    offerings: [
+      ...toOfferings('service', record.services),
+      ...toOfferings('product', record.products),
+    ],
+    promotions: promotion && [
+      { title: promotion[0], detail: promotion[1], startsOn: getDate(-7), endsOn: getDate(23) },
+    ],
+  };
+}
+
+function toOfferings(
+  kind: Offering['kind'],
+  records: ProviderRecord['services'] = [],
+): Omit<Offering, 'id'>[] {
+  return records.map(([title, priceText, detail]) => ({ kind, title, priceText, detail }));
+}
