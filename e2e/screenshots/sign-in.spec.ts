@@ -1,0 +1,43 @@
+import { createRandomPhone } from '../../dev/seed/factories';
+import { LANGUAGE_NAMES } from '../../src/i18n/language-names';
+import { expect, test } from '../support/fixtures';
+import { createWrongCode, enterCode, requestCode } from '../support/sign-in';
+import { captureScreen } from './capture';
+
+test('welcome', async ({ openDevice, language }) => {
+  const device = await openDevice();
+  const { page, t, getButton } = device;
+  await page.getByRole('textbox').fill('123456789');
+  await captureScreen(device, 'welcome');
+
+  await page.getByRole('textbox').fill('1234');
+  await getButton(t('auth.sendCode')).click();
+  await captureScreen(device, 'welcome-invalid');
+
+  await getButton(LANGUAGE_NAMES[language]).click();
+  await captureScreen(device, 'welcome-language');
+  await page.getByRole('radio', { checked: true }).click();
+
+  await getButton(t('auth.countryCode', { callingCode: '+60' })).click();
+  await captureScreen(device, 'country');
+  await page.getByRole('searchbox').fill('xyz');
+  await captureScreen(device, 'country-empty');
+});
+
+test('code and profile setup', async ({ openDevice }) => {
+  const device = await openDevice();
+  const { page, t, getButton } = device;
+  const code = await requestCode(device, createRandomPhone());
+  await enterCode(device, '481');
+  await captureScreen(device, 'code');
+
+  await enterCode(device, createWrongCode(code));
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(device, 'code-wrong');
+
+  await enterCode(device, code);
+  await getButton(t('common.continue')).click();
+  await captureScreen(device, 'profile-setup-invalid');
+  await page.getByRole('textbox').fill('Aisyah Rahman');
+  await captureScreen(device, 'profile-setup');
+});

@@ -1,0 +1,50 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+import { LOOPBACK_HOST, PORTS } from './dev/endpoints';
+
+const baseURL = `http://${LOOPBACK_HOST}:${PORTS.preview}`;
+
+export default defineConfig({
+  projects: [
+    { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },
+    { name: 'seed', testDir: 'e2e/screenshots', testMatch: 'seed.setup.ts' },
+    ...(
+      [
+        { name: 'light', width: 390, height: 844, colorScheme: 'light', language: 'en' },
+        { name: 'dark', width: 390, height: 844, colorScheme: 'dark', language: 'en' },
+        { name: 'malay', width: 320, height: 640, colorScheme: 'light', language: 'ms' },
+        { name: 'chinese', width: 320, height: 640, colorScheme: 'light', language: 'zh' },
+      ] as const
+    ).map(({ name, width, height, ...options }) => ({
+      name: `screenshots-${name}`,
+      testDir: 'e2e/screenshots',
+      dependencies: ['seed'],
+      use: { viewport: { width, height }, ...options },
+    })),
+  ],
+  fullyParallel: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    baseURL,
+    actionTimeout: 20_000,
+    viewport: { width: 390, height: 844 },
+    timezoneId: 'Asia/Kuala_Lumpur',
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+      args: [
+        '--disable-background-networking',
+        '--allow-loopback-in-peer-connection',
+        '--use-fake-device-for-media-stream',
+        '--use-fake-ui-for-media-stream',
+      ],
+    },
+  },
+  webServer: {
+    command: `sirv dev/preview/dist --single --quiet --host ${LOOPBACK_HOST} --port ${PORTS.preview}`,
+    url: baseURL,
+  },
+});

@@ -1,0 +1,76 @@
+import {
+  assertFails,
+  assertSucceeds,
+  CONVERSATION_ID,
+  getRef,
+  NON_OWNERS,
+  seedDocuments,
+} from '@tests/support/rules';
+import {
+  deleteDoc,
+  getDoc,
+  serverTimestamp,
+  setDoc,
+  Timestamp,
+  updateDoc,
+} from 'firebase/firestore';
+
+const PATH = `memberships/${CONVERSATION_ID}_owner`;
+const STORED_TIME = Timestamp.fromMillis(2_000);
+const LATER_TIME = Timestamp.fromMillis(3_000);
+const MEMBERSHIP = {
+  userId: 'owner',
+  unreadCount: 2,
+  lastDeliveredAt: STORED_TIME,
+  lastReadAt: STORED_TIME,
+};
+
+function updateMembership(changes = {}, role = 'owner') {
+  return updateDoc(getRef(role, PATH), {
+    lastDeliveredAt: LATER_TIME,
+    lastReadAt: LATER_TIME,
+    updatedAt: serverTimestamp(),
+    ...changes,
+  });
+}
+
+beforeEach(() => seedDocuments({ [PATH]: MEMBERSHIP }));
+
+test('allows the owner to read', () => assertSucceeds(getDoc(getRef('owner', PATH))));
+
+test.each(NON_OWNERS)('denies a read by the %s user', (role) =>
+  assertFails(getDoc(getRef(role, PATH))),
+);
+
+test('allows the owner to advance the watermarks', () => assertSucceeds(updateMembership()));
+
+test.each(NON_OWNERS)('denies an update by the %s user', (role) =>
+  assertFails(updateMembership({}, role)),
+);
+
+describe.each(['lastDeliveredAt', 'lastReadAt'])('%s', (field) => {
+  test('denies a move backwards', () =>
+    assertFails(updateMembership({ [field]: Timestamp.fromMillis(1_000) })));
+
+  test('denies a time after request.time', () =>
+    assertFails(updateMembership({ [field]: Timestamp.fromMillis(Date.now() + 600_000) })));
+});
+
+test('denies an updatedAt from the device clock', () =>
+  assertFails(updateMembership({ updatedAt: LATER_TIME })));
+
+test.each(['userId', 'unreadCount', 'peer', 'peerLastReadAt', 'lastMessage', 'extraField'])(
+  'denies a write to %s',
+  (field) => assertFails(updateMembership({ [field]: 0 })),
+);
+
+test('denies an update by a suspended account', async () => {
+  await seedDocuments({ 'users/owner': { status: 'suspended' } });
+
+  await assertFails(updateMembership());
+});
+
+test('denies creation', () =>
+  assertFails(setDoc(getRef('owner', 'memberships/owner_stranger_owner'), MEMBERSHIP)));
+
+test('denies deletion', () => assertFails(deleteDoc(getRef('owner', PATH))));

@@ -1,0 +1,63 @@
+import { createHash, randomUUID } from 'node:crypto';
+
+import { PETALING_JAYA } from '../../../dev/seed/locations';
+import { createFakeDatabaseFiles } from './database-files';
+import { createSwitch } from './switch';
+
+export type FakeDevice = ReturnType<typeof createFakeDevice>;
+
+export function createFakeStorage() {
+  const values = new Map<string, string>();
+  return {
+    getString: (key: string) => values.get(key),
+    set: (key: string, value: string) => void values.set(key, value),
+    remove: (key: string) => void values.delete(key),
+    getAllKeys: () => [...values.keys()],
+  };
+}
+
+/** DeviceServices with controls for tests. Its storage survives a restart of the app. */
+export function createFakeDevice() {
+  const online = createSwitch(true);
+  const foreground = createSwitch(true);
+  const recordedErrors: unknown[] = [];
+  return {
+    connectivity: {
+      isOnline: online.getValue,
+      setOnline: online.setValue,
+      subscribe: online.subscribe,
+    },
+    crashReporter: {
+      recordedErrors,
+      recordError: (error: unknown) => void recordedErrors.push(error),
+    },
+    cryptography: {
+      createUuid: (): string => randomUUID(),
+      computeSha256: async (text: string) => createHash('sha256').update(text).digest('hex'),
+    },
+    databaseFiles: createFakeDatabaseFiles(),
+    lifecycle: {
+      isForeground: foreground.getValue,
+      setForeground: foreground.setValue,
+      subscribe: foreground.subscribe,
+    },
+    links: {
+      termsUrl: 'https://dekat.example/terms',
+      privacyUrl: 'https://dekat.example/privacy',
+      supportUrl: 'https://dekat.example/support',
+    },
+    locale: {
+      languageTag: 'en-MY',
+      regionCode: 'MY',
+      timeZone: 'Asia/Kuala_Lumpur',
+      uses24HourClock: true,
+    },
+    location: {
+      hasPermission: async () => true,
+      requestPermission: async () => true,
+      getCurrentPosition: async () => ({ ...PETALING_JAYA }),
+      getLastKnownPosition: async () => null,
+    },
+    storage: createFakeStorage(),
+  };
+}

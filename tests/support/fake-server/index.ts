@@ -1,0 +1,65 @@
+import { BUNDLED_CATEGORIES } from '@domain/category';
+import { AppError } from '@domain/errors';
+
+import type { Backend } from '@/lib/backend/backend';
+
+import { createFakeChatService } from './chat';
+import type { FakeConnection } from './connection';
+import { createFakeServerCore } from './core';
+
+export type FakeServer = ReturnType<typeof createFakeServer>;
+
+/** An in-memory backend for unit and screen tests. The emulator suites test the real one. */
+export function createFakeServer() {
+  const core = createFakeServerCore();
+  const { accounts } = core;
+  const chat = createFakeChatService(core);
+
+  /** Handlers of `(input, userId)` by callable name. A callable without one is "unavailable". */
+  const callables: Record<string, (input: never, userId: string) => unknown> = {
+    openConversation: ({ peerId }, userId) => ({
+      conversationId: chat.openConversation(userId, peerId),
+    }),
+  };
+
+  function createBackend(connection: FakeConnection): Backend {
+    const { sendRequest, openListener, reconnect } = connection;
+    return {
+      reconnect,
+      callFunction: (name, input) =>
+        sendRequest(name, input, () => {
+          if (!callables[name]) throw new AppError('unavailable', `The fake server has no ${name}`);
+          return callables[name](input, connection.userId);
+        }),
+      account: {
+        subscribeToAccount: (userId, observer) =>
+          openListener(observer.next, (emitValue) => {
+            emitValue(accounts.getDocument(userId));
+            return accounts.subscribe((id) => id === userId && emitValue(accounts.getDocument(id)));
+          }),
+        updateAccount: (userId, changes) =>
+          sendRequest('updateAccount', changes, () => accounts.updateDocument(userId, changes)),
+      },
+      auth: {
+        // A fake custom token is the user id.
+        signIn: (customToken) =>
+          sendRequest('signIn', customToken, () => void (connection.userId = customToken)),
+        signOut: async () => void (connection.userId = null),
+        subscribeToUserId: (listener) =>
+          openListener(
+            () => listener(connection.userId),
+            (emitValue) => {
+              emitValue(null);
+              return () => {};
+            },
+          ),
+      },
+      categories: {
+        fetchCategories: () => sendRequest('fetchCategories', null, () => BUNDLED_CATEGORIES),
+      },
+      chat: chat.createApi(connection),
+    };
+  }
+
+  return { ...core, callables, chat, createBackend };
+}

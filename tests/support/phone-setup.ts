@@ -1,0 +1,12 @@
+import 'react-native-gesture-handler/jestSetup';
+import 'react-native-unistyles/mocks';
+import '../../unistyles';
+
+import { configure } from '@testing-library/react-native';
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+
+configure({ asyncUtilTimeout: 10_000 });
