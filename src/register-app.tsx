@@ -3,6 +3,7 @@ import 'intl-pluralrules';
 
 import { registerRootComponent } from 'expo';
 import * as SplashScreen from 'expo-splash-screen';
+import type { ReactNode } from 'react';
 
 import { createBackend } from '@/lib/backend/backend';
 import type { AppServices } from '@/platform/services';
@@ -10,9 +11,14 @@ import { createApplication } from '@/state/application/application';
 
 import { AppRoot } from './AppRoot';
 
-/** Starts the app on the services that an entry has built. */
-export function registerApp({ firebase, ...device }: AppServices): void {
+/** Starts the app on the services that an entry has built. `overlay` renders above every screen. */
+export function registerApp({ firebase, ...device }: AppServices, overlay?: ReactNode): void {
   void SplashScreen.preventAutoHideAsync();
   const application = createApplication(device, createBackend(firebase, device.crashReporter));
-  registerRootComponent(() => <AppRoot application={application} />);
+  registerRootComponent(() => (
+    <>
+      <AppRoot application={application} />
+      {overlay}
+    </>
+  ));
 }

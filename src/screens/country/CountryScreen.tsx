@@ -1,5 +1,4 @@
 import type { Region } from '@domain/phone';
-import { LegendList } from '@legendapp/list/react-native';
 import { useValue } from '@legendapp/state/react';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,10 +8,11 @@ import { EmptyView } from '@/components/feedback/EmptyView';
 import { navigateBack } from '@/components/layout/navigate-back';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
+import { AppList } from '@/components/ui/AppList';
 import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
 import { SearchField } from '@/components/ui/SearchField';
-import { FILL_STYLE, SCREEN_MARGIN } from '@/constants/layout';
+import { SCREEN_MARGIN } from '@/constants/layout';
 import { getFlagEmoji, searchCountries } from '@/i18n/countries';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useApplication } from '@/state/application/application.context';
@@ -47,7 +47,7 @@ export function CountryScreen(): ReactNode {
           message={t('auth.noCountryMessage')}
         />
       ) : (
-        <LegendList
+        <AppList
           data={countries}
           dataKey={query}
           keyExtractor={({ region }) => region}
@@ -66,9 +66,6 @@ export function CountryScreen(): ReactNode {
           )}
           estimatedItemSize={52}
           recycleItems
-          keyboardDismissMode="on-drag"
-          keyboardShouldPersistTaps="handled"
-          style={FILL_STYLE}
           contentContainerStyle={LIST_CONTENT_STYLE}
         />
       )}

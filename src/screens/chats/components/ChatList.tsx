@@ -1,4 +1,3 @@
-import { LegendList } from '@legendapp/list/react-native';
 import { useValue } from '@legendapp/state/react';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -7,15 +6,10 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { EmptyView } from '@/components/feedback/EmptyView';
 import { ListSkeleton } from '@/components/feedback/Skeleton';
+import { AppList } from '@/components/ui/AppList';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import {
-  createBrandCorners,
-  FILL_STYLE,
-  FLOATING_SHADOW,
-  RADII,
-  SCREEN_MARGIN,
-} from '@/constants/layout';
+import { createBrandCorners, FLOATING_SHADOW, RADII, SCREEN_MARGIN } from '@/constants/layout';
 import { useSession } from '@/state/session/session.context';
 
 import { CHAT_AVATAR_SIZE, ChatRow } from './ChatRow';
@@ -52,14 +46,13 @@ export function ChatList(): ReactNode {
   }
   return (
     <>
-      <LegendList
+      <AppList
         data={conversationIds}
         keyExtractor={(conversationId) => conversationId}
         renderItem={({ item }) => <ChatRow conversationId={item} />}
         estimatedItemSize={76}
         recycleItems
         onEndReached={chats.loadMore}
-        style={FILL_STYLE}
         contentContainerStyle={LIST_CONTENT_STYLE}
       />
       <Touchable

@@ -1,4 +1,4 @@
-import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import type { LegendListRef } from '@legendapp/list/react-native';
 import { useValue } from '@legendapp/state/react';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,8 +6,8 @@ import { type NativeScrollEvent, type NativeSyntheticEvent, View } from 'react-n
 import { StyleSheet } from 'react-native-unistyles';
 
 import { EmptyView } from '@/components/feedback/EmptyView';
+import { AppList } from '@/components/ui/AppList';
 import { IconButton } from '@/components/ui/IconButton';
-import { FILL_STYLE } from '@/constants/layout';
 
 import { useThread } from '../thread.context';
 import { MessageRow } from './MessageRow';
@@ -51,7 +51,7 @@ export function MessageList(): ReactNode {
   }
   return (
     <View role="log" aria-label={t('chat.messages')} style={styles.container}>
-      <LegendList
+      <AppList
         ref={listRef}
         data={messageIds}
         keyExtractor={(messageId) => messageId}
@@ -66,9 +66,6 @@ export function MessageList(): ReactNode {
         maintainVisibleContentPosition
         onScroll={handleScroll}
         onStartReached={() => void loadOlderPage()}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        style={FILL_STYLE}
         contentContainerStyle={LIST_CONTENT_STYLE}
       />
       {isJumpButtonVisible && (

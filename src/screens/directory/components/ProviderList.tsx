@@ -1,5 +1,4 @@
 import type { ProviderSummary } from '@domain/directory';
-import { LegendList } from '@legendapp/list/react-native';
 import { useValue } from '@legendapp/state/react';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -9,9 +8,10 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { PROVIDER_TILE_SIZE, ProviderRow } from '@/components/directory/ProviderRow';
 import { ListSkeleton } from '@/components/feedback/Skeleton';
+import { AppList } from '@/components/ui/AppList';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
-import { FILL_STYLE, RADII, SCREEN_MARGIN } from '@/constants/layout';
+import { RADII, SCREEN_MARGIN } from '@/constants/layout';
 import { useAction } from '@/screens/shared/useAction';
 import { useSession } from '@/state/session/session.context';
 
@@ -25,7 +25,7 @@ export function ProviderList(): ReactNode {
   });
 
   return (
-    <LegendList
+    <AppList
       data={providers}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <ResultRow provider={item} />}
@@ -35,7 +35,6 @@ export function ProviderList(): ReactNode {
       onEndReached={() => void directory.loadNextPage()}
       refreshing={refreshAction.isRunning}
       onRefresh={refreshAction.run}
-      style={FILL_STYLE}
     />
   );
 }
