@@ -5,6 +5,7 @@ import { contactsCallables } from './contacts';
 import { conversationCallables } from './conversation';
 import { directoryCallables } from './directory';
 import { providerCallables } from './provider';
+import { safetyCallables } from './safety';
 
 /** The contract of every callable function, by its deployed name. */
 export const callables = {
@@ -13,6 +14,7 @@ export const callables = {
   ...conversationCallables,
   ...directoryCallables,
   ...providerCallables,
+  ...safetyCallables,
 };
 
 type Callables = typeof callables;

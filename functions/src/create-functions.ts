@@ -6,6 +6,7 @@ import { createChatFunctions } from './chat/chat.functions';
 import { createContactsFunctions } from './contacts/contacts.functions';
 import { createDirectoryFunctions } from './directory/directory.functions';
 import { createProviderFunctions } from './provider/provider.functions';
+import { createSafetyFunctions } from './safety/safety.functions';
 import type { BackendContext, BackendOptions, FunctionGroup } from './shared/context';
 
 /** Defines every function of the backend. The entry initializes the Admin SDK first. */
@@ -22,5 +23,6 @@ export function createFunctions(options: BackendOptions): FunctionGroup {
     ...createContactsFunctions(context),
     ...createDirectoryFunctions(context),
     ...createProviderFunctions(context),
+    ...createSafetyFunctions(context),
   };
 }

@@ -8,4 +8,5 @@ export * from './errors';
 export * from './message-status';
 export * from './profile';
 export * from './provider';
+export * from './safety';
 export * from './settings';

@@ -7,6 +7,7 @@ import { type AccountApi, createAccountApi } from '../account/account.api';
 import { type AuthApi, createAuthApi } from '../auth/auth.api';
 import { type ChatApi, createChatApi } from '../chat/chat.api';
 import { type CategoriesApi, createCategoriesApi } from '../directory/categories.api';
+import { type BlocksApi, createBlocksApi } from '../safety/blocks.api';
 import { type CallFunction, createCallFunction } from './callable.api';
 
 /** Every operation that the app performs on Firebase. Expected failures reject with AppError. */
@@ -16,6 +17,7 @@ export interface Backend {
   reconnect: () => Promise<void>;
   account: AccountApi;
   auth: AuthApi;
+  blocks: BlocksApi;
   categories: CategoriesApi;
   chat: ChatApi;
 }
@@ -32,6 +34,7 @@ export function createBackend(
     },
     account: createAccountApi(firestore),
     auth: createAuthApi(auth),
+    blocks: createBlocksApi(firestore, crashReporter),
     categories: createCategoriesApi(firestore, crashReporter),
     chat: createChatApi(firestore, crashReporter),
   };

@@ -6,6 +6,8 @@ import { sql, toSqlList } from '../database/sql';
 import type { ChatDatabase } from './chat-database';
 import { MESSAGE_JSON } from './message.repository';
 
+const PEER_ID = sql`membership ->> '$.peer.userId'`;
+
 export type LastMessage = Omit<Message, 'id' | 'conversationId'>;
 
 /** A membership combined with what this device knows and the server may not know yet. */
@@ -27,8 +29,8 @@ export interface ConversationRepository {
   insertMembership: (membership: Membership) => Promise<void>;
   getConversations: (conversationIds: string[]) => Promise<Conversation[]>;
   /** Lists conversations that have a message, most recent first. */
-  listRecentIds: (maxCount: number) => Promise<string[]>;
-  countUnreadConversations: () => Promise<number>;
+  listRecentIds: (maxCount: number, excludedPeerIds: string[]) => Promise<string[]>;
+  countUnreadConversations: (excludedPeerIds: string[]) => Promise<number>;
   markRead: (conversationId: string) => Promise<void>;
   /** Lists the watermarks that are ahead of the server's. */
   listPendingReceipts: () => Promise<PendingReceipt[]>;
@@ -83,17 +85,18 @@ export function createConversationRepository(database: ChatDatabase): Conversati
       return rows.map(toConversation);
     },
 
-    async listRecentIds(maxCount) {
+    async listRecentIds(maxCount, excludedPeerIds) {
       const rows = await database.query<{ id: string }>(sql`
-        SELECT id FROM conversations WHERE activity_at > 0
+        SELECT id FROM conversations
+        WHERE activity_at > 0 AND ${PEER_ID} NOT IN ${toSqlList(excludedPeerIds)}
         ORDER BY activity_at DESC, id DESC LIMIT ${maxCount}`);
       return rows.map(({ id }) => id);
     },
 
-    async countUnreadConversations() {
-      const [row] = await database.query<{ count: number }>(
-        sql`SELECT COUNT(*) AS count FROM conversations WHERE unread_count > 0`,
-      );
+    async countUnreadConversations(excludedPeerIds) {
+      const [row] = await database.query<{ count: number }>(sql`
+        SELECT COUNT(*) AS count FROM conversations
+        WHERE unread_count > 0 AND ${PEER_ID} NOT IN ${toSqlList(excludedPeerIds)}`);
       return row?.count ?? 0;
     },
 

@@ -10,6 +10,7 @@ import {
 import type { SessionScope } from '@/lib/session/session-scope';
 import { createWorker } from '@/lib/tasks/worker';
 
+import type { BlocksStore } from '../safety/blocks.store';
 import { createRecordCache } from '../shared/record-cache';
 
 const CHATS_PAGE_SIZE = 30;
@@ -29,8 +30,12 @@ export interface ChatsStore {
   openConversation: (target: ConversationTarget) => Promise<string>;
 }
 
-/** Holds the most recent conversations of SQLite, and follows their changes. */
-export function createChatsStore({ userId, tasks }: SessionScope, client: ChatClient): ChatsStore {
+/** Holds the most recent conversations of SQLite, except those with blocked users. */
+export function createChatsStore(
+  { userId, tasks }: SessionScope,
+  client: ChatClient,
+  blocks: BlocksStore,
+): ChatsStore {
   const { conversations } = client;
   const state$ = observable<ChatsState>({
     hasSynced: false,
@@ -46,8 +51,9 @@ export function createChatsStore({ userId, tasks }: SessionScope, client: ChatCl
 
   const scheduleRefresh = createWorker(tasks, async () => {
     const hadSyncedBeforeQuery = hasSynced;
-    const conversationIds = await conversations.listRecentIds(windowSize);
-    const unreadConversationCount = await conversations.countUnreadConversations();
+    const blockedUserIds = blocks.listBlockedUserIds();
+    const conversationIds = await conversations.listRecentIds(windowSize, blockedUserIds);
+    const unreadConversationCount = await conversations.countUnreadConversations(blockedUserIds);
     const publishRecords = await cache.loadRecords(conversationIds);
     batch(() => {
       publishRecords();
@@ -82,6 +88,7 @@ export function createChatsStore({ userId, tasks }: SessionScope, client: ChatCl
       scheduleRefresh();
     }),
   );
+  tasks.onDispose(blocks.subscribe(scheduleRefresh));
   tasks.run(async () => {
     await client.initialSync;
     hasSynced = true;

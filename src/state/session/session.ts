@@ -19,6 +19,8 @@ import { type CategoriesStore, createCategoriesStore } from '../directory/catego
 import { createDirectoryStore, type DirectoryStore } from '../directory/directory.store';
 import { createLocationStore, type LocationStore } from '../location/location.store';
 import type { PreferencesStore } from '../preferences/preferences.store';
+import { type BlocksStore, createBlocksStore } from '../safety/blocks.store';
+import { createReportsStore, type ReportsStore } from '../safety/reports.store';
 
 export interface SignedInUser {
   userId: string;
@@ -30,12 +32,14 @@ export interface SignedInUser {
 export interface Session {
   userId: string;
   account: AccountStore;
+  blocks: BlocksStore;
   categories: CategoriesStore;
   chats: ChatsStore;
   contacts: ContactsStore;
   directory: DirectoryStore;
   drafts: DraftsStore;
   location: LocationStore;
+  reports: ReportsStore;
   createThread: (conversationId: string) => ThreadStore;
   /** Stops all background work and closes the database. */
   close: () => Promise<void>;
@@ -61,24 +65,27 @@ export async function createSession(options: SessionOptions): Promise<Session> {
   const tasks = createTaskScope(device.crashReporter);
   const scope: SessionScope = { userId, backend, device, database, userStorage, tasks };
 
+  const blocks = createBlocksStore(scope);
   const account = createAccountStore(scope, {
     initialAccount: user.account,
     preferences,
     onRevoked,
   });
   const chatClient = startChatClient(scope);
-  const chats = createChatsStore(scope, chatClient);
+  const chats = createChatsStore(scope, chatClient, blocks);
   const location = createLocationStore(scope, deviceStatus);
 
   return {
     userId,
     account,
+    blocks,
     categories: createCategoriesStore(scope),
     chats,
     contacts: createContactsStore(scope),
     directory: createDirectoryStore(scope, { location, deviceStatus }),
     drafts: createDraftsStore(scope),
     location,
+    reports: createReportsStore(scope),
     createThread: (conversationId) => createThreadStore(scope, chatClient, conversationId),
     async close() {
       tasks.dispose();

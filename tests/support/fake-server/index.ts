@@ -3,6 +3,7 @@ import { AppError } from '@domain/errors';
 
 import type { Backend } from '@/lib/backend/backend';
 
+import { createFakeBlocksService } from './blocks';
 import { createFakeChatService } from './chat';
 import type { FakeConnection } from './connection';
 import { createFakeServerCore } from './core';
@@ -13,6 +14,7 @@ export type FakeServer = ReturnType<typeof createFakeServer>;
 export function createFakeServer() {
   const core = createFakeServerCore();
   const { accounts } = core;
+  const blocks = createFakeBlocksService();
   const chat = createFakeChatService(core);
 
   /** Handlers of `(input, userId)` by callable name. A callable without one is "unavailable". */
@@ -54,6 +56,7 @@ export function createFakeServer() {
             },
           ),
       },
+      blocks: blocks.createApi(connection),
       categories: {
         fetchCategories: () => sendRequest('fetchCategories', null, () => BUNDLED_CATEGORIES),
       },
@@ -61,5 +64,5 @@ export function createFakeServer() {
     };
   }
 
-  return { ...core, callables, chat, createBackend };
+  return { ...core, blocks, callables, chat, createBackend };
 }

@@ -1,0 +1,86 @@
+import type { CallableOutput, ParsedCallableInput } from '@domain/callables';
+import { AppError } from '@domain/errors';
+import { serverMessageSchema } from '@domain/message';
+import { REPORTED_MESSAGE_COUNT, type ReportTarget } from '@domain/safety';
+import { DAY_MS } from '@domain/time';
+import { type Firestore, Timestamp } from 'firebase-admin/firestore';
+
+import { getMembershipRef } from '../chat/membership-ref';
+import { getListing } from '../directory/listings';
+import type { Caller } from '../shared/callable';
+import type { BackendContext } from '../shared/context';
+
+const REPORT_RETENTION_MS = 90 * DAY_MS;
+
+/** Stores a report with the reported text. A repeated report replaces the caller's earlier one. */
+export async function reportAbuse(
+  { firestore, getNowMs }: BackendContext,
+  { target, reason }: ParsedCallableInput<'reportAbuse'>,
+  { userId: reporterId }: Caller,
+): Promise<CallableOutput<'reportAbuse'>> {
+  if (target.userId === reporterId) {
+    throw new AppError('invalid-input', "target.userId is the caller's user id");
+  }
+  const excerpts = await listExcerpts(firestore, reporterId, target);
+  const nowMs = getNowMs();
+  const targetId = target.kind === 'user' ? target.conversationId : target.userId;
+  await firestore.doc(`abuseReports/${reporterId}_${target.kind}_${targetId}`).set({
+    reporterId,
+    target,
+    reason,
+    excerpts,
+    createdAt: Timestamp.fromMillis(nowMs),
+    expiresAt: Timestamp.fromMillis(nowMs + REPORT_RETENTION_MS),
+  });
+  return {};
+}
+
+/** The server copies the text, so that the reporter cannot forge it and the author cannot edit it. */
+function listExcerpts(
+  firestore: Firestore,
+  reporterId: string,
+  target: ReportTarget,
+): Promise<string[]> {
+  switch (target.kind) {
+    case 'user':
+      return listMessageExcerpts(firestore, reporterId, target);
+    case 'provider':
+      return listListingExcerpts(firestore, target.userId);
+  }
+}
+
+async function listMessageExcerpts(
+  firestore: Firestore,
+  reporterId: string,
+  { userId, conversationId }: Extract<ReportTarget, { kind: 'user' }>,
+): Promise<string[]> {
+  const membership = await getMembershipRef(firestore, conversationId, reporterId).get();
+  if (membership.get('peer.userId') !== userId) {
+    throw new AppError(
+      'not-found',
+      `The caller has no conversation ${conversationId} with ${userId}`,
+    );
+  }
+  const { docs } = await firestore
+    .collection('messages')
+    .where('conversationId', '==', conversationId)
+    .where('senderId', '==', userId)
+    .orderBy('createdAt', 'desc')
+    .limit(REPORTED_MESSAGE_COUNT)
+    .get();
+  return docs.reverse().map((document) => {
+    const { id, content } = serverMessageSchema.parse({ ...document.data(), id: document.id });
+    return content.kind === 'text' ? content.body : `[${content.kind} ${id}] ${content.body}`;
+  });
+}
+
+async function listListingExcerpts(firestore: Firestore, providerId: string): Promise<string[]> {
+  const listing = await getListing(firestore, providerId);
+  if (listing === null) throw new AppError('not-found', `providerId ${providerId} has no listing`);
+  const items = [...listing.offerings, ...listing.promotions];
+  return [
+    listing.name,
+    listing.description,
+    ...items.map(({ title, detail }) => `${title}: ${detail}`),
+  ];
+}

@@ -1,0 +1,103 @@
+import { defineTranslations } from '../define-translations';
+
+export const safety = defineTranslations({
+  en: {
+    block: 'Block',
+    blockTitle: 'Block {{name}}?',
+    blockMessage:
+      'They won’t be able to message or call you, and you won’t see them in Chats, Contacts or the Directory. We won’t tell them.',
+    userBlocked: '{{name}} is blocked.',
+    unblock: 'Unblock',
+    unblockTitle: 'Unblock {{name}}?',
+    unblockMessage: 'They will be able to message and call you again.',
+    userUnblocked: '{{name}} is unblocked.',
+    report: 'Report',
+    reasonTitle: 'What’s the problem?',
+    spamReason: 'Spam',
+    scamReason: 'Scam or fraud',
+    harassmentReason: 'Harassment or threats',
+    inappropriateReason: 'Offensive or illegal content',
+    otherReason: 'Something else',
+    reportTitle: 'Report {{name}}?',
+    userReportMessage:
+      'Their last {{messageCount}} messages in this chat go to Dekat for review. We won’t tell them who reported.',
+    providerReportMessage:
+      'This profile goes to Dekat for review. We won’t tell the owner who reported it.',
+    sendReport: 'Send report',
+    reportSent: 'Report sent. Thank you.',
+  },
+  ms: {
+    block: 'Sekat',
+    blockTitle: 'Sekat {{name}}?',
+    blockMessage:
+      'Mereka tidak akan dapat menghantar mesej atau menelefon anda, dan anda tidak akan melihat mereka dalam Sembang, Kenalan atau Direktori. Kami tidak akan memberitahu mereka.',
+    userBlocked: '{{name}} telah disekat.',
+    unblock: 'Nyahsekat',
+    unblockTitle: 'Nyahsekat {{name}}?',
+    unblockMessage: 'Mereka akan dapat menghantar mesej dan menelefon anda semula.',
+    userUnblocked: '{{name}} telah dinyahsekat.',
+    report: 'Laporkan',
+    reasonTitle: 'Apakah masalahnya?',
+    spamReason: 'Spam',
+    scamReason: 'Penipuan',
+    harassmentReason: 'Gangguan atau ugutan',
+    inappropriateReason: 'Kandungan jelik atau haram',
+    otherReason: 'Perkara lain',
+    reportTitle: 'Laporkan {{name}}?',
+    userReportMessage:
+      '{{messageCount}} mesej terakhir mereka dalam sembang ini akan dihantar kepada Dekat untuk disemak. Kami tidak akan memberitahu siapa yang melapor.',
+    providerReportMessage:
+      'Profil ini akan dihantar kepada Dekat untuk disemak. Kami tidak akan memberitahu pemiliknya siapa yang melapor.',
+    sendReport: 'Hantar laporan',
+    reportSent: 'Laporan dihantar. Terima kasih.',
+  },
+  zh: {
+    block: '屏蔽',
+    blockTitle: '屏蔽{{name}}？',
+    blockMessage:
+      '对方将无法给你发消息或打电话，也不会再出现在聊天、联系人和附近服务中。我们不会通知对方。',
+    userBlocked: '已屏蔽{{name}}。',
+    unblock: '解除屏蔽',
+    unblockTitle: '解除对{{name}}的屏蔽？',
+    unblockMessage: '对方将可以再次给你发消息和打电话。',
+    userUnblocked: '已解除对{{name}}的屏蔽。',
+    report: '举报',
+    reasonTitle: '举报原因',
+    spamReason: '垃圾信息',
+    scamReason: '诈骗',
+    harassmentReason: '骚扰或威胁',
+    inappropriateReason: '冒犯或违法内容',
+    otherReason: '其他原因',
+    reportTitle: '举报{{name}}？',
+    userReportMessage:
+      '对方在此聊天中的最近 {{messageCount}} 条消息将提交给 Dekat 审核。我们不会透露举报人。',
+    providerReportMessage: '此商家资料将提交给 Dekat 审核。我们不会透露举报人。',
+    sendReport: '提交举报',
+    reportSent: '举报已提交，谢谢。',
+  },
+  id: {
+    block: 'Blokir',
+    blockTitle: 'Blokir {{name}}?',
+    blockMessage:
+      'Mereka tidak akan bisa mengirim pesan atau menelepon Anda, dan tidak akan muncul di Chat, Kontak, atau Direktori. Kami tidak akan memberi tahu mereka.',
+    userBlocked: '{{name}} diblokir.',
+    unblock: 'Buka blokir',
+    unblockTitle: 'Buka blokir {{name}}?',
+    unblockMessage: 'Mereka akan bisa mengirim pesan dan menelepon Anda lagi.',
+    userUnblocked: 'Blokir {{name}} dibuka.',
+    report: 'Laporkan',
+    reasonTitle: 'Apa masalahnya?',
+    spamReason: 'Spam',
+    scamReason: 'Penipuan',
+    harassmentReason: 'Pelecehan atau ancaman',
+    inappropriateReason: 'Konten menyinggung atau ilegal',
+    otherReason: 'Hal lain',
+    reportTitle: 'Laporkan {{name}}?',
+    userReportMessage:
+      '{{messageCount}} pesan terakhir mereka di chat ini dikirim ke Dekat untuk ditinjau. Kami tidak akan memberi tahu siapa yang melapor.',
+    providerReportMessage:
+      'Profil ini dikirim ke Dekat untuk ditinjau. Kami tidak akan memberi tahu pemiliknya siapa yang melapor.',
+    sendReport: 'Kirim laporan',
+    reportSent: 'Laporan terkirim. Terima kasih.',
+  },
+});

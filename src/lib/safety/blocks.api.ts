@@ -1,0 +1,47 @@
+import { type BlockedUser, blockedUserSchema } from '@domain/safety';
+import {
+  collection,
+  type CollectionReference,
+  doc,
+  type Firestore,
+  onSnapshot,
+  serverTimestamp,
+} from 'firebase/firestore';
+
+import type { CrashReporter } from '@/platform/crash-reporter/crash-reporter';
+import type { Unsubscribe } from '@/platform/subscription';
+
+import { commitWrites, parseDocuments } from '../backend/firestore.api';
+import type { Observer } from '../backend/listener';
+
+export interface BlocksApi {
+  /** Emits the complete list of the users that `userId` has blocked. */
+  subscribeToBlocks: (userId: string, observer: Observer<BlockedUser[]>) => Unsubscribe;
+  createBlock: (userId: string, blockedUser: BlockedUser) => Promise<void>;
+  deleteBlock: (userId: string, blockedUserId: string) => Promise<void>;
+}
+
+export function createBlocksApi(firestore: Firestore, crashReporter: CrashReporter): BlocksApi {
+  const getBlocksRef = (userId: string): CollectionReference =>
+    collection(firestore, 'users', userId, 'blockedUsers');
+
+  return {
+    subscribeToBlocks: (userId, observer) =>
+      onSnapshot(
+        getBlocksRef(userId),
+        { includeMetadataChanges: true },
+        (snapshot) => {
+          // While offline, the SDK's empty cache reports that there are no blocks.
+          if (snapshot.metadata.fromCache) return;
+          observer.next(parseDocuments(snapshot.docs, blockedUserSchema, crashReporter));
+        },
+        observer.error,
+      ),
+    createBlock: (userId, { id, displayName }) =>
+      commitWrites(firestore, (writes) =>
+        writes.set(doc(getBlocksRef(userId), id), { displayName, createdAt: serverTimestamp() }),
+      ),
+    deleteBlock: (userId, blockedUserId) =>
+      commitWrites(firestore, (writes) => writes.delete(doc(getBlocksRef(userId), blockedUserId))),
+  };
+}

@@ -1,0 +1,55 @@
+import type { BlockedUser } from '@domain/safety';
+
+import { startListener } from '@/lib/backend/listener';
+import type { SessionScope } from '@/lib/session/session-scope';
+import type { Unsubscribe } from '@/platform/subscription';
+
+import { createPersistedObservable } from '../shared/persisted-observable';
+
+/** The users that the signed-in user has blocked. The getters are observable and work offline. */
+export interface BlocksStore {
+  /** Returns null until this device has received the list for the first time. */
+  listBlockedUsers: () => BlockedUser[] | null;
+  listBlockedUserIds: () => string[];
+  isBlocked: (userId: string) => boolean;
+  /** Resolves when the server enforces the block, so it rejects while offline. */
+  blockUser: (user: BlockedUser) => Promise<void>;
+  unblockUser: (userId: string) => Promise<void>;
+  subscribe: (listener: () => void) => Unsubscribe;
+}
+
+export function createBlocksStore({
+  userId: ownerId,
+  backend,
+  userStorage,
+  tasks,
+}: SessionScope): BlocksStore {
+  const blockedUsers$ = createPersistedObservable<BlockedUser[] | null>(
+    userStorage,
+    'blockedUsers',
+    null,
+  );
+  const listBlockedUserIds = (): string[] => blockedUsers$.get()?.map(({ id }) => id) ?? [];
+  const listOtherUsers = (userId: string): BlockedUser[] =>
+    blockedUsers$.peek()?.filter(({ id }) => id !== userId) ?? [];
+
+  startListener<BlockedUser[]>(tasks, {
+    prepare: () => (observer) => backend.blocks.subscribeToBlocks(ownerId, observer),
+    handleValue: (blockedUsers) => blockedUsers$.set(blockedUsers),
+  });
+
+  return {
+    listBlockedUsers: () => blockedUsers$.get(),
+    listBlockedUserIds,
+    isBlocked: (userId) => listBlockedUserIds().includes(userId),
+    async blockUser(user) {
+      await backend.blocks.createBlock(ownerId, user);
+      blockedUsers$.set([...listOtherUsers(user.id), user]);
+    },
+    async unblockUser(userId) {
+      await backend.blocks.deleteBlock(ownerId, userId);
+      blockedUsers$.set(listOtherUsers(userId));
+    },
+    subscribe: (listener) => blockedUsers$.onChange(listener),
+  };
+}

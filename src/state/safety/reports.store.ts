@@ -1,0 +1,15 @@
+import type { ReportReason, ReportTarget } from '@domain/safety';
+
+import type { SessionScope } from '@/lib/session/session-scope';
+
+export interface ReportsStore {
+  sendReport: (target: ReportTarget, reason: ReportReason) => Promise<void>;
+}
+
+export function createReportsStore({ backend }: SessionScope): ReportsStore {
+  return {
+    async sendReport(target, reason) {
+      await backend.callFunction('reportAbuse', { target, reason });
+    },
+  };
+}
