@@ -62,6 +62,13 @@ const config: ExpoConfig = {
       },
     ],
     [
+      'react-native-maps',
+      {
+        androidGoogleMapsApiKey: readVariable('GOOGLE_MAPS_ANDROID_API_KEY'),
+        iosGoogleMapsApiKey: readVariable('GOOGLE_MAPS_IOS_API_KEY'),
+      },
+    ],
+    [
       'expo-splash-screen',
       {
         image: './assets/splash-icon.png',

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { categoryIdSchema } from './category';
 import { coordinatesSchema } from './geo';
+import { MAX_PLACE_QUERY_LENGTH, placeSchema } from './place';
 import { publishableProviderSchema } from './provider';
 import { userIdSchema } from './schemas';
 
@@ -11,6 +12,9 @@ export type SearchRadiusKm = z.infer<typeof searchRadiusSchema>;
 
 export const DEFAULT_SEARCH_RADIUS_KM: SearchRadiusKm = 5;
 export const SEARCH_PAGE_SIZE = 20;
+
+/** The pause in typing after which a search is sent. */
+export const SEARCH_DEBOUNCE_MS = 300;
 
 /** The public snapshot of a published profile. `id` is the owner's user id. */
 export const providerListingSchema = publishableProviderSchema.extend({
@@ -59,5 +63,13 @@ export const directoryCallables = {
   getProvider: {
     input: z.strictObject({ providerId: userIdSchema }),
     output: providerListingSchema,
+  },
+  places: {
+    input: z.strictObject({
+      /** The start of an area's name, or an address that contains the name. */
+      text: z.string().max(MAX_PLACE_QUERY_LENGTH),
+      origin: coordinatesSchema.nullable().default(null),
+    }),
+    output: z.object({ places: z.array(placeSchema) }),
   },
 };

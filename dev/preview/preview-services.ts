@@ -9,6 +9,7 @@ import { createConnectivity } from './stand-ins/connectivity';
 import { databaseFiles } from './stand-ins/database';
 import { createFirebaseClient } from './stand-ins/firebase';
 import { location } from './stand-ins/location';
+import { map } from './stand-ins/map/map';
 import { storage } from './stand-ins/storage';
 
 export function createPreviewServices(): AppServices {
@@ -23,6 +24,7 @@ export function createPreviewServices(): AppServices {
     // The region matches the stand-in's location.
     locale: { ...readDeviceLocale(), regionCode: 'MY' },
     location,
+    map,
     storage,
   };
 }

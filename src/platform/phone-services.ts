@@ -8,6 +8,7 @@ import { createEncryptedStorage } from './key-value/key-value.adapter';
 import { lifecycle } from './lifecycle/lifecycle.adapter';
 import { readDeviceLocale } from './locale/locale.adapter';
 import { location } from './location/location.adapter';
+import { map } from './map/map.adapter';
 import type { AppServices, ExternalLinks } from './services';
 import { loadStorageKeys } from './storage-keys/storage-keys.adapter';
 
@@ -29,6 +30,7 @@ export function createPhoneServices(config: PhoneConfig): AppServices {
     links: config.links,
     locale: readDeviceLocale(),
     location,
+    map,
     storage,
   };
 }

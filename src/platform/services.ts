@@ -7,6 +7,7 @@ import type { KeyValueStorage } from './key-value/key-value';
 import type { AppLifecycle } from './lifecycle/lifecycle';
 import type { DeviceLocale } from './locale/locale';
 import type { LocationService } from './location/location';
+import type { MapService } from './map/map';
 
 export interface ExternalLinks {
   termsUrl: string;
@@ -23,6 +24,7 @@ export interface DeviceServices {
   links: ExternalLinks;
   locale: DeviceLocale;
   location: LocationService;
+  map: MapService;
   storage: KeyValueStorage;
 }
 

@@ -6,6 +6,7 @@ export * from './contacts';
 export * from './directory';
 export * from './errors';
 export * from './message-status';
+export * from './places';
 export * from './profile';
 export * from './provider';
 export * from './safety';

@@ -15,12 +15,17 @@ import type { SessionScope } from '@/lib/session/session-scope';
 import type { DeviceStatusStore } from '../application/device-status.store';
 import type { LocationStore } from '../location/location.store';
 
+/** `label` is null for a point that was chosen on the map. */
+export type ChosenPlace = Coordinates & { label: string | null };
+
 export interface DirectoryFilters {
+  /** Null selects the user's position. */
+  place: ChosenPlace | null;
   categoryId: string | null;
   radiusKm: SearchRadiusKm;
 }
 
-type SearchQuery = DirectoryFilters & { center: Coordinates };
+type SearchQuery = Omit<DirectoryFilters, 'place'> & { center: Coordinates };
 
 export interface DirectoryResults {
   /** The state of the latest request, for the first page or a later one. */
@@ -61,16 +66,19 @@ export function createDirectoryStore(
   { location, deviceStatus }: DirectoryDependencies,
 ): DirectoryStore {
   const filters$ = observable<DirectoryFilters>({
+    place: null,
     categoryId: null,
     radiusKm: DEFAULT_SEARCH_RADIUS_KM,
   });
   const results$ = observable(createEmptyResults());
-  const getCenter = (): Coordinates | null => location.state$.position.get();
+  const getCenter = (): Coordinates | null =>
+    filters$.place.get() ?? location.state$.position.get();
   let latestRequestId = 0;
 
   function getQuery(): SearchQuery | null {
     const center = getCenter();
-    return center && { ...filters$.get(), center };
+    const { categoryId, radiusKm } = filters$.get();
+    return center && { categoryId, radiusKm, center };
   }
 
   async function loadPage(query: SearchQuery | null, cursor: SearchCursor | null): Promise<void> {

@@ -26,6 +26,7 @@ export function createLocationStore(
 ): LocationStore {
   const { location } = device;
   const state$ = observable<LocationState>({ status: 'idle', position: null });
+  let latestRefresh = Promise.resolve();
 
   async function readLocation(): Promise<LocationState> {
     if (!(await location.requestPermission())) return { status: 'denied', position: null };
@@ -35,8 +36,7 @@ export function createLocationStore(
     return { status: position ? 'ready' : 'unavailable', position };
   }
 
-  async function refreshPosition(): Promise<void> {
-    if (state$.status.peek() === 'locating') return;
+  async function updateState(): Promise<void> {
     state$.status.set('locating');
     try {
       state$.set(await readLocation());
@@ -44,6 +44,11 @@ export function createLocationStore(
       tasks.reportError(error);
       state$.set({ status: 'unavailable', position: null });
     }
+  }
+
+  function refreshPosition(): Promise<void> {
+    if (state$.status.peek() !== 'locating') latestRefresh = updateState();
+    return latestRefresh;
   }
 
   /** The user may have changed the permission or turned location on in the system settings. */

@@ -17,6 +17,7 @@ import { createThreadStore, type ThreadStore } from '../chat/thread.store';
 import { type ContactsStore, createContactsStore } from '../contacts/contacts.store';
 import { type CategoriesStore, createCategoriesStore } from '../directory/categories.store';
 import { createDirectoryStore, type DirectoryStore } from '../directory/directory.store';
+import { createPlacesStore, type PlacesStore } from '../directory/places.store';
 import { createLocationStore, type LocationStore } from '../location/location.store';
 import type { PreferencesStore } from '../preferences/preferences.store';
 import { type BlocksStore, createBlocksStore } from '../safety/blocks.store';
@@ -40,6 +41,7 @@ export interface Session {
   drafts: DraftsStore;
   location: LocationStore;
   reports: ReportsStore;
+  places: PlacesStore;
   createThread: (conversationId: string) => ThreadStore;
   /** Stops all background work and closes the database. */
   close: () => Promise<void>;
@@ -86,6 +88,7 @@ export async function createSession(options: SessionOptions): Promise<Session> {
     drafts: createDraftsStore(scope),
     location,
     reports: createReportsStore(scope),
+    places: createPlacesStore(scope),
     createThread: (conversationId) => createThreadStore(scope, chatClient, conversationId),
     async close() {
       tasks.dispose();

@@ -2,6 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 
 import { PETALING_JAYA } from '../../../dev/seed/locations';
 import { createFakeDatabaseFiles } from './database-files';
+import { createFakeMap } from './map';
 import { createSwitch } from './switch';
 
 export type FakeDevice = ReturnType<typeof createFakeDevice>;
@@ -58,6 +59,7 @@ export function createFakeDevice() {
       getCurrentPosition: async () => ({ ...PETALING_JAYA }),
       getLastKnownPosition: async () => null,
     },
+    map: createFakeMap(),
     storage: createFakeStorage(),
   };
 }

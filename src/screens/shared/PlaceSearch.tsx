@@ -1,0 +1,115 @@
+import { SEARCH_DEBOUNCE_MS } from '@domain/directory';
+import type { Coordinates } from '@domain/geo';
+import { MAX_PLACE_QUERY_LENGTH, type Place } from '@domain/place';
+import { collapseWhitespace } from '@domain/text';
+import { useValue } from '@legendapp/state/react';
+import { differenceBy } from 'es-toolkit/array';
+import { type ReactNode, useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { PLACE_ICON_SIZE, PlaceList } from '@/components/directory/PlaceList';
+import { EmptyView } from '@/components/feedback/EmptyView';
+import { ErrorView } from '@/components/feedback/ErrorView';
+import { ListSkeleton } from '@/components/feedback/Skeleton';
+import { SearchField } from '@/components/ui/SearchField';
+import { RADII, SCREEN_MARGIN } from '@/constants/layout';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useSession } from '@/state/session/session.context';
+
+import { useRequest } from './useRequest';
+
+interface PlaceSearchProps {
+  onSelect: (place: Place) => void;
+  /** Rows above the results, such as "Choose on map". */
+  children?: ReactNode;
+}
+
+/** A search field with the matching places, or the recent and nearby ones. It fills its parent. */
+export function PlaceSearch({ onSelect, children }: PlaceSearchProps): ReactNode {
+  const { t } = useTranslation();
+  const { directory, location, places } = useSession();
+  const [text, setText] = useState('');
+  // The origin is fixed on mount, so that a position update does not reorder the rows.
+  const [origin] = useState<Coordinates | null>(
+    () => location.state$.position.peek() ?? directory.getCenter(),
+  );
+  const query = useDebouncedValue(collapseWhitespace(text), SEARCH_DEBOUNCE_MS);
+  const searchPlaces = useCallback(
+    (placeQuery: string) => places.searchPlaces(placeQuery, origin),
+    [places, origin],
+  );
+  const request = useRequest(searchPlaces, query);
+  const allRecentPlaces = useValue(places.recentPlaces$);
+  const recentPlaces = query === '' ? allRecentPlaces : [];
+  const suggestionsTitle = t(origin ? 'places.nearby' : 'places.popular');
+
+  function selectPlace(place: Place): void {
+    Keyboard.dismiss();
+    places.addRecentPlace(place);
+    onSelect(place);
+  }
+
+  function renderResults(): ReactNode {
+    if (request.status === 'loading') {
+      return <ListSkeleton rowCount={4} avatarSize={PLACE_ICON_SIZE} avatarRadius={RADII.pill} />;
+    }
+    if (request.status === 'error') {
+      return (
+        <ErrorView
+          title={t('places.loadFailedTitle')}
+          errorCode={request.errorCode}
+          onRetry={request.retry}
+        />
+      );
+    }
+    if (request.value.length === 0 && query !== '') {
+      return (
+        <EmptyView
+          icon="map-marker-question-outline"
+          title={t('places.emptyTitle')}
+          message={t('places.emptyMessage')}
+        />
+      );
+    }
+    return (
+      <PlaceList
+        title={query === '' ? suggestionsTitle : t('places.results')}
+        icon="map-marker-outline"
+        places={differenceBy(request.value, recentPlaces, ({ id }) => id)}
+        origin={origin}
+        onSelect={selectPlace}
+      />
+    );
+  }
+
+  return (
+    <>
+      <SearchField
+        placeholder={t('places.searchPlaceholder')}
+        value={text}
+        onChangeText={setText}
+        maxLength={MAX_PLACE_QUERY_LENGTH}
+        style={styles.field}
+      />
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {children}
+        <PlaceList
+          title={t('places.recent')}
+          icon="history"
+          places={recentPlaces}
+          origin={origin}
+          onSelect={selectPlace}
+          onClear={places.clearRecentPlaces}
+        />
+        {renderResults()}
+      </ScrollView>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { marginBottom: 8, marginHorizontal: SCREEN_MARGIN },
+  content: { flexGrow: 1, paddingBottom: 12 },
+});
