@@ -26,6 +26,8 @@ const config: ExpoConfig = {
   ios: { bundleIdentifier: APPLICATION_ID },
   android: {
     package: APPLICATION_ID,
+    // Android needs this file to obtain a push token. The dev entries use a fake token.
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE || undefined,
     // A backup would hold encrypted files without their keys.
     allowBackup: false,
     adaptiveIcon: {
@@ -44,6 +46,17 @@ const config: ExpoConfig = {
     'expo-router',
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-sqlite', { useSQLCipher: true }],
+    [
+      'expo-contacts',
+      {
+        contactsPermission:
+          'Dekat checks which of your contacts use the app. Their names stay on your phone.',
+      },
+    ],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: BRAND_COLOR, defaultChannel: 'message' },
+    ],
     ['expo-localization', { supportedLocales: ['en', 'ms', 'zh-Hans', 'id'] }],
     [
       'expo-font',

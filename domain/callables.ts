@@ -4,6 +4,7 @@ import { authCallables } from './auth';
 import { contactsCallables } from './contacts';
 import { conversationCallables } from './conversation';
 import { directoryCallables } from './directory';
+import { notificationCallables } from './notification';
 import { providerCallables } from './provider';
 import { safetyCallables } from './safety';
 
@@ -13,6 +14,7 @@ export const callables = {
   ...contactsCallables,
   ...conversationCallables,
   ...directoryCallables,
+  ...notificationCallables,
   ...providerCallables,
   ...safetyCallables,
 };

@@ -5,6 +5,7 @@ import cors from 'cors';
 import express from 'express';
 
 import { LOOPBACK_HOST, PORTS } from '../endpoints';
+import { createPushRouter } from './push/push.router';
 import { createSmsRouter } from './sms/sms.router';
 
 export interface FakesOptions {
@@ -17,6 +18,7 @@ export async function startFakesServer(options: FakesOptions): Promise<Server> {
   const server = express()
     .use(cors())
     .get('/health', (_request, response) => response.sendStatus(204))
+    .use('/push', createPushRouter())
     .use('/sms', createSmsRouter(options))
     .listen(PORTS.fakes, LOOPBACK_HOST);
   await once(server, 'listening');

@@ -1,9 +1,10 @@
 import type { BackendOptions } from '../../functions/src/shared/context';
 import { FUNCTIONS_REGION } from '../endpoints';
+import { fakePushSender } from '../fakes/push/push.gateway';
 import { fakeSmsGateway } from '../fakes/sms/sms.gateway';
 
 export const DEV_BACKEND_OPTIONS: BackendOptions = {
   region: FUNCTIONS_REGION,
-  gateways: { sms: fakeSmsGateway },
+  gateways: { push: fakePushSender, sms: fakeSmsGateway },
   secrets: { getCodeHashKey: () => 'development-code-hash-key', bindings: {} },
 };

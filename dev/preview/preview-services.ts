@@ -10,6 +10,7 @@ import { databaseFiles } from './stand-ins/database';
 import { createFirebaseClient } from './stand-ins/firebase';
 import { location } from './stand-ins/location';
 import { map } from './stand-ins/map/map';
+import { createNotifications } from './stand-ins/notifications';
 import { storage } from './stand-ins/storage';
 
 export function createPreviewServices(): AppServices {
@@ -25,6 +26,7 @@ export function createPreviewServices(): AppServices {
     locale: { ...readDeviceLocale(), regionCode: 'MY' },
     location,
     map,
+    notifications: createNotifications(),
     storage,
   };
 }

@@ -5,6 +5,7 @@ import { createAuthFunctions } from './auth/auth.functions';
 import { createChatFunctions } from './chat/chat.functions';
 import { createContactsFunctions } from './contacts/contacts.functions';
 import { createDirectoryFunctions } from './directory/directory.functions';
+import { createNotificationsFunctions } from './notifications/notifications.functions';
 import { createProviderFunctions } from './provider/provider.functions';
 import { createSafetyFunctions } from './safety/safety.functions';
 import type { BackendContext, BackendOptions, FunctionGroup } from './shared/context';
@@ -22,6 +23,7 @@ export function createFunctions(options: BackendOptions): FunctionGroup {
     ...createChatFunctions(context),
     ...createContactsFunctions(context),
     ...createDirectoryFunctions(context),
+    ...createNotificationsFunctions(context),
     ...createProviderFunctions(context),
     ...createSafetyFunctions(context),
   };

@@ -9,6 +9,7 @@ import { lifecycle } from './lifecycle/lifecycle.adapter';
 import { readDeviceLocale } from './locale/locale.adapter';
 import { location } from './location/location.adapter';
 import { map } from './map/map.adapter';
+import { notifications } from './notifications/notifications.adapter';
 import type { AppServices, ExternalLinks } from './services';
 import { loadStorageKeys } from './storage-keys/storage-keys.adapter';
 
@@ -31,6 +32,7 @@ export function createPhoneServices(config: PhoneConfig): AppServices {
     locale: readDeviceLocale(),
     location,
     map,
+    notifications,
     storage,
   };
 }

@@ -8,6 +8,7 @@ import type { AppLifecycle } from './lifecycle/lifecycle';
 import type { DeviceLocale } from './locale/locale';
 import type { LocationService } from './location/location';
 import type { MapService } from './map/map';
+import type { NotificationService } from './notifications/notifications';
 
 export interface ExternalLinks {
   termsUrl: string;
@@ -25,6 +26,7 @@ export interface DeviceServices {
   locale: DeviceLocale;
   location: LocationService;
   map: MapService;
+  notifications: NotificationService;
   storage: KeyValueStorage;
 }
 

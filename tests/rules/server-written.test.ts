@@ -49,6 +49,7 @@ describe.each([
   'providerRatings',
   'rateLimits',
   'reviews',
+  'sentNotifications',
   'verificationCodes',
 ])('%s', (collectionName) => {
   const path = `${collectionName}/owner`;

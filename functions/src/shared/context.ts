@@ -3,9 +3,11 @@ import type { Firestore } from 'firebase-admin/firestore';
 import type { Expression } from 'firebase-functions/params';
 import type { GlobalOptions } from 'firebase-functions/v2';
 
+import type { PushSender } from '../gateways/push.gateway';
 import type { SmsGateway } from '../gateways/sms.gateway';
 
 export interface Gateways {
+  push: PushSender;
   sms: SmsGateway;
 }
 

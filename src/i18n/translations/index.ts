@@ -7,6 +7,7 @@ export * from './directory';
 export * from './errors';
 export * from './message-status';
 export * from './places';
+export * from './notifications';
 export * from './profile';
 export * from './provider';
 export * from './safety';

@@ -6,12 +6,16 @@ import { useApplication } from '@/state/application/application.context';
 import type { ThreadStore } from '@/state/chat/thread.store';
 import { useSession } from '@/state/session/session.context';
 
-/** Follows a conversation while the screen is mounted, and marks it read while it is visible. */
+/**
+ * Follows a conversation while the screen is mounted. While the screen is visible, marks the
+ * conversation read and suppresses its notifications.
+ */
 export function useOpenThread(conversationId: string): ThreadStore {
   const session = useSession();
   const [thread] = useState(() => session.createThread(conversationId));
-  const isForeground = useValue(useApplication().deviceStatus.isForeground$);
-  const isFocused = useIsFocused();
+  const { deviceStatus, notifications } = useApplication();
+  const isForeground = useValue(deviceStatus.isForeground$);
+  const isVisible = useIsFocused() && isForeground;
   // The unread divider is placed during loading, from the watermark that markRead changes.
   const isLoaded = useValue(thread.state$.isLoaded);
   const receivedAt = useValue(() => thread.getConversation()?.receivedAt ?? 0);
@@ -20,8 +24,13 @@ export function useOpenThread(conversationId: string): ThreadStore {
   useEffect(() => thread.start(), [thread]);
 
   useEffect(() => {
-    if (isLoaded && isFocused && isForeground && receivedAt > readAt) thread.markRead();
-  }, [thread, isLoaded, isFocused, isForeground, receivedAt, readAt]);
+    if (isLoaded && isVisible && receivedAt > readAt) thread.markRead();
+  }, [thread, isLoaded, isVisible, receivedAt, readAt]);
+
+  useEffect(
+    () => (isVisible ? notifications.suppressConversation(conversationId) : undefined),
+    [notifications, conversationId, isVisible],
+  );
 
   return thread;
 }

@@ -1,8 +1,11 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { useNotificationTaps } from './useNotificationTaps';
+
 /** The stack of a user with a complete profile. A route needs an entry only to set options. */
 export function MainLayout(): ReactNode {
+  useNotificationTaps();
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="(tabs)" />

@@ -4,6 +4,10 @@ import type { DeviceServices } from '@/platform/services';
 
 import { type AuthStore, createAuthStore } from '../auth/auth.store';
 import { createSignInStore, type SignInStore } from '../auth/sign-in.store';
+import {
+  createNotificationsStore,
+  type NotificationsStore,
+} from '../notifications/notifications.store';
 import { createDialogStore, type DialogStore } from '../overlays/dialog.store';
 import { createToastStore, type ToastStore } from '../overlays/toast.store';
 import { createPreferencesStore, type PreferencesStore } from '../preferences/preferences.store';
@@ -17,6 +21,7 @@ export interface Application {
   preferences: PreferencesStore;
   auth: AuthStore;
   signIn: SignInStore;
+  notifications: NotificationsStore;
   dialogs: DialogStore;
   toasts: ToastStore;
   /** Stops all background work and keeps the stored data. */
@@ -43,6 +48,14 @@ export function createApplication(device: DeviceServices, backend: Backend): App
     preferences,
     auth,
     signIn: createSignInStore({ locale: device.locale, backend, auth, preferences }),
+    notifications: createNotificationsStore({
+      device,
+      backend,
+      tasks,
+      auth,
+      deviceStatus,
+      preferences,
+    }),
     dialogs: createDialogStore(),
     toasts: createToastStore(tasks),
     async dispose() {

@@ -3,6 +3,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import { PETALING_JAYA } from '../../../dev/seed/locations';
 import { createFakeDatabaseFiles } from './database-files';
 import { createFakeMap } from './map';
+import { createFakeNotifications } from './notifications';
 import { createSwitch } from './switch';
 
 export type FakeDevice = ReturnType<typeof createFakeDevice>;
@@ -60,6 +61,7 @@ export function createFakeDevice() {
       getLastKnownPosition: async () => null,
     },
     map: createFakeMap(),
+    notifications: createFakeNotifications(),
     storage: createFakeStorage(),
   };
 }

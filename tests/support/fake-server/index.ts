@@ -7,6 +7,7 @@ import { createFakeBlocksService } from './blocks';
 import { createFakeChatService } from './chat';
 import type { FakeConnection } from './connection';
 import { createFakeServerCore } from './core';
+import { createFakeNotificationService } from './notifications';
 
 export type FakeServer = ReturnType<typeof createFakeServer>;
 
@@ -16,9 +17,11 @@ export function createFakeServer() {
   const { accounts } = core;
   const blocks = createFakeBlocksService();
   const chat = createFakeChatService(core);
+  const notifications = createFakeNotificationService();
 
   /** Handlers of `(input, userId)` by callable name. A callable without one is "unavailable". */
   const callables: Record<string, (input: never, userId: string) => unknown> = {
+    ...notifications.callables,
     openConversation: ({ peerId }, userId) => ({
       conversationId: chat.openConversation(userId, peerId),
     }),
@@ -64,5 +67,5 @@ export function createFakeServer() {
     };
   }
 
-  return { ...core, blocks, callables, chat, createBackend };
+  return { ...core, blocks, callables, chat, notifications, createBackend };
 }

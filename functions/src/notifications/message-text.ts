@@ -1,0 +1,36 @@
+import type { Language } from '@domain/language';
+import { createSnippet, type RawContent } from '@domain/message-content';
+
+interface KindText {
+  /** Names the kind. The message's body, such as a caption, follows it. */
+  label?: Record<Language, string>;
+  /** Without this, every message of the kind notifies. */
+  shouldNotify?: (content: RawContent) => boolean;
+}
+
+/** A kind without an entry sends no notification. */
+const TEXT_BY_KIND: Record<string, KindText> = {
+  text: {},
+  image: { label: { en: 'Photo', ms: 'Foto', zh: '照片', id: 'Foto' } },
+  video: { label: { en: 'Video', ms: 'Video', zh: '视频', id: 'Video' } },
+  document: { label: { en: 'Document', ms: 'Dokumen', zh: '文件', id: 'Dokumen' } },
+  call: {
+    label: {
+      en: 'Missed call',
+      ms: 'Panggilan tidak dijawab',
+      zh: '未接来电',
+      id: 'Panggilan tak terjawab',
+    },
+    shouldNotify: ({ callState }) => callState === 'missed',
+  },
+};
+
+export function shouldNotify(content: RawContent): boolean {
+  const kindText = TEXT_BY_KIND[content.kind];
+  return kindText !== undefined && (kindText.shouldNotify?.(content) ?? true);
+}
+
+export function describeMessage(content: RawContent, language: Language): string {
+  const label = TEXT_BY_KIND[content.kind]?.label?.[language];
+  return [label, createSnippet(content).body].filter(Boolean).join(' · ');
+}

@@ -1,0 +1,134 @@
+import type { NotificationData } from '@domain/notification';
+import { type Observable, observable, observe } from '@legendapp/state';
+
+import type { Backend } from '@/lib/backend/backend';
+import { createTokenSync } from '@/lib/notifications/token-sync';
+import type { TaskScope } from '@/lib/tasks/task-scope';
+import type { NotificationPermission } from '@/platform/notifications/notifications';
+import type { DeviceServices } from '@/platform/services';
+import type { Unsubscribe } from '@/platform/subscription';
+
+import type { DeviceStatusStore } from '../application/device-status.store';
+import type { AuthStore } from '../auth/auth.store';
+import type { PreferencesStore } from '../preferences/preferences.store';
+import { createPersistedObservable } from '../shared/persisted-observable';
+
+export interface NotificationsStore {
+  /** Null until the system has reported it. */
+  permission$: Observable<NotificationPermission | null>;
+  requestPermission: () => Promise<void>;
+  /** Dismisses a conversation's notifications, and hides new ones until the result is called. */
+  suppressConversation: (conversationId: string) => Unsubscribe;
+  /** Reports the route of each notification that the signed-in user taps. */
+  subscribeToTaps: (listener: (route: string) => void) => Unsubscribe;
+}
+
+interface NotificationsDependencies {
+  device: DeviceServices;
+  backend: Backend;
+  tasks: TaskScope;
+  auth: AuthStore;
+  deviceStatus: DeviceStatusStore;
+  preferences: PreferencesStore;
+}
+
+/** This store is outside the session, because the removal of a token continues after sign-out. */
+export function createNotificationsStore(
+  dependencies: NotificationsDependencies,
+): NotificationsStore {
+  const { device, backend, tasks, auth, deviceStatus, preferences } = dependencies;
+  const { notifications, storage } = device;
+  const permission$ = observable<NotificationPermission | null>(null);
+  const hasPrompted$ = createPersistedObservable(storage, 'hasPromptedForNotifications', false);
+  let openConversationId: string | null = null;
+
+  async function refreshPermission(): Promise<void> {
+    permission$.set(await notifications.getPermission());
+  }
+
+  async function requestPermission(): Promise<void> {
+    hasPrompted$.set(true);
+    permission$.set(await notifications.requestPermission());
+  }
+
+  /** The prompt waits for the first conversation, when the user has a reason to accept it. */
+  function promptOnFirstConversation(): void {
+    const session = auth.getSession();
+    if (!session || permission$.get() !== 'requestable' || hasPrompted$.peek()) return;
+    const hasConversation = session.chats.state$.conversationIds.get().length > 0;
+    if (hasConversation && session.account.getAccount().notificationsEnabled) {
+      tasks.run(requestPermission);
+    }
+  }
+
+  function configureChannels(): void {
+    const t = preferences.i18n.getFixedT(preferences.getLanguage());
+    tasks.run(() =>
+      notifications.configureChannels({
+        message: t('notifications.messageChannel'),
+        'incoming-call': t('notifications.incomingCallChannel'),
+      }),
+    );
+  }
+
+  function dismissAllWhenSignedOut(): void {
+    if (auth.status$.get() !== 'signed-out') return;
+    tasks.run(() => notifications.dismissDelivered(() => true));
+  }
+
+  function isForSignedInUser({ userId }: NotificationData): boolean {
+    return userId === auth.getSession()?.userId;
+  }
+
+  const recipientId$ = observable(() => {
+    const session = auth.getSession();
+    const isActive = session?.account.getAccount().status === 'active';
+    return isActive && permission$.get() === 'granted' ? session.userId : null;
+  });
+  const scheduleTokenSync = createTokenSync({
+    device,
+    backend,
+    tasks,
+    getRecipientId: () => recipientId$.peek(),
+  });
+
+  /** During launch the recipient is not known yet, and a sync would remove a valid token. */
+  function syncTokenAfterLaunch(): void {
+    if (auth.status$.get() !== 'restoring' && permission$.get() !== null) scheduleTokenSync();
+  }
+
+  // In the foreground, the call screen announces an incoming call.
+  notifications.setForegroundFilter(
+    (data) =>
+      isForSignedInUser(data) &&
+      data.category !== 'incoming-call' &&
+      data.conversationId !== openConversationId,
+  );
+  tasks.onDispose(observe(configureChannels));
+  tasks.onDispose(observe(promptOnFirstConversation));
+  tasks.onDispose(observe(dismissAllWhenSignedOut));
+  tasks.onDispose(observe(syncTokenAfterLaunch));
+  tasks.onDispose(recipientId$.onChange(syncTokenAfterLaunch));
+  tasks.onDispose(notifications.subscribeToTokenChanges(syncTokenAfterLaunch));
+  tasks.onDispose(deviceStatus.onResume(syncTokenAfterLaunch));
+  tasks.onDispose(deviceStatus.onResume(() => tasks.run(refreshPermission)));
+  tasks.run(refreshPermission);
+
+  return {
+    permission$,
+    requestPermission,
+    suppressConversation(conversationId) {
+      openConversationId = conversationId;
+      tasks.run(() =>
+        notifications.dismissDelivered((data) => data.conversationId === conversationId),
+      );
+      return () => {
+        if (openConversationId === conversationId) openConversationId = null;
+      };
+    },
+    subscribeToTaps: (listener) =>
+      notifications.subscribeToTaps((data) => {
+        if (isForSignedInUser(data)) listener(data.route);
+      }),
+  };
+}
