@@ -55,10 +55,15 @@ interface CallableDefinition<Name extends CallableName, ExtraArguments extends u
   secretScopes?: SecretScope[];
 }
 
+interface AccountRequirements {
+  /** Also admits a suspended or deleted account. Only for a handler that removes the caller's data. */
+  acceptsInactiveAccount?: boolean;
+}
+
 /** Defines a callable for active accounts, with a rate limit per account. */
 export function defineCallable<Name extends CallableName>(
   context: BackendContext,
-  definition: CallableDefinition<Name, [caller: Caller]>,
+  definition: CallableDefinition<Name, [caller: Caller]> & AccountRequirements,
 ): FunctionGroup {
   const { name, handler, rateLimit = DEFAULT_RATE_LIMIT, secretScopes = [] } = definition;
   return defineEndpoint(context, name, secretScopes, async (request) => {
@@ -69,7 +74,8 @@ export function defineCallable<Name extends CallableName>(
       getAccount(context.firestore, userId),
       consumeRateLimit(context, `${userId}_${name}`, rateLimit),
     ]);
-    assertAccountActive(account);
+    if (account === null) throw new AppError('account-inactive', `userId ${userId} has no account`);
+    if (!definition.acceptsInactiveAccount) assertAccountActive(account);
     return handler(context, input, { userId, account });
   });
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { type AccessibilityProps, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { RADII } from '@/constants/layout';
@@ -8,7 +8,7 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-export interface ListRowProps {
+export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
   label: string;
   onPress: () => void;
   description?: string;
@@ -16,6 +16,7 @@ export interface ListRowProps {
   /** Content before the label that is not an icon, such as an avatar. */
   leading?: ReactNode;
   value?: string;
+  trailing?: ReactNode;
   hasChevron?: boolean;
   /** Set this on a row that is one of several options, and omit it on one that is an action. */
   isSelected?: boolean;
@@ -29,15 +30,18 @@ export function ListRow({
   icon,
   leading,
   value,
+  trailing,
   hasChevron = false,
   isSelected,
   isDestructive = false,
+  role,
+  'aria-checked': isChecked,
 }: ListRowProps): ReactNode {
   const color = isDestructive ? 'error' : 'foreground';
   return (
     <Touchable
-      role={isSelected === undefined ? 'button' : 'radio'}
-      aria-checked={isSelected}
+      role={role ?? (isSelected === undefined ? 'button' : 'radio')}
+      aria-checked={isChecked ?? isSelected}
       onPress={() => onPress()}
       style={styles.row}
     >
@@ -57,6 +61,7 @@ export function ListRow({
           {value}
         </AppText>
       )}
+      {trailing}
       {isSelected && <Icon name="check-circle" color="accent" />}
       {hasChevron && <Icon name="chevron-right" size={22} color="foregroundMuted" />}
     </Touchable>

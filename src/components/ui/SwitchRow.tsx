@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { RADII, TRANSITION_DURATION_MS } from '@/constants/layout';
+
+import { playHaptic } from './haptics';
+import { ListRow, type ListRowProps } from './ListRow';
+
+const THUMB_SIZE = 24;
+const THUMB_OFFSET = 20;
+const TRACK_PADDING = 3;
+
+interface SwitchRowProps extends Pick<ListRowProps, 'icon' | 'label' | 'description'> {
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+}
+
+/** The whole row is the switch, so it is one touch target and one element for a screen reader. */
+export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): ReactNode {
+  const thumbStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: withTiming(isOn ? THUMB_OFFSET : 0, { duration: TRANSITION_DURATION_MS }) },
+    ],
+  }));
+
+  function handlePress(): void {
+    playHaptic('selection');
+    onChange(!isOn);
+  }
+
+  return (
+    <ListRow
+      {...rowProps}
+      role="switch"
+      aria-checked={isOn}
+      onPress={handlePress}
+      trailing={
+        <View style={styles.track(isOn)}>
+          <Animated.View style={thumbStyle}>
+            <View style={styles.thumb} />
+          </Animated.View>
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  track: (isOn: boolean) => ({
+    alignItems: 'flex-start',
+    backgroundColor: isOn ? theme.colors.brand : theme.colors.foregroundMuted,
+    borderRadius: RADII.pill,
+    padding: TRACK_PADDING,
+    width: THUMB_SIZE + THUMB_OFFSET + 2 * TRACK_PADDING,
+  }),
+  thumb: {
+    backgroundColor: theme.colors.background,
+    borderRadius: RADII.pill,
+    height: THUMB_SIZE,
+    width: THUMB_SIZE,
+  },
+}));
