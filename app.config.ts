@@ -66,6 +66,14 @@ const config: ExpoConfig = {
       },
     ],
     [
+      'expo-image-picker',
+      {
+        photosPermission: 'Dekat uses the photos and videos that you choose to send or show.',
+        cameraPermission: 'Dekat uses the camera to take the photos and videos that you send.',
+        microphonePermission: 'Dekat uses the microphone for calls and for the sound in videos.',
+      },
+    ],
+    [
       'expo-location',
       {
         locationWhenInUsePermission:

@@ -51,9 +51,24 @@ service cloud.firestore {
       return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
     }
 
+    function getUpload(attachmentId) {
+      return get(/databases/$(database)/documents/attachments/$(attachmentId)).data;
+    }
+
+    function isOwnVerifiedUpload(upload, objectPath, purpose) {
+      return isUser(upload.ownerId) && upload.status == 'verified'
+        && upload.objectPath == objectPath && upload.purpose == purpose;
+    }
+
     match /users/{userId} {
+      function isValidPhoto(photoPath) {
+        return photoPath == null
+          || isOwnVerifiedUpload(getUpload(photoPath.split('/')[2]), photoPath, 'profile-photo');
+      }
+
       function isValidUser(user) {
         return (!isChanged('displayName') || isText(user.displayName, 1, 40))
+          && (!isChanged('photoPath') || isValidPhoto(user.photoPath))
           && user.language in ['en', 'ms', 'zh', 'id']
           && user.notificationsEnabled is bool;
       }
@@ -61,7 +76,7 @@ service cloud.firestore {
       allow get: if isUser(userId);
       allow update: if isUser(userId)
         && resource.data.status == 'active'
-        && changesOnly(['displayName', 'language', 'notificationsEnabled'])
+        && changesOnly(['displayName', 'photoPath', 'language', 'notificationsEnabled'])
         && isValidUser(request.resource.data);
 
       match /blockedUsers/{blockedUserId} {
@@ -99,8 +114,25 @@ service cloud.firestore {
           ['conversationId', 'senderId', 'memberIds', 'createdAt', 'updatedAt', 'kind', 'body']));
       }
 
+      function isValidAttachment(message) {
+        let attachment = message.attachment;
+        let upload = getUpload(messageId);
+        return hasExactly(attachment,
+            ['objectPath', 'fileName', 'mime', 'sizeBytes', 'width', 'height', 'durationSec'])
+          && isOwnVerifiedUpload(upload, attachment.objectPath, 'message')
+          && upload.conversationId == message.conversationId && upload.kind == message.kind
+          && upload.mime == attachment.mime && upload.sizeBytes == attachment.sizeBytes
+          && isText(attachment.fileName, 1, 240)
+          && (attachment.width == null || isInRange(attachment.width, 1, 100000))
+          && (attachment.height == null || isInRange(attachment.height, 1, 100000))
+          && (attachment.durationSec == null || isInRange(attachment.durationSec, 0, 1000000));
+      }
+
       function isValidContent(message) {
-        return message.kind == 'text' && hasContentFields(message, []) && isText(message.body, 1, 4000);
+        return message.kind == 'text'
+          ? hasContentFields(message, []) && isText(message.body, 1, 4000)
+          : hasContentFields(message, ['attachment']) && isText(message.body, 0, 4000)
+            && isValidAttachment(message);
       }
 
       function getConversation(conversationId) {

@@ -5,6 +5,7 @@ import { contactsCallables } from './contacts';
 import { conversationCallables } from './conversation';
 import { directoryCallables } from './directory';
 import { notificationCallables } from './notification';
+import { mediaCallables } from './media';
 import { providerCallables } from './provider';
 import { safetyCallables } from './safety';
 
@@ -15,6 +16,7 @@ export const callables = {
   ...conversationCallables,
   ...directoryCallables,
   ...notificationCallables,
+  ...mediaCallables,
   ...providerCallables,
   ...safetyCallables,
 };

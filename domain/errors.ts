@@ -11,6 +11,8 @@ export const errorCodeSchema = z.enum([
   'recipient-unavailable',
   'message-to-self',
   'message-too-long',
+  'file-unreadable',
+  'no-viewer',
   'invalid-phone',
   'sms-failed',
   'wrong-code',

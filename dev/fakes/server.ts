@@ -6,6 +6,7 @@ import express from 'express';
 
 import { LOOPBACK_HOST, PORTS } from '../endpoints';
 import { createPushRouter } from './push/push.router';
+import { createObjectStoreRouter } from './object-store/object-store.router';
 import { createSmsRouter } from './sms/sms.router';
 
 export interface FakesOptions {
@@ -19,6 +20,7 @@ export async function startFakesServer(options: FakesOptions): Promise<Server> {
     .use(cors())
     .get('/health', (_request, response) => response.sendStatus(204))
     .use('/push', createPushRouter())
+    .use('/objects', createObjectStoreRouter(options))
     .use('/sms', createSmsRouter(options))
     .listen(PORTS.fakes, LOOPBACK_HOST);
   await once(server, 'listening');

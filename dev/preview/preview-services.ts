@@ -7,7 +7,11 @@ import type { AppServices } from '@/platform/services';
 import { DEV_APP_CONFIG } from '../app-config';
 import { createConnectivity } from './stand-ins/connectivity';
 import { databaseFiles } from './stand-ins/database';
+import { filePicker } from './stand-ins/file-picker';
+import { fileStorage } from './stand-ins/file-storage';
+import { fileViewer } from './stand-ins/file-viewer';
 import { createFirebaseClient } from './stand-ins/firebase';
+import { imageEncoder } from './stand-ins/image-encoder';
 import { location } from './stand-ins/location';
 import { map } from './stand-ins/map/map';
 import { createNotifications } from './stand-ins/notifications';
@@ -19,7 +23,11 @@ export function createPreviewServices(): AppServices {
     crashReporter: consoleCrashReporter,
     cryptography,
     databaseFiles,
+    filePicker,
+    fileStorage,
+    fileViewer,
     firebase: createFirebaseClient(DEV_APP_CONFIG.firebase),
+    imageEncoder,
     lifecycle,
     links: DEV_APP_CONFIG.links,
     // The region matches the stand-in's location.

@@ -6,6 +6,7 @@ import { createChatFunctions } from './chat/chat.functions';
 import { createContactsFunctions } from './contacts/contacts.functions';
 import { createDirectoryFunctions } from './directory/directory.functions';
 import { createNotificationsFunctions } from './notifications/notifications.functions';
+import { createMediaFunctions } from './media/media.functions';
 import { createProviderFunctions } from './provider/provider.functions';
 import { createSafetyFunctions } from './safety/safety.functions';
 import type { BackendContext, BackendOptions, FunctionGroup } from './shared/context';
@@ -24,6 +25,7 @@ export function createFunctions(options: BackendOptions): FunctionGroup {
     ...createContactsFunctions(context),
     ...createDirectoryFunctions(context),
     ...createNotificationsFunctions(context),
+    ...createMediaFunctions(context),
     ...createProviderFunctions(context),
     ...createSafetyFunctions(context),
   };

@@ -3,6 +3,7 @@ import { defineSecret, defineString } from 'firebase-functions/params';
 
 import { createFunctions } from './create-functions';
 import { createWebhookPushSender } from './gateways/push.gateway';
+import { createS3ObjectStore } from './gateways/object-store.gateway';
 import { createWebhookSmsGateway } from './gateways/sms.gateway';
 import { readParameter } from './shared/parameters';
 
@@ -10,6 +11,12 @@ const region = defineString('FUNCTIONS_REGION', { default: 'asia-southeast1' });
 const codeHashKey = defineSecret('CODE_HASH_KEY');
 const pushWebhookUrl = defineString('PUSH_WEBHOOK_URL');
 const pushWebhookSecret = defineSecret('PUSH_WEBHOOK_SECRET');
+const s3Parameters = {
+  bucketUrl: defineString('S3_BUCKET_URL'),
+  region: defineString('S3_REGION'),
+  accessKeyId: defineString('S3_ACCESS_KEY_ID'),
+  secretAccessKey: defineSecret('S3_SECRET_ACCESS_KEY'),
+};
 const smsWebhookUrl = defineString('SMS_WEBHOOK_URL');
 const smsWebhookSecret = defineSecret('SMS_WEBHOOK_SECRET');
 
@@ -20,10 +27,11 @@ module.exports = createFunctions({
   region,
   gateways: {
     push: createWebhookPushSender({ url: pushWebhookUrl, secret: pushWebhookSecret }),
+    objectStore: createS3ObjectStore(s3Parameters),
     sms: createWebhookSmsGateway({ url: smsWebhookUrl, secret: smsWebhookSecret }),
   },
   secrets: {
     getCodeHashKey: () => readParameter(codeHashKey),
-    bindings: { codeHash: [codeHashKey], push: [pushWebhookSecret], sms: [smsWebhookSecret] },
+    bindings: { codeHash: [codeHashKey], push: [pushWebhookSecret], objectStore: [s3Parameters.secretAccessKey], sms: [smsWebhookSecret] },
   },
 });

@@ -19,6 +19,9 @@ export const lightColors = {
   scrim: 'rgba(0, 0, 0, 0.45)',
   /** For icons and text on a photo or a category gradient. */
   onImage: '#FFFFFF',
+  /** The media viewer is black in both themes. Its bars keep onImage legible on a white photo. */
+  viewerBackground: '#000000',
+  viewerBar: 'rgba(0, 0, 0, 0.6)',
   transparent: 'transparent',
 };
 

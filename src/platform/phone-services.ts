@@ -2,8 +2,12 @@ import { createConnectivity } from './connectivity/connectivity.adapter';
 import { consoleCrashReporter } from './crash-reporter/crash-reporter.adapter';
 import { cryptography } from './cryptography/cryptography.adapter';
 import { createEncryptedDatabaseFiles } from './database/database.adapter';
+import { createFilePicker } from './file-picker/file-picker.adapter';
+import { fileStorage } from './file-storage/file-storage.adapter';
+import { fileViewer } from './file-viewer/file-viewer.adapter';
 import type { FirebaseConfig } from './firebase/firebase';
 import { createFirebaseClient } from './firebase/firebase.adapter';
+import { imageEncoder } from './image-encoder/image-encoder.adapter';
 import { createEncryptedStorage } from './key-value/key-value.adapter';
 import { lifecycle } from './lifecycle/lifecycle.adapter';
 import { readDeviceLocale } from './locale/locale.adapter';
@@ -26,7 +30,11 @@ export function createPhoneServices(config: PhoneConfig): AppServices {
     crashReporter: consoleCrashReporter,
     cryptography,
     databaseFiles: createEncryptedDatabaseFiles(storageKeys),
+    filePicker: createFilePicker(fileStorage),
+    fileStorage,
+    fileViewer,
     firebase: createFirebaseClient(config.firebase, storage),
+    imageEncoder,
     lifecycle,
     links: config.links,
     locale: readDeviceLocale(),

@@ -4,10 +4,12 @@ import type { Expression } from 'firebase-functions/params';
 import type { GlobalOptions } from 'firebase-functions/v2';
 
 import type { PushSender } from '../gateways/push.gateway';
+import type { ObjectStore } from '../gateways/object-store.gateway';
 import type { SmsGateway } from '../gateways/sms.gateway';
 
 export interface Gateways {
   push: PushSender;
+  objectStore: ObjectStore;
   sms: SmsGateway;
 }
 

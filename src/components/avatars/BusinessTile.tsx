@@ -5,19 +5,22 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { createBrandCorners } from '@/constants/layout';
 
+import { StoredImage } from '../media/StoredImage';
 import { Icon } from '../ui/Icon';
 import { CategoryGradient, getCategoryIcon } from './CategoryGradient';
 
 interface BusinessTileProps {
   category: Category | undefined;
+  photoPath?: string | null;
   size: number;
 }
 
-export function BusinessTile({ category, size }: BusinessTileProps): ReactNode {
+export function BusinessTile({ category, photoPath, size }: BusinessTileProps): ReactNode {
   return (
     <View aria-hidden style={styles.tile(size)}>
       <CategoryGradient category={category} />
       <Icon name={getCategoryIcon(category)} size={size / 2} color="onImage" />
+      {photoPath ? <StoredImage objectPath={photoPath} /> : null}
     </View>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { StoredImage } from '../media/StoredImage';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { computeHue, getInitials } from './avatar-identity';
@@ -10,10 +11,11 @@ interface PersonAvatarProps {
   /** Selects the color, so that it stays the same when the name changes. */
   id: string;
   name: string;
+  photoPath?: string | null;
   size: number;
 }
 
-export function PersonAvatar({ id, name, size }: PersonAvatarProps): ReactNode {
+export function PersonAvatar({ id, name, photoPath, size }: PersonAvatarProps): ReactNode {
   const hue = computeHue(id);
   const initials = getInitials(name);
   return (
@@ -25,6 +27,7 @@ export function PersonAvatar({ id, name, size }: PersonAvatarProps): ReactNode {
           {initials}
         </AppText>
       )}
+      {photoPath ? <StoredImage objectPath={photoPath} /> : null}
     </View>
   );
 }

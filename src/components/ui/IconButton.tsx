@@ -13,6 +13,7 @@ const VARIANTS = {
   filled: { content: 'foreground', container: 'surface' },
   floating: { content: 'foreground', container: 'background' },
   overlay: { content: 'onImage', container: 'scrim' },
+  onImage: { content: 'onImage', container: 'transparent' },
   brand: TONES.brand,
 } satisfies Record<string, ColorPair>;
 

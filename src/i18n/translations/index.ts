@@ -5,6 +5,7 @@ export * from './common';
 export * from './contacts';
 export * from './directory';
 export * from './errors';
+export * from './media';
 export * from './message-status';
 export * from './places';
 export * from './notifications';

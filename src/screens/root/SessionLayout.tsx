@@ -2,6 +2,7 @@ import { useValue } from '@legendapp/state/react';
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { ImageLoaderContext } from '@/components/media/image-loader.context';
 import { useApplication } from '@/state/application/application.context';
 import { SessionContext } from '@/state/session/session.context';
 
@@ -13,14 +14,16 @@ export function SessionLayout(): ReactNode {
   if (session === null) return null;
   return (
     <SessionContext value={session}>
-      <Stack screenOptions={{ headerShown: false }}>
-        <Stack.Protected guard={hasProfile}>
-          <Stack.Screen name="(main)" />
-        </Stack.Protected>
-        <Stack.Protected guard={!hasProfile}>
-          <Stack.Screen name="profile-setup" />
-        </Stack.Protected>
-      </Stack>
+      <ImageLoaderContext value={session.downloads}>
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Protected guard={hasProfile}>
+            <Stack.Screen name="(main)" />
+          </Stack.Protected>
+          <Stack.Protected guard={!hasProfile}>
+            <Stack.Screen name="profile-setup" />
+          </Stack.Protected>
+        </Stack>
+      </ImageLoaderContext>
     </SessionContext>
   );
 }

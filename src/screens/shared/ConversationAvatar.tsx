@@ -20,6 +20,8 @@ export function ConversationAvatar({ membership, size }: ConversationAvatarProps
   const title = useConversationTitle(membership);
 
   if (peer.isDeleted) return <PersonAvatar id={peer.userId} name="" size={size} />;
-  if (business) return <BusinessTile category={category} size={size} />;
-  return <PersonAvatar id={peer.userId} name={title} size={size} />;
+  if (business) {
+    return <BusinessTile category={category} photoPath={business.photoPath} size={size} />;
+  }
+  return <PersonAvatar id={peer.userId} name={title} photoPath={peer.photoPath} size={size} />;
 }

@@ -4,6 +4,7 @@ import type { Backend } from '@/lib/backend/backend';
 import { startChatClient } from '@/lib/chat/chat-client';
 import { openDatabase } from '@/lib/database/database';
 import { MIGRATIONS } from '@/lib/database/migrations';
+import { createMediaClient } from '@/lib/media/media-client';
 import type { SessionScope } from '@/lib/session/session-scope';
 import { createPrefixedStorage } from '@/lib/storage/prefixed-storage';
 import { createTaskScope } from '@/lib/tasks/task-scope';
@@ -19,6 +20,8 @@ import { type CategoriesStore, createCategoriesStore } from '../directory/catego
 import { createDirectoryStore, type DirectoryStore } from '../directory/directory.store';
 import { createPlacesStore, type PlacesStore } from '../directory/places.store';
 import { createLocationStore, type LocationStore } from '../location/location.store';
+import { createDownloadsStore, type DownloadsStore } from '../media/downloads.store';
+import { createPhotosStore, type PhotosStore } from '../media/photos.store';
 import type { PreferencesStore } from '../preferences/preferences.store';
 import { type BlocksStore, createBlocksStore } from '../safety/blocks.store';
 import { createReportsStore, type ReportsStore } from '../safety/reports.store';
@@ -38,8 +41,10 @@ export interface Session {
   chats: ChatsStore;
   contacts: ContactsStore;
   directory: DirectoryStore;
+  downloads: DownloadsStore;
   drafts: DraftsStore;
   location: LocationStore;
+  photos: PhotosStore;
   reports: ReportsStore;
   places: PlacesStore;
   createThread: (conversationId: string) => ThreadStore;
@@ -73,6 +78,7 @@ export async function createSession(options: SessionOptions): Promise<Session> {
     preferences,
     onRevoked,
   });
+  const mediaClient = createMediaClient(scope);
   const chatClient = startChatClient(scope);
   const chats = createChatsStore(scope, chatClient, blocks);
   const location = createLocationStore(scope, deviceStatus);
@@ -85,8 +91,10 @@ export async function createSession(options: SessionOptions): Promise<Session> {
     chats,
     contacts: createContactsStore(scope),
     directory: createDirectoryStore(scope, { location, deviceStatus }),
+    downloads: createDownloadsStore(scope, mediaClient, deviceStatus),
     drafts: createDraftsStore(scope),
     location,
+    photos: createPhotosStore(scope, mediaClient),
     reports: createReportsStore(scope),
     places: createPlacesStore(scope),
     createThread: (conversationId) => createThreadStore(scope, chatClient, conversationId),
@@ -98,6 +106,7 @@ export async function createSession(options: SessionOptions): Promise<Session> {
     async deleteLocalData() {
       userStorage.getAllKeys().forEach(userStorage.remove);
       await device.databaseFiles.remove(userId);
+      await mediaClient.localMedia.removeAllFiles();
     },
   };
 }

@@ -4,6 +4,7 @@ import { PETALING_JAYA } from '../../../dev/seed/locations';
 import { createFakeDatabaseFiles } from './database-files';
 import { createFakeMap } from './map';
 import { createFakeNotifications } from './notifications';
+import { createFakeMediaServices } from './media';
 import { createSwitch } from './switch';
 
 export type FakeDevice = ReturnType<typeof createFakeDevice>;
@@ -38,6 +39,7 @@ export function createFakeDevice() {
       computeSha256: async (text: string) => createHash('sha256').update(text).digest('hex'),
     },
     databaseFiles: createFakeDatabaseFiles(),
+    ...createFakeMediaServices(),
     lifecycle: {
       isForeground: foreground.getValue,
       setForeground: foreground.setValue,

@@ -8,6 +8,7 @@ import { createFakeChatService } from './chat';
 import type { FakeConnection } from './connection';
 import { createFakeServerCore } from './core';
 import { createFakeNotificationService } from './notifications';
+import { createFakeMediaService } from './media';
 
 export type FakeServer = ReturnType<typeof createFakeServer>;
 
@@ -18,10 +19,12 @@ export function createFakeServer() {
   const blocks = createFakeBlocksService();
   const chat = createFakeChatService(core);
   const notifications = createFakeNotificationService();
+  const media = createFakeMediaService();
 
   /** Handlers of `(input, userId)` by callable name. A callable without one is "unavailable". */
   const callables: Record<string, (input: never, userId: string) => unknown> = {
     ...notifications.callables,
+    ...media.callables,
     openConversation: ({ peerId }, userId) => ({
       conversationId: chat.openConversation(userId, peerId),
     }),
@@ -67,5 +70,5 @@ export function createFakeServer() {
     };
   }
 
-  return { ...core, blocks, callables, chat, notifications, createBackend };
+  return { ...core, blocks, callables, chat, notifications, media, createBackend };
 }

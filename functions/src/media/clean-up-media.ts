@@ -1,0 +1,47 @@
+import type { MediaPurpose } from '@domain/media';
+import { difference } from 'es-toolkit';
+import { type DocumentSnapshot, Timestamp } from 'firebase-admin/firestore';
+
+import type { BackendContext } from '../shared/context';
+import { parseAttachment } from './attachment-record';
+import { listReferencedPaths } from './references';
+import { MAX_PARALLEL_REMOVALS, removeIfUnreferenced } from './remove-media';
+
+interface DocumentChange {
+  before: DocumentSnapshot;
+  after: DocumentSnapshot;
+}
+
+/**
+ * Removes the photos that `change` dropped from a document whose id is their owner's. The current
+ * references decide, so a late or repeated event is safe.
+ */
+export async function removeReplacedPhotos(
+  context: BackendContext,
+  purpose: MediaPurpose,
+  { before, after }: DocumentChange,
+): Promise<void> {
+  const droppedPaths = difference(
+    listReferencedPaths(before, purpose),
+    listReferencedPaths(after, purpose),
+  );
+  for (const objectPath of droppedPaths) await removeIfUnreferenced(context, before.id, objectPath);
+}
+
+/** Deletes each upload that is due for cleanup and that nothing refers to, with its record. */
+export async function removeAbandonedUploads(context: BackendContext): Promise<void> {
+  const dueRecords = context.firestore
+    .collection('attachments')
+    .where('cleanupAt', '<=', Timestamp.fromMillis(context.getNowMs()))
+    .limit(MAX_PARALLEL_REMOVALS);
+
+  for (let page = await dueRecords.get(); !page.empty; page = await dueRecords.get()) {
+    await Promise.all(
+      page.docs.map(async (document) => {
+        const { ownerId, objectPath } = parseAttachment(document);
+        if (await removeIfUnreferenced(context, ownerId, objectPath)) await document.ref.delete();
+        else await document.ref.update({ cleanupAt: null });
+      }),
+    );
+  }
+}

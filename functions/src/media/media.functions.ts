@@ -1,0 +1,54 @@
+import { HOUR_MS } from '@domain/time';
+import { onDocumentUpdated, onDocumentWritten } from 'firebase-functions/v2/firestore';
+import { onSchedule } from 'firebase-functions/v2/scheduler';
+
+import { defineCallable } from '../shared/callable';
+import {
+  type BackendContext,
+  type FunctionGroup,
+  getDeployOptions,
+  type SecretScope,
+} from '../shared/context';
+import { removeAbandonedUploads, removeReplacedPhotos } from './clean-up-media';
+import { completeUpload } from './complete-upload';
+import { createUpload } from './create-upload';
+import { getDownloadUrls } from './get-download-urls';
+import { removeUpload } from './remove-media';
+
+const CLEANUP_TIMEOUT_SECONDS = 540;
+
+export function createMediaFunctions(context: BackendContext): FunctionGroup {
+  const secretScopes: SecretScope[] = ['objectStore'];
+  const deployOptions = getDeployOptions(context, secretScopes);
+  const triggerOptions = { ...deployOptions, retry: true };
+
+  return {
+    ...defineCallable(context, { name: 'createUpload', handler: createUpload, secretScopes }),
+    ...defineCallable(context, { name: 'completeUpload', handler: completeUpload, secretScopes }),
+    ...defineCallable(context, { name: 'removeUpload', handler: removeUpload, secretScopes }),
+    ...defineCallable(context, {
+      name: 'getDownloadUrls',
+      handler: getDownloadUrls,
+      rateLimit: { limit: 3000, windowMs: HOUR_MS },
+      secretScopes,
+    }),
+
+    removeReplacedPhotosOnUser: onDocumentUpdated(
+      { ...triggerOptions, document: 'users/{userId}' },
+      ({ data }) => data && removeReplacedPhotos(context, 'profile-photo', data),
+    ),
+    removeReplacedPhotosOnProvider: onDocumentUpdated(
+      { ...triggerOptions, document: 'providers/{ownerId}' },
+      ({ data }) => data && removeReplacedPhotos(context, 'provider-photo', data),
+    ),
+    removeReplacedPhotosOnListing: onDocumentWritten(
+      { ...triggerOptions, document: 'providerListings/{ownerId}' },
+      ({ data }) => data && removeReplacedPhotos(context, 'provider-photo', data),
+    ),
+
+    removeAbandonedUploads: onSchedule(
+      { ...deployOptions, schedule: 'every 1 hours', timeoutSeconds: CLEANUP_TIMEOUT_SECONDS },
+      () => removeAbandonedUploads(context),
+    ),
+  };
+}

@@ -1,0 +1,71 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+
+import type { FileStorage, StorageDirectory } from './file-storage';
+
+function resolveDirectory({ area, path }: StorageDirectory): Directory {
+  return new Directory(area === 'cache' ? Paths.cache : Paths.document, 'media', path);
+}
+
+/** Writes a temporary file and then moves it, so that `findFile` never returns a partial one. */
+async function writeAtomically(
+  storageDirectory: StorageDirectory,
+  fileName: string,
+  writeFile: (temporaryFile: File) => Promise<unknown>,
+): Promise<string> {
+  const temporaryFile = new File(Paths.cache, `${randomUUID()}.partial`);
+  try {
+    await writeFile(temporaryFile);
+    const directory = resolveDirectory(storageDirectory);
+    directory.create({ intermediates: true, idempotent: true });
+    const destination = new File(directory, fileName);
+    await temporaryFile.move(destination, { overwrite: true });
+    return destination.uri;
+  } catch (error) {
+    if (temporaryFile.exists) temporaryFile.delete();
+    throw error;
+  }
+}
+
+export const fileStorage: FileStorage = {
+  async findFile(storageDirectory) {
+    const directory = resolveDirectory(storageDirectory);
+    return directory.exists ? (directory.list()[0]?.uri ?? null) : null;
+  },
+
+  getSize: async (uri) => new File(uri).size,
+
+  async copyFile(sourceUri, directory, fileName) {
+    await writeAtomically(directory, fileName, (file) => new File(sourceUri).copy(file));
+  },
+
+  downloadFile: (url, directory, fileName, { signal, onProgress }) =>
+    writeAtomically(directory, fileName, (file) =>
+      File.downloadFileAsync(url, file, {
+        signal,
+        onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
+      }),
+    ),
+
+  async uploadFile(uri, url, mime, { signal, onProgress }) {
+    const { status } = await new File(uri).upload(url, {
+      httpMethod: 'PUT',
+      headers: { 'Content-Type': mime },
+      mimeType: mime,
+      signal,
+      onProgress: ({ bytesSent }) => onProgress(bytesSent),
+    });
+    if (status < 200 || status >= 300) throw new Error(`Upload failed with status ${status}`);
+  },
+
+  async removeDirectory(storageDirectory) {
+    const directory = resolveDirectory(storageDirectory);
+    if (directory.exists) directory.delete();
+  },
+
+  async removeTemporaryFile(uri) {
+    if (!uri.startsWith(Paths.cache.uri)) return;
+    const file = new File(uri);
+    if (file.exists) file.delete();
+  },
+};
