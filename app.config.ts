@@ -23,7 +23,11 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    // Keeps a call running while the screen is locked.
+    infoPlist: { UIBackgroundModes: ['audio'] },
+  },
   android: {
     package: APPLICATION_ID,
     // Android needs this file to obtain a push token. The dev entries use a fake token.
@@ -44,6 +48,11 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-router',
+    './plugins/with-call-service',
+    [
+      '@config-plugins/react-native-webrtc',
+      { microphonePermission: 'Dekat uses the microphone for voice calls and videos.' },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-sqlite', { useSQLCipher: true }],
     [

@@ -156,6 +156,32 @@ service cloud.firestore {
       allow create: if isValidNewMessage(request.resource.data);
     }
 
+    match /callLogs/{callId} {
+      allow read: if isUser(resource.data.callerId) || isUser(resource.data.calleeId);
+
+      match /signalingMessages/{messageId} {
+        function getCall() {
+          return get(/databases/$(database)/documents/callLogs/$(callId)).data;
+        }
+
+        // The form of the id limits the number of messages that one party can create.
+        function isValidSignalingMessage(message) {
+          return hasExactly(message, ['senderId', 'sequenceNumber', 'type', 'payload'])
+            && message.sequenceNumber is int && isInRange(message.sequenceNumber, 0, 999)
+            && messageId == message.senderId + '_' + string(message.sequenceNumber)
+            && message.type in ['offer', 'answer', 'candidate', 'restart-request']
+            && isText(message.payload, 0, 16000);
+        }
+
+        allow read: if isMember(getCall().memberIds);
+        allow create: if isUser(request.resource.data.senderId)
+          && isValidSignalingMessage(request.resource.data)
+          && isMember(getCall().memberIds)
+          && getCall().state in ['ringing', 'active']
+          && canCommunicate(getCall().memberIds);
+      }
+    }
+
     match /providers/{ownerId} {
       function getEditableFields() {
         return ['name', 'categoryId', 'description', 'lat', 'lng', 'areaLabel', 'radiusKm', 'hours',

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 
 import { authCallables } from './auth';
+import { callCallables } from './call';
 import { contactsCallables } from './contacts';
 import { conversationCallables } from './conversation';
 import { directoryCallables } from './directory';
@@ -12,6 +13,7 @@ import { safetyCallables } from './safety';
 /** The contract of every callable function, by its deployed name. */
 export const callables = {
   ...authCallables,
+  ...callCallables,
   ...contactsCallables,
   ...conversationCallables,
   ...directoryCallables,

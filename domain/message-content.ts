@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { callContentSchema } from './call-content';
 import { collapseWhitespace, truncateText } from './text';
 
 export const MAX_MESSAGE_LENGTH = 4000;
@@ -9,7 +10,7 @@ const textContentSchema = z.object({ kind: z.literal('text'), body: z.string() }
 export type TextContent = z.infer<typeof textContentSchema>;
 
 /** The fields of a message that depend on its kind. Each kind has one schema in this union. */
-const messageContentSchema = z.discriminatedUnion('kind', [textContentSchema]);
+const messageContentSchema = z.discriminatedUnion('kind', [textContentSchema, callContentSchema]);
 export type MessageContent = z.infer<typeof messageContentSchema>;
 
 /**

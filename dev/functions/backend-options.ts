@@ -3,9 +3,10 @@ import { FUNCTIONS_REGION } from '../endpoints';
 import { fakePushSender } from '../fakes/push/push.gateway';
 import { createFakeObjectStore } from '../fakes/object-store/object-store.gateway';
 import { fakeSmsGateway } from '../fakes/sms/sms.gateway';
+import { directTurnGateway } from '../fakes/turn/turn.gateway';
 
 export const DEV_BACKEND_OPTIONS: BackendOptions = {
   region: FUNCTIONS_REGION,
-  gateways: { push: fakePushSender, objectStore: createFakeObjectStore(), sms: fakeSmsGateway },
+  gateways: { push: fakePushSender, objectStore: createFakeObjectStore(), sms: fakeSmsGateway, turn: directTurnGateway },
   secrets: { getCodeHashKey: () => 'development-code-hash-key', bindings: {} },
 };

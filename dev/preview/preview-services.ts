@@ -5,6 +5,7 @@ import { readDeviceLocale } from '@/platform/locale/locale.adapter';
 import type { AppServices } from '@/platform/services';
 
 import { DEV_APP_CONFIG } from '../app-config';
+import { callAudio } from './stand-ins/call-audio';
 import { createConnectivity } from './stand-ins/connectivity';
 import { databaseFiles } from './stand-ins/database';
 import { filePicker } from './stand-ins/file-picker';
@@ -16,9 +17,11 @@ import { location } from './stand-ins/location';
 import { map } from './stand-ins/map/map';
 import { createNotifications } from './stand-ins/notifications';
 import { storage } from './stand-ins/storage';
+import { webRtc } from './stand-ins/webrtc';
 
 export function createPreviewServices(): AppServices {
   return {
+    callAudio,
     connectivity: createConnectivity(),
     crashReporter: consoleCrashReporter,
     cryptography,
@@ -36,5 +39,6 @@ export function createPreviewServices(): AppServices {
     map,
     notifications: createNotifications(),
     storage,
+    webRtc,
   };
 }

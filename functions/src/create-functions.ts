@@ -2,6 +2,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
 import { createAuthFunctions } from './auth/auth.functions';
+import { createCallFunctions } from './calls/calls.functions';
 import { createChatFunctions } from './chat/chat.functions';
 import { createContactsFunctions } from './contacts/contacts.functions';
 import { createDirectoryFunctions } from './directory/directory.functions';
@@ -21,6 +22,7 @@ export function createFunctions(options: BackendOptions): FunctionGroup {
   };
   return {
     ...createAuthFunctions(context),
+    ...createCallFunctions(context),
     ...createChatFunctions(context),
     ...createContactsFunctions(context),
     ...createDirectoryFunctions(context),

@@ -5,6 +5,7 @@ import { createFunctions } from './create-functions';
 import { createWebhookPushSender } from './gateways/push.gateway';
 import { createS3ObjectStore } from './gateways/object-store.gateway';
 import { createWebhookSmsGateway } from './gateways/sms.gateway';
+import { createTurnRestGateway } from './gateways/turn.gateway';
 import { readParameter } from './shared/parameters';
 
 const region = defineString('FUNCTIONS_REGION', { default: 'asia-southeast1' });
@@ -19,6 +20,8 @@ const s3Parameters = {
 };
 const smsWebhookUrl = defineString('SMS_WEBHOOK_URL');
 const smsWebhookSecret = defineSecret('SMS_WEBHOOK_SECRET');
+const turnUrls = defineString('TURN_URLS');
+const turnSecret = defineSecret('TURN_SECRET');
 
 initializeApp();
 
@@ -29,9 +32,10 @@ module.exports = createFunctions({
     push: createWebhookPushSender({ url: pushWebhookUrl, secret: pushWebhookSecret }),
     objectStore: createS3ObjectStore(s3Parameters),
     sms: createWebhookSmsGateway({ url: smsWebhookUrl, secret: smsWebhookSecret }),
+    turn: createTurnRestGateway({ urls: turnUrls, secret: turnSecret }),
   },
   secrets: {
     getCodeHashKey: () => readParameter(codeHashKey),
-    bindings: { codeHash: [codeHashKey], push: [pushWebhookSecret], objectStore: [s3Parameters.secretAccessKey], sms: [smsWebhookSecret] },
+    bindings: { codeHash: [codeHashKey], push: [pushWebhookSecret], objectStore: [s3Parameters.secretAccessKey], sms: [smsWebhookSecret], turn: [turnSecret] },
   },
 });

@@ -1,3 +1,4 @@
+import { createCallAudio } from './call-audio/call-audio.adapter';
 import { createConnectivity } from './connectivity/connectivity.adapter';
 import { consoleCrashReporter } from './crash-reporter/crash-reporter.adapter';
 import { cryptography } from './cryptography/cryptography.adapter';
@@ -16,6 +17,7 @@ import { map } from './map/map.adapter';
 import { notifications } from './notifications/notifications.adapter';
 import type { AppServices, ExternalLinks } from './services';
 import { loadStorageKeys } from './storage-keys/storage-keys.adapter';
+import { webRtc } from './webrtc/webrtc.adapter';
 
 export interface PhoneConfig {
   firebase: FirebaseConfig;
@@ -26,6 +28,7 @@ export function createPhoneServices(config: PhoneConfig): AppServices {
   const storageKeys = loadStorageKeys();
   const storage = createEncryptedStorage(storageKeys);
   return {
+    callAudio: createCallAudio(consoleCrashReporter),
     connectivity: createConnectivity(),
     crashReporter: consoleCrashReporter,
     cryptography,
@@ -42,5 +45,6 @@ export function createPhoneServices(config: PhoneConfig): AppServices {
     map,
     notifications,
     storage,
+    webRtc,
   };
 }

@@ -1,3 +1,4 @@
+import type { CallAudio } from './call-audio/call-audio';
 import type { Connectivity } from './connectivity/connectivity';
 import type { CrashReporter } from './crash-reporter/crash-reporter';
 import type { Cryptography } from './cryptography/cryptography';
@@ -13,6 +14,7 @@ import type { DeviceLocale } from './locale/locale';
 import type { LocationService } from './location/location';
 import type { MapService } from './map/map';
 import type { NotificationService } from './notifications/notifications';
+import type { WebRtc } from './webrtc/webrtc';
 
 export interface ExternalLinks {
   termsUrl: string;
@@ -21,6 +23,7 @@ export interface ExternalLinks {
 }
 
 export interface DeviceServices {
+  callAudio: CallAudio;
   connectivity: Connectivity;
   crashReporter: CrashReporter;
   cryptography: Cryptography;
@@ -36,6 +39,7 @@ export interface DeviceServices {
   map: MapService;
   notifications: NotificationService;
   storage: KeyValueStorage;
+  webRtc: WebRtc;
 }
 
 /** Everything that differs between a phone, the preview and a test. An entry builds it. */

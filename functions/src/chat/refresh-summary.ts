@@ -3,6 +3,7 @@ import { type ServerMessage, serverMessageSchema } from '@domain/message';
 import { createSnippet } from '@domain/message-content';
 import { timestampSchema } from '@domain/schemas';
 import { toEpochMicros } from '@domain/time';
+import { UNREAD_EXEMPT_FIELD } from '@domain/unread';
 import { FieldValue, type Firestore, type Timestamp } from 'firebase-admin/firestore';
 
 import { retryOnConflict } from '../shared/retry-on-conflict';
@@ -42,11 +43,15 @@ export function computeSummary(
       const members = await Promise.all(
         (await transaction.get(memberships)).docs.map(async (document) => {
           const membership = membershipSchema.parse(document.data());
-          const unreadMessages = messages
+          const newMessages = messages
             .where('senderId', '==', membership.peer.userId)
             .where('createdAt', '>', toTimestamp(membership.lastReadAt));
-          const { count } = (await transaction.get(unreadMessages.count())).data();
-          return { membership, unreadCount: count };
+          // Firestore cannot match documents that lack a field, so the exempt ones are subtracted.
+          const [total, exempt] = await Promise.all([
+            transaction.get(newMessages.count()),
+            transaction.get(newMessages.where(UNREAD_EXEMPT_FIELD, '==', true).count()),
+          ]);
+          return { membership, unreadCount: total.data().count - exempt.data().count };
         }),
       );
       return {

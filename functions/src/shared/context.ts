@@ -6,11 +6,13 @@ import type { GlobalOptions } from 'firebase-functions/v2';
 import type { PushSender } from '../gateways/push.gateway';
 import type { ObjectStore } from '../gateways/object-store.gateway';
 import type { SmsGateway } from '../gateways/sms.gateway';
+import type { TurnGateway } from '../gateways/turn.gateway';
 
 export interface Gateways {
   push: PushSender;
   objectStore: ObjectStore;
   sms: SmsGateway;
+  turn: TurnGateway;
 }
 
 /** Names a group of secrets. A function can read only the groups that it declares. */

@@ -5,6 +5,7 @@ import type { FirebaseClient } from '@/platform/firebase/firebase';
 
 import { type AccountApi, createAccountApi } from '../account/account.api';
 import { type AuthApi, createAuthApi } from '../auth/auth.api';
+import { type CallsApi, createCallsApi } from '../calls/calls.api';
 import { type ChatApi, createChatApi } from '../chat/chat.api';
 import { type CategoriesApi, createCategoriesApi } from '../directory/categories.api';
 import { type BlocksApi, createBlocksApi } from '../safety/blocks.api';
@@ -18,6 +19,7 @@ export interface Backend {
   account: AccountApi;
   auth: AuthApi;
   blocks: BlocksApi;
+  calls: CallsApi;
   categories: CategoriesApi;
   chat: ChatApi;
 }
@@ -35,6 +37,7 @@ export function createBackend(
     account: createAccountApi(firestore),
     auth: createAuthApi(auth),
     blocks: createBlocksApi(firestore, crashReporter),
+    calls: createCallsApi(firestore, crashReporter),
     categories: createCategoriesApi(firestore, crashReporter),
     chat: createChatApi(firestore, crashReporter),
   };

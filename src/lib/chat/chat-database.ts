@@ -1,3 +1,4 @@
+import { UNREAD_EXEMPT_FIELD } from '@domain/unread';
 import { createNanoEvents } from 'nanoevents';
 
 import type { Unsubscribe } from '@/platform/subscription';
@@ -36,11 +37,13 @@ export function createChatDatabase(database: Database): ChatDatabase {
 function buildDerivedColumnsUpdate(conversationIds: string[]): Sql {
   const threadMessages = sql`messages WHERE conversation_id = conversations.id`;
   const peerMessages = sql`${threadMessages} AND sender_id = membership ->> '$.peer.userId'`;
+  const unreadMessages = sql`${peerMessages}
+    AND created_at > read_at AND content ->> ${UNREAD_EXEMPT_FIELD} IS NOT TRUE`;
   return sql`
     UPDATE conversations SET
       received_at = IFNULL((SELECT MAX(created_at) FROM ${peerMessages}), 0),
       unread_count = MAX(
-        (SELECT COUNT(*) FROM ${peerMessages} AND created_at > read_at),
+        (SELECT COUNT(*) FROM ${unreadMessages}),
         IIF(membership ->> 'unreadSince' = read_at, membership ->> 'unreadCount', 0)
       ),
       activity_at = MAX(

@@ -22,6 +22,8 @@ export interface MessageSummary {
 
 /** All that the app needs to display one kind of message. */
 export interface MessageKind<Content> {
+  /** True for an entry that the server writes, for which delivery ticks have no meaning. */
+  isStatusHidden?: boolean;
   /** The inside of the bubble, including its padding. */
   Body: ComponentType<MessageBodyProps<Content>>;
   summarizeContent: (content: Content, context: { t: TFunction; isOwn: boolean }) => MessageSummary;

@@ -1,10 +1,12 @@
 import { type MessageContent, parseMessageContent, type RawContent } from '@domain/message-content';
 
+import { callMessageKind } from './CallMessage';
 import type { MessageKind } from './message-kind';
 import { textMessageKind } from './TextMessage';
 import { unsupportedMessageKind } from './UnsupportedMessage';
 
 const MESSAGE_KINDS: { [Content in MessageContent as Content['kind']]: MessageKind<Content> } = {
+  call: callMessageKind,
   text: textMessageKind,
 };
 

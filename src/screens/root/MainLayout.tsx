@@ -3,12 +3,17 @@ import type { ReactNode } from 'react';
 
 import { useNotificationTaps } from './useNotificationTaps';
 
+import { CallHost } from '@/screens/call/CallHost';
+
 /** The stack of a user with a complete profile. A route needs an entry only to set options. */
 export function MainLayout(): ReactNode {
   useNotificationTaps();
   return (
-    <Stack screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="(tabs)" />
-    </Stack>
+    <CallHost>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="call" options={{ animation: 'fade', gestureEnabled: false }} />
+      </Stack>
+    </CallHost>
   );
 }

@@ -1,6 +1,7 @@
 import { getErrorCode } from '@domain/errors';
 import type { Message, MessageKey } from '@domain/message';
 import type { MessageContent } from '@domain/message-content';
+import { isCountedAsUnread } from '@domain/unread';
 import { batch, type Observable, observable } from '@legendapp/state';
 import { Mutex } from 'async-mutex';
 import { isEqual } from 'es-toolkit/predicate';
@@ -127,7 +128,8 @@ export function createThreadStore(
     const { readAt = 0, unreadCount = 0 } = conversationCache.getRecord(conversationId) ?? {};
     const messageId = state$.messageIds.peek().find((id) => {
       const message = messageCache.getRecord(id);
-      return message?.senderId !== userId && (message?.createdAt ?? 0) > readAt;
+      if (!message || !isCountedAsUnread(message.content)) return false;
+      return message.senderId !== userId && (message.createdAt ?? 0) > readAt;
     });
     return messageId !== undefined && unreadCount > 0 ? { messageId, unreadCount } : null;
   }

@@ -12,6 +12,7 @@ import type { DeviceServices } from '@/platform/services';
 
 import { type AccountStore, createAccountStore } from '../account/account.store';
 import type { DeviceStatusStore } from '../application/device-status.store';
+import { type CallsStore, createCallsStore } from '../calls/calls.store';
 import { type ChatsStore, createChatsStore } from '../chat/chats.store';
 import { createDraftsStore, type DraftsStore } from '../chat/drafts.store';
 import { createThreadStore, type ThreadStore } from '../chat/thread.store';
@@ -37,6 +38,7 @@ export interface Session {
   userId: string;
   account: AccountStore;
   blocks: BlocksStore;
+  calls: CallsStore;
   categories: CategoriesStore;
   chats: ChatsStore;
   contacts: ContactsStore;
@@ -87,6 +89,7 @@ export async function createSession(options: SessionOptions): Promise<Session> {
     userId,
     account,
     blocks,
+    calls: createCallsStore(scope, preferences),
     categories: createCategoriesStore(scope),
     chats,
     contacts: createContactsStore(scope),

@@ -1,11 +1,13 @@
 import { createHash, randomUUID } from 'node:crypto';
 
 import { PETALING_JAYA } from '../../../dev/seed/locations';
+import { createFakeCallAudio } from './call-audio';
 import { createFakeDatabaseFiles } from './database-files';
 import { createFakeMap } from './map';
 import { createFakeNotifications } from './notifications';
 import { createFakeMediaServices } from './media';
 import { createSwitch } from './switch';
+import { createFakeWebRtc } from './webrtc';
 
 export type FakeDevice = ReturnType<typeof createFakeDevice>;
 
@@ -25,6 +27,7 @@ export function createFakeDevice() {
   const foreground = createSwitch(true);
   const recordedErrors: unknown[] = [];
   return {
+    callAudio: createFakeCallAudio(),
     connectivity: {
       isOnline: online.getValue,
       setOnline: online.setValue,
@@ -65,5 +68,6 @@ export function createFakeDevice() {
     map: createFakeMap(),
     notifications: createFakeNotifications(),
     storage: createFakeStorage(),
+    webRtc: createFakeWebRtc(),
   };
 }

@@ -2,6 +2,7 @@ import { getMemberIds, getMembershipId, type Membership } from '@domain/conversa
 import { AppError } from '@domain/errors';
 import type { ServerMessage } from '@domain/message';
 import { createSnippet } from '@domain/message-content';
+import { isCountedAsUnread } from '@domain/unread';
 import { toPublicProfile } from '@domain/user';
 
 import type { ChatApi, OutgoingMessage } from '@/lib/chat/chat.api';
@@ -64,7 +65,10 @@ export function createFakeChatService({ accounts, getServerTime }: FakeServerCor
       updateMembership(conversationId, userId, {
         lastMessage: { senderId, createdAt, snippet: createSnippet(content) },
         unreadCount: thread.filter(
-          (message) => message.senderId !== userId && message.createdAt > lastReadAt,
+          (message) =>
+            message.senderId !== userId &&
+            message.createdAt > lastReadAt &&
+            isCountedAsUnread(message.content),
         ).length,
         unreadSince: lastReadAt,
       });

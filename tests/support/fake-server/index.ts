@@ -4,6 +4,7 @@ import { AppError } from '@domain/errors';
 import type { Backend } from '@/lib/backend/backend';
 
 import { createFakeBlocksService } from './blocks';
+import { createFakeCallService } from './calls';
 import { createFakeChatService } from './chat';
 import type { FakeConnection } from './connection';
 import { createFakeServerCore } from './core';
@@ -20,11 +21,13 @@ export function createFakeServer() {
   const chat = createFakeChatService(core);
   const notifications = createFakeNotificationService();
   const media = createFakeMediaService();
+  const calls = createFakeCallService(core, chat);
 
   /** Handlers of `(input, userId)` by callable name. A callable without one is "unavailable". */
   const callables: Record<string, (input: never, userId: string) => unknown> = {
     ...notifications.callables,
     ...media.callables,
+    ...calls.callables,
     openConversation: ({ peerId }, userId) => ({
       conversationId: chat.openConversation(userId, peerId),
     }),
@@ -63,6 +66,7 @@ export function createFakeServer() {
           ),
       },
       blocks: blocks.createApi(connection),
+      calls: calls.createApi(connection),
       categories: {
         fetchCategories: () => sendRequest('fetchCategories', null, () => BUNDLED_CATEGORIES),
       },
@@ -70,5 +74,5 @@ export function createFakeServer() {
     };
   }
 
-  return { ...core, blocks, callables, chat, notifications, media, createBackend };
+  return { ...core, blocks, callables, calls, chat, notifications, media, createBackend };
 }

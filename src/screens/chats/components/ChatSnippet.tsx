@@ -33,12 +33,14 @@ export function ChatSnippet({ conversation }: { conversation: Conversation }): R
   if (lastMessage === null) return null;
 
   const isOwn = lastMessage.senderId === userId;
-  const { summarizeContent, content } = resolveMessageKind(lastMessage.content);
+  const { summarizeContent, content, isStatusHidden } = resolveMessageKind(lastMessage.content);
   const { text, icon, iconColor } = summarizeContent(content, { t, isOwn });
   const color = unreadCount > 0 ? 'foreground' : 'foregroundMuted';
   return (
     <View style={styles.snippet}>
-      {isOwn && <MessageStatusIcon status={deriveMessageStatus(lastMessage, membership)} />}
+      {isOwn && !isStatusHidden && (
+        <MessageStatusIcon status={deriveMessageStatus(lastMessage, membership)} />
+      )}
       {icon && <Icon name={icon} size={16} color={iconColor ?? color} />}
       <AppText variant="secondary" color={color} numberOfLines={1} style={styles.text}>
         {text}

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { MessageStatusIcon } from '@/components/chat/MessageStatusIcon';
 import { AppText } from '@/components/ui/AppText';
+import { resolveMessageKind } from '@/screens/message-kinds/resolve-message-kind';
 import { useDateFormatter } from '@/screens/shared/useDateFormatter';
 
 import { useThread } from '../thread.context';
@@ -14,8 +15,9 @@ import { useThread } from '../thread.context';
 export function BubbleFooter({ message, isOwn }: { message: Message; isOwn: boolean }): ReactNode {
   const { formatTime } = useDateFormatter();
   const { getConversation } = useThread();
+  const hasStatus = isOwn && !resolveMessageKind(message.content).isStatusHidden;
   const status = useValue(() => {
-    const membership = isOwn ? getConversation()?.membership : undefined;
+    const membership = hasStatus ? getConversation()?.membership : undefined;
     return membership && deriveMessageStatus(message, membership);
   });
   return (

@@ -1,0 +1,26 @@
+import type { CallableOutput, ParsedCallableInput } from '@domain/callables';
+import { AppError } from '@domain/errors';
+
+import { hasBlockBetween } from '../shared/blocks';
+import type { Caller } from '../shared/callable';
+import type { BackendContext } from '../shared/context';
+import { applyCallEvent, getCallRef, parseOwnCall } from './call-logs';
+
+export function answerCall(
+  context: BackendContext,
+  { callId }: ParsedCallableInput<'answerCall'>,
+  { userId }: Caller,
+): Promise<CallableOutput<'answerCall'>> {
+  const { firestore } = context;
+  return firestore.runTransaction(async (transaction) => {
+    const call = parseOwnCall(await transaction.get(getCallRef(firestore, callId)), userId);
+    if (call.calleeId !== userId) {
+      throw new AppError('permission-denied', `User ${userId} is not the callee of ${callId}`);
+    }
+    if (await hasBlockBetween(firestore, userId, call.callerId)) {
+      throw new AppError('recipient-unavailable', `callerId ${call.callerId} is unavailable`);
+    }
+    const { endReason } = applyCallEvent(context, transaction, call, { type: 'answer' }) ?? call;
+    return { endReason };
+  });
+}

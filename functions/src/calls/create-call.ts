@@ -1,0 +1,85 @@
+import { type CallLog, callLogSchema, LIVE_CALL_STATES } from '@domain/call';
+import { getRingDeadlineMs } from '@domain/call-state';
+import type { ParsedCallableInput } from '@domain/callables';
+import { getMemberIds, membershipSchema } from '@domain/conversation';
+import { AppError } from '@domain/errors';
+import { Timestamp } from 'firebase-admin/firestore';
+
+import { getMembershipRef } from '../chat/membership-ref';
+import { openConversation } from '../chat/open-conversation';
+import { getAccount } from '../shared/accounts';
+import type { Caller } from '../shared/callable';
+import type { BackendContext } from '../shared/context';
+import { applyCallEvent, getCallRef, parseCall, parseOwnCall } from './call-logs';
+
+export interface CreateCallResult {
+  call: CallLog;
+  /** False for a repeated request, and for the peer's own call to this user. */
+  isNew: boolean;
+}
+
+/** Creates a ringing call. Two users who call each other at once get the same call. */
+export async function createCall(
+  context: BackendContext,
+  { callId, peerId, providerId }: ParsedCallableInput<'startCall'>,
+  caller: Caller,
+): Promise<CreateCallResult> {
+  const { firestore, getNowMs } = context;
+  const { userId } = caller;
+  const [{ conversationId }, peerAccount] = await Promise.all([
+    openConversation(context, { peerId, providerId }, caller),
+    getAccount(firestore, peerId),
+  ]);
+  if (peerAccount?.status !== 'active') {
+    // The message equals the one for a block, so that the caller cannot detect a block.
+    throw new AppError('recipient-unavailable', `peerId ${peerId} cannot receive messages`);
+  }
+
+  const calleeMembership = await getMembershipRef(firestore, conversationId, peerId).get();
+  const { peer, business } = membershipSchema.parse(calleeMembership.data());
+
+  const callRef = getCallRef(firestore, callId);
+  const liveCallsQuery = firestore
+    .collection('callLogs')
+    .where('memberIds', 'array-contains', userId)
+    .where('state', 'in', LIVE_CALL_STATES);
+
+  return firestore.runTransaction(async (transaction) => {
+    const existingCall = await transaction.get(callRef);
+    if (existingCall.exists) return { call: parseOwnCall(existingCall, userId), isNew: false };
+
+    const liveCalls = (await transaction.get(liveCallsQuery)).docs.map(parseCall);
+    const nowMs = getNowMs();
+    const isAnswerable = (call: CallLog): boolean =>
+      call.state === 'ringing' && call.calleeId === userId && nowMs < getRingDeadlineMs(call);
+
+    // A user is in one call at a time, so the app that was in an earlier call has abandoned it.
+    for (const abandonedCall of liveCalls.filter((call) => !isAnswerable(call))) {
+      applyCallEvent(context, transaction, abandonedCall, {
+        type: 'end',
+        userId,
+        reason: 'connection-lost',
+        durationSeconds: null,
+      });
+    }
+
+    const peerCall = liveCalls.find((call) => isAnswerable(call) && call.callerId === peerId);
+    if (peerCall) return { call: peerCall, isNew: false };
+
+    const fields = {
+      conversationId,
+      providerId,
+      memberIds: getMemberIds(userId, peerId),
+      callerId: userId,
+      calleeId: peerId,
+      caller: { peer, business },
+      state: 'ringing',
+      endReason: null,
+      startedAt: Timestamp.fromMillis(nowMs),
+      answeredAt: null,
+      endedAt: null,
+    };
+    transaction.create(callRef, fields);
+    return { call: callLogSchema.parse({ ...fields, id: callId }), isNew: true };
+  });
+}

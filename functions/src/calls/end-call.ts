@@ -1,0 +1,19 @@
+import type { CallableOutput, ParsedCallableInput } from '@domain/callables';
+
+import type { Caller } from '../shared/callable';
+import type { BackendContext } from '../shared/context';
+import { applyCallEvent, getCallRef, parseOwnCall } from './call-logs';
+
+/** Checks no block, because a party must be able to leave a call with a user that they blocked. */
+export async function endCall(
+  context: BackendContext,
+  { callId, reason, durationSeconds }: ParsedCallableInput<'endCall'>,
+  { userId }: Caller,
+): Promise<CallableOutput<'endCall'>> {
+  const { firestore } = context;
+  await firestore.runTransaction(async (transaction) => {
+    const call = parseOwnCall(await transaction.get(getCallRef(firestore, callId)), userId);
+    applyCallEvent(context, transaction, call, { type: 'end', userId, reason, durationSeconds });
+  });
+  return {};
+}

@@ -1,0 +1,54 @@
+import { setTimeout as delay } from 'node:timers/promises';
+
+import type { CallLog } from '@domain/call';
+import { getRingDeadlineMs } from '@domain/call-state';
+import { SECOND_MS } from '@domain/time';
+import { getFunctions } from 'firebase-admin/functions';
+
+import type { BackendContext } from '../shared/context';
+import { applyCallEvent, getCallRef, parseCall } from './call-logs';
+
+export const RING_TIMEOUT_FUNCTION_NAME = 'expireRingingCall';
+const POLL_INTERVAL_MS = SECOND_MS;
+
+export interface RingTimeoutTask {
+  callId: string;
+}
+
+/** Safe to repeat, because the task id is the call id. */
+export async function scheduleRingTimeout(
+  { region }: BackendContext,
+  call: CallLog,
+): Promise<void> {
+  const location = typeof region === 'string' ? region : region.value();
+  const queue = getFunctions().taskQueue<RingTimeoutTask>(
+    `locations/${location}/functions/${RING_TIMEOUT_FUNCTION_NAME}`,
+  );
+  try {
+    await queue.enqueue(
+      { callId: call.id },
+      { id: call.id, scheduleTime: new Date(getRingDeadlineMs(call)) },
+    );
+  } catch (error) {
+    if ((error as { code?: unknown }).code !== 'functions/task-already-exists') throw error;
+  }
+}
+
+/** Marks a call missed if it rings until its deadline. A task that arrives early waits for it. */
+export async function expireRingingCall(context: BackendContext, callId: string): Promise<void> {
+  const { firestore, getNowMs } = context;
+  const callRef = getCallRef(firestore, callId);
+
+  for (;;) {
+    const snapshot = await callRef.get();
+    if (snapshot.get('state') !== 'ringing') return;
+    const remainingMs = getRingDeadlineMs(parseCall(snapshot)) - getNowMs();
+    if (remainingMs <= 0) break;
+    await delay(Math.min(remainingMs, POLL_INTERVAL_MS));
+  }
+
+  await firestore.runTransaction(async (transaction) => {
+    const call = parseCall(await transaction.get(callRef));
+    applyCallEvent(context, transaction, call, { type: 'ring-timeout' });
+  });
+}

@@ -1,0 +1,204 @@
+import { type CallLog, type EndReason, RECONNECT_TIMEOUT_MS, RING_TIMEOUT_MS } from '@domain/call';
+import { AppError, getErrorCode } from '@domain/errors';
+import { SECOND_MS } from '@domain/time';
+import { noop, once } from 'es-toolkit';
+
+import { startListener } from '../backend/listener';
+import type { SessionScope } from '../session/session-scope';
+import { createTaskScope } from '../tasks/task-scope';
+import type { Call, CallEnding, CallPhase } from './call';
+import { type CallTransport, openCallTransport } from './call-transport';
+import type { EndRequestQueue } from './end-request-queue';
+import { retryRequest } from './retry-request';
+import { openSignalingChannel } from './signaling-channel';
+
+export const CONNECT_TIMEOUT_MS = 20 * SECOND_MS;
+
+// The server ends an unanswered call. The ring timeouts here cover a device that is offline.
+const PHASE_TIMEOUTS: Partial<Record<CallPhase, { timeoutMs: number; reason: EndReason }>> = {
+  ringing: { timeoutMs: RING_TIMEOUT_MS, reason: 'no-answer' },
+  incoming: { timeoutMs: RING_TIMEOUT_MS, reason: 'no-answer' },
+  connecting: { timeoutMs: CONNECT_TIMEOUT_MS, reason: 'connection-lost' },
+  reconnecting: { timeoutMs: RECONNECT_TIMEOUT_MS, reason: 'connection-lost' },
+};
+
+const USER_END_REASONS: Partial<Record<CallPhase, EndReason>> = {
+  calling: 'cancelled',
+  ringing: 'cancelled',
+  incoming: 'declined',
+};
+
+export interface CallSession {
+  acceptCall: () => void;
+  /** Cancels, declines or hangs up, depending on the phase. */
+  endCall: () => void;
+  setMuted: (isMuted: boolean) => void;
+  setSpeakerOn: (isSpeakerOn: boolean) => void;
+}
+
+interface CallSessionOptions {
+  initialCall: Call;
+  endRequests: EndRequestQueue;
+  onChange: (call: Call) => void;
+}
+
+/** Runs one call on this device, from its first phase to "ended". */
+export function startCallSession(
+  userScope: SessionScope,
+  { initialCall, endRequests, onChange }: CallSessionOptions,
+): CallSession {
+  const { backend, device } = userScope;
+  const { peer, providerId } = initialCall.membership;
+  const tasks = createTaskScope(device.crashReporter);
+  const scope = { ...userScope, tasks };
+  let call = initialCall;
+  let transport: CallTransport | null = null;
+  let phaseTimer: ReturnType<typeof setTimeout> | undefined;
+  let startRequestCompletion: Promise<unknown> = Promise.resolve();
+
+  const getChannel = once(() => openSignalingChannel(scope, call.id, peer.userId));
+  const getIceConfiguration = once(() =>
+    retryRequest(tasks, () => backend.callFunction('getIceServers', {})),
+  );
+
+  function updateCall(changes: Partial<Call>): void {
+    if (tasks.isDisposed()) return;
+    const previousPhase = call.phase;
+    call = { ...call, ...changes };
+    if (call.phase === 'ended') tasks.dispose();
+    else if (call.phase !== previousPhase) restartPhaseTimer();
+    onChange(call);
+  }
+
+  function restartPhaseTimer(): void {
+    clearTimeout(phaseTimer);
+    const timeout = PHASE_TIMEOUTS[call.phase];
+    if (timeout) phaseTimer = setTimeout(() => leaveCall(timeout.reason), timeout.timeoutMs);
+  }
+
+  function markEnded(ending: CallEnding): void {
+    const { connectedAtMs } = call;
+    const durationSeconds =
+      connectedAtMs === null
+        ? null
+        : Math.max(Math.floor((Date.now() - connectedAtMs) / SECOND_MS), 0);
+    updateCall({ phase: 'ended', ending, durationSeconds });
+  }
+
+  /** Ends the call on this device at once, and on the server when the network allows. */
+  function leaveCall(reason: EndReason, ending: CallEnding = { reason }): void {
+    if (tasks.isDisposed()) return;
+    markEnded(ending);
+    const request = { callId: call.id, reason, durationSeconds: call.durationSeconds };
+    // An endCall that overtook its startCall would leave the call ringing.
+    void startRequestCompletion.then(() => endRequests.enqueueRequest(request));
+  }
+
+  function failCall(error: unknown): void {
+    if (!(error instanceof AppError)) tasks.reportError(error);
+    leaveCall('connection-lost', { reason: 'failed', errorCode: getErrorCode(error) });
+  }
+
+  function runStep(step: () => Promise<unknown>): void {
+    tasks.run(() => step().catch(failCall));
+  }
+
+  function handleServerEnd(reason: EndReason): void {
+    endRequests.untrackCall(call.id);
+    markEnded({ reason });
+  }
+
+  function handleCallLog({ state, endReason }: CallLog): void {
+    if (endReason !== null) handleServerEnd(endReason);
+    if (state !== 'active') return;
+    if (call.phase === 'ringing') updateCall({ phase: 'connecting' });
+    if (call.phase === 'incoming') markEnded({ reason: 'answered-elsewhere' });
+  }
+
+  function handleConnectionChange(isConnected: boolean): void {
+    if (isConnected) {
+      updateCall({ phase: 'active', connectedAtMs: call.connectedAtMs ?? Date.now() });
+    } else if (call.phase === 'active') {
+      updateCall({ phase: 'reconnecting' });
+    }
+  }
+
+  /** The callee listens while ringing, so the offer is on the device before the user accepts. */
+  function startListeners(): void {
+    getChannel();
+    startListener<CallLog>(tasks, {
+      prepare: () => (observer) => backend.calls.subscribeToCall(call.id, observer),
+      handleValue: handleCallLog,
+    });
+  }
+
+  async function connectAudio(): Promise<void> {
+    const iceConfiguration = await getIceConfiguration();
+    if (tasks.isDisposed()) return;
+    transport = await openCallTransport(scope, {
+      role: call.role,
+      channel: getChannel(),
+      iceConfiguration,
+      onConnectionChange: handleConnectionChange,
+      onError: failCall,
+    });
+    if (!tasks.isDisposed()) transport.setMuted(call.isMuted);
+  }
+
+  async function placeCall(): Promise<void> {
+    endRequests.trackCall(call.id);
+    const input = { callId: call.id, peerId: peer.userId, providerId };
+    const startRequest = backend.callFunction('startCall', input);
+    startRequestCompletion = startRequest.catch(noop);
+    const { callId } = await startRequest;
+    if (tasks.isDisposed()) return;
+
+    if (callId === call.id) {
+      updateCall({ phase: 'ringing' });
+      runStep(connectAudio);
+    } else {
+      // Both users called at once, and the peer's call reached the server first.
+      endRequests.untrackCall(call.id);
+      updateCall({ id: callId, role: 'callee' });
+      answerCall();
+    }
+    startListeners();
+  }
+
+  /** Audio connects in parallel with the request, so that a slow function does not delay it. */
+  function answerCall(): void {
+    endRequests.trackCall(call.id);
+    updateCall({ phase: 'connecting' });
+    runStep(connectAudio);
+    runStep(async () => {
+      const { endReason } = await retryRequest(tasks, () =>
+        backend.callFunction('answerCall', { callId: call.id }),
+      );
+      if (endReason !== null) handleServerEnd(endReason);
+    });
+  }
+
+  tasks.onDispose(userScope.tasks.onDispose(tasks.dispose));
+  tasks.onDispose(() => clearTimeout(phaseTimer));
+  restartPhaseTimer();
+  if (call.role === 'caller') runStep(placeCall);
+  else startListeners();
+  runStep(getIceConfiguration);
+
+  return {
+    acceptCall() {
+      if (call.phase === 'incoming') answerCall();
+    },
+    endCall: () => leaveCall(USER_END_REASONS[call.phase] ?? 'hang-up'),
+    setMuted(isMuted) {
+      if (tasks.isDisposed()) return;
+      transport?.setMuted(isMuted);
+      updateCall({ isMuted });
+    },
+    setSpeakerOn(isSpeakerOn) {
+      if (tasks.isDisposed()) return;
+      device.callAudio.setSpeakerOn(isSpeakerOn);
+      updateCall({ isSpeakerOn });
+    },
+  };
+}

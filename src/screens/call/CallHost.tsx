@@ -1,0 +1,30 @@
+import { useValue } from '@legendapp/state/react';
+import { usePathname } from 'expo-router';
+import { type ReactNode, useEffect } from 'react';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useSession } from '@/state/session/session.context';
+
+import { CALL_BAR_HEIGHT, CallBar } from './components/CallBar';
+import { CALL_PATH, openCallScreen } from './open-call-screen';
+
+/** Opens the Call screen for each new call, and shows the call as a bar over any other screen. */
+export function CallHost({ children }: { children: ReactNode }): ReactNode {
+  const insets = useSafeAreaInsets();
+  const call = useValue(useSession().calls.getCall);
+  const isBarVisible = usePathname() !== CALL_PATH && call !== null;
+  const callId = call?.id;
+
+  useEffect(() => {
+    if (callId !== undefined) openCallScreen();
+  }, [callId]);
+
+  // The bar counts as part of the top inset, so screens clear it and keep their keyboard offsets.
+  const top = isBarVisible ? insets.top + CALL_BAR_HEIGHT : insets.top;
+  return (
+    <>
+      <SafeAreaInsetsContext value={{ ...insets, top }}>{children}</SafeAreaInsetsContext>
+      {isBarVisible && <CallBar call={call} topInset={insets.top} />}
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
+import { MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN } from '@/constants/layout';
+import type { Call } from '@/lib/calls/call';
+import { useConversationTitle } from '@/screens/shared/useConversationTitle';
+import { useSession } from '@/state/session/session.context';
+
+import { CALL_COLORS } from '../call-colors';
+import { openCallScreen } from '../open-call-screen';
+import { useCallStatus } from '../useCallStatus';
+
+export const CALL_BAR_HEIGHT = 48;
+
+const TEXT_PROPS = {
+  variant: 'secondary',
+  color: 'accent',
+  numberOfLines: 1,
+  maxFontSizeMultiplier: 1.4,
+} as const;
+
+/** The minimized call. It extends under the status bar, whose height is `topInset`. */
+export function CallBar({ call, topInset }: { call: Call; topInset: number }): ReactNode {
+  const { t } = useTranslation();
+  const { calls } = useSession();
+  const title = useConversationTitle(call.membership);
+  const status = useCallStatus(call);
+  return (
+    <View style={styles.bar(topInset)}>
+      <Touchable
+        aria-label={t('calls.returnToCall', { name: title })}
+        onPress={openCallScreen}
+        style={styles.summary}
+      >
+        <Icon name={call.isMuted ? 'microphone-off' : 'phone-in-talk'} size={20} color="accent" />
+        <AppText {...TEXT_PROPS} weight="semibold" style={styles.title}>
+          {title}
+        </AppText>
+        <AppText {...TEXT_PROPS} style={styles.status}>
+          {status}
+        </AppText>
+      </Touchable>
+      {call.phase !== 'ended' && (
+        <Touchable
+          aria-label={call.phase === 'incoming' ? t('calls.decline') : t('calls.end')}
+          onPress={calls.endCall}
+          style={styles.endButton}
+        >
+          <View style={styles.endPill}>
+            <Icon name="phone-hangup" size={20} color="onImage" />
+          </View>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  bar: (topInset: number) => ({
+    backgroundColor: theme.colors.accentContainer,
+    flexDirection: 'row',
+    gap: 12,
+    height: topInset + CALL_BAR_HEIGHT,
+    left: 0,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: topInset,
+    position: 'absolute',
+    right: 0,
+    top: 0,
+  }),
+  summary: { alignItems: 'center', flex: 1, flexDirection: 'row', gap: 8 },
+  title: { flex: 1, minWidth: 48 },
+  status: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  endButton: { justifyContent: 'center' },
+  endPill: {
+    alignItems: 'center',
+    backgroundColor: CALL_COLORS.end,
+    borderRadius: RADII.pill,
+    height: 32,
+    justifyContent: 'center',
+    width: MIN_TOUCH_SIZE + 4,
+  },
+}));
