@@ -1,0 +1,258 @@
+import { RING_TIMEOUT_MS } from '@domain/call';
+import { AppError } from '@domain/errors';
+import { createCallFixture, createCallParty } from '@tests/support/call-fixture';
+
+const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
+
+async function createIdleFixture() {
+  const fixture = await createCallFixture();
+  const secondDevice = await createCallParty(fixture.server, fixture.callee.user);
+  jest.useFakeTimers();
+  return { ...fixture, secondDevice };
+}
+
+async function createRingingFixture() {
+  const fixture = await createIdleFixture();
+  fixture.caller.calls.startCall(fixture.callee.target);
+  await advanceTime();
+  return fixture;
+}
+
+async function createActiveFixture() {
+  const fixture = await createRingingFixture();
+  fixture.callee.calls.acceptCall();
+  await advanceTime();
+  return fixture;
+}
+
+afterEach(() => jest.useRealTimers());
+
+describe('while ringing', () => {
+  test('the caller hears ringback and the callee hears the ringtone', async () => {
+    const { caller, callee } = await createRingingFixture();
+
+    expect(caller.device.callAudio.listRunningEffects()).toEqual(['voiceSession', 'ringback']);
+    expect(callee.device.callAudio.listRunningEffects()).toEqual(['ringtone']);
+  });
+
+  test('the callee opens no microphone and sends no signaling message', async () => {
+    const { callee } = await createRingingFixture();
+
+    expect(callee.device.webRtc.isMicrophoneOpen()).toBe(false);
+    expect(callee.client.connection.listRequests('createSignalingMessage')).toEqual([]);
+  });
+
+  test.each([
+    { role: 'callee', reason: 'declined', outcome: 'declined' },
+    { role: 'caller', reason: 'cancelled', outcome: 'missed' },
+  ])('an end by the $role is "$reason" on both sides', async ({ role, reason, outcome }) => {
+    const fixture = await createRingingFixture();
+
+    fixture[role].calls.endCall();
+    await advanceTime();
+
+    expect([fixture.caller.getEndReason(), fixture.callee.getEndReason()]).toEqual([
+      reason,
+      reason,
+    ]);
+    expect(fixture.listEntries()).toMatchObject([{ outcome }]);
+  });
+
+  test('both devices stop after 45 seconds without a message from the server', async () => {
+    const { caller, callee } = await createRingingFixture();
+    [caller, callee].forEach(({ device }) => device.connectivity.setOnline(false));
+
+    await advanceTime(RING_TIMEOUT_MS);
+
+    expect([caller.getEndReason(), callee.getEndReason()]).toEqual(['no-answer', 'no-answer']);
+  });
+
+  test('an answer just before the deadline connects', async () => {
+    const { caller, callee } = await createRingingFixture();
+    await advanceTime(RING_TIMEOUT_MS - 1);
+
+    callee.calls.acceptCall();
+    await advanceTime(1_000);
+
+    expect([caller.getPhase(), callee.getPhase()]).toEqual(['active', 'active']);
+  });
+
+  test('an answer that reaches the server after the deadline is missed on both sides', async () => {
+    const { caller, callee, listEntries } = await createRingingFixture();
+    await advanceTime(RING_TIMEOUT_MS - 1);
+    callee.client.connection.injectFaults('answerCall', 'request-lost');
+
+    callee.calls.acceptCall();
+    await advanceTime(1_000);
+
+    expect([caller.getEndReason(), callee.getEndReason()]).toEqual(['no-answer', 'no-answer']);
+    expect(listEntries()).toMatchObject([{ outcome: 'missed' }]);
+  });
+
+  test('the call rings again after the callee’s app restarts', async () => {
+    const { callee } = await createRingingFixture();
+
+    await callee.client.restart();
+    await advanceTime();
+
+    expect(callee.getPhase()).toBe('incoming');
+  });
+});
+
+describe('starting a call', () => {
+  test('is refused while offline', async () => {
+    const { caller, callee } = await createIdleFixture();
+    caller.device.connectivity.setOnline(false);
+
+    expect(() => caller.calls.startCall(callee.target)).toThrow('offline');
+  });
+
+  test('fails for a blocked caller before the microphone opens', async () => {
+    const { server, caller, callee } = await createIdleFixture();
+    server.callables.startCall = () => {
+      throw new AppError('recipient-unavailable', 'peerId has blocked the caller');
+    };
+
+    caller.calls.startCall(callee.target);
+    await advanceTime();
+
+    expect(caller.calls.getCall()?.ending).toMatchObject({ errorCode: 'recipient-unavailable' });
+    expect(caller.device.webRtc.connections).toEqual([]);
+  });
+
+  test('a cancellation waits for a slow startCall, so that the call stops ringing', async () => {
+    const { server, caller, callee } = await createIdleFixture();
+    server.callables.startCall = async (input, userId) => {
+      await new Promise((resolve) => setTimeout(resolve, 1_000));
+      return server.calls.callables.startCall(input, userId);
+    };
+
+    caller.calls.startCall(callee.target);
+    caller.calls.endCall();
+    await advanceTime(1_000);
+
+    expect(server.calls.callLogs.listDocuments()).toMatchObject([{ endReason: 'cancelled' }]);
+  });
+
+  test('two users who call each other at once are connected in one call', async () => {
+    const { server, caller, callee } = await createIdleFixture();
+
+    caller.calls.startCall(callee.target);
+    callee.calls.startCall(caller.target);
+    await advanceTime();
+
+    expect([caller.getPhase(), callee.getPhase()]).toEqual(['active', 'active']);
+    expect(server.calls.callLogs.listDocuments()).toMatchObject([{ state: 'active' }]);
+  });
+
+  test('a mute that precedes the opening of the microphone applies to it', async () => {
+    const { caller, callee } = await createIdleFixture();
+
+    caller.calls.startCall(callee.target);
+    caller.calls.setMuted(true);
+    await advanceTime();
+
+    expect(caller.device.webRtc.connections).toMatchObject([{ isMuted: true }]);
+  });
+});
+
+describe('in an answered call', () => {
+  test('the tones stop and the voice session runs', async () => {
+    const { caller, callee } = await createActiveFixture();
+
+    expect(caller.device.callAudio.listRunningEffects()).toEqual(['voiceSession']);
+    expect(callee.device.callAudio.listRunningEffects()).toEqual(['voiceSession']);
+  });
+
+  test('the callee’s other device stops ringing', async () => {
+    const { secondDevice } = await createActiveFixture();
+
+    expect(secondDevice.getEndReason()).toBe('answered-elsewhere');
+  });
+
+  test('a second caller gets "busy", and the call continues', async () => {
+    const { caller, thirdParty } = await createActiveFixture();
+
+    thirdParty.calls.startCall(caller.target);
+    await advanceTime();
+
+    expect(thirdParty.getEndReason()).toBe('busy');
+    expect(caller.getPhase()).toBe('active');
+  });
+
+  test('hanging up records the talk time', async () => {
+    const { caller, callee, listEntries } = await createActiveFixture();
+    await advanceTime(134_000);
+
+    callee.calls.endCall();
+    await advanceTime();
+
+    expect(caller.calls.getCall()).toMatchObject({ phase: 'ended', durationSeconds: 134 });
+    expect(listEntries()).toMatchObject([{ outcome: 'ended', durationSeconds: 134 }]);
+  });
+});
+
+test.each([
+  { outcome: 'missed', createFixture: createRingingFixture, role: 'caller', unreadCount: 1 },
+  { outcome: 'declined', createFixture: createRingingFixture, role: 'callee', unreadCount: 0 },
+  { outcome: 'answered', createFixture: createActiveFixture, role: 'caller', unreadCount: 0 },
+])('the entry of a call that was $outcome adds $unreadCount unread', async (testCase) => {
+  const fixture = await testCase.createFixture();
+  const { conversationId } = fixture.callee.calls.getCall()!.membership;
+
+  fixture[testCase.role].calls.endCall();
+  await advanceTime();
+
+  expect(fixture.callee.client.session.chats.getConversation(conversationId)).toMatchObject({
+    lastMessage: { content: { kind: 'call' } },
+    unreadCount: testCase.unreadCount,
+  });
+});
+
+describe('the microphone and the audio session are released', () => {
+  test.each([
+    ['a decline', createRingingFixture, ({ callee }) => callee.calls.endCall()],
+    ['a cancellation', createRingingFixture, ({ caller }) => caller.calls.endCall()],
+    ['the ring timeout', createRingingFixture, () => advanceTime(RING_TIMEOUT_MS)],
+    ['a hang-up by the caller', createActiveFixture, ({ caller }) => caller.calls.endCall()],
+    ['a hang-up by the callee', createActiveFixture, ({ callee }) => callee.calls.endCall()],
+    ['an outage', createActiveFixture, ({ caller }) => caller.device.connectivity.setOnline(false)],
+    ['sign-out', createActiveFixture, ({ caller }) => caller.client.application.auth.signOut()],
+  ])('after %s', async (_name, createFixture, endCall) => {
+    const fixture = await createFixture();
+    const { webRtc, callAudio } = fixture.caller.device;
+
+    await endCall(fixture);
+    await advanceTime(10_000);
+
+    expect(webRtc.connections).toMatchObject([{ isClosed: true }]);
+    expect(callAudio.listRunningEffects()).toEqual([]);
+  });
+
+  test('if the call ends while the microphone is opening', async () => {
+    const { callee } = await createRingingFixture();
+    const { webRtc } = callee.device;
+    const { openAudioConnection } = webRtc;
+    webRtc.openAudioConnection = (configuration, observer) => {
+      callee.calls.endCall();
+      return openAudioConnection(configuration, observer);
+    };
+
+    callee.calls.acceptCall();
+    await advanceTime();
+
+    expect(webRtc.connections).toMatchObject([{ isClosed: true }]);
+  });
+
+  test('on both sides if negotiation fails', async () => {
+    const { caller, callee } = await createRingingFixture();
+    caller.device.webRtc.connections[0]!.peerConnection.setRemoteDescription = () =>
+      Promise.reject(new Error('Invalid SDP'));
+
+    callee.calls.acceptCall();
+    await advanceTime();
+
+    expect(caller.device.webRtc.connections).toMatchObject([{ isClosed: true }]);
+    expect(callee.device.webRtc.connections).toMatchObject([{ isClosed: true }]);
+  });
+});
