@@ -25,6 +25,14 @@ export function getCalendarDate(instant: Date, timeZone: string): string {
   return `${year}-${month}-${day}`;
 }
 
+export type PromotionStatus = 'scheduled' | 'active' | 'expired';
+
+/** `today` is a calendar date as YYYY-MM-DD. Both `startsOn` and `endsOn` are inclusive. */
+export function getPromotionStatus({ startsOn, endsOn }: Promotion, today: string): PromotionStatus {
+  if (today < startsOn) return 'scheduled';
+  return today > endsOn ? 'expired' : 'active';
+}
+
 export function filterActivePromotions(
   promotions: Promotion[],
   timeZone: string,
@@ -32,7 +40,7 @@ export function filterActivePromotions(
 ): Promotion[] {
   if (promotions.length === 0) return promotions;
   const today = getCalendarDate(now, timeZone);
-  return promotions.filter(({ startsOn, endsOn }) => startsOn <= today && today <= endsOn);
+  return promotions.filter((promotion) => getPromotionStatus(promotion, today) === 'active');
 }
 
 export const timeZoneSchema = z

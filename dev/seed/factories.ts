@@ -59,6 +59,7 @@ export async function createProviderDraft(
     categoryId: 'plumbing',
     description: 'Leaks, blocked drains and water heaters.',
     ...PETALING_JAYA,
+    isLocationApproximate: false,
     areaLabel: 'SS 2',
     radiusKm: 15,
     hours: '',

@@ -19,6 +19,7 @@ const PROVIDER = {
     description: '',
     lat: null,
     lng: null,
+    isLocationApproximate: true,
     areaLabel: '',
     radiusKm: PROVIDER_LIMITS.maxRadiusKm,
     hours: '',
@@ -37,6 +38,8 @@ const PROVIDER = {
     { isFeatured: true },
     { lat: 91, lng: 0 },
     { lat: 3 },
+    { isLocationApproximate: 'yes' },
+    { publishedAt: null },
     { radiusKm: PROVIDER_LIMITS.maxRadiusKm + 1 },
     { radiusKm: PROVIDER_LIMITS.minRadiusKm - 1 },
     { photoPaths: Array(PROVIDER_LIMITS.maxPhotoCount + 1).fill('photo') },
@@ -125,6 +128,9 @@ describe('a published profile', () => {
   );
 
   test('denies a change of status', () => assertFails(updateProvider({ status: 'draft' })));
+
+  test('denies a change of publishedAt', () =>
+    assertFails(updateProvider({ publishedAt: serverTimestamp() })));
 
   test('denies a paid feature field', () => assertFails(updateProvider({ isFeatured: true })));
 

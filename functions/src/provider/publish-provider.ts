@@ -1,7 +1,7 @@
 import type { CallableOutput, ParsedCallableInput } from '@domain/callables';
 import { categorySchema } from '@domain/category';
 import { AppError } from '@domain/errors';
-import { PROVIDER_LIMITS, publishableProviderSchema } from '@domain/provider';
+import { getPublicCoordinates, PROVIDER_LIMITS, publishableProviderSchema } from '@domain/provider';
 import { FieldValue, type Query, type Transaction } from 'firebase-admin/firestore';
 
 import { buildSearchKeys } from '../directory/search-keys';
@@ -43,12 +43,13 @@ export async function publishProvider(
     const category = categorySchema.safeParse(categorySnapshot.data()).data;
     if (!category?.parentId) throw createIncompleteError(['categoryId']);
 
+    const listing = { ...provider, ...getPublicCoordinates(provider) };
     const publishedAt = FieldValue.serverTimestamp();
     transaction.update(providerRef, { status: 'published', publishedAt });
     transaction.set(firestore.doc(`providerListings/${userId}`), {
-      ...provider,
+      ...listing,
       timeZone,
-      searchKeys: buildSearchKeys(provider, category),
+      searchKeys: buildSearchKeys(listing, category),
       publishedAt,
     });
   });

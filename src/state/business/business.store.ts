@@ -1,0 +1,155 @@
+import { AppError, type ErrorCode, getErrorCode } from '@domain/errors';
+import {
+  createEmptyDraft,
+  type OwnedProfile,
+  type ProviderDraft,
+  providerDraftSchema,
+  type ProviderStatus,
+} from '@domain/provider-draft';
+import { batch, observable } from '@legendapp/state';
+import { Mutex } from 'async-mutex';
+import { cloneDeep, omitBy } from 'es-toolkit/object';
+import { isEqual } from 'es-toolkit/predicate';
+
+import type { SessionScope } from '@/lib/session/session-scope';
+
+import type { DeviceStatusStore } from '../application/device-status.store';
+import { createPersistedObservable } from '../shared/persisted-observable';
+
+type DraftEdits = Partial<ProviderDraft>;
+
+/** The signed-in user's own provider profile. */
+export interface BusinessStore {
+  /** False until this device has fetched the profile once. */
+  isLoaded: () => boolean;
+  getLoadErrorCode: () => ErrorCode | null;
+  /** Returns null if the server has no profile. */
+  getStatus: () => ProviderStatus | null;
+  /** Returns the server's working copy with this device's unsaved edits applied. */
+  getDraft: () => ProviderDraft;
+  hasUnsavedEdits: () => boolean;
+  hasUnpublishedChanges: () => boolean;
+  /** Stores `edits` on the device before it returns. */
+  editDraft: (edits: DraftEdits) => void;
+  discardEdits: () => void;
+  /** Never rejects. `getLoadErrorCode` reports a failure. */
+  refreshProfile: () => Promise<void>;
+  /** The draft must pass `validateDraft`. */
+  saveDraft: () => Promise<void>;
+  /** Saves the draft, then publishes it. */
+  publishProfile: () => Promise<void>;
+  unpublishProfile: () => Promise<void>;
+  deleteProfile: () => Promise<void>;
+}
+
+function omitEqualFields(edits: DraftEdits, draft: DraftEdits): DraftEdits {
+  return omitBy(edits, (value, field) => isEqual(value, draft[field]));
+}
+
+export function createBusinessStore(
+  { userId, backend, device, userStorage, tasks }: SessionScope,
+  deviceStatus: DeviceStatusStore,
+): BusinessStore {
+  const cache$ = createPersistedObservable<{ profile: OwnedProfile | null } | null>(
+    userStorage,
+    'business',
+    null,
+  );
+  const edits$ = createPersistedObservable<DraftEdits>(userStorage, 'businessEdits', {});
+  const loadErrorCode$ = observable<ErrorCode | null>(null);
+  // Requests run one at a time, so that a slow refresh cannot overwrite the result of a save.
+  const mutex = new Mutex();
+
+  const getProfile = (): OwnedProfile | null => cache$.get()?.profile ?? null;
+  const getStatus = (): ProviderStatus | null => getProfile()?.status ?? null;
+  const getStoredDraft = (): ProviderDraft => getProfile()?.draft ?? createEmptyDraft();
+  const hasUnsavedEdits = (): boolean => Object.keys(edits$.get()).length > 0;
+
+  function storeProfile(profile: OwnedProfile | null): void {
+    batch(() => {
+      cache$.set({ profile });
+      edits$.set(omitEqualFields(edits$.peek(), getStoredDraft()));
+    });
+  }
+
+  function storeStatus(status: ProviderStatus): void {
+    storeProfile({ draft: getStoredDraft(), status, hasUnpublishedChanges: false });
+  }
+
+  async function fetchProfile(): Promise<void> {
+    storeProfile(await backend.business.fetchProfile(userId));
+  }
+
+  async function refreshProfile(): Promise<void> {
+    loadErrorCode$.set(null);
+    try {
+      await mutex.runExclusive(fetchProfile);
+    } catch (error) {
+      if (!(error instanceof AppError)) tasks.reportError(error);
+      loadErrorCode$.set(getErrorCode(error));
+    }
+  }
+
+  async function saveEdits(): Promise<void> {
+    const submittedEdits = cloneDeep(edits$.peek());
+    // Another device, or an attempt whose response was lost, may have changed the server's copy.
+    await fetchProfile();
+    const profile = getProfile();
+    if (profile !== null && !hasUnsavedEdits()) return;
+
+    const draft = providerDraftSchema.parse({ ...getStoredDraft(), ...submittedEdits });
+    await backend.business.saveDraft(userId, draft, profile?.draft ?? null);
+    const status = profile?.status ?? 'draft';
+    batch(() => {
+      storeProfile({ draft, status, hasUnpublishedChanges: status === 'published' });
+      // A field that changed during the request stays unsaved.
+      edits$.set(omitEqualFields(edits$.peek(), submittedEdits));
+    });
+  }
+
+  async function publishProfile(): Promise<void> {
+    await saveEdits();
+    await backend.callFunction('publishProvider', { timeZone: device.locale.timeZone });
+    storeStatus('published');
+  }
+
+  async function unpublishProfile(): Promise<void> {
+    await backend.callFunction('unpublishProvider', {});
+    storeStatus('unpublished');
+  }
+
+  async function deleteProfile(): Promise<void> {
+    await backend.callFunction('deleteProvider', {});
+    batch(() => {
+      edits$.set({});
+      storeProfile(null);
+    });
+  }
+
+  tasks.onDispose(
+    deviceStatus.onResume(() => {
+      if (loadErrorCode$.peek() !== null) tasks.run(refreshProfile);
+    }),
+  );
+
+  return {
+    isLoaded: () => cache$.get() !== null,
+    getLoadErrorCode: () => loadErrorCode$.get(),
+    getStatus,
+    getDraft: () => ({ ...getStoredDraft(), ...edits$.get() }),
+    hasUnsavedEdits,
+    hasUnpublishedChanges() {
+      const profile = getProfile();
+      return profile?.status === 'published' && (profile.hasUnpublishedChanges || hasUnsavedEdits());
+    },
+    editDraft(edits) {
+      edits$.set(omitEqualFields({ ...edits$.peek(), ...edits }, getStoredDraft()));
+    },
+    discardEdits: () => edits$.set({}),
+    refreshProfile,
+    saveDraft: () => mutex.runExclusive(saveEdits),
+    publishProfile: () => mutex.runExclusive(publishProfile),
+    unpublishProfile: () => mutex.runExclusive(unpublishProfile),
+    deleteProfile: () => mutex.runExclusive(deleteProfile),
+  };
+}
