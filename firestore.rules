@@ -79,6 +79,15 @@ service cloud.firestore {
         && changesOnly(['displayName', 'photoPath', 'language', 'notificationsEnabled'])
         && isValidUser(request.resource.data);
 
+      match /savedProviders/{providerId} {
+        allow read: if isUser(userId);
+        allow create, update: if isActiveOwner(userId)
+          && providerId.matches('[A-Za-z0-9-]{1,64}')
+          && hasExactly(request.resource.data, ['createdAt'])
+          && request.resource.data.createdAt == request.time;
+        allow delete: if isActiveOwner(userId);
+      }
+
       match /blockedUsers/{blockedUserId} {
         allow read: if isUser(userId);
         allow create, update: if isActiveOwner(userId)
@@ -185,7 +194,7 @@ service cloud.firestore {
     match /providers/{ownerId} {
       function getEditableFields() {
         return ['name', 'categoryId', 'description', 'lat', 'lng', 'areaLabel', 'radiusKm', 'hours',
-          'photoPaths', 'updatedAt'];
+          'isLocationApproximate', 'photoPaths', 'updatedAt'];
       }
 
       // A draft may be incomplete. publishProvider checks the required fields.
@@ -195,6 +204,7 @@ service cloud.firestore {
           && isText(provider.description, 0, 1000)
           && ((provider.lat == null && provider.lng == null)
             || (isInRange(provider.lat, -90, 90) && isInRange(provider.lng, -180, 180)))
+          && provider.isLocationApproximate is bool
           && isText(provider.areaLabel, 0, 60)
           && provider.radiusKm is int && isInRange(provider.radiusKm, 1, 50)
           && isText(provider.hours, 0, 120)

@@ -9,6 +9,7 @@ import { notificationCallables } from './notification';
 import { mediaCallables } from './media';
 import { providerCallables } from './provider';
 import { safetyCallables } from './safety';
+import { savedProviderCallables } from './saved-providers';
 
 /** The contract of every callable function, by its deployed name. */
 export const callables = {
@@ -21,6 +22,7 @@ export const callables = {
   ...mediaCallables,
   ...providerCallables,
   ...safetyCallables,
+  ...savedProviderCallables,
 };
 
 type Callables = typeof callables;

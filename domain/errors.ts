@@ -18,6 +18,7 @@ export const errorCodeSchema = z.enum([
   'wrong-code',
   'code-expired',
   'too-many-attempts',
+  'saved-list-full',
   'profile-incomplete',
   'unknown',
 ]);

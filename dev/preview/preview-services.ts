@@ -11,6 +11,7 @@ import { databaseFiles } from './stand-ins/database';
 import { filePicker } from './stand-ins/file-picker';
 import { fileStorage } from './stand-ins/file-storage';
 import { fileViewer } from './stand-ins/file-viewer';
+import { DatePicker } from './stand-ins/date-picker';
 import { createFirebaseClient } from './stand-ins/firebase';
 import { imageEncoder } from './stand-ins/image-encoder';
 import { location } from './stand-ins/location';
@@ -29,6 +30,7 @@ export function createPreviewServices(): AppServices {
     filePicker,
     fileStorage,
     fileViewer,
+    DatePicker,
     firebase: createFirebaseClient(DEV_APP_CONFIG.firebase),
     imageEncoder,
     lifecycle,

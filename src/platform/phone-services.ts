@@ -6,6 +6,7 @@ import { createEncryptedDatabaseFiles } from './database/database.adapter';
 import { createFilePicker } from './file-picker/file-picker.adapter';
 import { fileStorage } from './file-storage/file-storage.adapter';
 import { fileViewer } from './file-viewer/file-viewer.adapter';
+import { DatePicker } from './date-picker/date-picker.adapter';
 import type { FirebaseConfig } from './firebase/firebase';
 import { createFirebaseClient } from './firebase/firebase.adapter';
 import { imageEncoder } from './image-encoder/image-encoder.adapter';
@@ -36,6 +37,7 @@ export function createPhoneServices(config: PhoneConfig): AppServices {
     filePicker: createFilePicker(fileStorage),
     fileStorage,
     fileViewer,
+    DatePicker,
     firebase: createFirebaseClient(config.firebase, storage),
     imageEncoder,
     lifecycle,

@@ -6,6 +6,7 @@ import type { DatabaseFiles } from './database/database';
 import type { FilePicker } from './file-picker/file-picker';
 import type { FileStorage } from './file-storage/file-storage';
 import type { FileViewer } from './file-viewer/file-viewer';
+import type { DatePickerComponent } from './date-picker/date-picker';
 import type { FirebaseClient } from './firebase/firebase';
 import type { ImageEncoder } from './image-encoder/image-encoder';
 import type { KeyValueStorage } from './key-value/key-value';
@@ -32,6 +33,7 @@ export interface DeviceServices {
   fileStorage: FileStorage;
   fileViewer: FileViewer;
   imageEncoder: ImageEncoder;
+  DatePicker: DatePickerComponent;
   lifecycle: AppLifecycle;
   links: ExternalLinks;
   locale: DeviceLocale;

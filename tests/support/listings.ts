@@ -21,6 +21,7 @@ export function createListing(fields: Partial<ProviderListing> = {}): ProviderLi
     categoryId: 'plumbing',
     description: 'Leaks, blocked drains and water heaters.',
     ...offsetNorth(PETALING_JAYA, 0.8),
+    isLocationApproximate: false,
     areaLabel: 'SS 2',
     radiusKm: 15,
     hours: 'Mon–Sat, 8am–10pm',

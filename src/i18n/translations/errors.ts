@@ -2,6 +2,7 @@ import { defineTranslations } from '../define-translations';
 
 export const errors = defineTranslations({
   en: {
+    'saved-list-full': 'Your Saved list is full. Remove a provider to save another.',
     'invalid-input': 'Something you entered isn’t valid. Check it and try again.',
     unauthenticated: 'Your session has ended. Sign in again.',
     'permission-denied': 'You don’t have access to this.',
@@ -26,6 +27,7 @@ export const errors = defineTranslations({
     wrongCodeAttempts_other: 'That code isn’t right. {{count}} tries left.',
   },
   ms: {
+    'saved-list-full': 'Senarai Disimpan anda penuh. Buang satu penyedia untuk menyimpan yang lain.',
     'invalid-input': 'Ada maklumat yang tidak sah. Semak dan cuba lagi.',
     unauthenticated: 'Sesi anda telah tamat. Log masuk semula.',
     'permission-denied': 'Anda tiada akses kepada ini.',
@@ -49,6 +51,7 @@ export const errors = defineTranslations({
     wrongCodeAttempts_other: 'Kod itu tidak betul. Tinggal {{count}} cubaan.',
   },
   zh: {
+    'saved-list-full': '收藏已满，请先移除一个商家。',
     'invalid-input': '输入的内容有误，请检查后重试。',
     unauthenticated: '登录已失效，请重新登录。',
     'permission-denied': '你没有访问权限。',
@@ -72,6 +75,7 @@ export const errors = defineTranslations({
     wrongCodeAttempts_other: '验证码不正确，还可尝试 {{count}} 次。',
   },
   id: {
+    'saved-list-full': 'Daftar Tersimpan penuh. Hapus satu penyedia untuk menyimpan yang lain.',
     'invalid-input': 'Ada isian yang tidak valid. Periksa lalu coba lagi.',
     unauthenticated: 'Sesi Anda telah berakhir. Silakan masuk lagi.',
     'permission-denied': 'Anda tidak memiliki akses.',

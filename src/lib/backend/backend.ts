@@ -6,9 +6,11 @@ import type { FirebaseClient } from '@/platform/firebase/firebase';
 import { type AccountApi, createAccountApi } from '../account/account.api';
 import { type AuthApi, createAuthApi } from '../auth/auth.api';
 import { type CallsApi, createCallsApi } from '../calls/calls.api';
+import { type BusinessApi, createBusinessApi } from '../business/business.api';
 import { type ChatApi, createChatApi } from '../chat/chat.api';
 import { type CategoriesApi, createCategoriesApi } from '../directory/categories.api';
 import { type BlocksApi, createBlocksApi } from '../safety/blocks.api';
+import { createSavedApi, type SavedApi } from '../saved/saved.api';
 import { type CallFunction, createCallFunction } from './callable.api';
 
 /** Every operation that the app performs on Firebase. Expected failures reject with AppError. */
@@ -20,8 +22,10 @@ export interface Backend {
   auth: AuthApi;
   blocks: BlocksApi;
   calls: CallsApi;
+  business: BusinessApi;
   categories: CategoriesApi;
   chat: ChatApi;
+  saved: SavedApi;
 }
 
 export function createBackend(
@@ -38,7 +42,9 @@ export function createBackend(
     auth: createAuthApi(auth),
     blocks: createBlocksApi(firestore, crashReporter),
     calls: createCallsApi(firestore, crashReporter),
+    business: createBusinessApi(firestore, crashReporter),
     categories: createCategoriesApi(firestore, crashReporter),
     chat: createChatApi(firestore, crashReporter),
+    saved: createSavedApi(firestore),
   };
 }

@@ -13,6 +13,7 @@ import type { DeviceServices } from '@/platform/services';
 import { type AccountStore, createAccountStore } from '../account/account.store';
 import type { DeviceStatusStore } from '../application/device-status.store';
 import { type CallsStore, createCallsStore } from '../calls/calls.store';
+import { type BusinessStore, createBusinessStore } from '../business/business.store';
 import { type ChatsStore, createChatsStore } from '../chat/chats.store';
 import { createDraftsStore, type DraftsStore } from '../chat/drafts.store';
 import { createThreadStore, type ThreadStore } from '../chat/thread.store';
@@ -26,6 +27,7 @@ import { createPhotosStore, type PhotosStore } from '../media/photos.store';
 import type { PreferencesStore } from '../preferences/preferences.store';
 import { type BlocksStore, createBlocksStore } from '../safety/blocks.store';
 import { createReportsStore, type ReportsStore } from '../safety/reports.store';
+import { createSavedStore, type SavedStore } from '../saved/saved.store';
 
 export interface SignedInUser {
   userId: string;
@@ -39,6 +41,7 @@ export interface Session {
   account: AccountStore;
   blocks: BlocksStore;
   calls: CallsStore;
+  business: BusinessStore;
   categories: CategoriesStore;
   chats: ChatsStore;
   contacts: ContactsStore;
@@ -49,6 +52,7 @@ export interface Session {
   photos: PhotosStore;
   reports: ReportsStore;
   places: PlacesStore;
+  saved: SavedStore;
   createThread: (conversationId: string) => ThreadStore;
   /** Stops all background work and closes the database. */
   close: () => Promise<void>;
@@ -90,6 +94,7 @@ export async function createSession(options: SessionOptions): Promise<Session> {
     account,
     blocks,
     calls: createCallsStore(scope, preferences),
+    business: createBusinessStore(scope, deviceStatus),
     categories: createCategoriesStore(scope),
     chats,
     contacts: createContactsStore(scope),
@@ -100,6 +105,7 @@ export async function createSession(options: SessionOptions): Promise<Session> {
     photos: createPhotosStore(scope, mediaClient),
     reports: createReportsStore(scope),
     places: createPlacesStore(scope),
+    saved: createSavedStore(scope, deviceStatus),
     createThread: (conversationId) => createThreadStore(scope, chatClient, conversationId),
     async close() {
       tasks.dispose();

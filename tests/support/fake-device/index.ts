@@ -43,6 +43,8 @@ export function createFakeDevice() {
     },
     databaseFiles: createFakeDatabaseFiles(),
     ...createFakeMediaServices(),
+    /** A host element name. A screen test finds the element and fires its "change" event. */
+    DatePicker: 'DatePicker',
     lifecycle: {
       isForeground: foreground.getValue,
       setForeground: foreground.setValue,

@@ -5,6 +5,7 @@ import type { Backend } from '@/lib/backend/backend';
 
 import { createFakeBlocksService } from './blocks';
 import { createFakeCallService } from './calls';
+import { createFakeBusinessService } from './business';
 import { createFakeChatService } from './chat';
 import type { FakeConnection } from './connection';
 import { createFakeServerCore } from './core';
@@ -18,6 +19,7 @@ export function createFakeServer() {
   const core = createFakeServerCore();
   const { accounts } = core;
   const blocks = createFakeBlocksService();
+  const business = createFakeBusinessService();
   const chat = createFakeChatService(core);
   const notifications = createFakeNotificationService();
   const media = createFakeMediaService();
@@ -28,6 +30,7 @@ export function createFakeServer() {
     ...notifications.callables,
     ...media.callables,
     ...calls.callables,
+    ...business.callables,
     openConversation: ({ peerId }, userId) => ({
       conversationId: chat.openConversation(userId, peerId),
     }),
@@ -70,9 +73,11 @@ export function createFakeServer() {
       categories: {
         fetchCategories: () => sendRequest('fetchCategories', null, () => BUNDLED_CATEGORIES),
       },
+      business: business.createApi(connection),
       chat: chat.createApi(connection),
+      saved: business.createSavedApi(connection),
     };
   }
 
-  return { ...core, blocks, callables, calls, chat, notifications, media, createBackend };
+  return { ...core, blocks, business, callables, calls, chat, notifications, media, createBackend };
 }
