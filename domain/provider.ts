@@ -62,6 +62,9 @@ export type PublishableProvider = z.infer<typeof publishableProviderSchema>;
 /** A cell is 0.01° wide, which is at most 1.1 km. */
 const GRID_CELLS_PER_DEGREE = 100;
 
+/** Half the diagonal of the largest grid cell, rounded up. */
+export const MAX_APPROXIMATION_ERROR_KM = 0.8;
+
 function snapToCellCenter(degrees: number, maxDegrees: number): number {
   const lastCellIndex = maxDegrees * GRID_CELLS_PER_DEGREE - 1;
   const cellIndex = Math.min(Math.floor(degrees * GRID_CELLS_PER_DEGREE), lastCellIndex);

@@ -1,0 +1,1 @@
+export { BusinessLocationScreen as default } from '@/screens/business/BusinessLocationScreen';

@@ -1,0 +1,1 @@
+export { OfferingScreen as default } from '@/screens/business/OfferingScreen';

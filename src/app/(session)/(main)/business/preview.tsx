@@ -1,0 +1,1 @@
+export { ProviderPreviewScreen as default } from '@/screens/provider/ProviderPreviewScreen';

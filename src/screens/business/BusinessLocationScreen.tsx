@@ -1,0 +1,101 @@
+import { getPublicCoordinates, MAX_APPROXIMATION_ERROR_KM } from '@domain/provider';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { ActionBar } from '@/components/layout/ActionBar';
+import { Screen } from '@/components/layout/Screen';
+import { StackHeader } from '@/components/layout/StackHeader';
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { FieldError } from '@/components/ui/FieldError';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { TextField } from '@/components/ui/TextField';
+import { FILL_STYLE, SCREEN_MARGIN } from '@/constants/layout';
+import { MapPointPicker } from '@/screens/shared/MapPointPicker';
+import { PlaceSearch } from '@/screens/shared/PlaceSearch';
+
+import { useLocationFlows } from './location.flows';
+
+export function BusinessLocationScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { form, pointError, areaError, editForm, selectPlace, confirmLocation } = useLocationFlows();
+  const { point, areaLabel, isLocationApproximate } = form;
+  const [isSearching, setIsSearching] = useState(false);
+
+  usePreventRemove(isSearching, () => setIsSearching(false));
+
+  if (isSearching) {
+    return (
+      <Screen>
+        <StackHeader title={t('business.searchAddress')} />
+        <PlaceSearch
+          onSelect={(place) => {
+            selectPlace(place);
+            setIsSearching(false);
+          }}
+        />
+      </Screen>
+    );
+  }
+
+  const publicArea =
+    point && isLocationApproximate
+      ? {
+          center: getPublicCoordinates({ ...point, isLocationApproximate }),
+          radiusKm: MAX_APPROXIMATION_ERROR_KM,
+        }
+      : undefined;
+
+  return (
+    <Screen>
+      <StackHeader title={t('business.locationLabel')} />
+      <View style={styles.map}>
+        <MapPointPicker
+          point={point}
+          circle={publicArea}
+          onChange={(nextPoint) => editForm({ point: nextPoint })}
+        />
+        <View style={styles.search}>
+          <Chip icon="magnify" label={t('business.searchAddress')} onPress={() => setIsSearching(true)} />
+        </View>
+      </View>
+      <View style={styles.panel}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.panelContent}>
+          <View style={styles.fields}>
+            {pointError !== null && <FieldError message={pointError} />}
+            <TextField
+              label={t('business.areaLabel')}
+              placeholder={t('business.areaPlaceholder')}
+              autoCapitalize="words"
+              enterKeyHint="done"
+              value={areaLabel}
+              error={areaError}
+              onChangeText={(text) => editForm({ areaLabel: text })}
+            />
+          </View>
+          <SwitchRow
+            icon={isLocationApproximate ? 'shield-home-outline' : 'earth'}
+            label={t('business.approximateLabel')}
+            description={t(isLocationApproximate ? 'business.approximateNotice' : 'business.exactNotice')}
+            isOn={isLocationApproximate}
+            onChange={(isOn) => editForm({ isLocationApproximate: isOn })}
+          />
+        </ScrollView>
+      </View>
+      <ActionBar>
+        <Button label={t('business.useLocation')} onPress={confirmLocation} style={FILL_STYLE} />
+      </ActionBar>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1, minHeight: 120, overflow: 'hidden' },
+  search: { alignSelf: 'center', maxWidth: '90%', position: 'absolute', top: 8 },
+  panel: { flexShrink: 1 },
+  panelContent: { gap: 4, paddingBottom: 4, paddingHorizontal: 4, paddingTop: 12 },
+  fields: { gap: 8, paddingHorizontal: SCREEN_MARGIN - 4 },
+});

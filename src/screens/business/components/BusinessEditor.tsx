@@ -1,0 +1,88 @@
+import type { ProviderStatus } from '@domain/provider-draft';
+import { useValue } from '@legendapp/state/react';
+import { router } from 'expo-router';
+import { type ReactNode, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionBar } from '@/components/layout/ActionBar';
+import { Screen } from '@/components/layout/Screen';
+import { StackHeader } from '@/components/layout/StackHeader';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Spinner } from '@/components/ui/Spinner';
+import { Tag } from '@/components/ui/Tag';
+import type { Tone } from '@/constants/colors';
+import { FILL_STYLE } from '@/constants/layout';
+import { useSession } from '@/state/session/session.context';
+
+import { useLeavePrompt } from '../leave-prompt.flows';
+import { useBusinessMenu } from '../menu.flows';
+import { useSubmitFlows } from '../submit.flows';
+import { BusinessForm, type BusinessFormHandle } from './BusinessForm';
+import { EditorNotice } from './EditorNotice';
+
+const STATUS_TONES: Record<ProviderStatus, Tone> = {
+  draft: 'warning',
+  published: 'accent',
+  unpublished: 'neutral',
+};
+
+export function BusinessEditor(): ReactNode {
+  const { t } = useTranslation();
+  const { userId, business } = useSession();
+  const status = useValue(business.getStatus) ?? 'draft';
+  const hasUnsavedEdits = useValue(business.hasUnsavedEdits);
+  const hasUnpublishedChanges = useValue(business.hasUnpublishedChanges);
+  const formRef = useRef<BusinessFormHandle>(null);
+  const { issues, saveAction, publishAction, submitDraft } = useSubmitFlows(formRef);
+  const menu = useBusinessMenu();
+  const leavePrompt = useLeavePrompt(() => submitDraft('save'));
+  const isSaving = saveAction.isRunning || leavePrompt.isSaving;
+
+  return (
+    <Screen>
+      <StackHeader
+        title={t('business.title')}
+        actions={
+          <>
+            {menu.isChangingStatus ? (
+              <Spinner />
+            ) : (
+              <Tag label={t(`business.${status}Status`)} tone={STATUS_TONES[status]} />
+            )}
+            <IconButton icon="dots-vertical" label={t('provider.moreOptions')} onPress={menu.openMenu} />
+          </>
+        }
+      />
+      <EditorNotice issues={issues} />
+      <BusinessForm ref={formRef} issues={issues} />
+      <ActionBar>
+        {status === 'published' && !hasUnpublishedChanges ? (
+          <Button
+            icon="eye-outline"
+            label={t('business.viewProfile')}
+            variant="secondary"
+            onPress={() => router.navigate(`/provider/${userId}`)}
+            style={FILL_STYLE}
+          />
+        ) : (
+          <>
+            <Button
+              label={t('business.saveDraft')}
+              variant="secondary"
+              isBusy={isSaving}
+              isDisabled={!hasUnsavedEdits || publishAction.isRunning}
+              onPress={saveAction.run}
+            />
+            <Button
+              label={t(status === 'published' ? 'business.publishChanges' : 'business.publish')}
+              isBusy={publishAction.isRunning}
+              onPress={publishAction.run}
+              style={FILL_STYLE}
+            />
+          </>
+        )}
+      </ActionBar>
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import { parseISO } from 'date-fns/parseISO';
+import { type ReactNode, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useUnistyles } from 'react-native-unistyles';
+
+import { useLanguage } from '@/i18n/useLanguage';
+import type { DatePickerProps } from '@/platform/date-picker/date-picker';
+import { useDateFormatter } from '@/screens/shared/useDateFormatter';
+import { useApplication } from '@/state/application/application.context';
+
+import { PickerField } from './PickerField';
+
+type DateFieldProps = Pick<DatePickerProps, 'label' | 'date' | 'minimumDate' | 'onChange'>;
+
+export function DateField(props: DateFieldProps): ReactNode {
+  const { DatePicker } = useApplication().device;
+  const { theme } = useUnistyles();
+  const language = useLanguage();
+  const { formatDate } = useDateFormatter();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function togglePicker(): void {
+    Keyboard.dismiss();
+    setIsOpen(!isOpen);
+  }
+
+  return (
+    <>
+      <PickerField
+        label={props.label}
+        icon="calendar-outline"
+        value={formatDate(parseISO(props.date))}
+        onPress={togglePicker}
+      />
+      {isOpen && (
+        <DatePicker {...props} language={language} theme={theme} onClose={() => setIsOpen(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import { useValue } from '@legendapp/state/react';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSession } from '@/state/session/session.context';
+
+import { PickerField } from './PickerField';
+
+export function LocationField({ isInvalid }: { isInvalid: boolean }): ReactNode {
+  const { t } = useTranslation();
+  const { lat, areaLabel, isLocationApproximate } = useValue(useSession().business.getDraft);
+  const hasPin = lat !== null;
+  const areaText = isLocationApproximate ? t('business.approximateArea', { area: areaLabel }) : areaLabel;
+  return (
+    <PickerField
+      label={t('business.locationLabel')}
+      icon={hasPin ? 'map-marker-outline' : 'map-marker-plus-outline'}
+      value={hasPin ? areaText : ''}
+      placeholder={t('business.locationPlaceholder')}
+      error={isInvalid ? t('business.locationRequired') : null}
+      onPress={() => router.navigate('/business/location')}
+    />
+  );
+}

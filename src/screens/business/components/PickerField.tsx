@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { AppText } from '@/components/ui/AppText';
+import { FieldError } from '@/components/ui/FieldError';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { Touchable } from '@/components/ui/Touchable';
+import { RADII } from '@/constants/layout';
+
+interface PickerFieldProps {
+  label: string;
+  icon: IconName;
+  /** An empty value shows `placeholder`. */
+  value: string;
+  placeholder?: string;
+  error?: string | null;
+  onPress: () => void;
+}
+
+/** A field whose value the user selects in a sheet, a picker or another screen. */
+export function PickerField({ label, icon, value, placeholder, error, onPress }: PickerFieldProps): ReactNode {
+  const text = value || placeholder;
+  return (
+    <View style={styles.field}>
+      <SectionLabel>{label}</SectionLabel>
+      <Touchable
+        aria-label={`${label}, ${text}`}
+        onPress={() => onPress()}
+        style={[styles.control, !!error && styles.invalid]}
+      >
+        <Icon name={icon} size={22} color={error ? 'error' : 'foregroundMuted'} />
+        <AppText color={value ? 'foreground' : 'foregroundMuted'} style={styles.value}>
+          {text}
+        </AppText>
+        <Icon name="chevron-right" size={22} />
+      </Touchable>
+      {!!error && <FieldError message={error} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  field: { gap: 6 },
+  control: {
+    alignItems: 'center',
+    backgroundColor: theme.colors.surface,
+    borderColor: theme.colors.surface,
+    borderRadius: RADII.field,
+    borderWidth: 1,
+    flexDirection: 'row',
+    gap: 10,
+    minHeight: 52,
+    paddingHorizontal: 14,
+    paddingVertical: 8,
+  },
+  invalid: { borderColor: theme.colors.error },
+  value: { flex: 1 },
+}));

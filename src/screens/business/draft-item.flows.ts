@@ -1,0 +1,78 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+
+import { navigateBack } from '@/components/layout/navigate-back';
+import { playHaptic } from '@/components/ui/haptics';
+import { useAction } from '@/screens/shared/useAction';
+import { useApplication } from '@/state/application/application.context';
+
+interface DraftItemOptions<Item> {
+  items: Item[];
+  /** The item to show while `items` has none with its id. The first edit adds it. */
+  blankItem: Item;
+  schema: z.ZodType<Item>;
+  onItemsChange: (items: Item[]) => void;
+}
+
+interface DraftItemFlows<Item> {
+  item: Item;
+  editItem: (edits: Partial<Item>) => void;
+  getTextError: (field: keyof Item) => string | null;
+  finishEditing: () => void;
+  /** Null while the item is not in the draft. */
+  removeItem: (() => void) | null;
+}
+
+/** Edits an offering or a promotion. Each edit goes to the draft at once, so none can be lost. */
+export function useDraftItemFlows<Item extends { id: string; title: string }>({
+  items,
+  blankItem,
+  schema,
+  onItemsChange,
+}: DraftItemOptions<Item>): DraftItemFlows<Item> {
+  const { t } = useTranslation();
+  const { dialogs } = useApplication();
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const storedItem = items.find(({ id }) => id === blankItem.id);
+  const item = storedItem ?? blankItem;
+  const issues = schema.safeParse(item).error?.issues ?? [];
+
+  function editItem(edits: Partial<Item>): void {
+    const allItems = storedItem ? items : [...items, blankItem];
+    onItemsChange(allItems.map((entry) => (entry.id === item.id ? { ...entry, ...edits } : entry)));
+  }
+
+  function getTextError(field: keyof Item): string | null {
+    const issue = issues.find(({ path }) => path[0] === field);
+    if (issue?.code === 'too_big') return t('common.tooLong', { limit: issue.maximum });
+    // The title is the only required text.
+    return issue && hasSubmitted ? t('business.titleRequired') : null;
+  }
+
+  function finishEditing(): void {
+    setHasSubmitted(true);
+    if (issues.length === 0) navigateBack();
+    else playHaptic('error');
+  }
+
+  const removeAction = useAction(async () => {
+    const isConfirmed = await dialogs.confirm({
+      title: t('business.removeItemTitle', { title: item.title.trim() || t('business.untitled') }),
+      message: t('business.removeItemMessage'),
+      confirmLabel: t('business.remove'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    navigateBack();
+    onItemsChange(items.filter(({ id }) => id !== item.id));
+  });
+
+  return {
+    item,
+    editItem,
+    getTextError,
+    finishEditing,
+    removeItem: storedItem ? removeAction.run : null,
+  };
+}

@@ -1,0 +1,74 @@
+import { useValue } from '@legendapp/state/react';
+import { router } from 'expo-router';
+import { type ReactNode, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PROVIDER_TILE_SIZE } from '@/components/directory/ProviderRow';
+import { Banner } from '@/components/feedback/Banner';
+import { EmptyView } from '@/components/feedback/EmptyView';
+import { ErrorView } from '@/components/feedback/ErrorView';
+import { ListSkeleton } from '@/components/feedback/Skeleton';
+import { Screen } from '@/components/layout/Screen';
+import { StackHeader } from '@/components/layout/StackHeader';
+import { RADII } from '@/constants/layout';
+import { useSession } from '@/state/session/session.context';
+
+import { SavedList } from './components/SavedList';
+
+export function SavedScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { saved } = useSession();
+
+  useEffect(() => void saved.refreshList(), [saved]);
+
+  return (
+    <Screen>
+      <StackHeader title={t('provider.savedTitle')} />
+      <SavedContent />
+    </Screen>
+  );
+}
+
+function SavedContent(): ReactNode {
+  const { t } = useTranslation();
+  const { blocks, saved } = useSession();
+  const list = useValue(saved.getList);
+  const errorCode = useValue(saved.getLoadErrorCode);
+  const blockedUserIds = useValue(blocks.listBlockedUserIds);
+
+  if (list === null) {
+    return errorCode === null ? (
+      <ListSkeleton rowCount={4} avatarSize={PROVIDER_TILE_SIZE} avatarRadius={RADII.card} />
+    ) : (
+      <ErrorView
+        title={t('provider.savedLoadFailedTitle')}
+        errorCode={errorCode}
+        onRetry={() => void saved.refreshList()}
+      />
+    );
+  }
+
+  const providers = list.providers.filter(({ id }) => !blockedUserIds.includes(id));
+  const unavailableIds = list.unavailableIds.filter((id) => !blockedUserIds.includes(id));
+  if (providers.length === 0 && unavailableIds.length === 0) {
+    return (
+      <EmptyView
+        icon="bookmark-outline"
+        title={t('provider.savedEmptyTitle')}
+        message={t('provider.savedEmptyMessage')}
+        primaryAction={{
+          label: t('provider.browseDirectory'),
+          onPress: () => router.dismissTo('/directory'),
+        }}
+      />
+    );
+  }
+  return (
+    <>
+      {errorCode !== null && (
+        <Banner icon="cloud-off-outline" tone="warning" message={t('provider.savedOutdated')} />
+      )}
+      <SavedList providers={providers} unavailableCount={unavailableIds.length} />
+    </>
+  );
+}
