@@ -28,7 +28,10 @@ export function getCalendarDate(instant: Date, timeZone: string): string {
 export type PromotionStatus = 'scheduled' | 'active' | 'expired';
 
 /** `today` is a calendar date as YYYY-MM-DD. Both `startsOn` and `endsOn` are inclusive. */
-export function getPromotionStatus({ startsOn, endsOn }: Promotion, today: string): PromotionStatus {
+export function getPromotionStatus(
+  { startsOn, endsOn }: Promotion,
+  today: string,
+): PromotionStatus {
   if (today < startsOn) return 'scheduled';
   return today > endsOn ? 'expired' : 'active';
 }

@@ -29,7 +29,10 @@ export const offeringSchema = z.object({
   id: z.string(),
   kind: z.enum(['product', 'service']),
   title: singleLineSchema.min(1).max(PROVIDER_LIMITS.maxOfferingTitleLength),
-  priceText: singleLineSchema.max(PROVIDER_LIMITS.maxOfferingPriceLength).nullable().overwrite((priceText) => priceText || null),
+  priceText: singleLineSchema
+    .max(PROVIDER_LIMITS.maxOfferingPriceLength)
+    .nullable()
+    .overwrite((priceText) => priceText || null),
   detail: z.string().trim().max(PROVIDER_LIMITS.maxOfferingDetailLength),
 });
 export type Offering = z.infer<typeof offeringSchema>;

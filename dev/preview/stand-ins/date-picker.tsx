@@ -3,7 +3,13 @@ import type { ReactNode } from 'react';
 import type { DatePickerProps } from '@/platform/date-picker/date-picker';
 
 /** The browser's date input. */
-export function DatePicker({ label, date, minimumDate, theme, onChange }: DatePickerProps): ReactNode {
+export function DatePicker({
+  label,
+  date,
+  minimumDate,
+  theme,
+  onChange,
+}: DatePickerProps): ReactNode {
   return (
     <input
       type="date"

@@ -27,7 +27,8 @@ export const errors = defineTranslations({
     wrongCodeAttempts_other: 'That code isn’t right. {{count}} tries left.',
   },
   ms: {
-    'saved-list-full': 'Senarai Disimpan anda penuh. Buang satu penyedia untuk menyimpan yang lain.',
+    'saved-list-full':
+      'Senarai Disimpan anda penuh. Buang satu penyedia untuk menyimpan yang lain.',
     'invalid-input': 'Ada maklumat yang tidak sah. Semak dan cuba lagi.',
     unauthenticated: 'Sesi anda telah tamat. Log masuk semula.',
     'permission-denied': 'Anda tiada akses kepada ini.',

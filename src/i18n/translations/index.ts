@@ -1,6 +1,7 @@
 // Each export is a section of the translation keys: `chat.send` is the key "send" of `chat`.
 export * from './auth';
 export * from './calls';
+export * from './business';
 export * from './chat';
 export * from './common';
 export * from './contacts';

@@ -21,7 +21,8 @@ import { useLocationFlows } from './location.flows';
 
 export function BusinessLocationScreen(): ReactNode {
   const { t } = useTranslation();
-  const { form, pointError, areaError, editForm, selectPlace, confirmLocation } = useLocationFlows();
+  const { form, pointError, areaError, editForm, selectPlace, confirmLocation } =
+    useLocationFlows();
   const { point, areaLabel, isLocationApproximate } = form;
   const [isSearching, setIsSearching] = useState(false);
 
@@ -59,7 +60,11 @@ export function BusinessLocationScreen(): ReactNode {
           onChange={(nextPoint) => editForm({ point: nextPoint })}
         />
         <View style={styles.search}>
-          <Chip icon="magnify" label={t('business.searchAddress')} onPress={() => setIsSearching(true)} />
+          <Chip
+            icon="magnify"
+            label={t('business.searchAddress')}
+            onPress={() => setIsSearching(true)}
+          />
         </View>
       </View>
       <View style={styles.panel}>
@@ -79,7 +84,9 @@ export function BusinessLocationScreen(): ReactNode {
           <SwitchRow
             icon={isLocationApproximate ? 'shield-home-outline' : 'earth'}
             label={t('business.approximateLabel')}
-            description={t(isLocationApproximate ? 'business.approximateNotice' : 'business.exactNotice')}
+            description={t(
+              isLocationApproximate ? 'business.approximateNotice' : 'business.exactNotice',
+            )}
             isOn={isLocationApproximate}
             onChange={(isOn) => editForm({ isLocationApproximate: isOn })}
           />

@@ -31,7 +31,11 @@ export function OfferingScreen(): ReactNode {
   });
 
   return (
-    <DraftItemLayout title={t('business.offeringTitle')} onDone={finishEditing} onRemove={removeItem}>
+    <DraftItemLayout
+      title={t('business.offeringTitle')}
+      onDone={finishEditing}
+      onRemove={removeItem}
+    >
       <View role="radiogroup" aria-label={t('business.kindLabel')} style={styles.kinds}>
         {KIND_OPTIONS.map(({ kind, icon }) => (
           <Chip

@@ -46,7 +46,11 @@ export function PromotionScreen(): ReactNode {
   }
 
   return (
-    <DraftItemLayout title={t('business.promotionTitle')} onDone={finishEditing} onRemove={removeItem}>
+    <DraftItemLayout
+      title={t('business.promotionTitle')}
+      onDone={finishEditing}
+      onRemove={removeItem}
+    >
       <TextField
         label={t('business.titleLabel')}
         placeholder={t('business.promotionPlaceholder')}
@@ -55,7 +59,11 @@ export function PromotionScreen(): ReactNode {
         error={getTextError('title')}
         onChangeText={(title) => editItem({ title })}
       />
-      <DateField label={t('business.startsOnLabel')} date={item.startsOn} onChange={changeStartDate} />
+      <DateField
+        label={t('business.startsOnLabel')}
+        date={item.startsOn}
+        onChange={changeStartDate}
+      />
       <DateField
         label={t('business.endsOnLabel')}
         date={item.endsOn}

@@ -2,34 +2,39 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyView } from '@/components/feedback/EmptyView';
 import { ErrorView } from '@/components/feedback/ErrorView';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { useRequest } from '@/screens/shared/useRequest';
 import { useSession } from '@/state/session/session.context';
 
-import { ProviderProfile } from './components/ProviderProfile';
+import { OwnerView } from './components/OwnerView';
+import { ProviderGoneView } from './components/ProviderGoneView';
 import { ProviderSkeleton } from './components/ProviderSkeleton';
+import { SeekerView } from './components/SeekerView';
 
 export function ProviderScreen(): ReactNode {
   const { t } = useTranslation();
   const { providerId } = useLocalSearchParams<{ providerId: string }>();
-  const request = useRequest(useSession().directory.fetchProvider, providerId);
+  const { userId, directory } = useSession();
+  const request = useRequest(directory.fetchProvider, providerId);
+  const isOwner = providerId === userId;
 
-  if (request.status === 'ready') return <ProviderProfile provider={request.value} />;
   if (request.status === 'loading') return <ProviderSkeleton />;
+  if (request.status === 'ready') {
+    return isOwner ? (
+      <OwnerView provider={request.value} />
+    ) : (
+      <SeekerView provider={request.value} />
+    );
+  }
 
   const isGone = request.errorCode === 'not-found' || request.errorCode === 'invalid-input';
   return (
     <Screen>
       <StackHeader />
       {isGone ? (
-        <EmptyView
-          icon="store-off-outline"
-          title={t('provider.goneTitle')}
-          message={t('provider.goneMessage')}
-        />
+        <ProviderGoneView isOwner={isOwner} />
       ) : (
         <ErrorView
           title={t('provider.loadFailedTitle')}

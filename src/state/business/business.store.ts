@@ -140,7 +140,9 @@ export function createBusinessStore(
     hasUnsavedEdits,
     hasUnpublishedChanges() {
       const profile = getProfile();
-      return profile?.status === 'published' && (profile.hasUnpublishedChanges || hasUnsavedEdits());
+      return (
+        profile?.status === 'published' && (profile.hasUnpublishedChanges || hasUnsavedEdits())
+      );
     },
     editDraft(edits) {
       edits$.set(omitEqualFields({ ...edits$.peek(), ...edits }, getStoredDraft()));

@@ -50,7 +50,11 @@ export function BusinessEditor(): ReactNode {
             ) : (
               <Tag label={t(`business.${status}Status`)} tone={STATUS_TONES[status]} />
             )}
-            <IconButton icon="dots-vertical" label={t('provider.moreOptions')} onPress={menu.openMenu} />
+            <IconButton
+              icon="dots-vertical"
+              label={t('provider.moreOptions')}
+              onPress={menu.openMenu}
+            />
           </>
         }
       />

@@ -36,7 +36,10 @@ export function BusinessForm({ ref, issues }: BusinessFormProps): ReactNode {
 
   useImperativeHandle(ref, () => ({
     scrollToField: (field) =>
-      scrollViewRef.current?.scrollTo({ y: fieldOffsetsRef.current.get(field) ?? 0, animated: true }),
+      scrollViewRef.current?.scrollTo({
+        y: fieldOffsetsRef.current.get(field) ?? 0,
+        animated: true,
+      }),
   }));
 
   function storeOffset(field: DraftField, event: LayoutChangeEvent): void {
@@ -53,8 +56,13 @@ export function BusinessForm({ ref, issues }: BusinessFormProps): ReactNode {
       : t('common.tooLong', { limit: maxLength });
   }
 
-  const { minNameLength, maxNameLength, minDescriptionLength, maxDescriptionLength, maxHoursLength } =
-    PROVIDER_LIMITS;
+  const {
+    minNameLength,
+    maxNameLength,
+    minDescriptionLength,
+    maxDescriptionLength,
+    maxHoursLength,
+  } = PROVIDER_LIMITS;
   return (
     <FormScrollView ref={scrollViewRef}>
       <View onLayout={(event) => storeOffset('name', event)}>

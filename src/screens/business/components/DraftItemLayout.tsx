@@ -21,7 +21,12 @@ interface DraftItemLayoutProps {
 }
 
 /** The screen around the fields of an offering or a promotion. */
-export function DraftItemLayout({ title, children, onDone, onRemove }: DraftItemLayoutProps): ReactNode {
+export function DraftItemLayout({
+  title,
+  children,
+  onDone,
+  onRemove,
+}: DraftItemLayoutProps): ReactNode {
   const { t } = useTranslation();
   const isLoaded = useValue(useSession().business.isLoaded);
   // A link can open this screen before the first fetch, when an edit would replace the whole list.
@@ -31,7 +36,9 @@ export function DraftItemLayout({ title, children, onDone, onRemove }: DraftItem
       <StackHeader
         title={title}
         actions={
-          onRemove && <IconButton icon="trash-can-outline" label={t('business.remove')} onPress={onRemove} />
+          onRemove && (
+            <IconButton icon="trash-can-outline" label={t('business.remove')} onPress={onRemove} />
+          )
         }
       />
       <FormScrollView>{children}</FormScrollView>

@@ -34,13 +34,17 @@ export function EditorNotice({ issues }: { issues: DraftIssue[] }): ReactNode {
 
   function renderNotice(): ReactNode {
     if (issues.length > 0) {
-      return <Notice icon="alert-circle-outline" tone="error" message={describeIssues(t, issues)} />;
+      return (
+        <Notice icon="alert-circle-outline" tone="error" message={describeIssues(t, issues)} />
+      );
     }
     if (!isOnline) {
       return <Notice icon="cloud-off-outline" tone="warning" message={t('business.offline')} />;
     }
     if (!hasUnpublishedChanges) return null;
-    return <Notice icon="progress-upload" tone="warning" message={t('business.unpublishedChanges')} />;
+    return (
+      <Notice icon="progress-upload" tone="warning" message={t('business.unpublishedChanges')} />
+    );
   }
 
   const notice = renderNotice();

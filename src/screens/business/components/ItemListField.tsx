@@ -29,12 +29,20 @@ interface ItemListFieldProps {
 }
 
 /** The offerings or the promotions of a draft, with their limit. */
-export function ItemListField({ label, addLabel, items, limit, onOpenItem }: ItemListFieldProps): ReactNode {
+export function ItemListField({
+  label,
+  addLabel,
+  items,
+  limit,
+  onOpenItem,
+}: ItemListFieldProps): ReactNode {
   const { t } = useTranslation();
   const { cryptography } = useApplication().device;
   return (
     <View style={styles.field}>
-      <SectionLabel>{t('business.countedLabel', { label, itemCount: items.length, limit })}</SectionLabel>
+      <SectionLabel>
+        {t('business.countedLabel', { label, itemCount: items.length, limit })}
+      </SectionLabel>
       {items.map(({ id, title, description, isValid, tag }) => (
         <Touchable key={id} onPress={() => onOpenItem(id)} style={styles.row}>
           <View style={styles.text}>

@@ -11,7 +11,9 @@ export function LocationField({ isInvalid }: { isInvalid: boolean }): ReactNode 
   const { t } = useTranslation();
   const { lat, areaLabel, isLocationApproximate } = useValue(useSession().business.getDraft);
   const hasPin = lat !== null;
-  const areaText = isLocationApproximate ? t('business.approximateArea', { area: areaLabel }) : areaLabel;
+  const areaText = isLocationApproximate
+    ? t('business.approximateArea', { area: areaLabel })
+    : areaLabel;
   return (
     <PickerField
       label={t('business.locationLabel')}

@@ -20,7 +20,14 @@ interface PickerFieldProps {
 }
 
 /** A field whose value the user selects in a sheet, a picker or another screen. */
-export function PickerField({ label, icon, value, placeholder, error, onPress }: PickerFieldProps): ReactNode {
+export function PickerField({
+  label,
+  icon,
+  value,
+  placeholder,
+  error,
+  onPress,
+}: PickerFieldProps): ReactNode {
   const text = value || placeholder;
   return (
     <View style={styles.field}>

@@ -15,14 +15,20 @@ import { useSession } from '@/state/session/session.context';
 export function ProviderFacts({ provider }: { provider: ProviderListing }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const center = useValue(useSession().directory.getCenter);
+  const { userId, directory } = useSession();
+  const center = useValue(directory.getCenter);
+  const chosenPlace = useValue(directory.filters$.place);
+  const place = chosenPlace && (chosenPlace.label ?? t('provider.chosenPoint'));
+  const distanceKm = center && provider.id !== userId ? computeDistanceKm(center, provider) : null;
+  const locationKey = provider.isLocationApproximate ? 'provider.basedAround' : 'provider.basedIn';
+
   return (
     <>
       <View style={styles.statistics}>
-        {center && (
+        {distanceKm !== null && (
           <Statistic
-            value={formatDistance(computeDistanceKm(center, provider), language)}
-            label={t('provider.fromYou')}
+            value={formatDistance(distanceKm, language)}
+            label={place ? t('provider.fromPlace', { place }) : t('provider.fromYou')}
           />
         )}
         <Statistic
@@ -30,12 +36,12 @@ export function ProviderFacts({ provider }: { provider: ProviderListing }): Reac
           label={t('provider.serviceArea')}
         />
       </View>
-      <AppText>{provider.description}</AppText>
+      <AppText selectable>{provider.description}</AppText>
       <View style={styles.facts}>
-        <Fact
-          icon="map-marker-outline"
-          text={t('provider.basedIn', { area: provider.areaLabel })}
-        />
+        {distanceKm !== null && (
+          <CoverageFact isServed={distanceKm <= provider.radiusKm} place={place} />
+        )}
+        <Fact icon="map-marker-outline" text={t(locationKey, { area: provider.areaLabel })} />
         {provider.hours !== '' && <Fact icon="clock-outline" text={provider.hours} />}
       </View>
     </>
@@ -53,11 +59,36 @@ function Statistic({ value, label }: { value: string; label: string }): ReactNod
   );
 }
 
-function Fact({ icon, text }: { icon: IconName; text: string }): ReactNode {
+/** `place` is null when the search center is the user's own position. */
+function CoverageFact({ isServed, place }: { isServed: boolean; place: string | null }): ReactNode {
+  const { t } = useTranslation();
+  const coverage = isServed ? 'serves' : 'doesNotServe';
+  return (
+    <Fact
+      icon={isServed ? 'check-circle-outline' : 'map-marker-off-outline'}
+      highlightColor={isServed ? 'accent' : 'warning'}
+      text={place ? t(`provider.${coverage}Place`, { place }) : t(`provider.${coverage}You`)}
+    />
+  );
+}
+
+interface FactProps {
+  icon: IconName;
+  text: string;
+  highlightColor?: 'accent' | 'warning';
+}
+
+function Fact({ icon, text, highlightColor }: FactProps): ReactNode {
+  const color = highlightColor ?? 'foregroundMuted';
   return (
     <View style={styles.fact}>
-      <Icon name={icon} size={20} color="foregroundMuted" />
-      <AppText variant="secondary" color="foregroundMuted" style={styles.factText}>
+      <Icon name={icon} size={20} color={color} />
+      <AppText
+        variant="secondary"
+        weight={highlightColor ? 'semibold' : 'regular'}
+        color={color}
+        style={styles.factText}
+      >
         {text}
       </AppText>
     </View>

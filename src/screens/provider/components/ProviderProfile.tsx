@@ -1,89 +1,84 @@
-import { getCategoryName } from '@domain/category';
-import { toBusinessProfile } from '@domain/conversation';
 import type { ProviderListing } from '@domain/directory';
 import { filterActivePromotions } from '@domain/promotion';
-import { useValue } from '@legendapp/state/react';
-import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { ActionBar } from '@/components/layout/ActionBar';
 import { Screen } from '@/components/layout/Screen';
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
-import { createCorners, FILL_STYLE, RADII, SCREEN_MARGIN } from '@/constants/layout';
-import { useLanguage } from '@/i18n/useLanguage';
-import { useOpenConversation } from '@/screens/shared/useOpenConversation';
-import { useSession } from '@/state/session/session.context';
+import { createCorners, RADII, SCREEN_MARGIN } from '@/constants/layout';
+import { useCategoryPath } from '@/screens/shared/useCategoryPath';
 
 import { OfferingList } from './OfferingList';
 import { PromotionCard } from './PromotionCard';
-import { ProviderCover, ProviderToolbar } from './ProviderCover';
+import { COVER_HEIGHT, ProviderCover } from './ProviderCover';
 import { ProviderFacts } from './ProviderFacts';
+import { ProviderToolbar, TOOLBAR_HEIGHT, type ToolbarAction } from './ProviderToolbar';
 
-export function ProviderProfile({ provider }: { provider: ProviderListing }): ReactNode {
-  const { t } = useTranslation();
-  const language = useLanguage();
-  const { userId, categories } = useSession();
-  const category = useValue(() => categories.getCategory(provider.categoryId));
-  const parentCategory = useValue(() => categories.getCategory(category?.parentId));
-  const openAction = useOpenConversation();
+const COVER_OVERLAP = 44;
+/** The scroll offset at which the body reaches the toolbar. */
+const COLLAPSE_OFFSET = COVER_HEIGHT - COVER_OVERLAP - TOOLBAR_HEIGHT;
 
-  function openChat(): void {
-    openAction.run({
-      peer: { userId: provider.id, displayName: provider.name, photoPath: null, isDeleted: false },
-      business: toBusinessProfile(provider),
-    });
-  }
+interface ProviderProfileProps {
+  provider: ProviderListing;
+  toolbarActions?: ToolbarAction[];
+  /** Shown under the name. */
+  notice?: ReactNode;
+  /** Secondary actions, shown under the location and the hours. */
+  chips?: ReactNode;
+  /** The content of the action bar. */
+  buttons: ReactNode;
+}
+
+export function ProviderProfile(props: ProviderProfileProps): ReactNode {
+  const { provider, toolbarActions = [], notice, chips, buttons } = props;
+  const categoryPath = useCategoryPath(provider.categoryId);
+  const [isCollapsed, setIsCollapsed] = useState(false);
+  const promotions = filterActivePromotions(provider.promotions, provider.timeZone, new Date());
 
   return (
     <Screen edges={['bottom']}>
-      <ScrollView>
-        <ProviderCover category={category} />
+      <ProviderToolbar title={provider.name} actions={toolbarActions} isOpaque={isCollapsed} />
+      <ScrollView
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) =>
+          setIsCollapsed(nativeEvent.contentOffset.y > COLLAPSE_OFFSET)
+        }
+      >
+        <ProviderCover provider={provider} />
         <View style={styles.body}>
           <View>
             <AppText role="heading" variant="title" style={styles.name}>
               {provider.name}
             </AppText>
             <AppText variant="secondary" color="foregroundMuted">
-              {[parentCategory, category]
-                .flatMap((entry) => (entry ? getCategoryName(entry, language) : []))
-                .join(' › ')}
+              {categoryPath}
             </AppText>
           </View>
+          {notice}
           <ProviderFacts provider={provider} />
-          {filterActivePromotions(provider.promotions, provider.timeZone, new Date()).map(
-            (promotion) => (
-              <PromotionCard key={promotion.id} promotion={promotion} />
-            ),
-          )}
+          {chips && <View style={styles.chips}>{chips}</View>}
+          {promotions.map((promotion) => (
+            <PromotionCard key={promotion.id} promotion={promotion} />
+          ))}
           <OfferingList kind="service" offerings={provider.offerings} />
           <OfferingList kind="product" offerings={provider.offerings} />
         </View>
       </ScrollView>
-      <ProviderToolbar />
-      {provider.id !== userId && (
-        <ActionBar>
-          <Button
-            icon="message-text-outline"
-            label={t('provider.chat')}
-            onPress={openChat}
-            style={FILL_STYLE}
-          />
-        </ActionBar>
-      )}
+      <ActionBar>{buttons}</ActionBar>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
   body: {
-    ...createCorners(RADII.sheet, 44, 0, 0),
+    ...createCorners(RADII.sheet, COVER_OVERLAP, 0, 0),
     backgroundColor: theme.colors.background,
     gap: 12,
-    marginTop: -44,
+    marginTop: -COVER_OVERLAP,
     padding: SCREEN_MARGIN,
   },
   name: { fontSize: 26, lineHeight: 34 },
+  chips: { columnGap: 8, flexDirection: 'row', flexWrap: 'wrap' },
 }));

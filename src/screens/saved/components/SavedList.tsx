@@ -26,7 +26,9 @@ export function SavedList({ providers, unavailableCount }: SavedListProps): Reac
       data={providers}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <SavedRow provider={item} />}
-      ListFooterComponent={unavailableCount > 0 ? <UnavailableFooter count={unavailableCount} /> : null}
+      ListFooterComponent={
+        unavailableCount > 0 ? <UnavailableFooter count={unavailableCount} /> : null
+      }
       estimatedItemSize={94}
       recycleItems
       refreshing={refreshAction.isRunning}
@@ -57,7 +59,11 @@ function UnavailableFooter({ count }: { count: number }): ReactNode {
       <AppText variant="secondary" color="foregroundMuted" isCentered>
         {t('provider.savedUnavailable', { count })}
       </AppText>
-      <Chip icon="bookmark-remove-outline" label={t('provider.unsave')} onPress={removeAction.run} />
+      <Chip
+        icon="bookmark-remove-outline"
+        label={t('provider.unsave')}
+        onPress={removeAction.run}
+      />
     </View>
   );
 }

@@ -1,0 +1,72 @@
+import { toBusinessProfile } from '@domain/conversation';
+import type { ProviderListing } from '@domain/directory';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { FILL_STYLE } from '@/constants/layout';
+import type { ConversationTarget } from '@/lib/chat/provisional-membership';
+import { useOpenConversation } from '@/screens/shared/useOpenConversation';
+
+import {
+  useBookmark,
+  useDirectionsAction,
+  useProviderMenu,
+  useShareAction,
+} from '../provider.flows';
+import { ProviderProfile } from './ProviderProfile';
+
+export function SeekerView({ provider }: { provider: ProviderListing }): ReactNode {
+  const { t } = useTranslation();
+  const { isSaved, toggleSaved } = useBookmark(provider);
+  const chatAction = useOpenConversation();
+  const directionsAction = useDirectionsAction(provider);
+  const shareAction = useShareAction(provider);
+  const menuAction = useProviderMenu(provider);
+  const target: ConversationTarget = {
+    peer: { userId: provider.id, displayName: provider.name, photoPath: null, isDeleted: false },
+    business: toBusinessProfile(provider),
+  };
+
+  return (
+    <ProviderProfile
+      provider={provider}
+      toolbarActions={[
+        {
+          icon: isSaved ? 'bookmark' : 'bookmark-outline',
+          label: t(isSaved ? 'provider.unsave' : 'provider.save'),
+          onPress: toggleSaved,
+        },
+        { icon: 'dots-horizontal', label: t('provider.moreOptions'), onPress: menuAction.run },
+      ]}
+      chips={
+        <>
+          {/* Directions to an approximate location would lead to a stranger's address. */}
+          {!provider.isLocationApproximate && (
+            <Chip
+              icon="directions"
+              label={t('provider.directions')}
+              onPress={directionsAction.run}
+            />
+          )}
+          <Chip
+            icon="share-variant-outline"
+            label={t('provider.share')}
+            onPress={shareAction.run}
+          />
+        </>
+      }
+      buttons={
+        <>
+          <Button
+            icon="message-text-outline"
+            label={t('provider.chat')}
+            onPress={() => chatAction.run(target)}
+            style={FILL_STYLE}
+          />
+        </>
+      }
+    />
+  );
+}
