@@ -121,6 +121,7 @@ const config: ExpoConfig = {
         termsUrl: readVariable('TERMS_URL'),
         privacyUrl: readVariable('PRIVACY_URL'),
         supportUrl: readVariable('SUPPORT_URL'),
+        downloadUrl: readVariable('DOWNLOAD_URL'),
       },
     },
   },

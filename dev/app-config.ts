@@ -18,6 +18,7 @@ export const DEV_APP_CONFIG: PhoneConfig = {
     termsUrl: 'https://dekat.example/terms',
     privacyUrl: 'https://dekat.example/privacy',
     supportUrl: 'https://dekat.example/support',
+    downloadUrl: 'https://dekat.example/download',
   },
 };
 

@@ -1,4 +1,4 @@
-import { formatPhoneInput, normalizePhoneNumber } from './phone';
+import { extractPhoneNumbers, formatPhoneInput, normalizePhoneNumber } from './phone';
 
 describe('normalizePhoneNumber', () => {
   test.each([
@@ -25,6 +25,30 @@ describe('normalizePhoneNumber', () => {
     ['empty input', '', 'MY'],
   ])('rejects %s', (_description, input, region) => {
     expect(normalizePhoneNumber(input, region)).toBeNull();
+  });
+});
+
+describe('extractPhoneNumbers', () => {
+  test.each([
+    '012-3456789 / 019-8765432',
+    '0123456789/0198765432',
+    '012-345 6789, +60 19-876 5432',
+    '０１２３４５６７８９，０１９８７６５４３２',
+    '012-3456789 atau 019-8765432',
+    '0123456789 0198765432',
+  ])('finds both numbers in "%s"', (field) => {
+    expect(extractPhoneNumbers(field, 'MY')).toEqual(['+60123456789', '+60198765432']);
+  });
+
+  test.each(['012-3456789 (home)', '012-3456789,,102', '012/3456789'])(
+    'finds one number in "%s"',
+    (field) => {
+      expect(extractPhoneNumbers(field, 'MY')).toEqual(['+60123456789']);
+    },
+  );
+
+  test.each(['*123#', '999', ''])('finds no number in "%s"', (field) => {
+    expect(extractPhoneNumbers(field, 'MY')).toEqual([]);
   });
 });
 

@@ -2,6 +2,7 @@
 import {
   AsYouType,
   type CountryCode,
+  findPhoneNumbersInText,
   getCountryCallingCode,
   isSupportedCountry,
   parseIncompletePhoneNumber,
@@ -26,6 +27,17 @@ export function normalizePhoneNumber(input: string, defaultRegion?: string): str
     resolveRegion(defaultRegion),
   );
   return phoneNumber?.isValid() ? phoneNumber.number : null;
+}
+
+/** Returns each valid number of an address-book field in E.164 format. A field can hold several. */
+export function extractPhoneNumbers(field: string, defaultRegion: Region): string[] {
+  const text = normalizeInput(field);
+  const phones = text
+    .split(/[/,;|&\n、]/)
+    .flatMap((part) => normalizePhoneNumber(part, defaultRegion) ?? []);
+  if (phones.length > 0) return phones;
+  // The slower text search finds numbers that only words separate, or that contain a slash.
+  return findPhoneNumbersInText(text, defaultRegion).map((match) => match.number.number);
 }
 
 export function formatPhoneNumber(phone: string): string {

@@ -8,6 +8,7 @@ test('a new user passes Profile setup and sees "No chats yet"', async ({ openDev
   await enterCode(device, await requestCode(device, createRandomPhone()));
   await device.page.getByRole('textbox', { name: 'Your name' }).fill('Aisyah');
   await device.getButton('Continue').click();
+  await device.getButton('Find my contacts').click();
 
   await expect(device.page.getByText('No chats yet')).toBeVisible();
 });

@@ -6,6 +6,7 @@ import type { AppServices } from '@/platform/services';
 
 import { DEV_APP_CONFIG } from '../app-config';
 import { callAudio } from './stand-ins/call-audio';
+import { addressBook } from './stand-ins/address-book';
 import { createConnectivity } from './stand-ins/connectivity';
 import { databaseFiles } from './stand-ins/database';
 import { filePicker } from './stand-ins/file-picker';
@@ -23,6 +24,7 @@ import { webRtc } from './stand-ins/webrtc';
 export function createPreviewServices(): AppServices {
   return {
     callAudio,
+    addressBook,
     connectivity: createConnectivity(),
     crashReporter: consoleCrashReporter,
     cryptography,

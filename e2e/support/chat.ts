@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import type { Device } from './device';
 
 export function getChatRow({ page }: Device, title: string) {
-  return page.getByRole('button', { name: title });
+  return page.getByRole('button').filter({ hasText: title });
 }
 
 export function getComposer({ page, t }: Device) {

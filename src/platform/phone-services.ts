@@ -1,4 +1,5 @@
 import { createCallAudio } from './call-audio/call-audio.adapter';
+import { addressBook } from './address-book/address-book.adapter';
 import { createConnectivity } from './connectivity/connectivity.adapter';
 import { consoleCrashReporter } from './crash-reporter/crash-reporter.adapter';
 import { cryptography } from './cryptography/cryptography.adapter';
@@ -30,6 +31,7 @@ export function createPhoneServices(config: PhoneConfig): AppServices {
   const storage = createEncryptedStorage(storageKeys);
   return {
     callAudio: createCallAudio(consoleCrashReporter),
+    addressBook,
     connectivity: createConnectivity(),
     crashReporter: consoleCrashReporter,
     cryptography,

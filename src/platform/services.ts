@@ -1,4 +1,5 @@
 import type { CallAudio } from './call-audio/call-audio';
+import type { AddressBook } from './address-book/address-book';
 import type { Connectivity } from './connectivity/connectivity';
 import type { CrashReporter } from './crash-reporter/crash-reporter';
 import type { Cryptography } from './cryptography/cryptography';
@@ -21,10 +22,12 @@ export interface ExternalLinks {
   termsUrl: string;
   privacyUrl: string;
   supportUrl: string;
+  downloadUrl: string;
 }
 
 export interface DeviceServices {
   callAudio: CallAudio;
+  addressBook: AddressBook;
   connectivity: Connectivity;
   crashReporter: CrashReporter;
   cryptography: Cryptography;

@@ -3,7 +3,6 @@ import { DAY_MS } from '@domain/time';
 import { accountSchema, toPublicProfile } from '@domain/user';
 import { chunk } from 'es-toolkit';
 
-import { listBlockedUserIds } from '../shared/blocks';
 import type { Caller } from '../shared/callable';
 import type { BackendContext } from '../shared/context';
 import { consumeRateLimit, type RateLimit } from '../shared/rate-limit';
@@ -13,26 +12,31 @@ export const DAILY_HASH_QUOTA: RateLimit = { limit: 10_000, windowMs: DAY_MS };
 
 const MAX_IN_FILTER_VALUES = 30;
 
+/** Splits hashes into the values of "in" queries, each of which bills its results and at least one read. */
+export function planHashQueries(phoneHashes: string[]): string[][] {
+  return chunk(phoneHashes, MAX_IN_FILTER_VALUES);
+}
+
+/**
+ * Blocks do not affect the result. The app hides a user whom the caller has blocked, where a
+ * missing match would list that user under "Invite", and would reveal a block by that user.
+ */
 export async function matchContacts(
   context: BackendContext,
   input: ParsedCallableInput<'matchContacts'>,
   caller: Caller,
 ): Promise<CallableOutput<'matchContacts'>> {
-  const { firestore } = context;
   const phoneHashes = [...new Set(input.phoneHashes)];
   const quotaKey = `${caller.userId}_phoneHashes`;
   await consumeRateLimit(context, quotaKey, DAILY_HASH_QUOTA, phoneHashes.length);
 
-  const [blockedUserIds, ...snapshots] = await Promise.all([
-    listBlockedUserIds(firestore, caller.userId),
-    ...chunk(phoneHashes, MAX_IN_FILTER_VALUES).map((batch) =>
-      firestore.collection('users').where('phoneHash', 'in', batch).get(),
-    ),
-  ]);
+  const users = context.firestore.collection('users');
+  const snapshots = await Promise.all(
+    planHashQueries(phoneHashes).map((batch) => users.where('phoneHash', 'in', batch).get()),
+  );
 
   const matches = snapshots
     .flatMap((snapshot) => snapshot.docs)
-    .filter((user) => !blockedUserIds.has(user.id))
     .map((user) => ({ user, account: accountSchema.parse(user.data()) }))
     .filter(({ account }) => account.status === 'active' && account.displayName !== null)
     .map(({ user, account }) => ({

@@ -16,8 +16,8 @@ test.each([
   ['missed', true],
   ['declined', false],
   ['ended', false],
-])('a call entry with state "%s" notifies: %s', (callState, expectedResult) => {
-  expect(shouldNotify({ kind: 'call', body: '', callState })).toBe(expectedResult);
+])('a call entry with outcome "%s" notifies: %s', (outcome, expectedResult) => {
+  expect(shouldNotify({ kind: 'call', body: '', outcome })).toBe(expectedResult);
 });
 
 test('a kind without an entry does not notify', () => {

@@ -21,7 +21,7 @@ const TEXT_BY_KIND: Record<string, KindText> = {
       zh: '未接来电',
       id: 'Panggilan tak terjawab',
     },
-    shouldNotify: ({ callState }) => callState === 'missed',
+    shouldNotify: ({ outcome }) => outcome === 'missed',
   },
 };
 

@@ -1,47 +1,29 @@
-import { getPhoneRegion, normalizePhoneNumber } from '@domain/phone';
-import { useValue } from '@legendapp/state/react';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { EmptyView } from '@/components/feedback/EmptyView';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
-import { SearchField } from '@/components/ui/SearchField';
-import { SCREEN_MARGIN } from '@/constants/layout';
-import { useSession } from '@/state/session/session.context';
-
-import { NumberSearchResult } from './components/NumberSearchResult';
+import { ContactBrowser } from '@/screens/contacts/components/ContactBrowser';
+import { useOpenConversation } from '@/screens/shared/useOpenConversation';
 
 export function NewChatScreen(): ReactNode {
   const { t } = useTranslation();
-  const { account } = useSession();
-  const region = useValue(() => getPhoneRegion(account.getAccount().phone ?? ''));
-  const [query, setQuery] = useState('');
-  const phone = normalizePhoneNumber(query, region);
-
+  const openAction = useOpenConversation('replace');
   return (
     <Screen>
-      <StackHeader title={t('contacts.newChatTitle')} />
-      <SearchField
-        autoFocus
-        inputMode="tel"
-        placeholder={t('contacts.numberPlaceholder')}
-        value={query}
-        onChangeText={setQuery}
-        style={styles.search}
+      <ContactBrowser
+        renderHeader={(actions) => (
+          <StackHeader
+            title={t('contacts.newChatTitle')}
+            actions={<View style={styles.actions}>{actions}</View>}
+          />
+        )}
+        onSelect={(peer) => openAction.run({ peer, business: null })}
       />
-      {phone === null ? (
-        <EmptyView
-          icon="dialpad"
-          title={t(query === '' ? 'contacts.numberSearchTitle' : 'contacts.incompleteNumberTitle')}
-          message={t('contacts.numberSearchMessage')}
-        />
-      ) : (
-        <NumberSearchResult phone={phone} />
-      )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ search: { marginBottom: 8, marginHorizontal: SCREEN_MARGIN } });
+const styles = StyleSheet.create({ actions: { marginRight: 14 } });

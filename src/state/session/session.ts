@@ -97,7 +97,7 @@ export async function createSession(options: SessionOptions): Promise<Session> {
     business: createBusinessStore(scope, deviceStatus),
     categories: createCategoriesStore(scope),
     chats,
-    contacts: createContactsStore(scope),
+    contacts: createContactsStore(scope, { user, blocks, deviceStatus }),
     directory: createDirectoryStore(scope, { location, deviceStatus }),
     downloads: createDownloadsStore(scope, mediaClient, deviceStatus),
     drafts: createDraftsStore(scope),

@@ -1,6 +1,6 @@
 import initSqlJs, { type Database } from 'sql.js';
 
-import type { SqlConnection } from '@/platform/database/database';
+import type { SqlConnection, SqlValue } from '@/platform/database/database';
 
 /** Real SQLite in memory. A database outlives its connections, as a file does. */
 export function createFakeDatabaseFiles() {
@@ -24,7 +24,7 @@ export function createFakeDatabaseFiles() {
         if (state.isDiskFull) throw new Error('database or disk is full');
         getDatabase().run(sql, parameters);
       },
-      async getAllAsync<Row>(sql: string, parameters) {
+      async getAllAsync<Row>(sql: string, parameters: SqlValue[]) {
         const statement = getDatabase().prepare(sql, parameters);
         const rows: Row[] = [];
         while (statement.step()) rows.push(statement.getAsObject() as Row);

@@ -2,6 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 
 import { PETALING_JAYA } from '../../../dev/seed/locations';
 import { createFakeCallAudio } from './call-audio';
+import { createFakeAddressBook } from './address-book';
 import { createFakeDatabaseFiles } from './database-files';
 import { createFakeMap } from './map';
 import { createFakeNotifications } from './notifications';
@@ -28,6 +29,7 @@ export function createFakeDevice() {
   const recordedErrors: unknown[] = [];
   return {
     callAudio: createFakeCallAudio(),
+    addressBook: createFakeAddressBook(),
     connectivity: {
       isOnline: online.getValue,
       setOnline: online.setValue,
@@ -54,6 +56,7 @@ export function createFakeDevice() {
       termsUrl: 'https://dekat.example/terms',
       privacyUrl: 'https://dekat.example/privacy',
       supportUrl: 'https://dekat.example/support',
+      downloadUrl: 'https://dekat.example/download',
     },
     locale: {
       languageTag: 'en-MY',

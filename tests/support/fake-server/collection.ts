@@ -17,6 +17,7 @@ export function createCollection<Document>() {
     updateDocument: (id: string, changes: Partial<Document>) =>
       setDocument(id, { ...getDocument(id)!, ...changes }),
     listDocuments: () => [...documents.keys()].map((id) => getDocument(id)!),
+    listEntries: () => [...documents.keys()].map((id) => [id, getDocument(id)!] as const),
     subscribe: (listener: (id: string) => void) => events.on('change', listener),
   };
 }

@@ -8,6 +8,7 @@ import { createFakeCallService } from './calls';
 import { createFakeBusinessService } from './business';
 import { createFakeChatService } from './chat';
 import type { FakeConnection } from './connection';
+import { createFakeContactsCallables } from './contacts';
 import { createFakeServerCore } from './core';
 import { createFakeNotificationService } from './notifications';
 import { createFakeMediaService } from './media';
@@ -27,6 +28,7 @@ export function createFakeServer() {
 
   /** Handlers of `(input, userId)` by callable name. A callable without one is "unavailable". */
   const callables: Record<string, (input: never, userId: string) => unknown> = {
+    ...createFakeContactsCallables(core),
     ...notifications.callables,
     ...media.callables,
     ...calls.callables,

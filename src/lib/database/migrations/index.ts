@@ -1,4 +1,5 @@
 import { CREATE_CHAT_TABLES } from './001-chat';
+import { CREATE_CONTACTS_TABLE } from './002-contacts';
 
 /** A released migration never changes. A schema change is a new entry at the end. */
-export const MIGRATIONS: readonly string[] = [CREATE_CHAT_TABLES];
+export const MIGRATIONS: readonly string[] = [CREATE_CHAT_TABLES, CREATE_CONTACTS_TABLE];

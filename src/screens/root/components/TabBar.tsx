@@ -15,6 +15,7 @@ import { useSession } from '@/state/session/session.context';
 const TABS = [
   { routeName: 'index', labelKey: 'common.chatsTab', icon: 'message-text' },
   { routeName: 'directory', labelKey: 'common.directoryTab', icon: 'map-marker-radius' },
+  { routeName: 'contacts', labelKey: 'contacts.title', icon: 'account-multiple' },
   { routeName: 'settings', labelKey: 'common.settingsTab', icon: 'cog' },
 ] as const;
 

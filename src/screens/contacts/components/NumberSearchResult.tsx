@@ -1,29 +1,34 @@
 import { formatPhoneNumber } from '@domain/phone';
+import type { PublicProfile } from '@domain/user';
+import { useValue } from '@legendapp/state/react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 
-import { PersonAvatar } from '@/components/avatars/PersonAvatar';
 import { EmptyView } from '@/components/feedback/EmptyView';
 import { ErrorView } from '@/components/feedback/ErrorView';
 import { ListSkeleton } from '@/components/feedback/Skeleton';
-import { ListRow } from '@/components/ui/ListRow';
 import { RADII } from '@/constants/layout';
-import { useOpenConversation } from '@/screens/shared/useOpenConversation';
 import { useRequest } from '@/screens/shared/useRequest';
 import { useSession } from '@/state/session/session.context';
 
-const AVATAR_SIZE = 48;
+import { useInviteAction } from '../contacts.flows';
+import { CONTACT_AVATAR_SIZE, MemberRow } from './ContactRows';
 
-export function NumberSearchResult({ phone }: { phone: string }): ReactNode {
+interface NumberSearchResultProps {
+  /** An E.164 number. */
+  phone: string;
+  onSelect: (peer: PublicProfile) => void;
+}
+
+export function NumberSearchResult({ phone, onSelect }: NumberSearchResultProps): ReactNode {
   const { t } = useTranslation();
-  const { userId, contacts } = useSession();
+  const { userId, blocks, contacts } = useSession();
+  const blockedUserIds = useValue(blocks.listBlockedUserIds);
   const search = useRequest(contacts.findUserByPhone, phone);
-  const openAction = useOpenConversation('replace');
+  const inviteAction = useInviteAction();
 
   if (search.status === 'loading') {
-    return <ListSkeleton rowCount={1} avatarSize={AVATAR_SIZE} avatarRadius={RADII.pill} />;
+    return <ListSkeleton rowCount={1} avatarSize={CONTACT_AVATAR_SIZE} avatarRadius={RADII.pill} />;
   }
   if (search.status === 'error') {
     return (
@@ -42,6 +47,7 @@ export function NumberSearchResult({ phone }: { phone: string }): ReactNode {
         icon="account-search-outline"
         title={t('contacts.notMemberTitle')}
         message={t('contacts.notMemberMessage', { phone: formatPhoneNumber(phone) })}
+        primaryAction={{ label: t('contacts.invite'), onPress: inviteAction.run }}
       />
     );
   }
@@ -54,17 +60,14 @@ export function NumberSearchResult({ phone }: { phone: string }): ReactNode {
       />
     );
   }
-  return (
-    <View style={styles.result}>
-      <ListRow
-        leading={<PersonAvatar id={peer.userId} name={peer.displayName} size={AVATAR_SIZE} />}
-        label={peer.displayName}
-        description={formatPhoneNumber(phone)}
-        hasChevron
-        onPress={() => openAction.run({ peer, business: null })}
+  if (blockedUserIds.includes(peer.userId)) {
+    return (
+      <EmptyView
+        icon="cancel"
+        title={t('contacts.blockedTitle')}
+        message={t('contacts.blockedMessage')}
       />
-    </View>
-  );
+    );
+  }
+  return <MemberRow profile={peer} localName="" phone={phone} onSelect={onSelect} />;
 }
-
-const styles = StyleSheet.create({ result: { padding: 4 } });
