@@ -1,3 +1,4 @@
+import { removeUnusedProviderPhotos } from '../media/provider-photos';
 import type { BackendContext } from '../shared/context';
 import { removeListing } from './remove-listing';
 
@@ -19,4 +20,5 @@ export async function deleteProviderProfile(
     .delete(providerRef)
     .delete(firestore.doc(`providerListings/${ownerId}`))
     .commit();
+  await removeUnusedProviderPhotos(context, ownerId);
 }

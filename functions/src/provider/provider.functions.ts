@@ -31,6 +31,7 @@ export function createProviderFunctions(context: BackendContext): FunctionGroup 
         await deleteProviderProfile(context, userId);
         return {};
       },
+      secretScopes: ['objectStore'],
       rateLimit: STATUS_CHANGE_RATE_LIMIT,
     }),
     ...defineCallable(context, {

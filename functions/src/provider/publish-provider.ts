@@ -1,3 +1,4 @@
+import { areVerifiedProviderPhotos } from '../media/provider-photos';
 import type { CallableOutput, ParsedCallableInput } from '@domain/callables';
 import { categorySchema } from '@domain/category';
 import { AppError } from '@domain/errors';
@@ -42,6 +43,9 @@ export async function publishProvider(
     const categorySnapshot = await firestore.doc(`categories/${provider.categoryId}`).get();
     const category = categorySchema.safeParse(categorySnapshot.data()).data;
     if (!category?.parentId) throw createIncompleteError(['categoryId']);
+    if (!(await areVerifiedProviderPhotos(firestore, userId, provider.photoPaths, transaction))) {
+      throw createIncompleteError(['photoPaths']);
+    }
 
     const listing = { ...provider, ...getPublicCoordinates(provider) };
     const publishedAt = FieldValue.serverTimestamp();

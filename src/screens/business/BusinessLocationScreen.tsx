@@ -1,3 +1,5 @@
+import { ListRow } from '@/components/ui/ListRow';
+import { AreaSuggestions } from './components/AreaSuggestions';
 import { getPublicCoordinates, MAX_APPROXIMATION_ERROR_KM } from '@domain/provider';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactNode, useState } from 'react';
@@ -37,7 +39,9 @@ export function BusinessLocationScreen(): ReactNode {
             selectPlace(place);
             setIsSearching(false);
           }}
-        />
+        >
+          <ListRow icon="map-marker-plus-outline" label={t('directory.chooseOnMap')} hasChevron onPress={() => setIsSearching(false)} />
+        </PlaceSearch>
       </Screen>
     );
   }
@@ -80,6 +84,7 @@ export function BusinessLocationScreen(): ReactNode {
               error={areaError}
               onChangeText={(text) => editForm({ areaLabel: text })}
             />
+{point && <AreaSuggestions point={point} selectedLabel={areaLabel} onSelect={(label) => editForm({ areaLabel: label })} />}
           </View>
           <SwitchRow
             icon={isLocationApproximate ? 'shield-home-outline' : 'earth'}

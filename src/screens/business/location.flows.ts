@@ -1,7 +1,8 @@
+import { useValue } from '@legendapp/state/react';
 import type { Coordinates } from '@domain/geo';
 import type { Place } from '@domain/place';
 import { PROVIDER_LIMITS, publishableProviderSchema } from '@domain/provider';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { navigateBack } from '@/components/layout/navigate-back';
@@ -28,15 +29,25 @@ export function useLocationFlows(): LocationFlows {
   const { t } = useTranslation();
   const { business, location } = useSession();
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const [form, setForm] = useState<LocationForm>(() => {
-    const { lat, lng, areaLabel, isLocationApproximate } = business.getDraft();
-    const point = lat === null || lng === null ? location.state$.position.peek() : { lat, lng };
-    return { point, areaLabel, isLocationApproximate };
-  });
+  const [formEdits, setFormEdits] = useState<Partial<LocationForm>>({});
+  const draft = useValue(business.getDraft);
+  const position = useValue(location.state$.position);
+  const { lat, lng } = draft;
+  const hasPin = lat !== null && lng !== null;
+  const form: LocationForm = {
+    point: hasPin ? { lat, lng } : position,
+    areaLabel: draft.areaLabel,
+    isLocationApproximate: draft.isLocationApproximate,
+    ...formEdits,
+  };
   const parsedArea = publishableProviderSchema.shape.areaLabel.safeParse(form.areaLabel);
 
+  useEffect(() => {
+    if (!hasPin) void location.refreshPosition();
+  }, [hasPin, location]);
+
   function editForm(edits: Partial<LocationForm>): void {
-    setForm((currentForm) => ({ ...currentForm, ...edits }));
+    setFormEdits((earlierEdits) => ({ ...earlierEdits, ...edits }));
   }
 
   function getAreaError(): string | null {

@@ -1,68 +1,65 @@
+import { useValue } from '@legendapp/state/react';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '@/components/ui/Icon';
 import { useAction } from '@/screens/shared/useAction';
+import { type MenuItem, useMenu } from '@/screens/shared/useMenu';
 import { useApplication } from '@/state/application/application.context';
 import { useSession } from '@/state/session/session.context';
 
-interface MenuItem {
-  value: 'preview' | 'discard' | 'unpublish' | 'delete';
-  icon: IconName;
-  isAvailable: boolean;
-}
+type DestructiveCommand = 'discard' | 'unpublish' | 'delete';
 
 export function useBusinessMenu(): { openMenu: () => void; isChangingStatus: boolean } {
   const { t } = useTranslation();
   const { dialogs, toasts } = useApplication();
-  const { business } = useSession();
+  const { business, directory } = useSession();
+  const status = useValue(business.getStatus);
+  const hasUnsavedEdits = useValue(business.hasUnsavedEdits);
 
-  const unpublishAction = useAction(business.unpublishProfile);
+  const unpublishAction = useAction(async () => {
+    await business.unpublishProfile();
+    void directory.reloadResults();
+  });
   const deleteAction = useAction(async () => {
     await business.deleteProfile();
     toasts.showToast(t('business.deletedToast'));
+    void directory.reloadResults();
   });
-  const confirmedCommands = {
-    discard: business.discardEdits,
-    unpublish: unpublishAction.run,
-    delete: deleteAction.run,
-  };
-
-  function listMenuItems(): MenuItem[] {
-    const status = business.getStatus();
-    const items: MenuItem[] = [
-      { value: 'preview', icon: 'eye-outline', isAvailable: true },
-      { value: 'discard', icon: 'undo', isAvailable: business.hasUnsavedEdits() },
-      { value: 'unpublish', icon: 'eye-off-outline', isAvailable: status === 'published' },
-      { value: 'delete', icon: 'trash-can-outline', isAvailable: status !== null },
-    ];
-    return items.filter(({ isAvailable }) => isAvailable);
-  }
-
-  const menuAction = useAction(async () => {
-    const command = await dialogs.choose({
-      title: t('business.title'),
-      choices: listMenuItems().map(({ value, icon }) => ({
-        value,
-        icon,
-        label: t(`business.${value}`),
-        isDestructive: value === 'delete',
-      })),
-    });
-    if (command === null) return;
-    if (command === 'preview') return router.navigate('/business/preview');
-
+  const confirmAction = useAction(async (command: DestructiveCommand, onConfirm: () => void) => {
     const isConfirmed = await dialogs.confirm({
       title: t(`business.${command}Title`),
       message: t(`business.${command}Message`),
       confirmLabel: t(`business.${command}`),
       isDestructive: true,
     });
-    if (isConfirmed) confirmedCommands[command]();
+    if (isConfirmed) onConfirm();
   });
 
-  return {
-    openMenu: menuAction.run,
-    isChangingStatus: unpublishAction.isRunning || deleteAction.isRunning,
-  };
+  function createItem(command: DestructiveCommand, icon: IconName, onConfirm: () => void): MenuItem {
+    return {
+      value: command,
+      icon,
+      label: t(`business.${command}`),
+      isDestructive: command === 'delete',
+      onSelect: () => confirmAction.run(command, onConfirm),
+    };
+  }
+
+  const items: MenuItem[] = [
+    {
+      value: 'preview',
+      icon: 'eye-outline',
+      label: t('business.preview'),
+      onSelect: () => router.navigate('/business/preview'),
+    },
+  ];
+  if (hasUnsavedEdits) items.push(createItem('discard', 'undo', business.discardEdits));
+  if (status === 'published') {
+    items.push(createItem('unpublish', 'eye-off-outline', unpublishAction.run));
+  }
+  if (status !== null) items.push(createItem('delete', 'trash-can-outline', deleteAction.run));
+
+  const openMenu = useMenu(t('business.title'), items);
+  return { openMenu, isChangingStatus: unpublishAction.isRunning || deleteAction.isRunning };
 }

@@ -29,7 +29,7 @@ interface SubmitFlows {
 export function useSubmitFlows(formRef: RefObject<BusinessFormHandle | null>): SubmitFlows {
   const { t } = useTranslation();
   const { toasts } = useApplication();
-  const { business } = useSession();
+  const { business, directory } = useSession();
   const draft = useValue(business.getDraft);
   const [rejectedOperation, setRejectedOperation] = useState<DraftOperation | null>(null);
   const [serverIssues, setServerIssues] = useState<DraftIssue[]>([]);
@@ -53,9 +53,14 @@ export function useSubmitFlows(formRef: RefObject<BusinessFormHandle | null>): S
       return false;
     }
 
-    if (operation === 'save') await business.saveDraft();
-    else await business.publishProfile().catch(showServerIssues);
-    toasts.showToast(t(operation === 'save' ? 'business.savedToast' : 'business.publishedToast'));
+    if (operation === 'save') {
+      await business.saveDraft();
+      toasts.showToast(t('business.savedToast'));
+    } else {
+      await business.publishProfile().catch(showServerIssues);
+      toasts.showToast(t('business.publishedToast'));
+      void directory.reloadResults();
+    }
     return true;
   }
 

@@ -1,3 +1,4 @@
+import { useMenu } from '@/screens/shared/useMenu';
 import type { ProviderSummary } from '@domain/directory';
 import type { Coordinates } from '@domain/geo';
 import { useValue } from '@legendapp/state/react';
@@ -54,25 +55,17 @@ export function useDirectionsAction({ lat, lng }: Coordinates): Action {
   );
 }
 
-export function useProviderMenu(provider: ProviderSummary): Action {
+/** Returns a function that opens the menu. */
+export function useProviderMenu(provider: ProviderSummary): () => void {
   const { t } = useTranslation();
-  const { dialogs } = useApplication();
   const { id, name } = provider;
   const shareAction = useShareAction(provider);
   const reportAction = useReportAction();
   const blockAction = useBlockAction(navigateBack);
 
-  return useAction(async () => {
-    const command = await dialogs.choose({
-      title: name,
-      choices: [
-        { value: 'share', icon: 'share-variant-outline', label: t('provider.share') },
-        { value: 'report', icon: 'flag-outline', label: t('safety.report'), isDestructive: true },
-        { value: 'block', icon: 'cancel', label: t('safety.block'), isDestructive: true },
-      ],
-    });
-    if (command === 'share') shareAction.run();
-    if (command === 'report') reportAction.run({ kind: 'provider', userId: id }, name);
-    if (command === 'block') blockAction.run({ id, displayName: name });
-  });
+  return useMenu(name, [
+    { value: 'share', icon: 'share-variant-outline', label: t('provider.share'), onSelect: shareAction.run },
+    { value: 'report', icon: 'flag-outline', label: t('safety.report'), isDestructive: true, onSelect: () => reportAction.run({ kind: 'provider', userId: id }, name) },
+    { value: 'block', icon: 'cancel', label: t('safety.block'), isDestructive: true, onSelect: () => blockAction.run({ id, displayName: name }) },
+  ]);
 }

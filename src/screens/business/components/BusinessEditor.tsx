@@ -1,3 +1,4 @@
+import { usePhotoUpload } from '@/screens/shared/usePhotoUpload';
 import type { ProviderStatus } from '@domain/provider-draft';
 import { useValue } from '@legendapp/state/react';
 import { router } from 'expo-router';
@@ -35,6 +36,11 @@ export function BusinessEditor(): ReactNode {
   const hasUnpublishedChanges = useValue(business.hasUnpublishedChanges);
   const formRef = useRef<BusinessFormHandle>(null);
   const { issues, saveAction, publishAction, submitDraft } = useSubmitFlows(formRef);
+  const photoUpload = usePhotoUpload({
+    purpose: 'provider-photo',
+    onUploaded: (objectPath) =>
+      business.editDraft({ photoPaths: [...business.getDraft().photoPaths, objectPath] }),
+  });
   const menu = useBusinessMenu();
   const leavePrompt = useLeavePrompt(() => submitDraft('save'));
   const isSaving = saveAction.isRunning || leavePrompt.isSaving;
@@ -59,7 +65,7 @@ export function BusinessEditor(): ReactNode {
         }
       />
       <EditorNotice issues={issues} />
-      <BusinessForm ref={formRef} issues={issues} />
+      <BusinessForm ref={formRef} issues={issues} photoUpload={photoUpload} />
       <ActionBar>
         {status === 'published' && !hasUnpublishedChanges ? (
           <Button
@@ -81,6 +87,7 @@ export function BusinessEditor(): ReactNode {
             <Button
               label={t(status === 'published' ? 'business.publishChanges' : 'business.publish')}
               isBusy={publishAction.isRunning}
+ isDisabled={photoUpload.isUploading}
               onPress={publishAction.run}
               style={FILL_STYLE}
             />

@@ -1,3 +1,5 @@
+import type { PhotoUpload } from '@/screens/shared/usePhotoUpload';
+import { PhotosField } from './PhotosField';
 import { PROVIDER_LIMITS } from '@domain/provider';
 import type { DraftField, DraftIssue } from '@domain/provider-draft';
 import { useValue } from '@legendapp/state/react';
@@ -25,9 +27,10 @@ export interface BusinessFormHandle {
 interface BusinessFormProps {
   ref: Ref<BusinessFormHandle>;
   issues: DraftIssue[];
+  photoUpload: PhotoUpload;
 }
 
-export function BusinessForm({ ref, issues }: BusinessFormProps): ReactNode {
+export function BusinessForm({ ref, issues, photoUpload }: BusinessFormProps): ReactNode {
   const { t } = useTranslation();
   const { getDraft, editDraft } = useSession().business;
   const draft = useValue(getDraft);
@@ -65,6 +68,7 @@ export function BusinessForm({ ref, issues }: BusinessFormProps): ReactNode {
   } = PROVIDER_LIMITS;
   return (
     <FormScrollView ref={scrollViewRef}>
+<PhotosField upload={photoUpload} isInvalid={hasIssue('photos')} />
       <View onLayout={(event) => storeOffset('name', event)}>
         <TextField
           label={t('business.nameLabel')}

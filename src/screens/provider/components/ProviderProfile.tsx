@@ -1,3 +1,5 @@
+import { PhotoPager } from '@/components/media/PhotoPager';
+import { PhotoGallery } from './PhotoGallery';
 import type { ProviderListing } from '@domain/directory';
 import { filterActivePromotions } from '@domain/promotion';
 import { type ReactNode, useState } from 'react';
@@ -35,6 +37,7 @@ export function ProviderProfile(props: ProviderProfileProps): ReactNode {
   const { provider, toolbarActions = [], notice, chips, buttons } = props;
   const categoryPath = useCategoryPath(provider.categoryId);
   const [isCollapsed, setIsCollapsed] = useState(false);
+  const [openPhotoIndex, setOpenPhotoIndex] = useState<number | null>(null);
   const promotions = filterActivePromotions(provider.promotions, provider.timeZone, new Date());
 
   return (
@@ -46,7 +49,7 @@ export function ProviderProfile(props: ProviderProfileProps): ReactNode {
           setIsCollapsed(nativeEvent.contentOffset.y > COLLAPSE_OFFSET)
         }
       >
-        <ProviderCover provider={provider} />
+        <ProviderCover provider={provider} onOpenPhoto={() => setOpenPhotoIndex(0)} />
         <View style={styles.body}>
           <View>
             <AppText role="heading" variant="title" style={styles.name}>
@@ -62,11 +65,13 @@ export function ProviderProfile(props: ProviderProfileProps): ReactNode {
           {promotions.map((promotion) => (
             <PromotionCard key={promotion.id} promotion={promotion} />
           ))}
+          {provider.photoPaths.length > 1 && <PhotoGallery photoPaths={provider.photoPaths} onOpenPhoto={setOpenPhotoIndex} />}
           <OfferingList kind="service" offerings={provider.offerings} />
           <OfferingList kind="product" offerings={provider.offerings} />
         </View>
       </ScrollView>
       <ActionBar>{buttons}</ActionBar>
+{openPhotoIndex !== null && <PhotoPager photoPaths={provider.photoPaths} initialIndex={openPhotoIndex} title={provider.name} onClose={() => setOpenPhotoIndex(null)} />}
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { useStartCall } from '@/screens/shared/useStartCall';
 import { toBusinessProfile } from '@domain/conversation';
 import type { ProviderListing } from '@domain/directory';
 import type { ReactNode } from 'react';
@@ -20,10 +21,11 @@ import { ProviderProfile } from './ProviderProfile';
 export function SeekerView({ provider }: { provider: ProviderListing }): ReactNode {
   const { t } = useTranslation();
   const { isSaved, toggleSaved } = useBookmark(provider);
+  const callAction = useStartCall();
   const chatAction = useOpenConversation();
   const directionsAction = useDirectionsAction(provider);
   const shareAction = useShareAction(provider);
-  const menuAction = useProviderMenu(provider);
+  const openMenu = useProviderMenu(provider);
   const target: ConversationTarget = {
     peer: { userId: provider.id, displayName: provider.name, photoPath: null, isDeleted: false },
     business: toBusinessProfile(provider),
@@ -38,7 +40,7 @@ export function SeekerView({ provider }: { provider: ProviderListing }): ReactNo
           label: t(isSaved ? 'provider.unsave' : 'provider.save'),
           onPress: toggleSaved,
         },
-        { icon: 'dots-horizontal', label: t('provider.moreOptions'), onPress: menuAction.run },
+        { icon: 'dots-horizontal', label: t('provider.moreOptions'), onPress: openMenu },
       ]}
       chips={
         <>
@@ -59,6 +61,7 @@ export function SeekerView({ provider }: { provider: ProviderListing }): ReactNo
       }
       buttons={
         <>
+          <Button icon="phone-outline" label={t('calls.call')} variant="secondary" onPress={() => callAction.run(target)} />
           <Button
             icon="message-text-outline"
             label={t('provider.chat')}
