@@ -1,0 +1,261 @@
+import { AppError } from '@domain/errors';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createBusinessFixture } from '@tests/support/business-fixture';
+import { createOffering, createPromotion } from '@tests/support/provider-drafts';
+import { advanceTime, renderApp } from '@tests/support/render-app';
+import { ScrollView } from 'react-native';
+
+async function openEditor(...options: Parameters<typeof createBusinessFixture>) {
+  const fixture = await createBusinessFixture(...options);
+  await renderApp(fixture.client, '/business');
+  await screen.findByLabelText('Business name');
+  return { ...fixture, getDraft: fixture.client.session.business.getDraft };
+}
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+  await advanceTime();
+}
+
+function enterText(label: string, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+describe('publishing', () => {
+  test('names each missing field', async () => {
+    await openEditor();
+
+    await pressButton('Publish');
+
+    expect(
+      screen.getByText('Add your business name, category, location and description before you publish.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('scrolls to the first missing field', async () => {
+    await openEditor('draft', { lat: null, lng: null, description: '' });
+    fireEvent(screen.getByText('Location'), 'layout', { nativeEvent: { layout: { y: 300 } } });
+    fireEvent(screen.getByText('Description'), 'layout', { nativeEvent: { layout: { y: 400 } } });
+
+    await pressButton('Publish');
+
+    expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 300, animated: true });
+  });
+
+  test('removes the error when its field is corrected', async () => {
+    await openEditor('draft', { name: '' });
+    await pressButton('Publish');
+
+    enterText('Business name', 'Hafiz Plumbing');
+
+    expect(screen.queryByText(/before you publish/)).toBeNull();
+  });
+
+  test('names a field that the server rejects', async () => {
+    const { server } = await openEditor('draft');
+    server.callables.publishProvider = () => {
+      throw new AppError('profile-incomplete', 'Invalid fields', { invalidFields: ['photoPaths'] });
+    };
+
+    await pressButton('Publish');
+
+    expect(screen.getByText('Check your photos.')).toBeOnTheScreen();
+  });
+
+  test('shows "Unpublished changes" after Save draft on a published profile', async () => {
+    await openEditor('published');
+    enterText('Contact hours', 'Weekends');
+
+    await pressButton('Save draft');
+
+    expect(screen.getByText('Unpublished changes')).toBeOnTheScreen();
+  });
+
+  test('includes unsaved edits', async () => {
+    const { getServerProfile } = await openEditor('published');
+    enterText('Contact hours', 'Weekends');
+
+    await pressButton('Publish changes');
+
+    expect(getServerProfile()).toMatchObject({ draft: { hours: 'Weekends' }, hasUnpublishedChanges: false });
+  });
+});
+
+describe('the menu', () => {
+  test('unpublishes after a confirmation', async () => {
+    await openEditor('published');
+
+    await pressButton('More options');
+    await pressButton(/Unpublish/);
+    await pressButton('Unpublish');
+
+    expect(screen.getByText('Unpublished')).toBeOnTheScreen();
+  });
+
+  test('keeps the profile when its deletion is cancelled', async () => {
+    const { getServerProfile } = await openEditor('published');
+
+    await pressButton('More options');
+    await pressButton(/Delete profile/);
+    await pressButton('Cancel');
+
+    expect(getServerProfile()).not.toBeNull();
+  });
+});
+
+describe('leaving with unsaved edits', () => {
+  test('closes the editor and keeps the edits on "Finish later"', async () => {
+    const { getDraft } = await openEditor();
+    enterText('Business name', 'Hafiz');
+
+    await pressButton('Back');
+    await pressButton(/Finish later/);
+
+    expect(screen.queryByLabelText('Business name')).toBeNull();
+    expect(getDraft().name).toBe('Hafiz');
+  });
+
+  test('restores the saved draft on "Discard changes"', async () => {
+    const { getDraft } = await openEditor('draft');
+    enterText('Business name', 'Hafiz');
+
+    await pressButton('Back');
+    await pressButton(/Discard changes/);
+
+    expect(getDraft().name).toBe('Hafiz Plumbing');
+  });
+});
+
+describe('the location step', () => {
+  test('stores the point under the pin with the approximate setting', async () => {
+    const { client, getDraft } = await openEditor('draft');
+    await pressButton(/^Location/);
+
+    act(() => client.device.map.moveCamera({ center: { lat: 3.2, lng: 101.7 }, zoom: 15 }));
+    fireEvent.press(screen.getByRole('switch'));
+    await pressButton('Use this location');
+
+    expect(getDraft()).toMatchObject({ lat: 3.2, lng: 101.7, isLocationApproximate: true });
+  });
+
+  test('takes the point and the area name from a searched place', async () => {
+    const { server, getDraft } = await openEditor();
+    const place = { id: 'tebet', label: 'Tebet', lat: -6.2265, lng: 106.8525, providerCount: 2 };
+    server.callables.places = () => ({ places: [place] });
+    await pressButton(/^Location/);
+
+    await pressButton('Search an address or area');
+    await pressButton(/Tebet/);
+    await pressButton('Use this location');
+
+    expect(getDraft()).toMatchObject({ lat: place.lat, lng: place.lng, areaLabel: 'Tebet' });
+  });
+
+  test('asks for a pin when the location permission is denied', async () => {
+    const { client } = await openEditor();
+    client.device.location.requestPermission = async () => false;
+    await pressButton(/^Location/);
+
+    await pressButton('Use this location');
+
+    expect(screen.getByText('Move the map to put the pin on your location.')).toBeOnTheScreen();
+  });
+});
+
+describe('photos', () => {
+  test('adds each uploaded photo to the draft', async () => {
+    const { client } = await openEditor();
+    client.device.filePicker.selectFiles({ kind: 'image' }, { kind: 'image' });
+
+    await pressButton('Add photos');
+    await pressButton(/Choose from gallery/);
+
+    expect(await screen.findByText('Photos · 2 of 10')).toBeOnTheScreen();
+  });
+
+  test('moves the chosen cover to the front', async () => {
+    const { getDraft } = await openEditor('draft', { photoPaths: ['first', 'second', 'third'] });
+
+    await pressButton('Photo 3 of 3');
+    await pressButton(/Use as cover/);
+
+    expect(getDraft().photoPaths).toEqual(['third', 'first', 'second']);
+  });
+
+  test('offers no eleventh photo', async () => {
+    await openEditor('draft', { photoPaths: [...'abcdefghij'] });
+
+    expect(screen.queryByLabelText('Add photos')).toBeNull();
+  });
+});
+
+describe('offerings and promotions', () => {
+  test('stores an offering while it is being typed', async () => {
+    const { getDraft } = await openEditor();
+    await pressButton('Add a product or service');
+
+    enterText('Title', 'Leak repair');
+    enterText('Price', 'RM 80');
+
+    expect(getDraft().offerings).toMatchObject([{ title: 'Leak repair', priceText: 'RM 80' }]);
+  });
+
+  test('does not save an offering without a title', async () => {
+    await openEditor();
+    await pressButton('Add a product or service');
+    enterText('Price', 'RM 80');
+    await pressButton('Back');
+
+    await pressButton('Save draft');
+
+    expect(screen.getByText('Check your products and services.')).toBeOnTheScreen();
+  });
+
+  test('removes an offering after a confirmation', async () => {
+    const { getDraft } = await openEditor('draft', { offerings: [createOffering()] });
+    await pressButton(/Leak repair/);
+
+    await pressButton('Remove');
+    fireEvent.press(screen.getByText('Remove'));
+    await advanceTime();
+
+    expect(getDraft().offerings).toEqual([]);
+  });
+
+  test.each([
+    ['Expired', { endsOn: '2020-01-31' }],
+    ['Scheduled', { startsOn: '2099-01-01' }],
+  ])('labels a promotion "%s"', async (label, dates) => {
+    await openEditor('published', { promotions: [createPromotion(dates)] });
+
+    expect(screen.getByText(label)).toBeOnTheScreen();
+  });
+
+  test('moves the last day when the first day passes it', async () => {
+    const { getDraft } = await openEditor();
+    await pressButton('Add a promotion');
+
+    await pressButton(/^First day/);
+    fireEvent(screen.UNSAFE_getByType('DatePicker'), 'change', '2099-06-01');
+
+    expect(getDraft().promotions).toMatchObject([{ startsOn: '2099-06-01', endsOn: '2099-06-01' }]);
+  });
+});
+
+test('previews unsaved edits', async () => {
+  await openEditor('draft');
+  enterText('Business name', 'Hafiz & Sons');
+
+  await pressButton('Preview');
+
+  expect(screen.getByRole('heading', { name: 'Hafiz & Sons' })).toBeOnTheScreen();
+});
+
+test('shows an error, and not an empty form, when the first load fails', async () => {
+  const { client } = await createBusinessFixture('published');
+  client.device.connectivity.setOnline(false);
+
+  await renderApp(client, '/business');
+
+  expect(await screen.findByText('Couldn’t load your business')).toBeOnTheScreen();
+});
