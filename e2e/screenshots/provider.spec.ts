@@ -1,0 +1,71 @@
+import { createRandomCenter } from '@tests/support/listings';
+import { createOffering, createPromotion } from '@tests/support/provider-drafts';
+
+import { createPublishedProvider, createUser } from '../../dev/seed/factories';
+import { removeListing } from '../../functions/src/provider/remove-listing';
+import { expect, test } from '../support/fixtures';
+import { captureScreen } from './capture';
+
+const createText = (length: number) => 'Perkhidmatan paip dan pemanas air '.repeat(30).slice(0, length);
+
+test('a profile and the Saved list', async ({ signInAs }) => {
+  const device = await signInAs('Aisyah Rahman');
+  const { page, t, getButton } = device;
+  await device.openTab(t('common.directoryTab'));
+  await getButton(t('provider.savedTitle')).click();
+  await expect(page.getByText(t('provider.savedEmptyTitle'))).toBeVisible();
+  await captureScreen(device, 'saved-empty');
+
+  await getButton(t('provider.browseDirectory')).click();
+  await getButton(/Hafiz Plumbing/).click();
+  await expect(getButton(t('provider.coverLabel')).locator('img').last()).toBeVisible();
+  await captureScreen(device, 'provider-top');
+
+  await getButton(t('provider.save')).click();
+  await page.mouse.move(160, 400);
+  await page.mouse.wheel(0, 2000);
+  await expect(page.getByText(t('provider.savedToast'))).toBeVisible();
+  await captureScreen(device, 'provider-scrolled');
+
+  await getButton(t('common.back')).click();
+  await getButton(t('provider.savedTitle')).click();
+  await captureScreen(device, 'saved');
+
+  await getButton(/Hafiz Plumbing/).click();
+  await getButton(t('provider.moreOptions')).click();
+  await captureScreen(device, 'provider-menu');
+});
+
+test('the longest profile, and its removal', async ({ backend, signInAs }) => {
+  const owner = await createUser(backend, { displayName: 'Roslan' });
+  await createPublishedProvider(backend, owner, {
+    ...createRandomCenter(),
+    isLocationApproximate: true,
+    name: createText(60),
+    areaLabel: createText(60),
+    hours: createText(120),
+    offerings: [createOffering({ title: createText(60), priceText: createText(30), detail: createText(300) })],
+    promotions: [createPromotion({ title: createText(60), detail: createText(300) })],
+  });
+  const device = await signInAs('Aisyah Rahman');
+  const { page, t, getButton } = device;
+  await page.goto(`/provider/${owner.userId}`);
+  await expect(getButton(t('provider.chat'))).toBeVisible();
+  await captureScreen(device, 'provider-longest');
+
+  await getButton(t('provider.save')).click();
+  await expect(page.getByText(t('provider.savedToast'))).toBeVisible();
+  await removeListing(backend, owner.userId);
+  await page.reload();
+  await expect(page.getByText(t('provider.goneTitle'))).toBeVisible();
+  await captureScreen(device, 'provider-gone');
+
+  await page.goto('/saved');
+  await expect(getButton(t('provider.unsave'))).toBeVisible();
+  await captureScreen(device, 'saved-unavailable');
+
+  await device.setOnline(false);
+  await page.reload();
+  await expect(page.getByText(t('provider.savedOutdated'))).toBeVisible();
+  await captureScreen(device, 'saved-offline');
+});
