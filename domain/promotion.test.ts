@@ -1,6 +1,12 @@
 import { filterActivePromotions, getPromotionStatus, promotionSchema } from './promotion';
 
-const PROMOTION = { id: 'a', title: '15% off', detail: '', startsOn: '2027-01-10', endsOn: '2027-01-31' };
+const PROMOTION = {
+  id: 'a',
+  title: '15% off',
+  detail: '',
+  startsOn: '2027-01-10',
+  endsOn: '2027-01-31',
+};
 
 const isActiveAt = (instant: string, timeZone: string) =>
   filterActivePromotions([PROMOTION], timeZone, new Date(instant)).length === 1;

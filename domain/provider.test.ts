@@ -7,7 +7,8 @@ const anyPoint = fc.record({
   lat: fc.double({ min: -90, max: 90, noNaN: true }),
   lng: fc.double({ min: -180, max: 180, noNaN: true }),
 });
-const approximatePoint = (point: Coordinates) => getPublicCoordinates({ ...point, isLocationApproximate: true });
+const approximatePoint = (point: Coordinates) =>
+  getPublicCoordinates({ ...point, isLocationApproximate: true });
 
 test('keeps an exact location unchanged', () => {
   const point = { lat: 3.11352, lng: 101.61657 };
@@ -25,7 +26,9 @@ test.each([
 test('approximates any point to within the stated distance', () => {
   fc.assert(
     fc.property(anyPoint, (point) => {
-      expect(computeDistanceKm(point, approximatePoint(point))).toBeLessThan(MAX_APPROXIMATION_ERROR_KM);
+      expect(computeDistanceKm(point, approximatePoint(point))).toBeLessThan(
+        MAX_APPROXIMATION_ERROR_KM,
+      );
     }),
   );
 });

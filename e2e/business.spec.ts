@@ -1,10 +1,19 @@
 import { createRandomCenter, offsetNorth } from '@tests/support/listings';
 
 import { createProviderDraft, createPublishedProvider, createUser } from '../dev/seed/factories';
-import { getPickerField, getRelativeDate, getTextField, openMyBusiness, selectOption } from './support/business';
+import {
+  getPickerField,
+  getRelativeDate,
+  getTextField,
+  openMyBusiness,
+  selectOption,
+} from './support/business';
 import { expect, test } from './support/fixtures';
 
-test('Publish names the missing location and keeps the status "draft"', async ({ backend, signInAs }) => {
+test('Publish names the missing location and keeps the status "draft"', async ({
+  backend,
+  signInAs,
+}) => {
   const owner = await signInAs('Hafiz');
   await createProviderDraft(backend, owner.user, { lat: null, lng: null, areaLabel: '' });
   await openMyBusiness(owner);
@@ -16,7 +25,9 @@ test('Publish names the missing location and keeps the status "draft"', async ({
   expect(workingCopy.get('status')).toBe('draft');
 });
 
-test('a plumber who publishes 2 km away is found within 5 km and not within 1 km', async ({ signInAs }) => {
+test('a plumber who publishes 2 km away is found within 5 km and not within 1 km', async ({
+  signInAs,
+}) => {
   const center = createRandomCenter();
   const owner = await signInAs('Hafiz', { settings: { location: offsetNorth(center, 2) } });
   await openMyBusiness(owner);
@@ -44,10 +55,15 @@ test('a plumber who publishes 2 km away is found within 5 km and not within 1 km
   await seeker.getButton('Filters').click();
   await selectOption(seeker, '1 km');
   await seeker.getButton('Apply').click();
-  await expect(seeker.page.getByText('No providers match — widen the radius or clear filters')).toBeVisible();
+  await expect(
+    seeker.page.getByText('No providers match — widen the radius or clear filters'),
+  ).toBeVisible();
 });
 
-test('a promotion that ended yesterday shows no badge and is not on the profile', async ({ backend, signInAs }) => {
+test('a promotion that ended yesterday shows no badge and is not on the profile', async ({
+  backend,
+  signInAs,
+}) => {
   const location = createRandomCenter();
   for (const [displayName, title, endDayOffset] of [
     ['Hafiz', '15% off repairs', -1],
@@ -55,7 +71,9 @@ test('a promotion that ended yesterday shows no badge and is not on the profile'
   ] as const) {
     await createPublishedProvider(backend, await createUser(backend, { displayName }), {
       ...location,
-      promotions: [{ title, detail: '', startsOn: getRelativeDate(-7), endsOn: getRelativeDate(endDayOffset) }],
+      promotions: [
+        { title, detail: '', startsOn: getRelativeDate(-7), endsOn: getRelativeDate(endDayOffset) },
+      ],
     });
   }
   const seeker = await signInAs('Aisyah', { settings: { location } });

@@ -6,7 +6,8 @@ import { removeListing } from '../../functions/src/provider/remove-listing';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from './capture';
 
-const createText = (length: number) => 'Perkhidmatan paip dan pemanas air '.repeat(30).slice(0, length);
+const createText = (length: number) =>
+  'Perkhidmatan paip dan pemanas air '.repeat(30).slice(0, length);
 
 test('a profile and the Saved list', async ({ signInAs }) => {
   const device = await signInAs('Aisyah Rahman');
@@ -44,7 +45,9 @@ test('the longest profile, and its removal', async ({ backend, signInAs }) => {
     name: createText(60),
     areaLabel: createText(60),
     hours: createText(120),
-    offerings: [createOffering({ title: createText(60), priceText: createText(30), detail: createText(300) })],
+    offerings: [
+      createOffering({ title: createText(60), priceText: createText(30), detail: createText(300) }),
+    ],
     promotions: [createPromotion({ title: createText(60), detail: createText(300) })],
   });
   const device = await signInAs('Aisyah Rahman');

@@ -8,10 +8,18 @@ import { removeListing } from '../../functions/src/provider/remove-listing';
 async function createFixture(fields = {}) {
   const { context, owner, seeker } = await createProviderHandlerFixture();
   const saveProvider = (providerId: string) =>
-    context.firestore.doc(`users/${seeker.userId}/savedProviders/${providerId}`).set({ createdAt: new Date() });
+    context.firestore
+      .doc(`users/${seeker.userId}/savedProviders/${providerId}`)
+      .set({ createdAt: new Date() });
   await createPublishedProvider(context, owner, fields);
   await saveProvider(owner.userId);
-  return { context, owner, seeker, saveProvider, fetchList: () => listSavedProviders(context, {}, seeker) };
+  return {
+    context,
+    owner,
+    seeker,
+    saveProvider,
+    fetchList: () => listSavedProviders(context, {}, seeker),
+  };
 }
 
 test('lists the most recently saved provider first', async () => {
@@ -20,7 +28,10 @@ test('lists the most recently saved provider first', async () => {
   await createPublishedProvider(context, secondOwner);
   await saveProvider(secondOwner.userId);
 
-  expect((await fetchList()).providers).toMatchObject([{ name: 'Roslan Plumbing' }, { name: 'Hafiz Plumbing' }]);
+  expect((await fetchList()).providers).toMatchObject([
+    { name: 'Roslan Plumbing' },
+    { name: 'Hafiz Plumbing' },
+  ]);
 });
 
 test('reports an unpublished provider as unavailable', async () => {
@@ -38,7 +49,9 @@ test('reports a provider who has blocked the caller as unavailable', async () =>
 });
 
 test('omits a scheduled promotion', async () => {
-  const { fetchList } = await createFixture({ promotions: [createPromotion({ startsOn: '2099-01-01' })] });
+  const { fetchList } = await createFixture({
+    promotions: [createPromotion({ startsOn: '2099-01-01' })],
+  });
 
   expect((await fetchList()).providers).toMatchObject([{ promotions: [] }]);
 });

@@ -7,7 +7,8 @@ import { createVerifiedUpload } from '../../dev/seed/media-factories';
 
 async function createFixture() {
   const fixture = await createProviderHandlerFixture();
-  const publishDraft = (fields = {}) => createPublishedProvider(fixture.context, fixture.owner, fields);
+  const publishDraft = (fields = {}) =>
+    createPublishedProvider(fixture.context, fixture.owner, fields);
   return { ...fixture, publishDraft };
 }
 
@@ -62,7 +63,9 @@ test('rejects more offerings than the limit', async () => {
   const { publishDraft } = await createFixture();
   const offerings = Array(PROVIDER_LIMITS.maxOfferingCount + 1).fill(createOffering());
 
-  await expect(publishDraft({ offerings })).rejects.toMatchObject({ details: { invalidFields: ['offerings'] } });
+  await expect(publishDraft({ offerings })).rejects.toMatchObject({
+    details: { invalidFields: ['offerings'] },
+  });
 });
 
 test("publishes the owner's uploaded photo", async () => {
@@ -78,7 +81,9 @@ test("rejects another user's photo", async () => {
   const { context, seeker, publishDraft } = await createFixture();
   const photoPaths = [await createVerifiedUpload(context, seeker, { purpose: 'provider-photo' })];
 
-  await expect(publishDraft({ photoPaths })).rejects.toMatchObject({ details: { invalidFields: ['photoPaths'] } });
+  await expect(publishDraft({ photoPaths })).rejects.toMatchObject({
+    details: { invalidFields: ['photoPaths'] },
+  });
 });
 
 describe('an approximate location', () => {

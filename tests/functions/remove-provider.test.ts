@@ -1,7 +1,11 @@
 import { createOffering, createPromotion } from '@tests/support/provider-drafts';
 import { createProviderHandlerFixture } from '@tests/support/provider-handlers';
 
-import { createConversation, createProviderDraft, createPublishedProvider } from '../../dev/seed/factories';
+import {
+  createConversation,
+  createProviderDraft,
+  createPublishedProvider,
+} from '../../dev/seed/factories';
 import { createVerifiedUpload } from '../../dev/seed/media-factories';
 import { getMembershipRef } from '../../functions/src/chat/membership-ref';
 import { refreshBusinessProfile } from '../../functions/src/chat/refresh-profiles';
@@ -26,12 +30,21 @@ describe.each([
     const { context, owner, seeker } = await createProviderHandlerFixture();
     await createPublishedProvider(context, owner);
     const messages = [{ sender: seeker, body: 'Burst pipe', createdAtMs: Date.now() }];
-    const conversationId = await createConversation(context, { user: seeker, peer: owner, isEnquiry: true, messages });
+    const conversationId = await createConversation(context, {
+      user: seeker,
+      peer: owner,
+      isEnquiry: true,
+      messages,
+    });
 
     await removeProfile(context, owner.userId);
     await refreshBusinessProfile(context.firestore, owner.userId);
 
-    const membership = await getMembershipRef(context.firestore, conversationId, seeker.userId).get();
+    const membership = await getMembershipRef(
+      context.firestore,
+      conversationId,
+      seeker.userId,
+    ).get();
     expect(membership.data()).toMatchObject({
       business: { name: 'Hafiz Plumbing' },
       lastMessage: { senderId: seeker.userId },
@@ -67,7 +80,10 @@ test('removeListing keeps the status of a draft', async () => {
 
 test('deleteProviderProfile removes the working copy with its offerings and promotions', async () => {
   const { context, owner, providerRef } = await createProviderHandlerFixture();
-  await createPublishedProvider(context, owner, { offerings: [createOffering()], promotions: [createPromotion()] });
+  await createPublishedProvider(context, owner, {
+    offerings: [createOffering()],
+    promotions: [createPromotion()],
+  });
 
   await deleteProviderProfile(context, owner.userId);
 

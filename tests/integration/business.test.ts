@@ -3,7 +3,11 @@ import { randomUUID } from 'node:crypto';
 import { PROVIDER_LIMITS } from '@domain/provider';
 import { createEmulatorClient, emulatorContext } from '@tests/support/emulator-client';
 import { createRandomCenter } from '@tests/support/listings';
-import { createCompleteDraft, createOffering, createPromotion } from '@tests/support/provider-drafts';
+import {
+  createCompleteDraft,
+  createOffering,
+  createPromotion,
+} from '@tests/support/provider-drafts';
 import { waitUntil } from '@tests/support/wait-until';
 import { range } from 'es-toolkit';
 
@@ -20,8 +24,12 @@ async function createSession() {
 test('reads back a saved draft with the most offerings and promotions allowed', async () => {
   const { business } = await createSession();
   const draft = createCompleteDraft({
-    offerings: range(PROVIDER_LIMITS.maxOfferingCount).map((index) => createOffering({ id: `offering-${index}` })),
-    promotions: range(PROVIDER_LIMITS.maxPromotionCount).map((index) => createPromotion({ id: `promotion-${index}` })),
+    offerings: range(PROVIDER_LIMITS.maxOfferingCount).map((index) =>
+      createOffering({ id: `offering-${index}` }),
+    ),
+    promotions: range(PROVIDER_LIMITS.maxPromotionCount).map((index) =>
+      createPromotion({ id: `promotion-${index}` }),
+    ),
   });
   business.editDraft(draft);
 
@@ -61,18 +69,21 @@ test('keeps a saved change out of the listing until it is published', async () =
   expect(await fetchState()).toEqual({ publicName: 'Hafiz & Sons', hasUnpublishedChanges: false });
 });
 
-test.each(['unpublishProfile', 'deleteProfile'] as const)('%s removes the place entry of the only provider in an area', async (method) => {
-  const { business } = await createSession();
-  const areaLabel = `Taman ${randomUUID()}`;
-  const places = emulatorContext.firestore.collection('places').where('label', '==', areaLabel);
-  business.editDraft(createCompleteDraft({ ...createRandomCenter(), areaLabel }));
-  await business.publishProfile();
-  await waitUntil(async () => expect((await places.get()).size).toBe(1));
+test.each(['unpublishProfile', 'deleteProfile'] as const)(
+  '%s removes the place entry of the only provider in an area',
+  async (method) => {
+    const { business } = await createSession();
+    const areaLabel = `Taman ${randomUUID()}`;
+    const places = emulatorContext.firestore.collection('places').where('label', '==', areaLabel);
+    business.editDraft(createCompleteDraft({ ...createRandomCenter(), areaLabel }));
+    await business.publishProfile();
+    await waitUntil(async () => expect((await places.get()).size).toBe(1));
 
-  await business[method]();
+    await business[method]();
 
-  await waitUntil(async () => expect((await places.get()).size).toBe(0));
-});
+    await waitUntil(async () => expect((await places.get()).size).toBe(0));
+  },
+);
 
 test('reads back a saved provider', async () => {
   const owner = await createUser(emulatorContext, { displayName: 'Roslan' });

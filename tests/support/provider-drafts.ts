@@ -9,10 +9,24 @@ export function createCompleteDraft(fields: Partial<ProviderDraft> = {}): Provid
 }
 
 export function createOffering(fields: Partial<Offering> = {}): Offering {
-  return { id: 'offering-1', kind: 'service', title: 'Leak repair', priceText: null, detail: '', ...fields };
+  return {
+    id: 'offering-1',
+    kind: 'service',
+    title: 'Leak repair',
+    priceText: null,
+    detail: '',
+    ...fields,
+  };
 }
 
 /** The default dates make the promotion active. */
 export function createPromotion(fields: Partial<Promotion> = {}): Promotion {
-  return { id: 'promotion-1', title: '15% off repairs', detail: '', startsOn: '2020-01-01', endsOn: '2099-12-31', ...fields };
+  return {
+    id: 'promotion-1',
+    title: '15% off repairs',
+    detail: '',
+    startsOn: '2020-01-01',
+    endsOn: '2099-12-31',
+    ...fields,
+  };
 }

@@ -1,4 +1,3 @@
-import { areVerifiedProviderPhotos } from '../media/provider-photos';
 import type { CallableOutput, ParsedCallableInput } from '@domain/callables';
 import { categorySchema } from '@domain/category';
 import { AppError } from '@domain/errors';
@@ -6,6 +5,7 @@ import { getPublicCoordinates, PROVIDER_LIMITS, publishableProviderSchema } from
 import { FieldValue, type Query, type Transaction } from 'firebase-admin/firestore';
 
 import { buildSearchKeys } from '../directory/search-keys';
+import { areVerifiedProviderPhotos } from '../media/provider-photos';
 import { assertAccountActive, parseAccount } from '../shared/accounts';
 import type { Caller } from '../shared/callable';
 import type { BackendContext } from '../shared/context';

@@ -10,7 +10,14 @@ jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 function renderPicker() {
   const handlers = { onChange: jest.fn(), onClose: jest.fn() };
   render(
-    <DatePicker label="Last day" date="2027-01-31" minimumDate="2027-01-10" language="ms" theme={darkTheme} {...handlers} />,
+    <DatePicker
+      label="Last day"
+      date="2027-01-31"
+      minimumDate="2027-01-10"
+      language="ms"
+      theme={darkTheme}
+      {...handlers}
+    />,
   );
   return { ...handlers, nativePicker: screen.UNSAFE_getByType('DateTimePicker') };
 }

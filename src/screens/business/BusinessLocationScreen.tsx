@@ -1,5 +1,3 @@
-import { ListRow } from '@/components/ui/ListRow';
-import { AreaSuggestions } from './components/AreaSuggestions';
 import { getPublicCoordinates, MAX_APPROXIMATION_ERROR_KM } from '@domain/provider';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactNode, useState } from 'react';
@@ -13,12 +11,14 @@ import { StackHeader } from '@/components/layout/StackHeader';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { FieldError } from '@/components/ui/FieldError';
+import { ListRow } from '@/components/ui/ListRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TextField } from '@/components/ui/TextField';
 import { FILL_STYLE, SCREEN_MARGIN } from '@/constants/layout';
 import { MapPointPicker } from '@/screens/shared/MapPointPicker';
 import { PlaceSearch } from '@/screens/shared/PlaceSearch';
 
+import { AreaSuggestions } from './components/AreaSuggestions';
 import { useLocationFlows } from './location.flows';
 
 export function BusinessLocationScreen(): ReactNode {
@@ -40,7 +40,12 @@ export function BusinessLocationScreen(): ReactNode {
             setIsSearching(false);
           }}
         >
-          <ListRow icon="map-marker-plus-outline" label={t('directory.chooseOnMap')} hasChevron onPress={() => setIsSearching(false)} />
+          <ListRow
+            icon="map-marker-plus-outline"
+            label={t('business.dropPin')}
+            hasChevron
+            onPress={() => setIsSearching(false)}
+          />
         </PlaceSearch>
       </Screen>
     );
@@ -84,7 +89,13 @@ export function BusinessLocationScreen(): ReactNode {
               error={areaError}
               onChangeText={(text) => editForm({ areaLabel: text })}
             />
-{point && <AreaSuggestions point={point} selectedLabel={areaLabel} onSelect={(label) => editForm({ areaLabel: label })} />}
+            {point && (
+              <AreaSuggestions
+                point={point}
+                selectedLabel={areaLabel}
+                onSelect={(label) => editForm({ areaLabel: label })}
+              />
+            )}
           </View>
           <SwitchRow
             icon={isLocationApproximate ? 'shield-home-outline' : 'earth'}

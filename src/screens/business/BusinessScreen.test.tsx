@@ -28,7 +28,9 @@ describe('publishing', () => {
     await pressButton('Publish');
 
     expect(
-      screen.getByText('Add your business name, category, location and description before you publish.'),
+      screen.getByText(
+        'Add your business name, category, location and description before you publish.',
+      ),
     ).toBeOnTheScreen();
   });
 
@@ -77,7 +79,10 @@ describe('publishing', () => {
 
     await pressButton('Publish changes');
 
-    expect(getServerProfile()).toMatchObject({ draft: { hours: 'Weekends' }, hasUnpublishedChanges: false });
+    expect(getServerProfile()).toMatchObject({
+      draft: { hours: 'Weekends' },
+      hasUnpublishedChanges: false,
+    });
   });
 });
 

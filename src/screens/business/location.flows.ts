@@ -1,7 +1,7 @@
-import { useValue } from '@legendapp/state/react';
 import type { Coordinates } from '@domain/geo';
 import type { Place } from '@domain/place';
 import { PROVIDER_LIMITS, publishableProviderSchema } from '@domain/provider';
+import { useValue } from '@legendapp/state/react';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 

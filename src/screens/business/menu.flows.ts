@@ -36,7 +36,11 @@ export function useBusinessMenu(): { openMenu: () => void; isChangingStatus: boo
     if (isConfirmed) onConfirm();
   });
 
-  function createItem(command: DestructiveCommand, icon: IconName, onConfirm: () => void): MenuItem {
+  function createItem(
+    command: DestructiveCommand,
+    icon: IconName,
+    onConfirm: () => void,
+  ): MenuItem {
     return {
       value: command,
       icon,

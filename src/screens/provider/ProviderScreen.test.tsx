@@ -66,7 +66,9 @@ test('shares the name with a link to the profile', async () => {
 
   await pressButton('Share');
 
-  expect(share).toHaveBeenCalledWith({ message: expect.stringMatching(/^Hafiz Plumbing .*provider\/provider-1$/) });
+  expect(share).toHaveBeenCalledWith({
+    message: expect.stringMatching(/^Hafiz Plumbing .*provider\/provider-1$/),
+  });
 });
 
 test("opens directions in the platform's maps app", async () => {
@@ -76,7 +78,10 @@ test("opens directions in the platform's maps app", async () => {
   await pressButton('Directions');
 
   expect(openUrl).toHaveBeenCalledWith(
-    Platform.select({ ios: 'https://maps.apple.com/?daddr=3.12,101.62', android: 'geo:3.12,101.62?q=3.12,101.62' }),
+    Platform.select({
+      ios: 'https://maps.apple.com/?daddr=3.12,101.62',
+      android: 'geo:3.12,101.62?q=3.12,101.62',
+    }),
   );
 });
 

@@ -1,4 +1,3 @@
-import { useMenu } from '@/screens/shared/useMenu';
 import type { ProviderSummary } from '@domain/directory';
 import type { Coordinates } from '@domain/geo';
 import { useValue } from '@legendapp/state/react';
@@ -11,6 +10,7 @@ import { navigateBack } from '@/components/layout/navigate-back';
 import { playHaptic } from '@/components/ui/haptics';
 import { type Action, useAction } from '@/screens/shared/useAction';
 import { useBlockAction } from '@/screens/shared/useBlockActions';
+import { useMenu } from '@/screens/shared/useMenu';
 import { useReportAction } from '@/screens/shared/useReportAction';
 import { useApplication } from '@/state/application/application.context';
 import { useSession } from '@/state/session/session.context';
@@ -64,8 +64,25 @@ export function useProviderMenu(provider: ProviderSummary): () => void {
   const blockAction = useBlockAction(navigateBack);
 
   return useMenu(name, [
-    { value: 'share', icon: 'share-variant-outline', label: t('provider.share'), onSelect: shareAction.run },
-    { value: 'report', icon: 'flag-outline', label: t('safety.report'), isDestructive: true, onSelect: () => reportAction.run({ kind: 'provider', userId: id }, name) },
-    { value: 'block', icon: 'cancel', label: t('safety.block'), isDestructive: true, onSelect: () => blockAction.run({ id, displayName: name }) },
+    {
+      value: 'share',
+      icon: 'share-variant-outline',
+      label: t('provider.share'),
+      onSelect: shareAction.run,
+    },
+    {
+      value: 'report',
+      icon: 'flag-outline',
+      label: t('safety.report'),
+      isDestructive: true,
+      onSelect: () => reportAction.run({ kind: 'provider', userId: id }, name),
+    },
+    {
+      value: 'block',
+      icon: 'cancel',
+      label: t('safety.block'),
+      isDestructive: true,
+      onSelect: () => blockAction.run({ id, displayName: name }),
+    },
   ]);
 }

@@ -46,5 +46,7 @@ test('rejects a save when the list is full', async () => {
   server.business.savedIds.setDocument(user.userId, savedIds);
   await client.session.saved.refreshList();
 
-  await expect(client.session.saved.setSaved(LISTING, true)).rejects.toMatchObject({ code: 'saved-list-full' });
+  await expect(client.session.saved.setSaved(LISTING, true)).rejects.toMatchObject({
+    code: 'saved-list-full',
+  });
 });

@@ -20,12 +20,19 @@ interface AreaSuggestionsProps {
 }
 
 /** The area labels that other providers use near `point`. */
-export function AreaSuggestions({ point, selectedLabel, onSelect }: AreaSuggestionsProps): ReactNode {
+export function AreaSuggestions({
+  point,
+  selectedLabel,
+  onSelect,
+}: AreaSuggestionsProps): ReactNode {
   const { t } = useTranslation();
   const { places } = useSession();
   // The request carries only the grid cell, so it never holds a pin that the owner keeps private.
   const { lat, lng } = getPublicCoordinates({ ...point, isLocationApproximate: true });
-  const fetchNearbyPlaces = useCallback(() => places.searchPlaces('', { lat, lng }), [places, lat, lng]);
+  const fetchNearbyPlaces = useCallback(
+    () => places.searchPlaces('', { lat, lng }),
+    [places, lat, lng],
+  );
   const request = useRequest(fetchNearbyPlaces, `${lat},${lng}`);
   const suggestions = (request.status === 'ready' ? request.value : []).filter(
     (place) => computeDistanceKm(point, place) <= MAX_SUGGESTION_DISTANCE_KM,
@@ -36,7 +43,12 @@ export function AreaSuggestions({ point, selectedLabel, onSelect }: AreaSuggesti
     <View style={styles.row}>
       <ChipRow label={t('places.nearby')}>
         {suggestions.map(({ id, label }) => (
-          <Chip key={id} label={label} isSelected={label === selectedLabel} onPress={() => onSelect(label)} />
+          <Chip
+            key={id}
+            label={label}
+            isSelected={label === selectedLabel}
+            onPress={() => onSelect(label)}
+          />
         ))}
       </ChipRow>
     </View>

@@ -1,4 +1,3 @@
-import { usePhotoUpload } from '@/screens/shared/usePhotoUpload';
 import type { ProviderStatus } from '@domain/provider-draft';
 import { useValue } from '@legendapp/state/react';
 import { router } from 'expo-router';
@@ -14,6 +13,7 @@ import { Spinner } from '@/components/ui/Spinner';
 import { Tag } from '@/components/ui/Tag';
 import type { Tone } from '@/constants/colors';
 import { FILL_STYLE } from '@/constants/layout';
+import { usePhotoUpload } from '@/screens/shared/usePhotoUpload';
 import { useSession } from '@/state/session/session.context';
 
 import { useLeavePrompt } from '../leave-prompt.flows';
@@ -87,7 +87,7 @@ export function BusinessEditor(): ReactNode {
             <Button
               label={t(status === 'published' ? 'business.publishChanges' : 'business.publish')}
               isBusy={publishAction.isRunning}
- isDisabled={photoUpload.isUploading}
+              isDisabled={photoUpload.isUploading}
               onPress={publishAction.run}
               style={FILL_STYLE}
             />

@@ -1,5 +1,3 @@
-import type { PhotoUpload } from '@/screens/shared/usePhotoUpload';
-import { PhotosField } from './PhotosField';
 import { PROVIDER_LIMITS } from '@domain/provider';
 import type { DraftField, DraftIssue } from '@domain/provider-draft';
 import { useValue } from '@legendapp/state/react';
@@ -11,12 +9,14 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';
+import type { PhotoUpload } from '@/screens/shared/usePhotoUpload';
 import { useSession } from '@/state/session/session.context';
 
 import { CategoryField } from './CategoryField';
 import { FormScrollView } from './FormScrollView';
 import { LocationField } from './LocationField';
 import { OfferingsField } from './OfferingsField';
+import { PhotosField } from './PhotosField';
 import { PromotionsField } from './PromotionsField';
 import { RadiusField } from './RadiusField';
 
@@ -68,7 +68,7 @@ export function BusinessForm({ ref, issues, photoUpload }: BusinessFormProps): R
   } = PROVIDER_LIMITS;
   return (
     <FormScrollView ref={scrollViewRef}>
-<PhotosField upload={photoUpload} isInvalid={hasIssue('photos')} />
+      <PhotosField upload={photoUpload} isInvalid={hasIssue('photos')} />
       <View onLayout={(event) => storeOffset('name', event)}>
         <TextField
           label={t('business.nameLabel')}

@@ -33,7 +33,9 @@ export function PhotosField({ upload, isInvalid }: PhotosFieldProps): ReactNode 
   const itemCount = photoPaths.length;
   return (
     <View style={styles.field}>
-      <SectionLabel>{t('business.countedLabel', { label: t('provider.photos'), itemCount, limit })}</SectionLabel>
+      <SectionLabel>
+        {t('business.countedLabel', { label: t('provider.photos'), itemCount, limit })}
+      </SectionLabel>
       <View style={styles.tiles}>
         {photoPaths.map((objectPath, index) => (
           <PhotoTile

@@ -27,7 +27,10 @@ export function PhotoGallery({ photoPaths, onOpenPhoto }: PhotoGalleryProps): Re
             {photoPaths.map((objectPath, index) => (
               <Touchable
                 key={objectPath}
-                aria-label={t('provider.photoLabel', { position: index + 1, total: photoPaths.length })}
+                aria-label={t('provider.photoLabel', {
+                  position: index + 1,
+                  total: photoPaths.length,
+                })}
                 onPress={() => onOpenPhoto(index)}
                 style={styles.photo}
               >

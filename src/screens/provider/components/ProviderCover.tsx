@@ -37,7 +37,11 @@ export function ProviderCover({ provider, onOpenPhoto }: ProviderCoverProps): Re
         <Icon name={getCategoryIcon(category)} size={180} color="onImage" />
       </View>
       {coverPath !== undefined && (
-        <Touchable aria-label={t('provider.coverLabel')} onPress={() => onOpenPhoto()} style={styles.photo}>
+        <Touchable
+          aria-label={t('provider.coverLabel')}
+          onPress={() => onOpenPhoto()}
+          style={styles.photo}
+        >
           <StoredImage objectPath={coverPath} variant="original" />
           {/* The gradient keeps the light status bar legible on a bright photo. */}
           <LinearGradient

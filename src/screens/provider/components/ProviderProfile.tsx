@@ -1,5 +1,3 @@
-import { PhotoPager } from '@/components/media/PhotoPager';
-import { PhotoGallery } from './PhotoGallery';
 import type { ProviderListing } from '@domain/directory';
 import { filterActivePromotions } from '@domain/promotion';
 import { type ReactNode, useState } from 'react';
@@ -8,11 +6,13 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { ActionBar } from '@/components/layout/ActionBar';
 import { Screen } from '@/components/layout/Screen';
+import { PhotoPager } from '@/components/media/PhotoPager';
 import { AppText } from '@/components/ui/AppText';
 import { createCorners, RADII, SCREEN_MARGIN } from '@/constants/layout';
 import { useCategoryPath } from '@/screens/shared/useCategoryPath';
 
 import { OfferingList } from './OfferingList';
+import { PhotoGallery } from './PhotoGallery';
 import { PromotionCard } from './PromotionCard';
 import { COVER_HEIGHT, ProviderCover } from './ProviderCover';
 import { ProviderFacts } from './ProviderFacts';
@@ -65,13 +65,22 @@ export function ProviderProfile(props: ProviderProfileProps): ReactNode {
           {promotions.map((promotion) => (
             <PromotionCard key={promotion.id} promotion={promotion} />
           ))}
-          {provider.photoPaths.length > 1 && <PhotoGallery photoPaths={provider.photoPaths} onOpenPhoto={setOpenPhotoIndex} />}
+          {provider.photoPaths.length > 1 && (
+            <PhotoGallery photoPaths={provider.photoPaths} onOpenPhoto={setOpenPhotoIndex} />
+          )}
           <OfferingList kind="service" offerings={provider.offerings} />
           <OfferingList kind="product" offerings={provider.offerings} />
         </View>
       </ScrollView>
       <ActionBar>{buttons}</ActionBar>
-{openPhotoIndex !== null && <PhotoPager photoPaths={provider.photoPaths} initialIndex={openPhotoIndex} title={provider.name} onClose={() => setOpenPhotoIndex(null)} />}
+      {openPhotoIndex !== null && (
+        <PhotoPager
+          photoPaths={provider.photoPaths}
+          initialIndex={openPhotoIndex}
+          title={provider.name}
+          onClose={() => setOpenPhotoIndex(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import { useStartCall } from '@/screens/shared/useStartCall';
 import { toBusinessProfile } from '@domain/conversation';
 import type { ProviderListing } from '@domain/directory';
 import type { ReactNode } from 'react';
@@ -9,6 +8,7 @@ import { Chip } from '@/components/ui/Chip';
 import { FILL_STYLE } from '@/constants/layout';
 import type { ConversationTarget } from '@/lib/chat/provisional-membership';
 import { useOpenConversation } from '@/screens/shared/useOpenConversation';
+import { useStartCall } from '@/screens/shared/useStartCall';
 
 import {
   useBookmark,
@@ -61,7 +61,12 @@ export function SeekerView({ provider }: { provider: ProviderListing }): ReactNo
       }
       buttons={
         <>
-          <Button icon="phone-outline" label={t('calls.call')} variant="secondary" onPress={() => callAction.run(target)} />
+          <Button
+            icon="phone-outline"
+            label={t('calls.call')}
+            variant="secondary"
+            onPress={() => callAction.run(target)}
+          />
           <Button
             icon="message-text-outline"
             label={t('provider.chat')}
