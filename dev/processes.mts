@@ -27,6 +27,8 @@ function createProcessGroup(): ProcessGroup {
       cancelSignal: controller.signal,
       killSignal: 'SIGINT',
       forceKillAfterDelay: SHUTDOWN_TIMEOUT_MS,
+      // The Firebase CLI runs `npm show` at start-up, which waits 10 seconds without a network.
+      env: { npm_config_offline: 'true' },
       preferLocal: true,
       reject: false,
       stdio: ['ignore', 'inherit', 'inherit'],
