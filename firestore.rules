@@ -92,7 +92,8 @@ service cloud.firestore {
         allow read: if isUser(userId);
         allow create, update: if isActiveOwner(userId)
           && blockedUserId != userId
-          && hasExactly(request.resource.data, ['displayName', 'createdAt'])
+          && hasExactly(request.resource.data, ['blockedUserId', 'displayName', 'createdAt'])
+          && request.resource.data.blockedUserId == blockedUserId
           && isText(request.resource.data.displayName, 0, 60)
           && request.resource.data.createdAt == request.time;
         allow delete: if isActiveOwner(userId);

@@ -10,9 +10,11 @@ import { mediaCallables } from './media';
 import { providerCallables } from './provider';
 import { safetyCallables } from './safety';
 import { savedProviderCallables } from './saved-providers';
+import { accountCallables } from './user';
 
 /** The contract of every callable function, by its deployed name. */
 export const callables = {
+  ...accountCallables,
   ...authCallables,
   ...callCallables,
   ...contactsCallables,

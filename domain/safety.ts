@@ -1,19 +1,16 @@
 import { z } from 'zod';
 
+import { abuseReasonSchema } from './abuse-reason';
 import { conversationIdSchema } from './conversation';
 import { emptyObjectSchema, userIdSchema } from './schemas';
 
 /** `users/{userId}/blockedUsers/{id}`, where `id` is the user id of the blocked user. */
 export const blockedUserSchema = z.object({
   id: userIdSchema,
-  /** The name of the person or the business at the time of blocking. */
+  /** The person's or the business's name at the time of blocking. Empty after their deletion. */
   displayName: z.string(),
 });
 export type BlockedUser = z.infer<typeof blockedUserSchema>;
-
-export const REPORT_REASONS = ['spam', 'scam', 'harassment', 'inappropriate', 'other'] as const;
-export const reportReasonSchema = z.enum(REPORT_REASONS);
-export type ReportReason = z.infer<typeof reportReasonSchema>;
 
 /** A report of a user carries this many of that user's newest messages in the conversation. */
 export const REPORTED_MESSAGE_COUNT = 5;
@@ -31,7 +28,7 @@ export type ReportTarget = z.infer<typeof reportTargetSchema>;
 
 export const safetyCallables = {
   reportAbuse: {
-    input: z.strictObject({ target: reportTargetSchema, reason: reportReasonSchema }),
+    input: z.strictObject({ target: reportTargetSchema, reason: abuseReasonSchema }),
     output: emptyObjectSchema,
   },
 };

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
+import { abuseReasonSchema } from './abuse-reason';
 import { languageSchema } from './language';
-import { userIdSchema } from './schemas';
+import { emptyObjectSchema, userIdSchema } from './schemas';
 import { collapseWhitespace, normalizeInput } from './text';
 
 export const MAX_DISPLAY_NAME_LENGTH = 40;
@@ -22,6 +23,8 @@ export const accountSchema = z.object({
   language: languageSchema,
   notificationsEnabled: z.boolean(),
   status: z.enum(['active', 'suspended', 'deleted']),
+  /** Present only while the account is suspended. */
+  suspensionReason: abuseReasonSchema.optional(),
 });
 export type Account = z.infer<typeof accountSchema>;
 
@@ -46,3 +49,7 @@ export function toPublicProfile(userId: string, account: Account): PublicProfile
     isDeleted: account.status === 'deleted',
   };
 }
+
+export const accountCallables = {
+  deleteAccount: { input: emptyObjectSchema, output: emptyObjectSchema },
+};

@@ -7,6 +7,7 @@ import type { AppServices } from '@/platform/services';
 import { DEV_APP_CONFIG } from '../app-config';
 import { callAudio } from './stand-ins/call-audio';
 import { addressBook } from './stand-ins/address-book';
+import { appearance } from './stand-ins/appearance';
 import { createConnectivity } from './stand-ins/connectivity';
 import { databaseFiles } from './stand-ins/database';
 import { filePicker } from './stand-ins/file-picker';
@@ -25,6 +26,7 @@ export function createPreviewServices(): AppServices {
   return {
     callAudio,
     addressBook,
+    appearance,
     connectivity: createConnectivity(),
     crashReporter: consoleCrashReporter,
     cryptography,

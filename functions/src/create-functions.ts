@@ -1,6 +1,7 @@
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
+import { createAccountFunctions } from './account/account.functions';
 import { createAuthFunctions } from './auth/auth.functions';
 import { createCallFunctions } from './calls/calls.functions';
 import { createChatFunctions } from './chat/chat.functions';
@@ -21,6 +22,7 @@ export function createFunctions(options: BackendOptions): FunctionGroup {
     getNowMs: Date.now,
   };
   return {
+    ...createAccountFunctions(context),
     ...createAuthFunctions(context),
     ...createCallFunctions(context),
     ...createChatFunctions(context),

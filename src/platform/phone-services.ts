@@ -1,5 +1,6 @@
 import { createCallAudio } from './call-audio/call-audio.adapter';
 import { addressBook } from './address-book/address-book.adapter';
+import { appearance } from './appearance/appearance.adapter';
 import { createConnectivity } from './connectivity/connectivity.adapter';
 import { consoleCrashReporter } from './crash-reporter/crash-reporter.adapter';
 import { cryptography } from './cryptography/cryptography.adapter';
@@ -32,6 +33,7 @@ export function createPhoneServices(config: PhoneConfig): AppServices {
   return {
     callAudio: createCallAudio(consoleCrashReporter),
     addressBook,
+    appearance,
     connectivity: createConnectivity(),
     crashReporter: consoleCrashReporter,
     cryptography,

@@ -1,5 +1,6 @@
 import type { CallAudio } from './call-audio/call-audio';
 import type { AddressBook } from './address-book/address-book';
+import type { AppearanceService } from './appearance/appearance';
 import type { Connectivity } from './connectivity/connectivity';
 import type { CrashReporter } from './crash-reporter/crash-reporter';
 import type { Cryptography } from './cryptography/cryptography';
@@ -28,6 +29,7 @@ export interface ExternalLinks {
 export interface DeviceServices {
   callAudio: CallAudio;
   addressBook: AddressBook;
+  appearance: AppearanceService;
   connectivity: Connectivity;
   crashReporter: CrashReporter;
   cryptography: Cryptography;

@@ -8,9 +8,11 @@ import {
 import { HOUR_MS } from '@domain/time';
 import { countFulfilled, createHandlerContext } from '@tests/support/handler-context';
 
+import { createUser } from '../../dev/seed/factories';
 import { requestCode } from '../../functions/src/auth/request-code';
 import { getVerificationRef } from '../../functions/src/auth/verification-record';
 import { verifyCode } from '../../functions/src/auth/verify-code';
+import { suspendAccount } from '../../functions/src/safety/moderation';
 import { computeSha256 } from '../../functions/src/shared/hash';
 
 jest.mock('firebase-functions/logger');
@@ -142,6 +144,18 @@ describe('verifyCode', () => {
     await sendCode();
 
     await expect(submitCode()).resolves.toMatchObject({ userId });
+  });
+
+  test('signs in a suspended user, who can then delete the account', async () => {
+    const { context, sendCode, submitCode } = createAuthFixture();
+    const { userId } = await createUser(context, { displayName: 'Hafiz', phone: PHONE });
+    await suspendAccount(context.firestore, userId, 'spam');
+    await sendCode();
+
+    await expect(submitCode()).resolves.toMatchObject({
+      customToken: expect.any(String),
+      account: { status: 'suspended', suspensionReason: 'spam' },
+    });
   });
 
   test('rejects a wrong code with the remaining attempts', async () => {

@@ -50,6 +50,7 @@ describe.each([
   'rateLimits',
   'reviews',
   'sentNotifications',
+  'suspendedPhones',
   'verificationCodes',
 ])('%s', (collectionName) => {
   const path = `${collectionName}/owner`;

@@ -2,36 +2,41 @@ import type { Language } from '@domain/language';
 import { type Account, accountSchema } from '@domain/user';
 import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
+import { getSuspensionRef } from '../account/suspension-record';
+import { findUserByPhone } from '../shared/accounts';
 import type { Caller } from '../shared/callable';
 import type { BackendContext } from '../shared/context';
 import { computeSha256 } from '../shared/hash';
 
 export async function findOrCreateUser(
-  { firestore }: BackendContext,
+  context: BackendContext,
   transaction: Transaction,
   phone: string,
   language: Language,
 ): Promise<Caller> {
-  const users = firestore.collection('users');
-  const phoneHash = computeSha256(phone);
   // The caller holds the lock on this number's verification record, so this query needs no lock.
-  const [existingUser] = (await users.where('phoneHash', '==', phoneHash).limit(1).get()).docs;
+  const existingUser = await findUserByPhone(context.firestore, phone);
   if (existingUser) {
     return { userId: existingUser.id, account: accountSchema.parse(existingUser.data()) };
   }
 
-  const userRef = users.doc();
+  const suspensionRef = getSuspensionRef(context, phone);
+  const suspension = (await transaction.get(suspensionRef)).data();
+  if (suspension) transaction.delete(suspensionRef);
+
+  const userRef = context.firestore.collection('users').doc();
   const account: Account = {
     phone,
     displayName: null,
     photoPath: null,
     language,
     notificationsEnabled: true,
-    status: 'active',
+    status: suspension ? 'suspended' : 'active',
+    ...(suspension && { suspensionReason: suspension.reason }),
   };
   transaction.create(userRef, {
     ...account,
-    phoneHash,
+    phoneHash: computeSha256(phone),
     createdAt: FieldValue.serverTimestamp(),
     deletedAt: null,
   });

@@ -4,7 +4,6 @@ import { MAX_CODE_ATTEMPTS } from '@domain/auth';
 import type { CallableOutput, ParsedCallableInput } from '@domain/callables';
 import { AppError } from '@domain/errors';
 
-import { assertAccountActive } from '../shared/accounts';
 import type { BackendContext } from '../shared/context';
 import { findOrCreateUser } from './find-or-create-user';
 import { getVerificationRef, hashCode, hasUnexpiredCode, parsePhone } from './verification-record';
@@ -36,7 +35,7 @@ export async function verifyCode(
   });
   if (result instanceof AppError) throw result;
 
-  assertAccountActive(result.account);
+  // A suspended user also signs in, to read the reason or to delete the account.
   return { ...result, customToken: await context.auth.createCustomToken(result.userId) };
 }
 

@@ -1,4 +1,5 @@
 // Each export is a section of the translation keys: `chat.send` is the key "send" of `chat`.
+export * from './account';
 export * from './auth';
 export * from './calls';
 export * from './business';

@@ -31,6 +31,8 @@ export interface ConversationRepository {
   /** Lists conversations that have a message, most recent first. */
   listRecentIds: (maxCount: number, excludedPeerIds: string[]) => Promise<string[]>;
   countUnreadConversations: (excludedPeerIds: string[]) => Promise<number>;
+  /** Counts the messages of all conversations that only this device has. */
+  countUnsentMessages: () => Promise<number>;
   markRead: (conversationId: string) => Promise<void>;
   /** Lists the watermarks that are ahead of the server's. */
   listPendingReceipts: () => Promise<PendingReceipt[]>;
@@ -97,6 +99,13 @@ export function createConversationRepository(database: ChatDatabase): Conversati
       const [row] = await database.query<{ count: number }>(sql`
         SELECT COUNT(*) AS count FROM conversations
         WHERE unread_count > 0 AND ${PEER_ID} NOT IN ${toSqlList(excludedPeerIds)}`);
+      return row?.count ?? 0;
+    },
+
+    async countUnsentMessages() {
+      const [row] = await database.query<{ count: number }>(
+        sql`SELECT COUNT(*) AS count FROM messages WHERE send_state != 'sent'`,
+      );
       return row?.count ?? 0;
     },
 

@@ -39,7 +39,12 @@ export function createBlocksApi(firestore: Firestore, crashReporter: CrashReport
       ),
     createBlock: (userId, { id, displayName }) =>
       commitWrites(firestore, (writes) =>
-        writes.set(doc(getBlocksRef(userId), id), { displayName, createdAt: serverTimestamp() }),
+        writes.set(doc(getBlocksRef(userId), id), {
+          // Account deletion finds blocks by this field, because a query cannot match the id alone.
+          blockedUserId: id,
+          displayName,
+          createdAt: serverTimestamp(),
+        }),
       ),
     deleteBlock: (userId, blockedUserId) =>
       commitWrites(firestore, (writes) => writes.delete(doc(getBlocksRef(userId), blockedUserId))),

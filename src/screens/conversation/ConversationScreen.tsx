@@ -8,7 +8,7 @@ import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { OfflineBanner } from '@/screens/shared/OfflineBanner';
 
-import { Composer } from './components/Composer';
+import { ConversationFooter } from './components/ConversationFooter';
 import { ConversationHeader } from './components/ConversationHeader';
 import { MessageList } from './components/MessageList';
 import { ThreadSkeleton } from './components/ThreadSkeleton';
@@ -49,7 +49,7 @@ function ConversationContent({ conversationId }: { conversationId: string }): Re
       <ConversationHeader membership={membership} />
       <OfflineBanner />
       {isLoaded ? <MessageList /> : <ThreadSkeleton />}
-      <Composer />
+      <ConversationFooter membership={membership} />
     </ThreadContext>
   );
 }

@@ -9,6 +9,7 @@ import { SessionContext } from '@/state/session/session.context';
 export function SessionLayout(): ReactNode {
   const session = useValue(useApplication().auth.getSession);
   const hasProfile = useValue(() => session?.account.getAccount().displayName !== null);
+  const isSuspended = useValue(() => session?.account.getAccount().status === 'suspended');
 
   // The session ends one render before the root guard removes this layout.
   if (session === null) return null;
@@ -16,12 +17,16 @@ export function SessionLayout(): ReactNode {
     <SessionContext value={session}>
       <ImageLoaderContext value={session.downloads}>
         <Stack screenOptions={{ headerShown: false }}>
-          <Stack.Protected guard={hasProfile}>
+          <Stack.Protected guard={!isSuspended && hasProfile}>
             <Stack.Screen name="(main)" />
           </Stack.Protected>
-          <Stack.Protected guard={!hasProfile}>
+          <Stack.Protected guard={!isSuspended && !hasProfile}>
             <Stack.Screen name="profile-setup" />
           </Stack.Protected>
+          <Stack.Protected guard={isSuspended}>
+            <Stack.Screen name="suspended" />
+          </Stack.Protected>
+          <Stack.Screen name="delete-account" />
         </Stack>
       </ImageLoaderContext>
     </SessionContext>

@@ -1,18 +1,23 @@
 import { useTranslation } from 'react-i18next';
 
-import { type Action, useAction } from '@/screens/shared/useAction';
+import type { AppearanceMode } from '@/platform/appearance/appearance';
+import { useAction } from '@/screens/shared/useAction';
 import { useApplication } from '@/state/application/application.context';
 
-export function useSignOutAction(): Action {
+/** Returns a function that opens the appearance sheet and applies the selection. */
+export function useAppearancePicker(): () => void {
   const { t } = useTranslation();
-  const { auth, dialogs } = useApplication();
+  const { dialogs, preferences } = useApplication();
   return useAction(async () => {
-    const isConfirmed = await dialogs.confirm({
-      title: t('settings.signOutTitle'),
-      message: t('settings.signOutMessage'),
-      confirmLabel: t('settings.signOut'),
-      isDestructive: true,
+    const mode = await dialogs.choose<AppearanceMode>({
+      title: t('settings.appearance'),
+      choices: [
+        { value: 'system', icon: 'cellphone-cog', label: t('settings.systemAppearance') },
+        { value: 'light', icon: 'white-balance-sunny', label: t('settings.lightAppearance') },
+        { value: 'dark', icon: 'weather-night', label: t('settings.darkAppearance') },
+      ],
+      selectedValue: preferences.appearanceMode$.peek(),
     });
-    if (isConfirmed) await auth.signOut();
-  });
+    if (mode !== null) preferences.appearanceMode$.set(mode);
+  }).run;
 }

@@ -1,9 +1,5 @@
-import {
-  REPORT_REASONS,
-  REPORTED_MESSAGE_COUNT,
-  type ReportReason,
-  type ReportTarget,
-} from '@domain/safety';
+import { ABUSE_REASONS, type AbuseReason } from '@domain/abuse-reason';
+import { REPORTED_MESSAGE_COUNT, type ReportTarget } from '@domain/safety';
 import { useTranslation } from 'react-i18next';
 
 import type { IconName } from '@/components/ui/Icon';
@@ -12,7 +8,7 @@ import { useSession } from '@/state/session/session.context';
 
 import { type Action, useAction } from './useAction';
 
-const REASON_ICONS: Record<ReportReason, IconName> = {
+const REASON_ICONS: Record<AbuseReason, IconName> = {
   spam: 'bullhorn-outline',
   scam: 'cash-remove',
   harassment: 'account-alert-outline',
@@ -29,7 +25,7 @@ export function useReportAction(): Action<[target: ReportTarget, name: string]> 
   return useAction(async (target: ReportTarget, name: string) => {
     const reason = await dialogs.choose({
       title: t('safety.reasonTitle'),
-      choices: REPORT_REASONS.map((value) => ({
+      choices: ABUSE_REASONS.map((value) => ({
         value,
         icon: REASON_ICONS[value],
         label: t(`safety.${value}Reason`),

@@ -20,6 +20,8 @@ export interface AccountStore {
   saveChanges: (changes: AccountChanges) => Promise<void>;
   /** Applies `changes` at once, and sends them when the device is online. */
   queueChanges: (changes: AccountChanges) => void;
+  /** Resolves when the server has closed the account, and then ends the session. */
+  deleteAccount: () => Promise<void>;
 }
 
 interface AccountOptions {
@@ -65,6 +67,11 @@ export function createAccountStore(
     scheduleFlush();
   }
 
+  async function deleteAccount(): Promise<void> {
+    await backend.callFunction('deleteAccount', {});
+    onRevoked();
+  }
+
   /** The server needs the language for notifications. A device with no selection adopts it. */
   function reconcileLanguage(): void {
     const selectedLanguage = preferences.selectedLanguage$.peek();
@@ -85,5 +92,5 @@ export function createAccountStore(
   tasks.onDispose(device.connectivity.subscribe(scheduleFlush));
   scheduleFlush();
 
-  return { getAccount, saveChanges, queueChanges };
+  return { getAccount, saveChanges, queueChanges, deleteAccount };
 }

@@ -26,6 +26,7 @@ export interface ChatsStore {
   state$: Observable<ChatsState>;
   getConversation: (conversationId: string) => Conversation | undefined;
   loadMore: () => void;
+  countUnsentMessages: () => Promise<number>;
   /** Resolves to the conversation id without waiting for the network. */
   openConversation: (target: ConversationTarget) => Promise<string>;
 }
@@ -96,5 +97,11 @@ export function createChatsStore(
   });
   scheduleRefresh();
 
-  return { state$, getConversation: cache.getRecord, loadMore, openConversation };
+  return {
+    state$,
+    getConversation: cache.getRecord,
+    loadMore,
+    countUnsentMessages: conversations.countUnsentMessages,
+    openConversation,
+  };
 }

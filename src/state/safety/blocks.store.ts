@@ -1,4 +1,5 @@
 import type { BlockedUser } from '@domain/safety';
+import { sortBy } from 'es-toolkit/array';
 
 import { startListener } from '@/lib/backend/listener';
 import type { SessionScope } from '@/lib/session/session-scope';
@@ -8,7 +9,7 @@ import { createPersistedObservable } from '../shared/persisted-observable';
 
 /** The users that the signed-in user has blocked. The getters are observable and work offline. */
 export interface BlocksStore {
-  /** Returns null until this device has received the list for the first time. */
+  /** Sorted by name. Null until this device has received the list for the first time. */
   listBlockedUsers: () => BlockedUser[] | null;
   listBlockedUserIds: () => string[];
   isBlocked: (userId: string) => boolean;
@@ -33,9 +34,13 @@ export function createBlocksStore({
   const listOtherUsers = (userId: string): BlockedUser[] =>
     blockedUsers$.peek()?.filter(({ id }) => id !== userId) ?? [];
 
+  function storeBlockedUsers(users: BlockedUser[]): void {
+    blockedUsers$.set(sortBy(users, [({ displayName }) => displayName.toLowerCase()]));
+  }
+
   startListener<BlockedUser[]>(tasks, {
     prepare: () => (observer) => backend.blocks.subscribeToBlocks(ownerId, observer),
-    handleValue: (blockedUsers) => blockedUsers$.set(blockedUsers),
+    handleValue: storeBlockedUsers,
   });
 
   return {
@@ -44,11 +49,11 @@ export function createBlocksStore({
     isBlocked: (userId) => listBlockedUserIds().includes(userId),
     async blockUser(user) {
       await backend.blocks.createBlock(ownerId, user);
-      blockedUsers$.set([...listOtherUsers(user.id), user]);
+      storeBlockedUsers([...listOtherUsers(user.id), user]);
     },
     async unblockUser(userId) {
       await backend.blocks.deleteBlock(ownerId, userId);
-      blockedUsers$.set(listOtherUsers(userId));
+      storeBlockedUsers(listOtherUsers(userId));
     },
     subscribe: (listener) => blockedUsers$.onChange(listener),
   };

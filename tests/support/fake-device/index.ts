@@ -3,6 +3,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import { PETALING_JAYA } from '../../../dev/seed/locations';
 import { createFakeCallAudio } from './call-audio';
 import { createFakeAddressBook } from './address-book';
+import { createFakeAppearance } from './appearance';
 import { createFakeDatabaseFiles } from './database-files';
 import { createFakeMap } from './map';
 import { createFakeNotifications } from './notifications';
@@ -30,6 +31,7 @@ export function createFakeDevice() {
   return {
     callAudio: createFakeCallAudio(),
     addressBook: createFakeAddressBook(),
+    appearance: createFakeAppearance(),
     connectivity: {
       isOnline: online.getValue,
       setOnline: online.setValue,

@@ -1,27 +1,36 @@
 import { displayNameSchema, MAX_DISPLAY_NAME_LENGTH } from '@domain/user';
+import { useValue } from '@legendapp/state/react';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type Action, useAction } from '@/screens/shared/useAction';
 import { useSession } from '@/state/session/session.context';
 
-interface ProfileSetupFlows {
+import { type Action, useAction } from './useAction';
+
+export interface ProfileFormState {
   name: string;
   nameError: string | null;
+  hasChanges: boolean;
+  isSaved: boolean;
   changeName: (name: string) => void;
   saveAction: Action;
 }
 
-export function useProfileSetupFlows(): ProfileSetupFlows {
+export function useProfileForm(): ProfileFormState {
   const { t } = useTranslation();
   const { account } = useSession();
-  const [name, changeName] = useState('');
+  const savedName = useValue(() => account.getAccount().displayName ?? '');
+  const [name, changeName] = useState(savedName);
   const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [isSaved, setIsSaved] = useState(false);
   const parsedName = displayNameSchema.safeParse(name);
+  const hasChanges = (parsedName.data ?? name) !== savedName;
 
   const saveAction = useAction(async () => {
     setHasSubmitted(true);
-    if (parsedName.success) await account.saveChanges({ displayName: parsedName.data });
+    if (!parsedName.success) return;
+    if (hasChanges) await account.saveChanges({ displayName: parsedName.data });
+    setIsSaved(true);
   });
 
   function getNameError(): string | null {
@@ -31,5 +40,5 @@ export function useProfileSetupFlows(): ProfileSetupFlows {
     return hasSubmitted && !parsedName.success ? t('profile.nameRequired') : null;
   }
 
-  return { name, nameError: getNameError(), changeName, saveAction };
+  return { name, nameError: getNameError(), hasChanges, isSaved, changeName, saveAction };
 }

@@ -1,0 +1,69 @@
+import { chunk } from 'es-toolkit';
+import { FieldValue, type Query } from 'firebase-admin/firestore';
+
+import { refreshPeerProfile } from '../chat/refresh-profiles';
+import { removeAuthoredMedia } from '../media/remove-media';
+import { removeUserDeviceTokens } from '../notifications/device-tokens';
+import { deleteProviderProfile } from '../provider/delete-provider-profile';
+import type { BackendContext } from '../shared/context';
+
+const WRITES_PER_BATCH = 200;
+
+/** Runs after the user document has become a tombstone, and must be safe to repeat. */
+type DeletionStep = (context: BackendContext, userId: string) => Promise<void>;
+
+/** The steps run in order. A feature that stores personal data adds its step here. */
+export const DELETION_STEPS: DeletionStep[] = [
+  deleteProviderProfile,
+  ({ firestore }, userId) => removeUserDeviceTokens(firestore, userId),
+  deleteAuthUser,
+  anonymizeMemberships,
+  anonymizeBlocks,
+  deleteUserSubcollections,
+  // This is last, so that an outage of the object store delays no other step.
+  removeAuthoredMedia,
+];
+
+async function deleteAuthUser({ auth }: BackendContext, userId: string): Promise<void> {
+  try {
+    await auth.deleteUser(userId);
+  } catch (error) {
+    if ((error as { code?: unknown }).code !== 'auth/user-not-found') throw error;
+  }
+}
+
+/** Removes the user's name, photo and business from the memberships of the user's peers. */
+async function anonymizeMemberships({ firestore }: BackendContext, userId: string): Promise<void> {
+  await refreshPeerProfile(firestore, userId);
+  await updateDocuments(
+    firestore
+      .collection('memberships')
+      .where('peer.userId', '==', userId)
+      .where('providerId', '==', userId),
+    { business: null, updatedAt: FieldValue.serverTimestamp() },
+  );
+}
+
+/** The blocks stay, because removing one would return the hidden chat to its owner's list. */
+function anonymizeBlocks({ firestore }: BackendContext, userId: string): Promise<void> {
+  const blocks = firestore.collectionGroup('blockedUsers').where('blockedUserId', '==', userId);
+  return updateDocuments(blocks, { displayName: '' });
+}
+
+async function deleteUserSubcollections(
+  { firestore }: BackendContext,
+  userId: string,
+): Promise<void> {
+  for (const collection of await firestore.doc(`users/${userId}`).listCollections()) {
+    await firestore.recursiveDelete(collection);
+  }
+}
+
+async function updateDocuments(query: Query, changes: Record<string, unknown>): Promise<void> {
+  const { docs } = await query.select().get();
+  for (const documents of chunk(docs, WRITES_PER_BATCH)) {
+    const batch = query.firestore.batch();
+    for (const { ref } of documents) batch.update(ref, changes);
+    await batch.commit();
+  }
+}

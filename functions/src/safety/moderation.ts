@@ -1,0 +1,76 @@
+// The operations of scripts/moderate.ts. They run with the operator's credentials.
+import { type AbuseReason, abuseReasonSchema } from '@domain/abuse-reason';
+import { normalizePhoneNumber } from '@domain/phone';
+import { reportTargetSchema } from '@domain/safety';
+import { timestampSchema, userIdSchema } from '@domain/schemas';
+import { toDate } from '@domain/time';
+import { FieldValue, type Firestore } from 'firebase-admin/firestore';
+import { z } from 'zod';
+
+import { removeListing } from '../provider/remove-listing';
+import { findUserByPhone, parseAccount } from '../shared/accounts';
+
+const abuseReportSchema = z.object({
+  createdAt: timestampSchema.transform(toDate),
+  reason: abuseReasonSchema,
+  reporterId: userIdSchema,
+  target: reportTargetSchema,
+  excerpts: z.array(z.string()),
+});
+export type AbuseReport = z.infer<typeof abuseReportSchema>;
+
+/** Lists reports, newest first. */
+export async function listReports(firestore: Firestore, maxCount: number): Promise<AbuseReport[]> {
+  const reports = firestore.collection('abuseReports').orderBy('createdAt', 'desc').limit(maxCount);
+  return (await reports.get()).docs.map((report) => abuseReportSchema.parse(report.data()));
+}
+
+/** `identifier` is a user id, or a phone number with its country code. */
+export async function resolveUserId(firestore: Firestore, identifier: string): Promise<string> {
+  const phone = normalizePhoneNumber(identifier);
+  if (phone !== null) {
+    const user = await findUserByPhone(firestore, phone);
+    if (user === null) throw new Error('No account has this phone number');
+    return user.id;
+  }
+  const userId = userIdSchema.safeParse(identifier.trim()).data;
+  if (userId === undefined || !(await firestore.doc(`users/${userId}`).get()).exists) {
+    throw new Error('account must be an existing user id, or a phone number that starts with "+"');
+  }
+  return userId;
+}
+
+export async function suspendAccount(
+  firestore: Firestore,
+  userId: string,
+  reason: AbuseReason,
+): Promise<void> {
+  // The status changes first, so that the owner cannot publish again in between.
+  await updateAccount(firestore, userId, { status: 'suspended', suspensionReason: reason });
+  await removeListing({ firestore }, userId);
+}
+
+/** The provider profile stays unpublished until its owner publishes it again. */
+export function restoreAccount(firestore: Firestore, userId: string): Promise<void> {
+  const changes = { status: 'active', suspensionReason: FieldValue.delete() };
+  return updateAccount(firestore, userId, changes);
+}
+
+/** The deployed trigger performs the deletion, because only it has the gateways and the secrets. */
+export function requestDeletion(firestore: Firestore, userId: string): Promise<void> {
+  return updateAccount(firestore, userId, { isDeletionPending: true });
+}
+
+function updateAccount(
+  firestore: Firestore,
+  userId: string,
+  changes: Record<string, unknown>,
+): Promise<void> {
+  const userRef = firestore.doc(`users/${userId}`);
+  return firestore.runTransaction(async (transaction) => {
+    if (parseAccount(await transaction.get(userRef))?.status === 'deleted') {
+      throw new Error(`The account of userId ${userId} is deleted`);
+    }
+    transaction.update(userRef, changes);
+  });
+}

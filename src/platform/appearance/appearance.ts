@@ -1,0 +1,5 @@
+export type AppearanceMode = 'system' | 'light' | 'dark';
+
+export interface AppearanceService {
+  applyMode: (mode: AppearanceMode) => void;
+}

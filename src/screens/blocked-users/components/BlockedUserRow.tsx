@@ -1,0 +1,59 @@
+import type { BlockedUser } from '@domain/safety';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { PersonAvatar } from '@/components/avatars/PersonAvatar';
+import { AppText } from '@/components/ui/AppText';
+import { Spinner } from '@/components/ui/Spinner';
+import { Touchable } from '@/components/ui/Touchable';
+import { RADII, SCREEN_MARGIN } from '@/constants/layout';
+import { useUnblockAction } from '@/screens/shared/useBlockActions';
+
+export const BLOCKED_AVATAR_SIZE = 46;
+
+export function BlockedUserRow({ user }: { user: BlockedUser }): ReactNode {
+  const { t } = useTranslation();
+  const unblockAction = useUnblockAction();
+  const name = user.displayName || t('chat.deletedUser');
+  return (
+    <Touchable
+      aria-label={t('safety.unblockUser', { name })}
+      aria-busy={unblockAction.isRunning}
+      onPress={() => unblockAction.run(user.id, name)}
+      style={styles.row}
+    >
+      <PersonAvatar id={user.id} name={user.displayName} size={BLOCKED_AVATAR_SIZE} />
+      <AppText weight="semibold" numberOfLines={2} style={styles.name}>
+        {name}
+      </AppText>
+      {unblockAction.isRunning ? (
+        <Spinner />
+      ) : (
+        <View style={styles.action}>
+          <AppText variant="secondary" weight="semibold" color="accent">
+            {t('safety.unblock')}
+          </AppText>
+        </View>
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  row: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: 12,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: 9,
+  },
+  name: { flex: 1 },
+  action: {
+    backgroundColor: theme.colors.accentContainer,
+    borderRadius: RADII.pill,
+    paddingHorizontal: 14,
+    paddingVertical: 8,
+  },
+}));

@@ -1,0 +1,46 @@
+import type { Membership } from '@domain/conversation';
+import { compact } from 'es-toolkit/array';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { useConversationTitle } from '@/screens/shared/useConversationTitle';
+import { type MenuItem, useMenu } from '@/screens/shared/useMenu';
+
+import { usePeerStatus, useSafetyFlows } from '../safety.flows';
+
+export function ConversationMenu({ membership }: { membership: Membership }): ReactNode {
+  const { t } = useTranslation();
+  const items = useMenuItems(membership);
+  const openMenu = useMenu(useConversationTitle(membership), items);
+  if (items.length === 0) return null;
+  return <IconButton icon="dots-vertical" label={t('safety.chatMenu')} onPress={openMenu} />;
+}
+
+function useMenuItems(membership: Membership): MenuItem[] {
+  const { t } = useTranslation();
+  const peerStatus = usePeerStatus(membership);
+  const { blockPeer, unblockPeer, reportPeer } = useSafetyFlows(membership);
+
+  return compact<MenuItem | false>([
+    peerStatus !== 'deleted' && {
+      value: 'report',
+      icon: 'flag-outline',
+      label: t('safety.report'),
+      onSelect: reportPeer,
+    },
+    peerStatus === 'available' && {
+      value: 'block',
+      icon: 'cancel',
+      label: t('safety.block'),
+      isDestructive: true,
+      onSelect: blockPeer,
+    },
+    peerStatus === 'blocked' && {
+      value: 'unblock',
+      icon: 'account-check-outline',
+      label: t('safety.unblock'),
+      onSelect: unblockPeer,
+    },
+  ]);
+}

@@ -1,0 +1,26 @@
+import { formatPhoneNumber } from '@domain/phone';
+import { useTranslation } from 'react-i18next';
+
+import { type Action, useAction } from '@/screens/shared/useAction';
+import { useApplication } from '@/state/application/application.context';
+import { useSession } from '@/state/session/session.context';
+
+export function useDeleteAccountAction(): Action {
+  const { t } = useTranslation();
+  const { dialogs, toasts } = useApplication();
+  const { account } = useSession();
+
+  return useAction(async () => {
+    const phone = formatPhoneNumber(account.getAccount().phone ?? '');
+    const isConfirmed = await dialogs.confirm({
+      title: t('account.confirmTitle'),
+      message: t('account.confirmMessage', { phone }),
+      confirmLabel: t('account.confirmDelete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+
+    await account.deleteAccount();
+    toasts.showToast(t('account.deleted'));
+  });
+}

@@ -1,0 +1,49 @@
+import { useValue } from '@legendapp/state/react';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup, ListRow } from '@/components/ui/ListRow';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { LanguageRow } from '@/screens/shared/LanguageRow';
+import { useNotificationsSetting } from '@/screens/shared/useNotificationsSetting';
+import { useApplication } from '@/state/application/application.context';
+
+import { useAppearancePicker } from '../settings.flows';
+
+export function PreferenceRows(): ReactNode {
+  const { t } = useTranslation();
+  const appearanceMode = useValue(useApplication().preferences.appearanceMode$);
+  const openAppearancePicker = useAppearancePicker();
+  const notifications = useNotificationsSetting();
+  return (
+    <ListGroup>
+      <LanguageRow />
+      <ListRow
+        icon="theme-light-dark"
+        label={t('settings.appearance')}
+        value={t(`settings.${appearanceMode}Appearance`)}
+        hasChevron
+        onPress={openAppearancePicker}
+      />
+      <SwitchRow
+        icon="bell-outline"
+        label={t('settings.notifications')}
+        isOn={notifications.isEnabled}
+        onChange={notifications.setEnabled}
+      />
+      <ListRow
+        icon="cancel"
+        label={t('safety.blockedTitle')}
+        hasChevron
+        onPress={() => router.navigate('/blocked')}
+      />
+      <ListRow
+        icon="help-circle-outline"
+        label={t('settings.help')}
+        hasChevron
+        onPress={() => router.navigate('/help')}
+      />
+    </ListGroup>
+  );
+}

@@ -1,0 +1,62 @@
+import { createHandlerContext } from '@tests/support/handler-context';
+
+import { createPublishedProvider, createUser } from '../../dev/seed/factories';
+import { deleteAccount } from '../../functions/src/account/delete-account';
+import { getListing } from '../../functions/src/directory/listings';
+import { loadCategories } from '../../functions/src/directory/load-categories';
+import {
+  resolveUserId,
+  restoreAccount,
+  suspendAccount,
+} from '../../functions/src/safety/moderation';
+import { getAccount } from '../../functions/src/shared/accounts';
+
+async function createFixture() {
+  const context = createHandlerContext();
+  const user = await createUser(context, { displayName: 'Hafiz', phone: '+60123456789' });
+  return { context, firestore: context.firestore, user };
+}
+
+test('suspension removes the listing', async () => {
+  const { context, firestore, user } = await createFixture();
+  await loadCategories(firestore);
+  await createPublishedProvider(context, user);
+
+  await suspendAccount(firestore, user.userId, 'scam');
+
+  expect(await getListing(firestore, user.userId)).toBeNull();
+});
+
+test('restoration returns the account to its state before the suspension', async () => {
+  const { firestore, user } = await createFixture();
+  await suspendAccount(firestore, user.userId, 'scam');
+
+  await restoreAccount(firestore, user.userId);
+
+  expect(await getAccount(firestore, user.userId)).toEqual(user.account);
+});
+
+test('a deleted account cannot be restored', async () => {
+  const { context, firestore, user } = await createFixture();
+  await deleteAccount(context, {}, user);
+
+  await expect(restoreAccount(firestore, user.userId)).rejects.toThrow('is deleted');
+});
+
+test('resolves a phone number as people write it', async () => {
+  const { firestore, user } = await createFixture();
+
+  expect(await resolveUserId(firestore, '+60 12-345 6789')).toBe(user.userId);
+});
+
+test('rejects an unknown user id', async () => {
+  const { firestore } = await createFixture();
+
+  await expect(resolveUserId(firestore, 'unknown-id')).rejects.toThrow('existing user id');
+});
+
+test('rejects a phone number without an account', async () => {
+  const { firestore } = await createFixture();
+
+  await expect(resolveUserId(firestore, '+60123456780')).rejects.toThrow('No account');
+});
