@@ -12,6 +12,7 @@ export type SearchRadiusKm = z.infer<typeof searchRadiusSchema>;
 
 export const DEFAULT_SEARCH_RADIUS_KM: SearchRadiusKm = 5;
 export const SEARCH_PAGE_SIZE = 20;
+export const MAX_SEARCH_TEXT_LENGTH = 60;
 
 /** The pause in typing after which a search is sent. */
 export const SEARCH_DEBOUNCE_MS = 300;
@@ -37,7 +38,7 @@ export const providerSummarySchema = providerListingSchema.pick({
 });
 export type ProviderSummary = z.infer<typeof providerSummarySchema>;
 
-/** The sort key of the last result of a page. */
+/** The sort key of the last listing that a page examined. */
 const searchCursorSchema = z.strictObject({
   distanceKm: z.number().min(0).max(50),
   id: z.string().max(64),
@@ -51,10 +52,12 @@ export const directoryCallables = {
       radiusKm: searchRadiusSchema,
       /** A category or a sub-category. */
       categoryId: categoryIdSchema.nullable().default(null),
+      text: z.string().max(MAX_SEARCH_TEXT_LENGTH).optional(),
       cursor: searchCursorSchema.nullable().default(null),
     }),
     output: z.object({
       providers: z.array(providerSummarySchema),
+      /** A page that reached the scan limit has a cursor although it is short or empty. */
       nextCursor: searchCursorSchema.nullable(),
       /** True if paging stopped at the maximum depth and not at the radius. */
       isTruncated: z.boolean(),

@@ -4,6 +4,9 @@ import type { Language } from './language';
 
 const EARTH_RADIUS_KM = 6371;
 
+/** Slightly less than 1/√2, the ratio on a plane, to allow for the curvature. */
+const INSCRIBED_BOX_RATIO = 0.7;
+
 export const coordinatesSchema = z.object({
   lat: z.number().min(-90).max(90),
   lng: z.number().min(-180).max(180),
@@ -52,6 +55,18 @@ export function computeBoundingBox(center: Coordinates, halfWidthKm: number): Bo
   const lngDelta = toDegrees(Math.asin(Math.sin(angle) / Math.cos(toRadians(center.lat))));
   if (Math.abs(center.lng) + lngDelta > 180) return { south, north, west: -180, east: 180 };
   return { south, north, west: center.lng - lngDelta, east: center.lng + lngDelta };
+}
+
+/**
+ * Returns a box whose points are all closer than `radiusKm` to `center`, or null where the
+ * square does not fit: for a radius of 0, near a pole and at the antimeridian.
+ */
+export function computeInscribedBox(center: Coordinates, radiusKm: number): BoundingBox | null {
+  const box = computeBoundingBox(center, radiusKm * INSCRIBED_BOX_RATIO);
+  const areCornersInside = [box.south, box.north].every(
+    (lat) => computeDistanceKm(center, { lat, lng: box.east }) < radiusKm,
+  );
+  return areCornersInside && box.east - box.west < 360 ? box : null;
 }
 
 /** Returns up to four boxes that cover the part of `outer` that is outside `inner`. */

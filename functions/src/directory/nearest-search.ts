@@ -3,18 +3,26 @@ import {
   type BoundingBox,
   computeBoundingBox,
   computeDistanceKm,
+  computeInscribedBox,
   type Coordinates,
   subtractBoundingBox,
 } from '@domain/geo';
+import { memoize, unionBy } from 'es-toolkit';
 
 import { findHalfWidthKm } from './box-sizing';
 
 /** Paging stops when the box around the cursor holds more entries than this. */
 export const MAX_SEARCH_DEPTH = 1_000;
 
+/** A call stops widening after it has examined this many entries, and returns a short page. */
+export const SCAN_LIMIT = 200;
+
 /** A circle covers 79% of its box, so a box of 32 entries usually proves the nearest 20. */
 const BOX_ENTRIES_PER_RESULT = 1.6;
+
+/** The smallest step by which a box widens, which bounds the number of round trips. */
 const MIN_ADDED_ENTRIES = 8;
+const MIN_GROWTH_FRACTION = 0.1;
 
 export type SpatialEntry = Coordinates & { id: string };
 
@@ -37,71 +45,94 @@ export interface NearestPage<Entry> {
   isTruncated: boolean;
 }
 
-type Candidate<Entry> = SearchCursor & { entry: Entry };
+type Candidate<Entry> = SearchCursor & { entry: Entry; isMatch: boolean };
 
 /**
  * Returns the next page of entries in exact (distance, id) order without reading the whole radius.
- * It reads a box around the center and widens it until the circle inside the box holds a page.
+ * It reads a box around the center and widens it until the circle inside the box holds a page of
+ * matches or SCAN_LIMIT entries.
  */
 export async function findNearest<Entry extends SpatialEntry>(
   index: SpatialIndex<Entry>,
   query: NearestQuery<Entry>,
 ): Promise<NearestPage<Entry>> {
   const { center, radiusKm, cursor } = query;
-  const countWithin = (km: number): Promise<number> =>
-    index.countEntries(computeBoundingBox(center, km));
+  const countWithin = memoize((km: number) => index.countEntries(computeBoundingBox(center, km)));
 
   let halfWidthKm = Math.min(cursor?.distanceKm ?? 0, radiusKm);
-  let entryCount = cursor ? await countWithin(halfWidthKm) : 0;
-  if (entryCount > MAX_SEARCH_DEPTH) return { entries: [], nextCursor: null, isTruncated: true };
+  if (cursor && (await countWithin(halfWidthKm)) > MAX_SEARCH_DEPTH) {
+    return { entries: [], nextCursor: null, isTruncated: true };
+  }
 
-  const entriesById = new Map<string, Entry>();
-  let fetchedBox: BoundingBox | null = null;
+  // Earlier pages have examined every entry that is closer than the cursor.
+  let examinedBox = computeInscribedBox(center, halfWidthKm);
   let candidates: Candidate<Entry>[] = [];
 
   for (;;) {
-    const missingCount = SEARCH_PAGE_SIZE - candidates.length;
-    // With a full page of candidates, no entry beyond the last candidate can be a result.
+    // With a full page of matches, no entry beyond the last of them can be a result.
     halfWidthKm =
-      candidates[SEARCH_PAGE_SIZE - 1]?.distanceKm ??
+      selectMatches(candidates)[SEARCH_PAGE_SIZE - 1]?.distanceKm ??
       (await findHalfWidthKm(countWithin, {
         innerKm: halfWidthKm,
-        innerCount: entryCount,
-        addedCount: Math.max(missingCount * BOX_ENTRIES_PER_RESULT, MIN_ADDED_ENTRIES),
+        innerCount: cursor || halfWidthKm > 0 ? await countWithin(halfWidthKm) : 0,
+        addedCount: estimateEntriesToAdd(candidates),
         maxKm: radiusKm,
       }));
 
     const box = computeBoundingBox(center, halfWidthKm);
-    const addedBoxes = fetchedBox ? subtractBoundingBox(box, fetchedBox) : [box];
+    const addedBoxes = examinedBox ? subtractBoundingBox(box, examinedBox) : [box];
     const addedEntries = await Promise.all(addedBoxes.map(index.listEntries));
-    for (const entry of addedEntries.flat()) entriesById.set(entry.id, entry);
-    fetchedBox = box;
-    entryCount = entriesById.size;
-    candidates = selectCandidates([...entriesById.values()], query);
+    const addedCandidates = toCandidates(addedEntries.flat(), query);
+    candidates = unionBy(candidates, addedCandidates, ({ id }) => id).sort(compareSortKeys);
+    examinedBox = box;
 
-    const last = candidates[SEARCH_PAGE_SIZE - 1];
-    if (halfWidthKm >= (last?.distanceKm ?? radiusKm)) {
-      return {
-        entries: candidates.map(({ entry }) => entry),
-        nextCursor: last ? { distanceKm: last.distanceKm, id: last.id } : null,
-        isTruncated: false,
-      };
-    }
+    // The order is final only inside the circle. An unread entry may precede one in a corner.
+    const ordered = candidates.filter(({ distanceKm }) => distanceKm <= halfWidthKm);
+    const matches = selectMatches(ordered);
+    if (matches.length === SEARCH_PAGE_SIZE) return createPage(matches, matches.at(-1));
+    if (halfWidthKm >= radiusKm) return createPage(matches, undefined);
+    if (ordered.length >= SCAN_LIMIT) return createPage(matches, ordered.at(-1));
   }
 }
 
-/** Returns the first page of the matching `entries` that follow the cursor within the radius. */
-function selectCandidates<Entry extends SpatialEntry>(
+/** Keeps the `entries` that follow the cursor within the radius. */
+function toCandidates<Entry extends SpatialEntry>(
   entries: Entry[],
   { center, radiusKm, cursor, isMatch }: NearestQuery<Entry>,
 ): Candidate<Entry>[] {
   return entries
-    .filter(isMatch)
     .map((entry) => ({ entry, id: entry.id, distanceKm: computeDistanceKm(center, entry) }))
     .filter((candidate) => candidate.distanceKm <= radiusKm)
     .filter((candidate) => cursor === null || compareSortKeys(candidate, cursor) > 0)
-    .sort(compareSortKeys)
-    .slice(0, SEARCH_PAGE_SIZE);
+    .map((candidate) => ({ ...candidate, isMatch: isMatch(candidate.entry) }));
+}
+
+function selectMatches<Entry>(candidates: Candidate<Entry>[]): Candidate<Entry>[] {
+  return candidates.filter(({ isMatch }) => isMatch).slice(0, SEARCH_PAGE_SIZE);
+}
+
+/** Estimates the entries that complete the page, from the fraction that has matched so far. */
+function estimateEntriesToAdd(candidates: Candidate<unknown>[]): number {
+  const matchCount = selectMatches(candidates).length;
+  const matchFraction = (matchCount + 1) / (candidates.length + 1);
+  const requiredCount = ((SEARCH_PAGE_SIZE - matchCount) / matchFraction) * BOX_ENTRIES_PER_RESULT;
+  const allowedCount = SCAN_LIMIT * BOX_ENTRIES_PER_RESULT - candidates.length;
+  return Math.max(
+    Math.min(requiredCount, allowedCount),
+    MIN_ADDED_ENTRIES,
+    candidates.length * MIN_GROWTH_FRACTION,
+  );
+}
+
+function createPage<Entry>(
+  matches: Candidate<Entry>[],
+  lastExamined: SearchCursor | undefined,
+): NearestPage<Entry> {
+  return {
+    entries: matches.map(({ entry }) => entry),
+    nextCursor: lastExamined ? { distanceKm: lastExamined.distanceKm, id: lastExamined.id } : null,
+    isTruncated: false,
+  };
 }
 
 function compareSortKeys(first: SearchCursor, second: SearchCursor): number {

@@ -10,6 +10,10 @@ export function splitWords(text: string): string[] {
   return foldText(text).replace(/['’]/g, '').match(WORD_PATTERN) ?? [];
 }
 
+export function isChineseCharacter(word: string): boolean {
+  return /^\p{Script=Han}$/u.test(word);
+}
+
 /** Lists the prefixes of `text` that have `minLength` to `maxLength` code points. */
 export function listPrefixes(text: string, minLength: number, maxLength: number): string[] {
   const characters = Array.from(text).slice(0, maxLength);

@@ -3,7 +3,7 @@ import type { ProviderSummary } from '@domain/directory';
 import { computeDistanceKm, type Coordinates, formatDistance } from '@domain/geo';
 import { filterActivePromotions } from '@domain/promotion';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { SCREEN_MARGIN } from '@/constants/layout';
@@ -22,14 +22,21 @@ interface ProviderRowProps {
   /** The point from which the distance is measured. */
   center: Coordinates | null;
   onPress: () => void;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function ProviderRow({ provider, category, center, onPress }: ProviderRowProps): ReactNode {
+export function ProviderRow({
+  provider,
+  category,
+  center,
+  onPress,
+  style,
+}: ProviderRowProps): ReactNode {
   const language = useLanguage();
   const [promotion] = filterActivePromotions(provider.promotions, provider.timeZone, new Date());
   const categoryName = category && getCategoryName(category, language);
   return (
-    <Touchable onPress={onPress} style={styles.row}>
+    <Touchable onPress={onPress} style={[styles.row, style]}>
       <BusinessTile category={category} size={PROVIDER_TILE_SIZE} />
       <View style={styles.details}>
         <View style={styles.line}>

@@ -21,6 +21,7 @@ export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-ch
   /** Set this on a row that is one of several options, and omit it on one that is an action. */
   isSelected?: boolean;
   isDestructive?: boolean;
+  isDisabled?: boolean;
 }
 
 export function ListRow({
@@ -36,12 +37,15 @@ export function ListRow({
   isDestructive = false,
   role,
   'aria-checked': isChecked,
+  isDisabled = false,
 }: ListRowProps): ReactNode {
-  const color = isDestructive ? 'error' : 'foreground';
+  const enabledColor = isDestructive ? 'error' : 'foreground';
+  const color = isDisabled ? 'foregroundMuted' : enabledColor;
   return (
     <Touchable
       role={role ?? (isSelected === undefined ? 'button' : 'radio')}
       aria-checked={isChecked ?? isSelected}
+      disabled={isDisabled}
       onPress={() => onPress()}
       style={styles.row}
     >

@@ -133,7 +133,7 @@ function GoogleMapView({
           />
         )}
         {markers.map((marker) => (
-          <BitmapMarker key={marker.id} marker={marker} />
+          <BitmapMarker key={`${marker.id}:${isDark}`} marker={marker} />
         ))}
       </NativeMapView>
     </View>

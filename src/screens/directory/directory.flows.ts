@@ -1,39 +1,42 @@
-import { SEARCH_RADII_KM, type SearchRadiusKm, searchRadiusSchema } from '@domain/directory';
 import { useValue } from '@legendapp/state/react';
-import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
+import type { Coordinates } from '@domain/geo';
 
-import { useAction } from '@/screens/shared/useAction';
-import { useApplication } from '@/state/application/application.context';
 import { useSession } from '@/state/session/session.context';
 
+type ViewMode = 'list' | 'map';
+
 interface DirectoryFlows {
-  radiusKm: SearchRadiusKm;
-  chooseRadius: () => void;
+  center: Coordinates | null;
+  viewMode: ViewMode;
+  setViewMode: (viewMode: ViewMode) => void;
 }
 
 export function useDirectoryFlows(): DirectoryFlows {
-  const { t } = useTranslation();
-  const { dialogs } = useApplication();
   const { categories, directory, location } = useSession();
-  const radiusKm = useValue(directory.filters$.radiusKm);
+  const center = useValue(directory.getCenter);
+  const [viewMode, setViewMode] = useState<ViewMode>('list');
 
   useEffect(() => {
     categories.refreshCatalog();
-    void location.refreshPosition();
-  }, [categories, location]);
+    directory.activateSearch();
+    // A user who searches around a chosen place is not asked for the permission again.
+    if (directory.filters$.place.peek() === null) void location.refreshPosition();
+    else location.refreshPositionIfPermitted();
+  }, [categories, directory, location]);
 
-  const chooseRadius = useAction(async () => {
-    const choice = await dialogs.choose({
-      title: t('directory.distance'),
-      choices: SEARCH_RADII_KM.map((km) => ({
-        value: String(km),
-        label: t('directory.radius', { radiusKm: km }),
-      })),
-      selectedValue: String(radiusKm),
-    });
-    if (choice !== null) directory.filters$.radiusKm.set(searchRadiusSchema.parse(Number(choice)));
-  }).run;
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== 'android' || viewMode === 'list') return undefined;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        setViewMode('list');
+        return true;
+      });
+      return () => subscription.remove();
+    }, [viewMode]),
+  );
 
-  return { radiusKm, chooseRadius };
+  return { center, viewMode, setViewMode };
 }

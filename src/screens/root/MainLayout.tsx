@@ -14,7 +14,14 @@ export function MainLayout(): ReactNode {
     <CallHost>
       <Stack screenOptions={{ headerShown: false }}>
         <Stack.Screen name="(tabs)" />
-        <Stack.Screen name="call" options={{ animation: 'fade', gestureEnabled: false }} />
+        <Stack.Screen
+          name="filters"
+          options={{ presentation: 'transparentModal', animation: 'fade' }}
+        />
+        {/* These open above the filter sheet, and iOS cannot push a card above a modal. */}
+        <Stack.Screen name="choose-place" options={{ presentation: 'fullScreenModal' }} />
+        <Stack.Screen name="choose-on-map" options={{ presentation: 'fullScreenModal' }} />
+        <Stack.Screen name="call" options={{ animation: 'fade', gestureEnabled: false }} />{' '}
       </Stack>
     </CallHost>
   );

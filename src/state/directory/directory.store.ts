@@ -1,124 +1,107 @@
-import {
-  DEFAULT_SEARCH_RADIUS_KM,
-  type ProviderListing,
-  type ProviderSummary,
-  type SearchCursor,
-  type SearchRadiusKm,
-} from '@domain/directory';
-import { type ErrorCode, getErrorCode } from '@domain/errors';
+import { type ProviderListing, type ProviderSummary, SEARCH_DEBOUNCE_MS } from '@domain/directory';
 import type { Coordinates } from '@domain/geo';
-import { type Observable, observable, observe } from '@legendapp/state';
-import { unionBy } from 'es-toolkit/array';
+import { collapseWhitespace } from '@domain/text';
+import { batch, type Observable, observable, observe } from '@legendapp/state';
+import { debounce } from 'es-toolkit/function';
 
 import type { SessionScope } from '@/lib/session/session-scope';
 
 import type { DeviceStatusStore } from '../application/device-status.store';
 import type { LocationStore } from '../location/location.store';
+import type { BlocksStore } from '../safety/blocks.store';
+import { createPersistedObservable } from '../shared/persisted-observable';
+import { createDefaultFilters, type DirectoryFilters } from './directory-filters';
+import { createSearchResults, type SearchQuery, type SearchResults } from './search-results';
 
-/** `label` is null for a point that was chosen on the map. */
-export type ChosenPlace = Coordinates & { label: string | null };
-
-export interface DirectoryFilters {
-  /** Null selects the user's position. */
-  place: ChosenPlace | null;
-  categoryId: string | null;
-  radiusKm: SearchRadiusKm;
-}
-
-type SearchQuery = Omit<DirectoryFilters, 'place'> & { center: Coordinates };
-
-export interface DirectoryResults {
-  /** The state of the latest request, for the first page or a later one. */
-  status: 'loading' | 'ready' | 'error';
-  errorCode: ErrorCode | null;
-  providers: ProviderSummary[];
-  nextCursor: SearchCursor | null;
-  isTruncated: boolean;
-}
-
-export interface DirectoryStore {
+export interface DirectoryStore extends Omit<SearchResults, 'setQuery'> {
+  /** Remembered between launches. Changing them starts a search. */
   filters$: Observable<DirectoryFilters>;
-  results$: Observable<DirectoryResults>;
+  /** The edits in the filter sheet that the user has not applied yet. */
+  pendingFilters$: Observable<Partial<DirectoryFilters>>;
+  /** The content of the search field. It starts a search after a pause in typing. */
+  searchText$: Observable<string>;
+  /** No search is sent before this call, so a launch that only opens chats costs no reads. */
+  activateSearch: () => void;
+  /** Clears the text and the category, and keeps the area. */
+  clearSearch: () => void;
   /** Returns the point from which distances are measured. */
   getCenter: () => Coordinates | null;
-  reloadResults: () => Promise<void>;
-  loadNextPage: () => Promise<void>;
+  /** Returns the loaded results, without the providers that were blocked since. */
+  getProviders: () => ProviderSummary[];
   fetchProvider: (providerId: string) => Promise<ProviderListing>;
 }
 
 interface DirectoryDependencies {
+  blocks: BlocksStore;
   location: LocationStore;
   deviceStatus: DeviceStatusStore;
 }
 
-function createEmptyResults(): DirectoryResults {
-  return {
-    status: 'loading',
-    errorCode: null,
-    providers: [],
-    nextCursor: null,
-    isTruncated: false,
-  };
-}
-
 export function createDirectoryStore(
-  { backend, tasks }: SessionScope,
-  { location, deviceStatus }: DirectoryDependencies,
+  { backend, tasks, userStorage }: SessionScope,
+  { blocks, location, deviceStatus }: DirectoryDependencies,
 ): DirectoryStore {
-  const filters$ = observable<DirectoryFilters>({
-    place: null,
-    categoryId: null,
-    radiusKm: DEFAULT_SEARCH_RADIUS_KM,
-  });
-  const results$ = observable(createEmptyResults());
-  const getCenter = (): Coordinates | null =>
-    filters$.place.get() ?? location.state$.position.get();
-  let latestRequestId = 0;
+  const filters$ = createPersistedObservable(
+    userStorage,
+    'directoryFilters',
+    createDefaultFilters(),
+  );
+  const searchText$ = observable('');
+  const queryText$ = observable('');
+  const isActive$ = observable(false);
+  const { setQuery, ...results } = createSearchResults(backend);
+
+  function getCenter(): Coordinates | null {
+    return filters$.place.get() ?? location.state$.position.get();
+  }
 
   function getQuery(): SearchQuery | null {
     const center = getCenter();
+    if (center === null || !isActive$.get()) return null;
     const { categoryId, radiusKm } = filters$.get();
-    return center && { categoryId, radiusKm, center };
+    return {
+      center: { lat: center.lat, lng: center.lng },
+      radiusKm,
+      categoryId,
+      text: queryText$.get(),
+    };
   }
 
-  async function loadPage(query: SearchQuery | null, cursor: SearchCursor | null): Promise<void> {
-    latestRequestId += 1;
-    const requestId = latestRequestId;
-    if (cursor === null) results$.set(createEmptyResults());
-    else results$.assign({ status: 'loading', errorCode: null });
-    if (query === null) return;
+  const updateQueryText = debounce((text: string) => queryText$.set(text), SEARCH_DEBOUNCE_MS);
+  searchText$.onChange(({ value }) => {
+    updateQueryText(collapseWhitespace(value));
+    if (value === '') updateQueryText.flush();
+  });
 
-    try {
-      const page = await backend.callFunction('searchProviders', { ...query, cursor });
-      if (requestId !== latestRequestId) return;
-      // A provider who moves between two requests can appear on both pages.
-      const providers = unionBy(results$.providers.peek(), page.providers, ({ id }) => id);
-      results$.assign({ ...page, providers, status: 'ready' });
-    } catch (error) {
-      if (requestId !== latestRequestId) return;
-      results$.assign({ status: 'error', errorCode: getErrorCode(error) });
-    }
+  async function restartSearch(): Promise<void> {
+    await setQuery(null);
+    await setQuery(getQuery());
   }
 
-  async function loadNextPage(): Promise<void> {
-    const { status, nextCursor } = results$.peek();
-    if (status !== 'loading' && nextCursor !== null) await loadPage(getQuery(), nextCursor);
-  }
-
-  async function retryFailedPage(): Promise<void> {
-    const { status, nextCursor } = results$.peek();
-    if (status === 'error') await loadPage(getQuery(), nextCursor);
-  }
-
-  tasks.onDispose(observe(getQuery, ({ value }) => tasks.run(() => loadPage(value ?? null, null))));
-  tasks.onDispose(deviceStatus.onResume(() => tasks.run(retryFailedPage)));
+  tasks.onDispose(updateQueryText.cancel);
+  tasks.onDispose(observe(getQuery, ({ value }) => tasks.run(() => setQuery(value ?? null))));
+  tasks.onDispose(deviceStatus.onResume(() => tasks.run(results.retryFailedPage)));
+  tasks.onDispose(
+    observe(blocks.listBlockedUserIds, ({ previous }) => {
+      // The server omitted these users while they were blocked.
+      if (previous?.some((userId) => !blocks.isBlocked(userId))) tasks.run(restartSearch);
+    }),
+  );
 
   return {
+    ...results,
     filters$,
-    results$,
+    pendingFilters$: observable<Partial<DirectoryFilters>>({}),
+    searchText$,
+    activateSearch: () => isActive$.set(true),
+    clearSearch: () =>
+      batch(() => {
+        searchText$.set('');
+        queryText$.set('');
+        filters$.categoryId.set(null);
+      }),
     getCenter,
-    reloadResults: () => loadPage(getQuery(), null),
-    loadNextPage,
+    getProviders: () => results.results$.providers.get().filter(({ id }) => !blocks.isBlocked(id)),
     fetchProvider: (providerId) => backend.callFunction('getProvider', { providerId }),
   };
 }

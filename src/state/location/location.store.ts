@@ -1,5 +1,5 @@
-import type { Coordinates } from '@domain/geo';
-import { SECOND_MS } from '@domain/time';
+import { computeDistanceKm, type Coordinates } from '@domain/geo';
+import { MINUTE_MS, SECOND_MS } from '@domain/time';
 import { type Observable, observable } from '@legendapp/state';
 import pTimeout from 'p-timeout';
 
@@ -8,6 +8,10 @@ import type { SessionScope } from '@/lib/session/session-scope';
 import type { DeviceStatusStore } from '../application/device-status.store';
 
 export const POSITION_TIMEOUT_MS = 8 * SECOND_MS;
+export const POSITION_TTL_MS = 5 * MINUTE_MS;
+
+/** A smaller change is measurement noise, and would restart the directory's search. */
+const MIN_MOVEMENT_KM = 0.02;
 
 export interface LocationState {
   status: 'idle' | 'locating' | 'ready' | 'denied' | 'unavailable';
@@ -18,6 +22,8 @@ export interface LocationStore {
   state$: Observable<LocationState>;
   /** Requests the permission if necessary, and updates the position. Never rejects. */
   refreshPosition: () => Promise<void>;
+  /** Updates the position only if that needs no permission prompt. */
+  refreshPositionIfPermitted: () => void;
 }
 
 export function createLocationStore(
@@ -27,17 +33,23 @@ export function createLocationStore(
   const { location } = device;
   const state$ = observable<LocationState>({ status: 'idle', position: null });
   let latestRefresh = Promise.resolve();
+  let refreshedAtMs = 0;
 
   async function readLocation(): Promise<LocationState> {
     if (!(await location.requestPermission())) return { status: 'denied', position: null };
     const position = await pTimeout(location.getCurrentPosition(), {
       milliseconds: POSITION_TIMEOUT_MS,
     }).catch(() => location.getLastKnownPosition());
-    return { status: position ? 'ready' : 'unavailable', position };
+    if (position === null) return { status: 'unavailable', position };
+
+    const previous = state$.position.peek();
+    const hasMoved = previous === null || computeDistanceKm(previous, position) >= MIN_MOVEMENT_KM;
+    return { status: 'ready', position: hasMoved ? position : previous };
   }
 
   async function updateState(): Promise<void> {
     state$.status.set('locating');
+    refreshedAtMs = Date.now();
     try {
       state$.set(await readLocation());
     } catch (error) {
@@ -51,13 +63,20 @@ export function createLocationStore(
     return latestRefresh;
   }
 
-  /** The user may have changed the permission or turned location on in the system settings. */
-  async function recoverFromFailure(): Promise<void> {
-    const hasFailed = ['denied', 'unavailable'].includes(state$.status.peek());
-    if (hasFailed && (await location.hasPermission())) await refreshPosition();
+  function refreshPositionIfPermitted(): void {
+    tasks.run(async () => {
+      if (await location.hasPermission()) await refreshPosition();
+    });
   }
 
-  tasks.onDispose(deviceStatus.onResume(() => tasks.run(recoverFromFailure)));
+  /** The user may have travelled, or changed the permission in the system settings. */
+  function handleResume(): void {
+    const status = state$.status.peek();
+    const isFresh = status === 'ready' && Date.now() - refreshedAtMs < POSITION_TTL_MS;
+    if (status !== 'idle' && !isFresh) refreshPositionIfPermitted();
+  }
 
-  return { state$, refreshPosition };
+  tasks.onDispose(deviceStatus.onResume(handleResume));
+
+  return { state$, refreshPosition, refreshPositionIfPermitted };
 }

@@ -98,7 +98,7 @@ export async function createSession(options: SessionOptions): Promise<Session> {
     categories: createCategoriesStore(scope),
     chats,
     contacts: createContactsStore(scope, { user, blocks, deviceStatus }),
-    directory: createDirectoryStore(scope, { location, deviceStatus }),
+    directory: createDirectoryStore(scope, { blocks, location, deviceStatus }),
     downloads: createDownloadsStore(scope, mediaClient, deviceStatus),
     drafts: createDraftsStore(scope),
     location,

@@ -1,5 +1,6 @@
 import { useValue } from '@legendapp/state/react';
 import * as Linking from 'expo-linking';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,40 +12,47 @@ import { RADII } from '@/constants/layout';
 import { useAction } from '@/screens/shared/useAction';
 import { useSession } from '@/state/session/session.context';
 
-import { NoProvidersView } from './NoProvidersView';
+import { useEmptyResultActions } from '../empty-results.flows';
 import { ProviderList } from './ProviderList';
 
 export function DirectoryResults(): ReactNode {
   const { t } = useTranslation();
   const { directory, location } = useSession();
+  const isNearMe = useValue(directory.filters$.place) === null;
   const locationStatus = useValue(location.state$.status);
-  const hasProviders = useValue(() => directory.results$.providers.length > 0);
+  const hasProviders = useValue(() => directory.getProviders().length > 0);
   const status = useValue(directory.results$.status);
   const errorCode = useValue(directory.results$.errorCode);
+  const isTruncated = useValue(directory.results$.isTruncated);
+  const { widenAction, clearAction } = useEmptyResultActions();
   const openSettings = useAction(() => Linking.openSettings()).run;
-  const retryLocation = {
-    label: t('common.tryAgain'),
-    onPress: () => void location.refreshPosition(),
+  const choosePlaceAction = {
+    label: t('directory.choosePlace'),
+    onPress: () => router.navigate('/choose-place'),
   };
 
-  if (locationStatus === 'denied') {
+  if (isNearMe && locationStatus === 'denied') {
     return (
       <EmptyView
         icon="map-marker-off-outline"
         title={t('directory.locationDeniedTitle')}
         message={t('directory.locationDeniedMessage')}
-        primaryAction={{ label: t('common.openSettings'), onPress: openSettings }}
-        secondaryAction={retryLocation}
+        primaryAction={choosePlaceAction}
+        secondaryAction={{ label: t('common.openSettings'), onPress: openSettings }}
       />
     );
   }
-  if (locationStatus === 'unavailable') {
+  if (isNearMe && locationStatus === 'unavailable') {
     return (
       <EmptyView
         icon="crosshairs-question"
         title={t('directory.locationUnavailableTitle')}
         message={t('directory.locationUnavailableMessage')}
-        primaryAction={retryLocation}
+        primaryAction={choosePlaceAction}
+        secondaryAction={{
+          label: t('common.tryAgain'),
+          onPress: () => void location.refreshPosition(),
+        }}
       />
     );
   }
@@ -54,12 +62,19 @@ export function DirectoryResults(): ReactNode {
       <ErrorView
         title={t('directory.loadFailedTitle')}
         errorCode={errorCode}
-        onRetry={() => void directory.reloadResults()}
+        onRetry={() => void directory.retryFailedPage()}
       />
     );
   }
   if (status === 'loading') {
     return <ListSkeleton rowCount={6} avatarSize={PROVIDER_TILE_SIZE} avatarRadius={RADII.card} />;
   }
-  return <NoProvidersView />;
+  return (
+    <EmptyView
+      icon="map-search-outline"
+      title={t(isTruncated ? 'directory.emptyTruncatedTitle' : 'directory.emptyTitle')}
+      primaryAction={widenAction ?? choosePlaceAction}
+      secondaryAction={clearAction}
+    />
+  );
 }

@@ -1,12 +1,10 @@
-import type { ProviderSummary } from '@domain/directory';
 import { useValue } from '@legendapp/state/react';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { PROVIDER_TILE_SIZE, ProviderRow } from '@/components/directory/ProviderRow';
+import { PROVIDER_TILE_SIZE } from '@/components/directory/ProviderRow';
 import { ListSkeleton } from '@/components/feedback/Skeleton';
 import { AppList } from '@/components/ui/AppList';
 import { AppText } from '@/components/ui/AppText';
@@ -15,13 +13,14 @@ import { RADII, SCREEN_MARGIN } from '@/constants/layout';
 import { useAction } from '@/screens/shared/useAction';
 import { useSession } from '@/state/session/session.context';
 
+import { ResultRow } from './ResultRow';
+
 export function ProviderList(): ReactNode {
   const { directory, location } = useSession();
-  const providers = useValue(directory.results$.providers);
+  const providers = useValue(directory.getProviders);
   const refreshAction = useAction(async () => {
-    await location.refreshPosition();
-    // A changed position has already started a new search.
-    if (directory.results$.status.peek() !== 'loading') await directory.reloadResults();
+    if (directory.filters$.place.peek() === null) await location.refreshPosition();
+    await directory.refreshResults();
   });
 
   return (
@@ -34,48 +33,39 @@ export function ProviderList(): ReactNode {
       recycleItems
       onEndReached={() => void directory.loadNextPage()}
       refreshing={refreshAction.isRunning}
-      onRefresh={refreshAction.run}
-    />
-  );
-}
-
-function ResultRow({ provider }: { provider: ProviderSummary }): ReactNode {
-  const { categories, directory } = useSession();
-  const category = useValue(() => categories.getCategory(provider.categoryId));
-  const center = useValue(directory.getCenter);
-  return (
-    <ProviderRow
-      provider={provider}
-      category={category}
-      center={center}
-      onPress={() => router.navigate(`/provider/${provider.id}`)}
+      onRefresh={() => refreshAction.run()}
     />
   );
 }
 
 function ResultsFooter(): ReactNode {
   const { t } = useTranslation();
-  const { results$, loadNextPage } = useSession().directory;
+  const { results$, loadNextPage, retryFailedPage } = useSession().directory;
   const status = useValue(results$.status);
   const errorCode = useValue(results$.errorCode);
   const isTruncated = useValue(results$.isTruncated);
+  const hasNextPage = useValue(results$.nextCursor) !== null;
 
   if (status === 'loading') {
     return <ListSkeleton rowCount={1} avatarSize={PROVIDER_TILE_SIZE} avatarRadius={RADII.card} />;
   }
-  if (errorCode === null && !isTruncated) return null;
   return (
     <View style={styles.footer}>
-      <AppText variant="secondary" color="foregroundMuted" isCentered>
-        {errorCode === null ? t('directory.truncated') : t(`errors.${errorCode}`)}
-      </AppText>
-      {errorCode !== null && (
-        <Chip icon="refresh" label={t('common.tryAgain')} onPress={() => void loadNextPage()} />
+      {(errorCode !== null || isTruncated) && (
+        <AppText variant="secondary" color="foregroundMuted" isCentered>
+          {errorCode === null ? t('directory.truncated') : t(`errors.${errorCode}`)}
+        </AppText>
+      )}
+      {status === 'error' && (
+        <Chip icon="refresh" label={t('common.tryAgain')} onPress={() => void retryFailedPage()} />
+      )}
+      {status === 'ready' && hasNextPage && (
+        <Chip label={t('directory.showMore')} onPress={() => void loadNextPage()} />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  footer: { alignItems: 'center', gap: 4, padding: SCREEN_MARGIN },
+  footer: { alignItems: 'center', gap: 4, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 8 },
 });

@@ -1,0 +1,1 @@
+export { ChooseOnMapScreen as default } from '@/screens/choose-place/ChooseOnMapScreen';

@@ -1,0 +1,1 @@
+export { ChoosePlaceScreen as default } from '@/screens/choose-place/ChoosePlaceScreen';

@@ -1,0 +1,82 @@
+import { type Category, getCategoryName } from '@domain/category';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { getCategoryIcon } from '@/components/avatars/CategoryGradient';
+import { Chip } from '@/components/ui/Chip';
+import { SCREEN_MARGIN } from '@/constants/layout';
+import { useLanguage } from '@/i18n/useLanguage';
+
+/** The space that stays visible before the selected chip, so that its neighbour shows. */
+const LEADING_SPACE = 104;
+
+interface CategoryChipRowProps {
+  label: string;
+  categories: Category[];
+  selectedId: string | null;
+  hasAllChip?: boolean;
+  /** Receives null for "All", and for a press on the selected chip. */
+  onSelect: (categoryId: string | null) => void;
+}
+
+/** Scrolls to the selected chip, because the filter sheet can select one that is off screen. */
+export function CategoryChipRow({
+  label,
+  categories,
+  selectedId,
+  hasAllChip = false,
+  onSelect,
+}: CategoryChipRowProps): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const scrollRef = useRef<ScrollView>(null);
+  const [offsetsById, setOffsetsById] = useState<Record<string, number>>({});
+  const selectedOffset = selectedId === null ? 0 : offsetsById[selectedId];
+
+  useEffect(() => {
+    if (selectedOffset === undefined) return;
+    scrollRef.current?.scrollTo({ x: Math.max(selectedOffset - LEADING_SPACE, 0) });
+  }, [selectedOffset]);
+
+  return (
+    <View>
+      <ScrollView
+        ref={scrollRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+      >
+        <View role="radiogroup" aria-label={label} style={styles.chips}>
+          {hasAllChip && (
+            <Chip
+              label={t('common.all')}
+              isSelected={selectedId === null}
+              onPress={() => onSelect(null)}
+            />
+          )}
+          {categories.map((category) => (
+            <View
+              key={category.id}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setOffsetsById((offsets) => ({ ...offsets, [category.id]: layout.x }))
+              }
+            >
+              <Chip
+                icon={category.parentId === null ? getCategoryIcon(category) : undefined}
+                label={getCategoryName(category, language)}
+                isSelected={category.id === selectedId}
+                onPress={() => onSelect(category.id === selectedId ? null : category.id)}
+              />
+            </View>
+          ))}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', gap: 8, paddingHorizontal: SCREEN_MARGIN },
+});
