@@ -1,33 +1,114 @@
 import { createRandomCenter, offsetNorth } from '@tests/support/listings';
 
 import { createPublishedProvider, createUser } from '../dev/seed/factories';
+import { getPlaceId } from '../functions/src/directory/place-keys';
 import { getBubble, getChatRow, sendText } from './support/chat';
 import { expect, test } from './support/fixtures';
 import { listTextsTopToBottom } from './support/lists';
+import { dragMap } from './support/map';
 
-test('lists providers nearest first', async ({ backend, signInAs }) => {
+const PROVIDERS = [
+  { name: 'Roslan Works', categoryId: 'plumbing', areaLabel: 'Sea Park', distanceKm: 3.9 },
+  { name: 'Hafiz Works', categoryId: 'plumbing', areaLabel: 'Sea Park', distanceKm: 0.8 },
+  { name: 'Kek Works', categoryId: 'cakes', areaLabel: 'Sea Park', distanceKm: 1 },
+  { name: 'Bambang Works', categoryId: 'plumbing', areaLabel: 'SS 2', distanceKm: 9.5 },
+];
+
+/** Publishes PROVIDERS north of a new location, and returns that location. */
+async function publishProviders(backend) {
   const location = createRandomCenter();
-  for (const [displayName, distanceKm] of [
-    ['Roslan', 3.2],
-    ['Hafiz', 0.8],
-    ['Bambang', 7],
-  ]) {
-    await createPublishedProvider(
-      backend,
-      await createUser(backend, { displayName }),
-      offsetNorth(location, distanceKm),
-    );
+  for (const { distanceKm, ...fields } of PROVIDERS) {
+    const owner = await createUser(backend, { displayName: 'Owner' });
+    await createPublishedProvider(backend, owner, {
+      ...fields,
+      ...offsetNorth(location, distanceKm),
+    });
   }
-  const device = await signInAs('Aisyah', { settings: { location } });
+  return location;
+}
 
+function expectRows(device, patterns: RegExp[]) {
+  return expect
+    .poll(() => listTextsTopToBottom(device.getButton(/Works/)))
+    .toEqual(patterns.map((pattern) => expect.stringMatching(pattern)));
+}
+
+test('lists providers nearest first, and narrows them by words in another language', async ({
+  backend,
+  signInAs,
+}) => {
+  const location = await publishProviders(backend);
+  const device = await signInAs('Aisyah', { settings: { location } });
+  await device.openTab('Directory');
+  await expectRows(device, [/Hafiz Works0\.8 km/, /Kek Works1\.0 km/, /Roslan Works3\.9 km/]);
+
+  await device.page.getByRole('searchbox', { name: 'Search providers' }).fill('Paip  BOCOR');
+
+  await expectRows(device, [/Hafiz/, /Roslan/]);
+});
+
+test('applies the filter sheet and remembers it after a restart', async ({ backend, signInAs }) => {
+  const location = await publishProviders(backend);
+  const device = await signInAs('Aisyah', { settings: { location } });
+  const getOption = (name: string) => device.page.getByRole('dialog').getByRole('radio', { name });
   await device.openTab('Directory');
 
-  await expect
-    .poll(() => listTextsTopToBottom(device.getButton(/Plumbing/)))
-    .toEqual([
-      expect.stringMatching(/Hafiz Plumbing0\.8 km/),
-      expect.stringMatching(/Roslan Plumbing3\.2 km/),
-    ]);
+  await device.getButton('Filters').click();
+  await device.getButton('All categories').click();
+  await getOption('Home services').click();
+  await getOption('Plumbing').click();
+  await getOption('10 km').click();
+  await device.getButton('Apply').click();
+  await expectRows(device, [/Hafiz/, /Roslan/, /Bambang/]);
+  await device.page.reload();
+
+  await expectRows(device, [/Hafiz/, /Roslan/, /Bambang/]);
+});
+
+test('searches around a chosen place when location is denied', async ({ backend, signInAs }) => {
+  const location = createRandomCenter();
+  const owner = await createUser(backend, { displayName: 'Owner' });
+  // Tests share the database, so the area's name must be unique.
+  const areaNumber = owner.phone.slice(-7);
+  const provider = { ...location, name: 'Hafiz Works', areaLabel: `SS ${areaNumber}` };
+  await createPublishedProvider(backend, owner, provider);
+  const device = await signInAs('Aisyah', { settings: { location: 'denied' } });
+  const placeRef = backend.firestore.doc(`places/${getPlaceId(provider)}`);
+  await expect.poll(async () => (await placeRef.get()).exists).toBe(true);
+  await device.openTab('Directory');
+
+  await device.getButton('Choose a place').click();
+  await expect(device.getButton(/Near me/)).toBeDisabled();
+  await device.page.getByPlaceholder('Search an area or address').fill(`ss${areaNumber}`);
+  await device.getButton(new RegExp(`^${provider.areaLabel}`)).click();
+
+  await expectRows(device, [/Hafiz Works0\.0 km/]);
+});
+
+test('opens a profile from a cluster, its pin and its card', async ({ backend, signInAs }) => {
+  const location = await publishProviders(backend);
+  const device = await signInAs('Aisyah', { settings: { location } });
+  await device.openTab('Directory');
+  await device.getButton('Show map').click();
+
+  await device.getButton('2 providers').click();
+  await device.getButton('Hafiz Works').click();
+  await device.getButton(/Hafiz Works.*0\.8 km/).click();
+
+  await expect(device.page.getByText('Home services › Plumbing')).toBeVisible();
+});
+
+test('"Search this area" finds providers around the moved map', async ({ backend, signInAs }) => {
+  const location = await publishProviders(backend);
+  const device = await signInAs('Aisyah', { settings: { location } });
+  await device.openTab('Directory');
+  await device.getButton('Show map').click();
+  await expect(device.getButton('Roslan Works')).toBeVisible();
+
+  await dragMap(device, 0, 250);
+  await device.getButton('Search this area').click();
+
+  await expect(device.getButton('Bambang Works')).toBeInViewport();
 });
 
 test('Chat opens a conversation with the provider, and a repeat tap reopens it', async ({

@@ -1,17 +1,124 @@
+import { BUNDLED_CATEGORIES, getCategoryName } from '@domain/category';
+import { createRandomCenter, offsetNorth } from '@tests/support/listings';
+
+import { createPublishedProvider, createUser } from '../../dev/seed/factories';
 import { expect, test } from '../support/fixtures';
+import { dragMap } from '../support/map';
 import { captureScreen } from './capture';
 
-test('directory', async ({ signInAs }) => {
+const LONGEST_NAME = 'Perkhidmatan Paip dan Pembaikan Rumah Haji Abdul Rahman Jaya';
+const LONGEST_AREA = 'Taman Perindustrian Bandar Baru Sultan Suleiman Seksyen Lima';
+
+const getCategory = (categoryId: string) => BUNDLED_CATEGORIES.find(({ id }) => id === categoryId)!;
+
+test('directory list and filters', async ({ signInAs, language }) => {
   const device = await signInAs('Aisyah Rahman');
   const { page, t, getButton } = device;
+  const getCategoryOption = (categoryId: string) =>
+    page
+      .getByRole('dialog')
+      .getByRole('radio', { name: getCategoryName(getCategory(categoryId), language) });
+  const searchField = page.getByRole('searchbox', { name: t('directory.searchProviders') });
   await device.openTab(t('common.directoryTab'));
   await expect(getButton(/Hafiz Plumbing/)).toBeVisible();
   await captureScreen(device, 'directory');
 
-  await getButton(/Hafiz Plumbing/).click();
-  await expect(getButton(t('provider.chat'))).toBeVisible();
-  await captureScreen(device, 'provider');
+  await searchField.fill('zzz');
+  await expect(getButton(t('directory.clearFilters'))).toBeVisible();
+  await captureScreen(device, 'directory-empty');
+  await getButton(t('directory.clearFilters')).click();
 
+  await getButton(t('directory.filters')).click();
+  await captureScreen(device, 'directory-filters');
+  await getButton(t('directory.allCategories')).click();
+  await getCategoryOption('home-services').click();
+  await getCategoryOption('air-conditioning').click();
+  await captureScreen(device, 'directory-filters-category');
+
+  await getButton(t('directory.choosePlace')).click();
+  await getButton(/^Taman Paramount/).click();
+  await getButton(t('directory.choosePlace')).click();
+  await expect(getButton(/^Sea Park/)).toBeVisible();
+  await captureScreen(device, 'places');
+  await page.getByPlaceholder(t('places.searchPlaceholder')).fill('Atlantis');
+  await expect(page.getByText(t('places.emptyTitle'))).toBeVisible();
+  await captureScreen(device, 'places-empty');
+  await getButton(t('directory.chooseOnMap')).click();
+  await captureScreen(device, 'places-map');
+  await getButton(t('directory.searchHere')).click();
+  await getButton(t('directory.apply')).click();
+  await expect(getButton(/Sejuk Aircond/)).toBeVisible();
+  await captureScreen(device, 'directory-filtered');
+
+  await getButton(/Sejuk Aircond/).click();
   await getButton(t('provider.chat')).click();
   await captureScreen(device, 'conversation-empty');
+});
+
+test('directory map', async ({ signInAs }) => {
+  const device = await signInAs('Aisyah Rahman');
+  const { page, t, getButton } = device;
+  const searchField = page.getByRole('searchbox', { name: t('directory.searchProviders') });
+  await device.openTab(t('common.directoryTab'));
+  await getButton(t('directory.showMap')).click();
+  await expect(getButton(t('directory.showMore'))).toBeVisible();
+  await captureScreen(device, 'map');
+
+  await searchField.fill('paip');
+  await expect(getButton(t('directory.showMore'))).toBeHidden();
+  await getButton('Paip Kilat 24 Jam').click();
+  await dragMap(device, 0, -60);
+  await captureScreen(device, 'map-selected');
+
+  await searchField.fill('zzz');
+  await expect(getButton(t('directory.clearFilters'))).toBeVisible();
+  await captureScreen(device, 'map-empty');
+
+  await device.setOnline(false);
+  await searchField.fill('kek');
+  await expect(getButton(t('common.tryAgain'))).toBeVisible();
+  await captureScreen(device, 'map-offline');
+  await getButton(t('directory.showList')).click();
+  await captureScreen(device, 'directory-offline');
+
+  await page.route('**/searchProviders', () => {});
+  await getButton(t('common.tryAgain')).click();
+  await captureScreen(device, 'directory-loading');
+});
+
+test('directory without a position', async ({ signInAs }) => {
+  const device = await signInAs('Aisyah Rahman', { settings: { location: 'unavailable' } });
+  const { t, getButton } = device;
+  await device.openTab(t('common.directoryTab'));
+  await expect(getButton(t('directory.choosePlace'))).toBeVisible();
+  await captureScreen(device, 'directory-position-unavailable');
+
+  await device.setPreviewSetting('location', 'denied');
+  await getButton(t('common.tryAgain')).click();
+  await captureScreen(device, 'directory-denied');
+  await getButton(t('directory.filters')).click();
+  await captureScreen(device, 'directory-filters-denied');
+});
+
+test('directory with the longest names', async ({ backend, signInAs }) => {
+  const location = createRandomCenter();
+  await createPublishedProvider(backend, await createUser(backend, { displayName: 'Rahman' }), {
+    ...offsetNorth(location, 2),
+    name: LONGEST_NAME,
+    areaLabel: LONGEST_AREA,
+    promotions: [{ title: LONGEST_NAME, detail: '', startsOn: '2020-01-01', endsOn: '2099-01-01' }],
+  });
+  const device = await signInAs('Aisyah Rahman', { settings: { location } });
+  const { t, getButton } = device;
+  await device.openTab(t('common.directoryTab'));
+  await getButton(t('directory.filters')).click();
+  await getButton(t('directory.choosePlace')).click();
+  await getButton(/^Taman Perindustrian/).click();
+  await getButton(t('directory.apply')).click();
+  await expect(getButton(/^Perkhidmatan Paip.*0[.,]0 km/)).toBeVisible();
+  await captureScreen(device, 'directory-longest');
+
+  await getButton(t('directory.showMap')).click();
+  await getButton(LONGEST_NAME).click();
+  await captureScreen(device, 'map-longest');
 });

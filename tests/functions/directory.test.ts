@@ -46,6 +46,37 @@ describe('searchProviders', () => {
     expect(await searchNames({ categoryId })).toEqual(['Plumber']);
   });
 
+  test.each(['paip bocor', 'plumb', '水喉', 'HAF', 'mixer tap'])(
+    'finds a plumber by "%s"',
+    async (text) => {
+      const { addProvider, searchNames } = await createFixture();
+      const offerings = [
+        { kind: 'product', title: 'Kitchen mixer tap', priceText: null, detail: '' },
+      ];
+      await addProvider('Hafiz', 2, { offerings });
+      await addProvider('Yam', 1, { categoryId: 'cakes' });
+
+      expect(await searchNames({ text })).toEqual(['Hafiz']);
+    },
+  );
+
+  test('"servis AC" finds aircon and not accounting', async () => {
+    const { addProvider, searchNames } = await createFixture();
+    await addProvider('Sejuk', 2, { categoryId: 'air-conditioning' });
+    await addProvider('Servis Accounting', 1, { categoryId: 'accounting' });
+
+    expect(await searchNames({ text: 'servis AC' })).toEqual(['Sejuk']);
+  });
+
+  test('orders matches by name and by category together', async () => {
+    const { addProvider, searchNames } = await createFixture();
+    await addProvider('Hafiz', 1);
+    await addProvider('Kedai Paip', 2, { categoryId: 'handyman' });
+    await addProvider('Paip Kilat', 3);
+
+    expect(await searchNames({ text: 'paip' })).toEqual(['Hafiz', 'Kedai Paip', 'Paip Kilat']);
+  });
+
   test('omits a provider whom the seeker has blocked', async () => {
     const { context, seeker, addProvider, searchNames } = await createFixture();
     const owner = await addProvider('Blocked', 1);

@@ -1,10 +1,12 @@
-import { SEARCH_RADII_KM } from '@domain/directory';
+import { SEARCH_PAGE_SIZE, SEARCH_RADII_KM } from '@domain/directory';
 import { computeDistanceKm } from '@domain/geo';
+import { createIndexedListing, filterByQueryKeys } from '@tests/support/indexed-listings';
 import { createMemoryIndex } from '@tests/support/memory-index';
 import { clamp, sortBy } from 'es-toolkit';
 import fc from 'fast-check';
 
-import { findNearest, MAX_SEARCH_DEPTH } from './nearest-search';
+import { findNearest, MAX_SEARCH_DEPTH, SCAN_LIMIT } from './nearest-search';
+import { createSearchPlan } from './search-plan';
 
 const PROPERTY_OPTIONS = { seed: 20270108, numRuns: 60 };
 const CENTER = { lat: 3.11, lng: 101.62 };
@@ -35,13 +37,27 @@ async function searchAllPages(entries, query) {
   return pages;
 }
 
-async function expectBruteForceOrder(entries, { center, radiusKm, isMatch = () => true }) {
+function searchByBruteForce(entries, { center, radiusKm, isMatch }) {
   const getDistanceKm = (entry) => computeDistanceKm(center, entry);
   const matches = entries.filter((entry) => isMatch(entry) && getDistanceKm(entry) <= radiusKm);
+  return sortBy(matches, [getDistanceKm, 'id']);
+}
 
-  const pages = await searchAllPages(entries, { center, radiusKm, isMatch });
+async function expectBruteForceOrder(entries, { isMatch = () => true, ...area }) {
+  const pages = await searchAllPages(entries, { ...area, isMatch });
 
-  expect(pages.flatMap((page) => page.entries)).toEqual(sortBy(matches, [getDistanceKm, 'id']));
+  expect(pages.flatMap((page) => page.entries)).toEqual(
+    searchByBruteForce(entries, { ...area, isMatch }),
+  );
+}
+
+function hasAllWords(name, queryWords) {
+  const nameWords = name.toLowerCase().split(' ');
+  return queryWords.every((queryWord) =>
+    nameWords.some((word) =>
+      queryWord.length < 3 ? word === queryWord : word.startsWith(queryWord),
+    ),
+  );
 }
 
 test.each([
@@ -83,6 +99,63 @@ test('pages equal brute-force haversine with a filter that the index cannot appl
     ),
     PROPERTY_OPTIONS,
   ));
+
+test('text search pages equal a brute-force prefix match', async () => {
+  // Most names start with the longest word, so that the index filter is weak and scans are long.
+  const words = ['zulkifli', 'hafiz', 'hafsah', 'roslan', 'rosnah', 'ro', 'xavier', 'quek'];
+  const nameArbitrary = fc
+    .tuple(fc.constantFrom(...words), fc.nat(29))
+    .map(([word, variant]) => [word, `Zulkifli ${word}`][variant] ?? 'Zulkifli');
+  const queryWordArbitrary = fc.constantFrom(...words, 'haf', 'ros', 'ha');
+  let continuationCount = 0;
+
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(fc.tuple(offsetArbitrary, offsetArbitrary, nameArbitrary), {
+        maxLength: 900,
+        size: 'max',
+      }),
+      queryWordArbitrary.chain((word) => fc.constantFrom([word], ['zulkifli', word])),
+      radiusArbitrary,
+      async (rows, queryWords, radiusKm) => {
+        const listings = createEntries(CENTER, rows).map((entry, index) =>
+          createIndexedListing({ ...entry, name: rows[index][2] }),
+        );
+        const plan = createSearchPlan(queryWords.join(' '), null);
+        const query = { center: CENTER, radiusKm, isMatch: plan.isMatch };
+
+        const pages = await searchAllPages(filterByQueryKeys(listings, plan), query);
+
+        expect(pages.flatMap((page) => page.entries)).toEqual(
+          searchByBruteForce(listings, {
+            ...query,
+            isMatch: ({ name }) => hasAllWords(name, queryWords),
+          }),
+        );
+        continuationCount += pages.filter(
+          (page) => page.nextCursor && page.entries.length < SEARCH_PAGE_SIZE,
+        ).length;
+      },
+    ),
+    PROPERTY_OPTIONS,
+  );
+  expect(continuationCount).toBeGreaterThan(0);
+});
+
+test('stops near the scan limit with a continuation cursor when nothing matches', async () => {
+  const offsets = Array.from({ length: 5_000 }, (_, index) => [index * 1e-5, 0]);
+  const index = createMemoryIndex(createEntries(CENTER, offsets));
+
+  const page = await findNearest(index, {
+    center: CENTER,
+    radiusKm: 50,
+    cursor: null,
+    isMatch: () => false,
+  });
+
+  expect(page.nextCursor).not.toBeNull();
+  expect(index.usage.readCount).toBeLessThan(2.5 * SCAN_LIMIT);
+});
 
 test('reports truncation at the maximum depth', async () => {
   const offsets = Array.from({ length: MAX_SEARCH_DEPTH + 100 }, (_, index) => [index * 1e-5, 0]);

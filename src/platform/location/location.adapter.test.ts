@@ -20,7 +20,17 @@ test('converts a position to coordinates', async () => {
     .mocked(Location.getCurrentPositionAsync)
     .mockResolvedValue({ coords: { latitude: 3.1, longitude: 101.6 } });
 
-  expect(await location.getCurrentPosition()).toEqual({ lat: 3.1, lng: 101.6 });
+  expect(await location.getCurrentPosition({ canPrompt: true })).toEqual({ lat: 3.1, lng: 101.6 });
+});
+
+test.each([true, false])("passes canPrompt=%s to Android's settings dialog", async (canPrompt) => {
+  jest.mocked(Location.getCurrentPositionAsync).mockResolvedValue({ coords: {} });
+
+  await location.getCurrentPosition({ canPrompt });
+
+  expect(Location.getCurrentPositionAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ mayShowUserSettingsDialog: canPrompt }),
+  );
 });
 
 test('resolves to null without a last known position', async () => {

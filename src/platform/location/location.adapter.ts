@@ -14,9 +14,12 @@ export const location: LocationService = {
   async requestPermission() {
     return (await Location.requestForegroundPermissionsAsync()).granted;
   },
-  async getCurrentPosition() {
+  async getCurrentPosition({ canPrompt }) {
     return toCoordinates(
-      await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced }),
+      await Location.getCurrentPositionAsync({
+        accuracy: Location.Accuracy.Balanced,
+        mayShowUserSettingsDialog: canPrompt,
+      }),
     );
   },
   async getLastKnownPosition() {

@@ -1,18 +1,7 @@
+import { SEARCH_DEBOUNCE_MS } from '@domain/directory';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createChatFixture } from '@tests/support/fake-client';
-import { createListing } from '@tests/support/listings';
+import { createDirectoryFixture, denyLocation } from '@tests/support/directory';
 import { advanceTime, layOutLists, renderApp } from '@tests/support/render-app';
-
-async function createDirectoryFixture(providers = [createListing()]) {
-  const fixture = await createChatFixture();
-  fixture.server.callables.searchProviders = () => ({
-    providers,
-    nextCursor: null,
-    isTruncated: false,
-  });
-  fixture.server.callables.getProvider = () => providers[0];
-  return fixture;
-}
 
 test('shows each provider with its distance', async () => {
   await renderApp((await createDirectoryFixture()).client, '/directory');
@@ -58,4 +47,57 @@ test("opens a provider's profile", async () => {
   fireEvent.press(screen.getByRole('button', { name: /Hafiz Plumbing/ }));
 
   expect(await screen.findByText('Home services › Plumbing')).toBeOnTheScreen();
+});
+
+test('widens the radius from the empty state', async () => {
+  const { client, listSearches } = await createDirectoryFixture([]);
+  await renderApp(client, '/directory');
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Search within 10 km' }));
+  await advanceTime();
+
+  expect(listSearches().map(({ radiusKm }) => radiusKm)).toEqual([5, 10]);
+});
+
+test('clears the search text from the empty state', async () => {
+  await renderApp((await createDirectoryFixture([])).client, '/directory');
+  fireEvent.changeText(screen.getByLabelText('Search providers'), 'zzz');
+  await advanceTime(SEARCH_DEBOUNCE_MS);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Clear filters' }));
+  await advanceTime();
+
+  expect(screen.getByLabelText('Search providers')).toHaveDisplayValue('');
+});
+
+test('asks for a place when the permission is denied', async () => {
+  const { client } = await createDirectoryFixture();
+  denyLocation(client);
+
+  await renderApp(client, '/directory');
+
+  expect(await screen.findByRole('button', { name: 'Choose a place' })).toBeOnTheScreen();
+});
+
+test('shows no permission prompt to a user who has chosen a place', async () => {
+  const { client } = await createDirectoryFixture();
+  denyLocation(client);
+  const requestPermission = jest.spyOn(client.device.location, 'requestPermission');
+  client.session.directory.filters$.place.set({ lat: -6.2, lng: 106.8, label: 'Menteng' });
+
+  await renderApp(client, '/directory');
+
+  expect(requestPermission).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['Saved', '/saved'],
+  ['My business', '/business'],
+])('"%s" opens %s', async (name, pathname) => {
+  await renderApp((await createDirectoryFixture()).client, '/directory');
+
+  fireEvent.press(screen.getByRole('button', { name }));
+  await advanceTime();
+
+  expect(screen).toHavePathname(pathname);
 });

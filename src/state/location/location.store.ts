@@ -22,7 +22,7 @@ export interface LocationStore {
   state$: Observable<LocationState>;
   /** Requests the permission if necessary, and updates the position. Never rejects. */
   refreshPosition: () => Promise<void>;
-  /** Updates the position only if that needs no permission prompt. */
+  /** Updates the position only if that needs no prompt. */
   refreshPositionIfPermitted: () => void;
 }
 
@@ -35,9 +35,11 @@ export function createLocationStore(
   let latestRefresh = Promise.resolve();
   let refreshedAtMs = 0;
 
-  async function readLocation(): Promise<LocationState> {
-    if (!(await location.requestPermission())) return { status: 'denied', position: null };
-    const position = await pTimeout(location.getCurrentPosition(), {
+  async function readLocation(canPrompt: boolean): Promise<LocationState> {
+    if (canPrompt && !(await location.requestPermission())) {
+      return { status: 'denied', position: null };
+    }
+    const position = await pTimeout(location.getCurrentPosition({ canPrompt }), {
       milliseconds: POSITION_TIMEOUT_MS,
     }).catch(() => location.getLastKnownPosition());
     if (position === null) return { status: 'unavailable', position };
@@ -47,25 +49,25 @@ export function createLocationStore(
     return { status: 'ready', position: hasMoved ? position : previous };
   }
 
-  async function updateState(): Promise<void> {
+  async function updateState(canPrompt: boolean): Promise<void> {
     state$.status.set('locating');
     refreshedAtMs = Date.now();
     try {
-      state$.set(await readLocation());
+      state$.set(await readLocation(canPrompt));
     } catch (error) {
       tasks.reportError(error);
       state$.set({ status: 'unavailable', position: null });
     }
   }
 
-  function refreshPosition(): Promise<void> {
-    if (state$.status.peek() !== 'locating') latestRefresh = updateState();
+  function startRefresh({ canPrompt }: { canPrompt: boolean }): Promise<void> {
+    if (state$.status.peek() !== 'locating') latestRefresh = updateState(canPrompt);
     return latestRefresh;
   }
 
   function refreshPositionIfPermitted(): void {
     tasks.run(async () => {
-      if (await location.hasPermission()) await refreshPosition();
+      if (await location.hasPermission()) await startRefresh({ canPrompt: false });
     });
   }
 
@@ -78,5 +80,9 @@ export function createLocationStore(
 
   tasks.onDispose(deviceStatus.onResume(handleResume));
 
-  return { state$, refreshPosition, refreshPositionIfPermitted };
+  return {
+    state$,
+    refreshPosition: () => startRefresh({ canPrompt: true }),
+    refreshPositionIfPermitted,
+  };
 }

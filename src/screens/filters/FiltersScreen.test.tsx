@@ -1,0 +1,88 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { createDirectoryFixture, denyLocation } from '@tests/support/directory';
+import { advanceTime, renderApp } from '@tests/support/render-app';
+import { router } from 'expo-router';
+
+const MENTENG = { lat: -6.2, lng: 106.8 };
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+  await advanceTime();
+}
+
+const getRadius = (name: string) =>
+  within(screen.getByLabelText('Distance')).getByRole('radio', { name });
+
+async function openFilters({ client, server }) {
+  server.callables.places = () => ({
+    places: [{ id: 'place-1', label: 'Menteng', providerCount: 3, ...MENTENG }],
+  });
+  await renderApp(client, '/directory');
+  await pressButton('Filters');
+}
+
+test('discards edits when the sheet is dismissed', async () => {
+  await openFilters(await createDirectoryFixture());
+  fireEvent.press(getRadius('25 km'));
+
+  act(() => router.back());
+  await pressButton('Filters');
+
+  expect(getRadius('5 km')).toBeChecked();
+});
+
+test('Reset restores the defaults', async () => {
+  const fixture = await createDirectoryFixture();
+  const { filters$ } = fixture.client.session.directory;
+  filters$.set({ categoryId: 'plumbing', radiusKm: 50, place: { ...MENTENG, label: 'Menteng' } });
+  await openFilters(fixture);
+
+  await pressButton('Reset');
+  await pressButton('Apply');
+
+  expect(filters$.get()).toEqual({ categoryId: null, radiusKm: 5, place: null });
+});
+
+test('keeps the other edits while a place is chosen', async () => {
+  await openFilters(await createDirectoryFixture());
+  fireEvent.press(getRadius('25 km'));
+
+  await pressButton('Choose a place');
+  await pressButton(/Menteng/);
+  await pressButton('Apply');
+
+  expect(screen.getByRole('button', { name: 'Menteng · 25 km' })).toBeOnTheScreen();
+});
+
+test('searches around a point that is chosen on the map', async () => {
+  const fixture = await createDirectoryFixture();
+  await openFilters(fixture);
+  await pressButton('Choose a place');
+  await pressButton('Choose on map');
+
+  act(() => fixture.client.device.map.moveCamera({ center: MENTENG, zoom: 15 }));
+  await pressButton('Search here');
+  await pressButton('Apply');
+
+  expect(fixture.listSearches().at(-1).center).toEqual(MENTENG);
+});
+
+test('disables Near me while the permission is denied', async () => {
+  const fixture = await createDirectoryFixture();
+  denyLocation(fixture.client);
+
+  await openFilters(fixture);
+
+  expect(screen.getByRole('radio', { name: /Near me/ })).toBeDisabled();
+});
+
+test('loads the places on a retry', async () => {
+  const fixture = await createDirectoryFixture();
+  fixture.client.connection.injectFaults('places', 'request-lost');
+  await openFilters(fixture);
+  await pressButton('Choose a place');
+
+  await pressButton('Try again');
+
+  expect(screen.getByText('Menteng')).toBeOnTheScreen();
+});
