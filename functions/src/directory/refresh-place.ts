@@ -1,5 +1,5 @@
 import { providerSummarySchema } from '@domain/directory';
-import { maxBy, medianBy } from 'es-toolkit';
+import { compact, isEqual, maxBy, medianBy, uniq } from 'es-toolkit';
 import type { DocumentData, Firestore } from 'firebase-admin/firestore';
 
 import { filterBySearchKeys } from './firestore-index';
@@ -11,16 +11,17 @@ const SAMPLE_SIZE = 25;
 
 const listingAreaSchema = providerSummarySchema.pick({ areaLabel: true, lat: true, lng: true });
 
-/** Recomputes the places of a listing's versions. A version is undefined if it does not exist. */
+/** Recomputes the places that a listing left and joined. A version that does not exist is undefined. */
 export async function refreshListingPlaces(
   firestore: Firestore,
-  listingVersions: (DocumentData | undefined)[],
+  listingVersions: [before: DocumentData | undefined, after: DocumentData | undefined],
 ): Promise<void> {
-  const placeIds = listingVersions.flatMap((version) => {
-    const area = listingAreaSchema.safeParse(version).data;
-    return area ? [getPlaceId(area)] : [];
-  });
-  for (const placeId of new Set(placeIds)) await refreshPlace(firestore, placeId);
+  const [before, after] = listingVersions.map(
+    (version) => listingAreaSchema.safeParse(version).data,
+  );
+  if (isEqual(before, after)) return;
+  const placeIds = uniq(compact([before, after]).map(getPlaceId));
+  for (const placeId of placeIds) await refreshPlace(firestore, placeId);
 }
 
 async function refreshPlace(firestore: Firestore, placeId: string): Promise<void> {
