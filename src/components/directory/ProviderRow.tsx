@@ -37,7 +37,11 @@ export function ProviderRow({
   const categoryName = category && getCategoryName(category, language);
   return (
     <Touchable onPress={onPress} style={[styles.row, style]}>
-      <BusinessTile category={category} size={PROVIDER_TILE_SIZE} />
+      <BusinessTile
+        category={category}
+        photoPath={provider.photoPaths[0]}
+        size={PROVIDER_TILE_SIZE}
+      />
       <View style={styles.details}>
         <View style={styles.line}>
           <AppText weight="semibold" numberOfLines={2} style={styles.name}>

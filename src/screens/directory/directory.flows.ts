@@ -1,8 +1,8 @@
+import type { Coordinates } from '@domain/geo';
 import { useValue } from '@legendapp/state/react';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
-import type { Coordinates } from '@domain/geo';
 
 import { useSession } from '@/state/session/session.context';
 

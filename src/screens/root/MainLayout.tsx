@@ -1,10 +1,10 @@
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { CallHost } from '@/screens/call/CallHost';
+
 import { useContactsExplainer } from './useContactsExplainer';
 import { useNotificationTaps } from './useNotificationTaps';
-
-import { CallHost } from '@/screens/call/CallHost';
 
 /** The stack of a user with a complete profile. A route needs an entry only to set options. */
 export function MainLayout(): ReactNode {

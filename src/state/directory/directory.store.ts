@@ -73,18 +73,13 @@ export function createDirectoryStore(
     if (value === '') updateQueryText.flush();
   });
 
-  async function restartSearch(): Promise<void> {
-    await setQuery(null);
-    await setQuery(getQuery());
-  }
-
   tasks.onDispose(updateQueryText.cancel);
   tasks.onDispose(observe(getQuery, ({ value }) => tasks.run(() => setQuery(value ?? null))));
   tasks.onDispose(deviceStatus.onResume(() => tasks.run(results.retryFailedPage)));
   tasks.onDispose(
     observe(blocks.listBlockedUserIds, ({ previous }) => {
       // The server omitted these users while they were blocked.
-      if (previous?.some((userId) => !blocks.isBlocked(userId))) tasks.run(restartSearch);
+      if (previous?.some((userId) => !blocks.isBlocked(userId))) tasks.run(results.reloadResults);
     }),
   );
 

@@ -23,6 +23,8 @@ export interface SearchResults {
   results$: Observable<DirectoryResults>;
   /** Clears the results and loads the first page, unless `query` equals the current one. */
   setQuery: (query: SearchQuery | null) => Promise<void>;
+  /** Clears the results and loads the first page, for when they are known to be outdated. */
+  reloadResults: () => Promise<void>;
   loadNextPage: () => Promise<void>;
   retryFailedPage: () => Promise<void>;
   /** Replaces the results with a new first page. On failure it rejects and keeps them. */
@@ -77,6 +79,7 @@ export function createSearchResults(backend: Backend): SearchResults {
       query = nextQuery;
       await loadPage(null);
     },
+    reloadResults: () => loadPage(null),
     async loadNextPage() {
       const { status, nextCursor } = results$.peek();
       if (status === 'ready' && nextCursor !== null) await loadPage(nextCursor);

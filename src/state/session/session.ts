@@ -12,8 +12,8 @@ import type { DeviceServices } from '@/platform/services';
 
 import { type AccountStore, createAccountStore } from '../account/account.store';
 import type { DeviceStatusStore } from '../application/device-status.store';
-import { type CallsStore, createCallsStore } from '../calls/calls.store';
 import { type BusinessStore, createBusinessStore } from '../business/business.store';
+import { type CallsStore, createCallsStore } from '../calls/calls.store';
 import { type ChatsStore, createChatsStore } from '../chat/chats.store';
 import { createDraftsStore, type DraftsStore } from '../chat/drafts.store';
 import { createThreadStore, type ThreadStore } from '../chat/thread.store';
