@@ -21,7 +21,7 @@ export function MainLayout(): ReactNode {
         {/* These open above the filter sheet, and iOS cannot push a card above a modal. */}
         <Stack.Screen name="choose-place" options={{ presentation: 'fullScreenModal' }} />
         <Stack.Screen name="choose-on-map" options={{ presentation: 'fullScreenModal' }} />
-        <Stack.Screen name="call" options={{ animation: 'fade', gestureEnabled: false }} />{' '}
+        <Stack.Screen name="call" options={{ animation: 'fade', gestureEnabled: false }} />
       </Stack>
     </CallHost>
   );
