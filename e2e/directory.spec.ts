@@ -1,3 +1,5 @@
+import { randomInt } from 'node:crypto';
+
 import { createRandomCenter, offsetNorth } from '@tests/support/listings';
 
 import { createPublishedProvider, createUser } from '../dev/seed/factories';
@@ -14,17 +16,23 @@ const PROVIDERS = [
   { name: 'Bambang Works', categoryId: 'plumbing', areaLabel: 'SS 2', distanceKm: 9.5 },
 ];
 
-/** Publishes PROVIDERS north of a new location, and returns that location. */
-async function publishProviders(backend) {
-  const location = createRandomCenter();
-  for (const { distanceKm, ...fields } of PROVIDERS) {
-    const owner = await createUser(backend, { displayName: 'Owner' });
-    await createPublishedProvider(backend, owner, {
-      ...fields,
-      ...offsetNorth(location, distanceKm),
-    });
-  }
-  return location;
+/** The first triggers start the emulator's worker processes, which is slow on a busy computer. */
+const TRIGGER_TIMEOUT_MS = 90_000;
+
+/** PROVIDERS are north of this point. The tests that share them change nothing. */
+const SHARED_LOCATION = createRandomCenter();
+
+/** Publishes a provider, and waits until the trigger has created its place. */
+async function publishProvider(backend, provider) {
+  await createPublishedProvider(
+    backend,
+    await createUser(backend, { displayName: 'Owner' }),
+    provider,
+  );
+  const placeRef = backend.firestore.doc(`places/${getPlaceId(provider)}`);
+  await expect
+    .poll(async () => (await placeRef.get()).exists, { timeout: TRIGGER_TIMEOUT_MS })
+    .toBe(true);
 }
 
 function expectRows(device, patterns: RegExp[]) {
@@ -33,12 +41,17 @@ function expectRows(device, patterns: RegExp[]) {
     .toEqual(patterns.map((pattern) => expect.stringMatching(pattern)));
 }
 
+test.beforeAll(async ({ backend }) => {
+  for (const { distanceKm, ...fields } of PROVIDERS) {
+    await publishProvider(backend, { ...fields, ...offsetNorth(SHARED_LOCATION, distanceKm) });
+  }
+});
+
 test('lists providers nearest first, and narrows them by words in another language', async ({
   backend,
   signInAs,
 }) => {
-  const location = await publishProviders(backend);
-  const device = await signInAs('Aisyah', { settings: { location } });
+  const device = await signInAs('Aisyah', { settings: { location: SHARED_LOCATION } });
   await device.openTab('Directory');
   await expectRows(device, [/Hafiz Works0\.8 km/, /Kek Works1\.0 km/, /Roslan Works3\.9 km/]);
 
@@ -48,8 +61,7 @@ test('lists providers nearest first, and narrows them by words in another langua
 });
 
 test('applies the filter sheet and remembers it after a restart', async ({ backend, signInAs }) => {
-  const location = await publishProviders(backend);
-  const device = await signInAs('Aisyah', { settings: { location } });
+  const device = await signInAs('Aisyah', { settings: { location: SHARED_LOCATION } });
   const getOption = (name: string) => device.page.getByRole('dialog').getByRole('radio', { name });
   await device.openTab('Directory');
 
@@ -66,15 +78,11 @@ test('applies the filter sheet and remembers it after a restart', async ({ backe
 });
 
 test('searches around a chosen place when location is denied', async ({ backend, signInAs }) => {
-  const location = createRandomCenter();
-  const owner = await createUser(backend, { displayName: 'Owner' });
   // Tests share the database, so the area's name must be unique.
-  const areaNumber = owner.phone.slice(-7);
-  const provider = { ...location, name: 'Hafiz Works', areaLabel: `SS ${areaNumber}` };
-  await createPublishedProvider(backend, owner, provider);
+  const areaNumber = randomInt(1_000_000, 10_000_000);
+  const provider = { ...createRandomCenter(), name: 'Hafiz Works', areaLabel: `SS ${areaNumber}` };
+  await publishProvider(backend, provider);
   const device = await signInAs('Aisyah', { settings: { location: 'denied' } });
-  const placeRef = backend.firestore.doc(`places/${getPlaceId(provider)}`);
-  await expect.poll(async () => (await placeRef.get()).exists).toBe(true);
   await device.openTab('Directory');
 
   await device.getButton('Choose a place').click();
@@ -86,8 +94,7 @@ test('searches around a chosen place when location is denied', async ({ backend,
 });
 
 test('opens a profile from a cluster, its pin and its card', async ({ backend, signInAs }) => {
-  const location = await publishProviders(backend);
-  const device = await signInAs('Aisyah', { settings: { location } });
+  const device = await signInAs('Aisyah', { settings: { location: SHARED_LOCATION } });
   await device.openTab('Directory');
   await device.getButton('Show map').click();
 
@@ -99,8 +106,7 @@ test('opens a profile from a cluster, its pin and its card', async ({ backend, s
 });
 
 test('"Search this area" finds providers around the moved map', async ({ backend, signInAs }) => {
-  const location = await publishProviders(backend);
-  const device = await signInAs('Aisyah', { settings: { location } });
+  const device = await signInAs('Aisyah', { settings: { location: SHARED_LOCATION } });
   await device.openTab('Directory');
   await device.getButton('Show map').click();
   await expect(device.getButton('Roslan Works')).toBeVisible();
