@@ -22,6 +22,8 @@ test('contacts and search', async ({ backend, signInAs }) => {
   for (const [name, query, expectedText] of [
     ['name', 'ha', 'Pak Hasan'],
     ['no-match', 'xyz', t('contacts.noMatchTitle')],
+    ['incomplete', '0177', t('contacts.incompleteNumberTitle')],
+    ['own', PEOPLE.aisyah.phone, t('contacts.ownNumberTitle')],
     ['member', member.phone, LONGEST_NAME],
     ['non-member', '017-234 5678', t('contacts.notMemberTitle')],
   ]) {

@@ -1,3 +1,4 @@
+import { RING_TIMEOUT_MS } from '@domain/call';
 import type { Language } from '@domain/language';
 import type { NotificationCategory, NotificationData } from '@domain/notification';
 import { DAY_MS, SECOND_MS } from '@domain/time';
@@ -17,7 +18,7 @@ const DELIVERY_OPTIONS: Record<
   Pick<PushPayload, 'priority' | 'ttlSeconds'>
 > = {
   message: { priority: 'default', ttlSeconds: (7 * DAY_MS) / SECOND_MS },
-  'incoming-call': { priority: 'high', ttlSeconds: 45 },
+  'incoming-call': { priority: 'high', ttlSeconds: RING_TIMEOUT_MS / SECOND_MS },
 };
 
 export interface UserNotification extends Omit<NotificationData, 'userId'> {
