@@ -102,6 +102,17 @@ test('a sync that failed offline runs when the network returns', async () => {
   await waitUntil(() => expect(listNames().members).toEqual(['Mak']));
 });
 
+test('an automatic sync is retried after a lost response', async () => {
+  const { client, listNames } = await createContactsFixture();
+  const { sync } = client.session.contacts;
+  await sync.disableSync();
+  client.connection.injectFaults('matchContacts', 'response-lost');
+
+  await sync.enableSync();
+
+  await waitUntil(() => expect(listNames().members).toEqual(['Mak']));
+});
+
 test('a new number is matched although the quota ends after one batch', async () => {
   const { client, server, addressBook, listNames } = await createContactsFixture(addFullBatch);
   addressBook.addEntry('Zul', server.createUser('Zul').account.phone);

@@ -1,5 +1,5 @@
 import { AppError, type ErrorCode, getErrorCode } from '@domain/errors';
-import { DAY_MS } from '@domain/time';
+import { DAY_MS, SECOND_MS } from '@domain/time';
 import { batch, type Observable, observable } from '@legendapp/state';
 import { Mutex } from 'async-mutex';
 
@@ -15,6 +15,7 @@ import type { SignedInUser } from '../session/session';
 import { createPersistedObservable } from '../shared/persisted-observable';
 
 const SYNC_INTERVAL_MS = DAY_MS;
+const RETRY_DELAY_MS = 2 * SECOND_MS;
 
 export interface ContactSyncState {
   /** Null until the system has reported it. */
@@ -116,9 +117,20 @@ export function createContactSyncStore(
     });
   }
 
+  /** One retry covers a timeout, after which no connectivity change would start another sync. */
+  async function reconcileWithRetry(): Promise<void> {
+    try {
+      await reconcileContacts();
+    } catch (error) {
+      if (getErrorCode(error) !== 'unavailable' || !device.connectivity.isOnline()) throw error;
+      await tasks.delay(RETRY_DELAY_MS);
+      if (!tasks.isDisposed()) await reconcileContacts();
+    }
+  }
+
   /** The Contacts screen shows an expected failure, from `errorCode`. */
   function reconcileInBackground(): void {
-    reconcileContacts().catch((error: unknown) => {
+    reconcileWithRetry().catch((error: unknown) => {
       if (!(error instanceof AppError)) tasks.reportError(error);
     });
   }
