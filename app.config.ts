@@ -39,11 +39,11 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: BRAND_COLOR,
     },
+    // WRITE_EXTERNAL_STORAGE stays: below Android 10, expo-image-picker's camera requires it.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_CONTACTS',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
     ],
   },
   plugins: [

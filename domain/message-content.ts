@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { attachmentContentSchema } from './attachment';
 import { callContentSchema } from './call-content';
 import { collapseWhitespace, truncateText } from './text';
 
@@ -10,7 +11,11 @@ const textContentSchema = z.object({ kind: z.literal('text'), body: z.string() }
 export type TextContent = z.infer<typeof textContentSchema>;
 
 /** The fields of a message that depend on its kind. Each kind has one schema in this union. */
-const messageContentSchema = z.discriminatedUnion('kind', [textContentSchema, callContentSchema]);
+const messageContentSchema = z.discriminatedUnion('kind', [
+  textContentSchema,
+  attachmentContentSchema,
+  callContentSchema,
+]);
 export type MessageContent = z.infer<typeof messageContentSchema>;
 
 /**

@@ -1,5 +1,6 @@
 // Each export is a section of the translation keys: `chat.send` is the key "send" of `chat`.
 export * from './account';
+export * from './attachments';
 export * from './auth';
 export * from './calls';
 export * from './business';

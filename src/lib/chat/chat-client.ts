@@ -1,3 +1,4 @@
+import type { MediaClient } from '../media/media-client';
 import type { SessionScope } from '../session/session-scope';
 import { startCollectionSync } from '../sync/collection-sync';
 import { type ChatDatabase, createChatDatabase } from './chat-database';
@@ -26,7 +27,7 @@ export interface ChatClient {
 }
 
 /** Starts the work that keeps SQLite and the server in agreement: sync, outbox and receipts. */
-export function startChatClient(scope: SessionScope): ChatClient {
+export function startChatClient(scope: SessionScope, mediaClient: MediaClient): ChatClient {
   const { backend } = scope;
   const chatDatabase = createChatDatabase(scope.database);
   const conversations = createConversationRepository(chatDatabase);
@@ -57,7 +58,7 @@ export function startChatClient(scope: SessionScope): ChatClient {
     conversations,
     messages,
     history,
-    outbox: startOutbox(scope, createOutboxRepository(chatDatabase), ensureConversation),
+    outbox: startOutbox(scope, { repository: createOutboxRepository(chatDatabase), mediaClient, ensureConversation }),
     ensureConversation,
     initialSync,
     subscribe: chatDatabase.subscribe,

@@ -22,6 +22,8 @@ export interface MessageRepository {
   getMessages: (messageIds: string[]) => Promise<Message[]>;
   /** Lists synced messages from `from` in server order, and then unsynced ones in local order. */
   listThreadIds: (conversationId: string, from: MessageKey) => Promise<string[]>;
+  /** Lists the stored messages of `kinds`, in the order of the thread. */
+  listMessagesByKind: (conversationId: string, kinds: string[]) => Promise<Message[]>;
   /** Lists up to `maxCount` keys of `range`, newest first. */
   listKeys: (range: MessageRange, maxCount: number) => Promise<MessageKey[]>;
 }
@@ -64,6 +66,14 @@ export function createMessageRepository(database: ChatDatabase): MessageReposito
           WHERE conversation_id = ${conversationId} AND created_at IS NULL
         ORDER BY section, position, id`);
       return rows.map(({ id }) => id);
+    },
+
+    async listMessagesByKind(conversationId, kinds) {
+      const rows = await database.query<{ message: string }>(sql`
+        SELECT ${MESSAGE_JSON} AS message FROM messages
+        WHERE conversation_id = ${conversationId} AND content ->> 'kind' IN ${toSqlList(kinds)}
+        ORDER BY created_at NULLS LAST, IIF(created_at IS NULL, local_order, id)`);
+      return rows.map(({ message }) => JSON.parse(message) as Message);
     },
 
     listKeys: ({ conversationId, from, before }, maxCount) =>

@@ -1,12 +1,19 @@
+import { attachmentContentSchema } from '@domain/attachment';
 import { getMemberIds } from '@domain/conversation';
 import { AppError, getErrorCode } from '@domain/errors';
+import { getObjectPath } from '@domain/media';
+import type { Message } from '@domain/message';
 import { MAX_MESSAGE_LENGTH, type MessageContent } from '@domain/message-content';
 import { SECOND_MS } from '@domain/time';
-import { memoize } from 'es-toolkit/function';
+import { memoize, noop } from 'es-toolkit/function';
 
+import type { PickedFile } from '@/platform/file-picker/file-picker';
+
+import type { MediaClient } from '../media/media-client';
 import type { SessionScope } from '../session/session-scope';
 import { createWorker } from '../tasks/worker';
 import type { MessageReference, OutboxEntry, OutboxRepository } from './outbox.repository';
+import { createOutboxUploader, type OutboxUploader } from './outbox-uploader';
 import { isProvisional } from './provisional-membership';
 
 export const MAX_SEND_ATTEMPTS = 3;
@@ -15,17 +22,38 @@ const INITIAL_BACKOFF_MS = 2 * SECOND_MS;
 export interface Outbox {
   /** Resolves to the message id once the message is stored. Sending continues in the background. */
   enqueueMessage: (conversationId: string, content: MessageContent) => Promise<string>;
+  /** Resolves to the message id once the message and a private copy of `file` are stored. */
+  enqueueAttachment: (conversationId: string, file: PickedFile, caption: string) => Promise<string>;
   retryMessage: (message: MessageReference) => Promise<void>;
+  /** Deletes a message and its files, unless it is already "sent". */
+  discardMessage: (message: Message) => Promise<void>;
+  subscribeToUploadProgress: OutboxUploader['subscribeToProgress'];
+}
+
+interface OutboxDependencies {
+  repository: OutboxRepository;
+  mediaClient: MediaClient;
+  ensureConversation: (conversationId: string) => Promise<void>;
 }
 
 type AttemptResult = 'sent' | 'rejected' | 'transient-failure';
 
-/** Sends queued messages in order, with one write in flight per conversation. */
+/**
+ * Sends queued messages in order, with one write in flight per conversation. A message with an
+ * attachment joins that order after its upload, so it does not delay later text.
+ */
 export function startOutbox(
-  { userId, backend, device, tasks }: SessionScope,
-  repository: OutboxRepository,
-  ensureConversation: (conversationId: string) => Promise<void>,
+  scope: SessionScope,
+  { repository, mediaClient, ensureConversation }: OutboxDependencies,
 ): Outbox {
+  const { userId, backend, device, tasks } = scope;
+  const { importFile, localMedia, mediaStore } = mediaClient;
+  const uploader = createOutboxUploader(scope, {
+    repository,
+    mediaStore,
+    ensureConversation,
+    onUploaded: scheduleSend,
+  });
   let disconnectCount = 0;
 
   const getWorker = memoize((conversationId: string) =>
@@ -37,13 +65,30 @@ export function startOutbox(
     scheduleWorker();
   }
 
+  function scheduleQueue(conversationId: string): void {
+    scheduleSend(conversationId);
+    uploader.scheduleUploads(conversationId);
+  }
+
   async function schedulePendingSends(): Promise<void> {
-    (await repository.listPendingConversationIds()).forEach(scheduleSend);
+    (await repository.listPendingConversationIds()).forEach(scheduleQueue);
+  }
+
+  async function storeMessage(message: MessageReference, content: MessageContent): Promise<void> {
+    await repository.insertMessage({
+      ...message,
+      senderId: userId,
+      content,
+      sendState: 'sending',
+      createdAt: null,
+      displayedAt: Date.now() * 1_000,
+    });
+    scheduleQueue(message.conversationId);
   }
 
   async function drainQueue(conversationId: string): Promise<void> {
     while (!tasks.isDisposed()) {
-      const entry = await repository.getNextEntry(conversationId);
+      const entry = await repository.getNextEntry(conversationId, 'send');
       if (entry === null || !device.connectivity.isOnline()) return;
       await processEntry(entry);
     }
@@ -88,31 +133,50 @@ export function startOutbox(
 
   return {
     async enqueueMessage(conversationId, content) {
-      if (content.body.length > MAX_MESSAGE_LENGTH) {
-        throw new AppError(
-          'message-too-long',
-          `body.length must be at most ${MAX_MESSAGE_LENGTH}, received ${content.body.length}`,
-        );
-      }
+      assertBodyLength(content.body);
       const id = device.cryptography.createUuid();
-      await repository.insertMessage({
-        id,
-        conversationId,
-        senderId: userId,
-        content,
-        sendState: 'sending',
-        createdAt: null,
-        displayedAt: Date.now() * 1_000,
-      });
-      scheduleSend(conversationId);
+      await storeMessage({ id, conversationId }, content);
+      return id;
+    },
+
+    async enqueueAttachment(conversationId, file, caption) {
+      assertBodyLength(caption);
+      const id = device.cryptography.createUuid();
+      const attachment = await importFile(file, getObjectPath('message', userId, id));
+      try {
+        await storeMessage({ id, conversationId }, { kind: file.kind, body: caption, attachment });
+      } catch (error) {
+        await localMedia.removeFiles(attachment.objectPath);
+        throw error;
+      }
       return id;
     },
 
     async retryMessage(message) {
-      await repository.setSendState(message, 'sending', 0);
-      scheduleSend(message.conversationId);
+      await repository.requeueMessage(message);
+      scheduleQueue(message.conversationId);
     },
+
+    async discardMessage(message) {
+      const isDeleted = await repository.deleteMessage(message);
+      const content = attachmentContentSchema.safeParse(message.content).data;
+      if (!isDeleted || content === undefined) return;
+      uploader.abortUpload(message);
+      // If this request fails, the server's scheduled cleanup removes the upload.
+      mediaStore.remove(content.attachment.objectPath).catch(noop);
+      await localMedia.removeFiles(content.attachment.objectPath);
+    },
+
+    subscribeToUploadProgress: uploader.subscribeToProgress,
   };
+}
+
+function assertBodyLength(body: string): void {
+  if (body.length <= MAX_MESSAGE_LENGTH) return;
+  throw new AppError(
+    'message-too-long',
+    `body.length must be at most ${MAX_MESSAGE_LENGTH}, received ${body.length}`,
+  );
 }
 
 function classifyFailure(error: unknown): AttemptResult {

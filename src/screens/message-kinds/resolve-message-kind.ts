@@ -1,13 +1,18 @@
 import { type MessageContent, parseMessageContent, type RawContent } from '@domain/message-content';
 
 import { callMessageKind } from './CallMessage';
+import { documentMessageKind } from './DocumentMessage';
+import { imageMessageKind, videoMessageKind } from './media-messages';
 import type { MessageKind } from './message-kind';
 import { textMessageKind } from './TextMessage';
 import { unsupportedMessageKind } from './UnsupportedMessage';
 
 const MESSAGE_KINDS: { [Content in MessageContent as Content['kind']]: MessageKind<Content> } = {
   call: callMessageKind,
+  document: documentMessageKind,
+  image: imageMessageKind,
   text: textMessageKind,
+  video: videoMessageKind,
 };
 
 /** Parses `rawContent`, and returns it with the definition that can display it. */

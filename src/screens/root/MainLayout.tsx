@@ -22,6 +22,10 @@ export function MainLayout(): ReactNode {
         <Stack.Screen name="choose-place" options={{ presentation: 'fullScreenModal' }} />
         <Stack.Screen name="choose-on-map" options={{ presentation: 'fullScreenModal' }} />
         <Stack.Screen name="call" options={{ animation: 'fade', gestureEnabled: false }} />
+        <Stack.Screen
+          name="media/[messageId]"
+          options={{ animation: 'fade', gestureEnabled: false }}
+        />
       </Stack>
     </CallHost>
   );

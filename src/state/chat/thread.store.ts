@@ -11,6 +11,7 @@ import type { Conversation } from '@/lib/chat/conversation.repository';
 import { MAX_MESSAGE_KEY, MESSAGE_PAGE_SIZE, MIN_MESSAGE_KEY } from '@/lib/chat/history';
 import type { SessionScope } from '@/lib/session/session-scope';
 import { createWorker } from '@/lib/tasks/worker';
+import type { PickedFile } from '@/platform/file-picker/file-picker';
 import type { Unsubscribe } from '@/platform/subscription';
 
 import { createRecordCache } from '../shared/record-cache';
@@ -50,7 +51,11 @@ export interface ThreadStore {
   loadOlderPage: () => Promise<void>;
   markRead: () => void;
   sendMessage: (content: MessageContent) => Promise<string>;
+  sendAttachment: (file: PickedFile, caption: string) => Promise<string>;
+  getUploadedBytes: (messageId: string) => number;
   retryMessage: (messageId: string) => Promise<void>;
+  /** Deletes a message and its files, unless it is already "sent". */
+  discardMessage: (message: Message) => Promise<void>;
 }
 
 /** Holds a window of one conversation, from a start key to its newest message. */
@@ -70,6 +75,7 @@ export function createThreadStore(
   });
   const conversationCache = createRecordCache(conversations.getConversations, () => conversationId);
   const messageCache = createRecordCache(messages.getMessages, ({ id }) => id);
+  const uploadedBytes$ = observable(new Map<string, number>());
   const refreshMutex = new Mutex();
   /** Null once the window reaches the history boundary, where SQLite has no older page. */
   let windowStart: MessageKey | null = MAX_MESSAGE_KEY;
@@ -145,11 +151,20 @@ export function createThreadStore(
     const unsubscribeFromConnectivity = device.connectivity.subscribe((isOnline) => {
       if (isOnline && state$.olderPageStatus.peek() === 'error') tasks.run(loadOlderPage);
     });
+    const unsubscribeFromUploads = outbox.subscribeToUploadProgress((messageId, uploadedBytes) => {
+ uploadedBytes$.set(messageId, uploadedBytes);
+ });
     tasks.run(loadInitialWindow);
     return () => {
       unsubscribeFromChanges();
       unsubscribeFromConnectivity();
+      unsubscribeFromUploads();
     };
+  }
+
+  function recordSentMessage(lastSentMessageId: string): string {
+    state$.assign({ lastSentMessageId, unreadDivider: null });
+    return lastSentMessageId;
   }
 
   return {
@@ -166,11 +181,10 @@ export function createThreadStore(
     start,
     loadOlderPage,
     markRead: () => tasks.run(() => conversations.markRead(conversationId)),
-    async sendMessage(content) {
-      const lastSentMessageId = await outbox.enqueueMessage(conversationId, content);
-      state$.assign({ lastSentMessageId, unreadDivider: null });
-      return lastSentMessageId;
-    },
+    sendMessage: (content) => outbox.enqueueMessage(conversationId, content).then(recordSentMessage),
+    sendAttachment: (file, caption) => outbox.enqueueAttachment(conversationId, file, caption).then(recordSentMessage),
+    getUploadedBytes: (messageId) => uploadedBytes$.get(messageId).get() ?? 0,
     retryMessage: (id) => outbox.retryMessage({ id, conversationId }),
+    discardMessage: outbox.discardMessage,
   };
 }

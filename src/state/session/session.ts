@@ -23,6 +23,7 @@ import { createDirectoryStore, type DirectoryStore } from '../directory/director
 import { createPlacesStore, type PlacesStore } from '../directory/places.store';
 import { createLocationStore, type LocationStore } from '../location/location.store';
 import { createDownloadsStore, type DownloadsStore } from '../media/downloads.store';
+import { createGalleryStore, type GalleryStore } from '../media/gallery.store';
 import { createPhotosStore, type PhotosStore } from '../media/photos.store';
 import type { PreferencesStore } from '../preferences/preferences.store';
 import { type BlocksStore, createBlocksStore } from '../safety/blocks.store';
@@ -48,6 +49,7 @@ export interface Session {
   directory: DirectoryStore;
   downloads: DownloadsStore;
   drafts: DraftsStore;
+  gallery: GalleryStore;
   location: LocationStore;
   photos: PhotosStore;
   reports: ReportsStore;
@@ -85,7 +87,7 @@ export async function createSession(options: SessionOptions): Promise<Session> {
     onRevoked,
   });
   const mediaClient = createMediaClient(scope);
-  const chatClient = startChatClient(scope);
+  const chatClient = startChatClient(scope, mediaClient);
   const chats = createChatsStore(scope, chatClient, blocks);
   const location = createLocationStore(scope, deviceStatus);
 
@@ -101,6 +103,7 @@ export async function createSession(options: SessionOptions): Promise<Session> {
     directory: createDirectoryStore(scope, { blocks, location, deviceStatus }),
     downloads: createDownloadsStore(scope, mediaClient, deviceStatus),
     drafts: createDraftsStore(scope),
+    gallery: createGalleryStore(chatClient),
     location,
     photos: createPhotosStore(scope, mediaClient),
     reports: createReportsStore(scope),

@@ -21,6 +21,7 @@ export const CREATE_CHAT_TABLES = `
     sender_id TEXT NOT NULL,
     content TEXT NOT NULL,                   -- JSON of the fields that depend on the kind
     send_state TEXT NOT NULL,
+    outbox_step TEXT,                        -- 'upload' or 'send'; NULL if never queued here
     failed_attempt_count INTEGER NOT NULL DEFAULT 0,
     queued_at INTEGER,                       -- device time, for display only
     created_at INTEGER,                      -- NULL until the server's copy has synced

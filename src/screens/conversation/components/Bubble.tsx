@@ -35,7 +35,7 @@ export function Bubble({ message, isGrouped }: BubbleProps): ReactNode {
           footer={<BubbleFooter message={message} isOwn={isOwn} />}
         />
       </View>
-      {message.sendState === 'failed' && <RetryControl messageId={message.id} />}
+      {message.sendState === 'failed' && <RetryControl message={message} />}
     </>
   );
 }

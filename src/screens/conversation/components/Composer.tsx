@@ -4,15 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { AppTextInput } from '@/components/ui/AppTextInput';
 import { FieldError } from '@/components/ui/FieldError';
 import { IconButton } from '@/components/ui/IconButton';
 
+import { useAttachmentPickerFlows } from '../attachment-picker.flows';
+import { AttachmentPreview } from '../attachment-preview/AttachmentPreview';
 import { useComposerFlows } from '../composer.flows';
+import { ComposerField } from './ComposerField';
 
 export function Composer(): ReactNode {
   const { t } = useTranslation();
   const { text, excessLength, changeText, sendText } = useComposerFlows();
+  const { pickedFiles, openAttachMenu, takePhoto, clearPickedFiles } = useAttachmentPickerFlows();
   return (
     <View style={styles.composer}>
       {excessLength > 0 && (
@@ -21,13 +24,22 @@ export function Composer(): ReactNode {
         />
       )}
       <View style={styles.controls}>
-        <AppTextInput
-          aria-label={t('chat.messageLabel')}
-          multiline
-          placeholder={t('chat.messageLabel')}
+        <IconButton
+          icon="plus"
+          label={t('attachments.attach')}
+          variant="filled"
+          onPress={openAttachMenu}
+          style={styles.button}
+        />
+        <ComposerField
+          label={t('chat.messageLabel')}
           value={text}
           onChangeText={changeText}
-          style={styles.input}
+          accessory={
+            text === '' && (
+              <IconButton icon="camera-outline" label={t('attachments.camera')} onPress={takePhoto} />
+            )
+          }
         />
         <IconButton
           icon="arrow-up"
@@ -38,22 +50,15 @@ export function Composer(): ReactNode {
           style={styles.button}
         />
       </View>
+      {pickedFiles.length > 0 && (
+        <AttachmentPreview pickedFiles={pickedFiles} onClose={clearPickedFiles} />
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create({
   composer: { gap: 8, paddingHorizontal: 12, paddingVertical: 8 },
   controls: { alignItems: 'flex-end', flexDirection: 'row', gap: 8 },
-  input: {
-    backgroundColor: theme.colors.surface,
-    borderRadius: 24,
-    flex: 1,
-    maxHeight: 136,
-    minHeight: 48,
-    paddingBottom: 14,
-    paddingHorizontal: 16,
-    paddingTop: 14,
-  },
   button: { marginBottom: 2 },
-}));
+});

@@ -1,3 +1,4 @@
+import type { Message } from '@domain/message';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -9,19 +10,23 @@ import { useAction } from '@/screens/shared/useAction';
 
 import { useThread } from '../thread.context';
 
-export function RetryControl({ messageId }: { messageId: string }): ReactNode {
+export function RetryControl({ message }: { message: Message }): ReactNode {
   const { t } = useTranslation();
-  const retryAction = useAction(useThread().retryMessage);
+  const { retryMessage, discardMessage } = useThread();
+  const retryAction = useAction(() => retryMessage(message.id));
+  const discardAction = useAction(() => discardMessage(message));
   return (
     <View style={styles.row}>
       <AppText variant="caption" color="error">
         {t('chat.notSent')}
       </AppText>
+      {/* An unsent attachment keeps its file on the device. */}
+      {'attachment' in message.content && <Chip label={t('attachments.discard')} onPress={discardAction.run} />}
       <Chip
         icon="refresh"
         label={t('common.retry')}
         isDestructive
-        onPress={() => retryAction.run(messageId)}
+        onPress={retryAction.run}
       />
     </View>
   );
@@ -30,8 +35,9 @@ export function RetryControl({ messageId }: { messageId: string }): ReactNode {
 const styles = StyleSheet.create({
   row: {
     alignItems: 'center',
+    columnGap: 8,
     flexDirection: 'row',
-    gap: 8,
+    flexWrap: 'wrap',
     justifyContent: 'flex-end',
     paddingTop: 2,
   },

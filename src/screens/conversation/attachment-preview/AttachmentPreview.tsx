@@ -1,0 +1,104 @@
+import { MAX_MESSAGE_LENGTH } from '@domain/message-content';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { Screen } from '@/components/layout/Screen';
+import { FadeInView } from '@/components/overlays/FadeInView';
+import { ModalLayer } from '@/components/overlays/ModalLayer';
+import { AppText } from '@/components/ui/AppText';
+import { FieldError } from '@/components/ui/FieldError';
+import { IconButton } from '@/components/ui/IconButton';
+import { Spinner } from '@/components/ui/Spinner';
+import { MIN_TOUCH_SIZE } from '@/constants/layout';
+import type { PickedFile } from '@/platform/file-picker/file-picker';
+
+import { ComposerField } from '../components/ComposerField';
+import { useAttachmentPreviewFlows } from './attachment-preview.flows';
+import { PickedFileStrip } from './PickedFileStrip';
+import { PickedFileView } from './PickedFileView';
+
+interface AttachmentPreviewProps {
+  pickedFiles: PickedFile[];
+  onClose: () => void;
+}
+
+/** Covers the conversation with the picked files, each with its own caption. */
+export function AttachmentPreview({ pickedFiles, onClose }: AttachmentPreviewProps): ReactNode {
+  const { t } = useTranslation();
+  const flows = useAttachmentPreviewFlows(pickedFiles, onClose);
+  const { files, currentFile, excessLength, sendAction, requestClose } = flows;
+  const errorMessage =
+    excessLength > 0
+      ? t('chat.messageTooLong', { limit: MAX_MESSAGE_LENGTH, excessLength })
+      : sendAction.errorMessage;
+
+  if (currentFile === undefined) return null;
+  return (
+    <ModalLayer onRequestClose={requestClose}>
+      <FadeInView>
+        <Screen>
+          <View role="dialog" aria-modal aria-label={t('attachments.preview')} style={styles.dialog}>
+            <View style={styles.header}>
+              <IconButton icon="close" label={t('common.close')} onPress={requestClose} />
+              <AppText role="heading" variant="heading" numberOfLines={1} style={styles.title}>
+                {t('attachments.previewTitle', { count: files.length })}
+              </AppText>
+              {files.length > 1 && (
+                <IconButton
+                  icon="trash-can-outline"
+                  label={t('attachments.removeFile')}
+                  isDisabled={sendAction.isRunning}
+                  onPress={flows.removeCurrentFile}
+                />
+              )}
+            </View>
+            <PickedFileView key={currentFile.uri} file={currentFile} />
+            {files.length > 1 && (
+              <PickedFileStrip files={files} currentFile={currentFile} onSelect={flows.selectFile} />
+            )}
+            <View style={styles.composer}>
+              {errorMessage !== null && <FieldError message={errorMessage} />}
+              <View style={styles.controls}>
+                <ComposerField
+                  label={t('attachments.caption')}
+                  value={flows.caption}
+                  isReadOnly={sendAction.isRunning}
+                  onChangeText={flows.changeCaption}
+                />
+                <View style={styles.sendControl}>
+                  {sendAction.isRunning ? (
+                    <Spinner />
+                  ) : (
+                    <IconButton
+                      icon="arrow-up"
+                      label={t('chat.send')}
+                      variant="brand"
+                      isDisabled={excessLength > 0}
+                      onPress={sendAction.run}
+                    />
+                  )}
+                </View>
+              </View>
+            </View>
+          </View>
+        </Screen>
+      </FadeInView>
+    </ModalLayer>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: { flex: 1 },
+  header: { alignItems: 'center', flexDirection: 'row', gap: 2, minHeight: 60, paddingHorizontal: 6 },
+  title: { flex: 1 },
+  composer: { gap: 8, paddingHorizontal: 12, paddingVertical: 8 },
+  controls: { alignItems: 'flex-end', flexDirection: 'row', gap: 8 },
+  sendControl: {
+    height: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    marginBottom: 2,
+    width: MIN_TOUCH_SIZE,
+  },
+});

@@ -1,0 +1,36 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { EmptyView } from '@/components/feedback/EmptyView';
+import { Screen } from '@/components/layout/Screen';
+import { StackHeader } from '@/components/layout/StackHeader';
+import { useRequest } from '@/screens/shared/useRequest';
+import { useSession } from '@/state/session/session.context';
+
+import { MediaViewer } from './components/MediaViewer';
+
+export function MediaViewerScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { messageId } = useLocalSearchParams<{ messageId: string }>();
+  const request = useRequest(useSession().gallery.loadGallery, messageId);
+
+  if (request.status === 'loading') return <View style={styles.backdrop} />;
+  if (request.status === 'ready') return <MediaViewer gallery={request.value} />;
+  return (
+    <Screen>
+      <StackHeader />
+      <EmptyView
+        icon="image-off-outline"
+        title={t('attachments.unavailable')}
+        message={t('attachments.notFoundMessage')}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  backdrop: { backgroundColor: theme.colors.viewerBackground, flex: 1 },
+}));

@@ -1,0 +1,70 @@
+import { useVideoPlayer } from 'expo-video';
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { navigateBack } from '@/components/layout/navigate-back';
+import { MediaPager } from '@/components/media/MediaPager';
+import { PhotoPage } from '@/components/media/PhotoPage';
+import { AppText } from '@/components/ui/AppText';
+import { useAttachmentFile } from '@/screens/shared/useAttachmentFile';
+import type { Gallery, GalleryMessage } from '@/state/media/gallery.store';
+
+import { DownloadOverlay } from './DownloadOverlay';
+import { VideoControls } from './VideoControls';
+import { VideoPage } from './VideoPage';
+import { ViewerHeader } from './ViewerHeader';
+
+const TIME_UPDATE_INTERVAL_SECONDS = 0.25;
+
+export function MediaViewer({ gallery }: { gallery: Gallery }): ReactNode {
+  const { t } = useTranslation();
+  const { membership, messages, requestedMessage } = gallery;
+  const [message, setMessage] = useState(requestedMessage);
+  const { kind, body, attachment } = message.content;
+  const file = useAttachmentFile(attachment);
+  const videoUri = kind === 'video' && file.state.status === 'local' ? file.state.uri : null;
+  // Only the current page has a player, so a swipe stops playback and releases the decoder.
+  const player = useVideoPlayer(videoUri, (newPlayer) => {
+    newPlayer.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SECONDS;
+  });
+
+  function renderPage({ id, content }: GalleryMessage): ReactElement {
+    if (content.kind === 'image') {
+      return <PhotoPage objectPath={content.attachment.objectPath} label={t('media.photo')} />;
+    }
+    const isPlayable = id === message.id && videoUri !== null;
+    return <VideoPage attachment={content.attachment} player={isPlayable ? player : null} />;
+  }
+
+  const footer = (body !== '' || videoUri !== null) && (
+    <>
+      {body !== '' && (
+        <ScrollView style={styles.caption} contentContainerStyle={styles.captionContent}>
+          <AppText color="onImage">{body}</AppText>
+        </ScrollView>
+      )}
+      {videoUri !== null && <VideoControls key={videoUri} player={player} />}
+    </>
+  );
+
+  return (
+    <MediaPager
+      items={messages}
+      initialIndex={messages.indexOf(requestedMessage)}
+      getKey={({ id }) => id}
+      renderPage={renderPage}
+      onIndexChange={(index) => setMessage(messages[index] ?? requestedMessage)}
+      onClose={navigateBack}
+      header={<ViewerHeader membership={membership} message={message} state={file.state} />}
+      overlay={<DownloadOverlay key={message.id} file={file} sizeBytes={attachment.sizeBytes} />}
+      footer={footer}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { maxHeight: 132 },
+  captionContent: { paddingHorizontal: 14, paddingVertical: 10 },
+});
