@@ -25,6 +25,9 @@ export function toDisplayFileName(fileName: string): string {
 
 /** Returns one path segment, without separators, URL syntax or a leading dot. */
 export function toStoredFileName(fileName: string): string {
-  const segment = fileName.replace(/[^\p{L}\p{M}\p{N} ().-]/gu, '_').replace(/^\.+/, '_');
-  return truncateFileName(segment.trim(), MAX_STORED_NAME_LENGTH);
+  const segment = fileName
+    .trim()
+    .replace(/[^\p{L}\p{M}\p{N} ().-]/gu, '_')
+    .replace(/^\.+/, '_');
+  return truncateFileName(segment, MAX_STORED_NAME_LENGTH);
 }

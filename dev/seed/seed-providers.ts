@@ -2,11 +2,14 @@ import { getCalendarDate } from '@domain/promotion';
 import type { Offering } from '@domain/provider';
 import { DAY_MS } from '@domain/time';
 
+import type { Caller } from '../../functions/src/shared/callable';
 import type { BackendContext } from '../../functions/src/shared/context';
+import { renderCover } from './cover-art/render-cover';
 import jakartaProviders from './data/jakarta-providers.json';
 import petalingJayaProviders from './data/petaling-jaya-providers.json';
 import { createPublishedProvider, createUser, type ProviderSeed, type UserSeed } from './factories';
 import { AREAS } from './locations';
+import { createVerifiedUpload } from './media-factories';
 import { PEOPLE } from './people';
 import type { ProviderRecord } from './provider-record';
 
@@ -27,14 +30,29 @@ export async function seedProviders(context: BackendContext): Promise<void> {
         context,
         people[record.owner] ?? { displayName: record.owner, phone },
       );
-      await createPublishedProvider(
-        context,
-        owner,
-        toProviderSeed(record, index, timeZone),
-        timeZone,
-      );
+      // The providers in the sample chats have a gallery, and the others only a cover.
+      const sceneIndexes = record.owner in people ? [index, index + 1, index + 2] : [index];
+      const photoPaths = await uploadPhotos(context, owner, record.categoryId, sceneIndexes);
+      const seed = { ...toProviderSeed(record, index, timeZone), photoPaths };
+      await createPublishedProvider(context, owner, seed, timeZone);
     }
   }
+}
+
+function uploadPhotos(
+  context: BackendContext,
+  owner: Caller,
+  categoryId: string,
+  sceneIndexes: number[],
+): Promise<string[]> {
+  return Promise.all(
+    sceneIndexes.map((sceneIndex) =>
+      createVerifiedUpload(context, owner, {
+        purpose: 'provider-photo',
+        ...renderCover(categoryId, sceneIndex),
+      }),
+    ),
+  );
 }
 
 function toProviderSeed(record: ProviderRecord, index: number, timeZone: string): ProviderSeed {

@@ -4,7 +4,12 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Touchable } from '../ui/Touchable';
-import { MEDIA_BADGE_COLORS, MEDIA_BADGE_SIZE, MediaBadge, type MediaBadgeVariant } from './MediaBadge';
+import {
+  MEDIA_BADGE_COLORS,
+  MEDIA_BADGE_SIZE,
+  MediaBadge,
+  type MediaBadgeVariant,
+} from './MediaBadge';
 import { ProgressRing } from './ProgressRing';
 
 export interface Transfer {

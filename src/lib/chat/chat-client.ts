@@ -58,7 +58,11 @@ export function startChatClient(scope: SessionScope, mediaClient: MediaClient): 
     conversations,
     messages,
     history,
-    outbox: startOutbox(scope, { repository: createOutboxRepository(chatDatabase), mediaClient, ensureConversation }),
+    outbox: startOutbox(scope, {
+      repository: createOutboxRepository(chatDatabase),
+      mediaClient,
+      ensureConversation,
+    }),
     ensureConversation,
     initialSync,
     subscribe: chatDatabase.subscribe,

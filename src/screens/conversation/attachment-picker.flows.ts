@@ -47,7 +47,8 @@ export function useAttachmentPickerFlows(): AttachmentPickerFlows {
   }
 
   const pickAction = useAction(async (presetSource: AttachmentSource | null) => {
-    const source = presetSource ?? (await dialogs.choose({ title: t('attachments.attach'), choices }));
+    const source =
+      presetSource ?? (await dialogs.choose({ title: t('attachments.attach'), choices }));
     if (source !== null) setPickedFiles(await pickFiles(source));
   });
 

@@ -31,5 +31,9 @@ export function useAttachmentFile({ objectPath, fileName, sizeBytes }: Attachmen
     return { direction: 'download', transferredBytes: state.transferredBytes, sizeBytes, onCancel };
   }
 
-  return { state, transfer: getTransfer(), loadFile: () => downloads.loadFile(reference, fileName) };
+  return {
+    state,
+    transfer: getTransfer(),
+    loadFile: () => downloads.loadFile(reference, fileName),
+  };
 }

@@ -152,8 +152,8 @@ export function createThreadStore(
       if (isOnline && state$.olderPageStatus.peek() === 'error') tasks.run(loadOlderPage);
     });
     const unsubscribeFromUploads = outbox.subscribeToUploadProgress((messageId, uploadedBytes) => {
- uploadedBytes$.set(messageId, uploadedBytes);
- });
+      uploadedBytes$.set(messageId, uploadedBytes);
+    });
     tasks.run(loadInitialWindow);
     return () => {
       unsubscribeFromChanges();
@@ -181,8 +181,10 @@ export function createThreadStore(
     start,
     loadOlderPage,
     markRead: () => tasks.run(() => conversations.markRead(conversationId)),
-    sendMessage: (content) => outbox.enqueueMessage(conversationId, content).then(recordSentMessage),
-    sendAttachment: (file, caption) => outbox.enqueueAttachment(conversationId, file, caption).then(recordSentMessage),
+    sendMessage: (content) =>
+      outbox.enqueueMessage(conversationId, content).then(recordSentMessage),
+    sendAttachment: (file, caption) =>
+      outbox.enqueueAttachment(conversationId, file, caption).then(recordSentMessage),
     getUploadedBytes: (messageId) => uploadedBytes$.get(messageId).get() ?? 0,
     retryMessage: (id) => outbox.retryMessage({ id, conversationId }),
     discardMessage: outbox.discardMessage,

@@ -39,7 +39,12 @@ export function AttachmentPreview({ pickedFiles, onClose }: AttachmentPreviewPro
     <ModalLayer onRequestClose={requestClose}>
       <FadeInView>
         <Screen>
-          <View role="dialog" aria-modal aria-label={t('attachments.preview')} style={styles.dialog}>
+          <View
+            role="dialog"
+            aria-modal
+            aria-label={t('attachments.preview')}
+            style={styles.dialog}
+          >
             <View style={styles.header}>
               <IconButton icon="close" label={t('common.close')} onPress={requestClose} />
               <AppText role="heading" variant="heading" numberOfLines={1} style={styles.title}>
@@ -56,7 +61,11 @@ export function AttachmentPreview({ pickedFiles, onClose }: AttachmentPreviewPro
             </View>
             <PickedFileView key={currentFile.uri} file={currentFile} />
             {files.length > 1 && (
-              <PickedFileStrip files={files} currentFile={currentFile} onSelect={flows.selectFile} />
+              <PickedFileStrip
+                files={files}
+                currentFile={currentFile}
+                onSelect={flows.selectFile}
+              />
             )}
             <View style={styles.composer}>
               {errorMessage !== null && <FieldError message={errorMessage} />}
@@ -91,7 +100,13 @@ export function AttachmentPreview({ pickedFiles, onClose }: AttachmentPreviewPro
 
 const styles = StyleSheet.create({
   dialog: { flex: 1 },
-  header: { alignItems: 'center', flexDirection: 'row', gap: 2, minHeight: 60, paddingHorizontal: 6 },
+  header: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: 2,
+    minHeight: 60,
+    paddingHorizontal: 6,
+  },
   title: { flex: 1 },
   composer: { gap: 8, paddingHorizontal: 12, paddingVertical: 8 },
   controls: { alignItems: 'flex-end', flexDirection: 'row', gap: 8 },

@@ -37,7 +37,11 @@ export function Composer(): ReactNode {
           onChangeText={changeText}
           accessory={
             text === '' && (
-              <IconButton icon="camera-outline" label={t('attachments.camera')} onPress={takePhoto} />
+              <IconButton
+                icon="camera-outline"
+                label={t('attachments.camera')}
+                onPress={takePhoto}
+              />
             )
           }
         />

@@ -21,13 +21,10 @@ export function RetryControl({ message }: { message: Message }): ReactNode {
         {t('chat.notSent')}
       </AppText>
       {/* An unsent attachment keeps its file on the device. */}
-      {'attachment' in message.content && <Chip label={t('attachments.discard')} onPress={discardAction.run} />}
-      <Chip
-        icon="refresh"
-        label={t('common.retry')}
-        isDestructive
-        onPress={retryAction.run}
-      />
+      {'attachment' in message.content && (
+        <Chip label={t('attachments.discard')} onPress={discardAction.run} />
+      )}
+      <Chip icon="refresh" label={t('common.retry')} isDestructive onPress={retryAction.run} />
     </View>
   );
 }

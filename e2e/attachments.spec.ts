@@ -1,0 +1,110 @@
+import { readFile } from 'node:fs/promises';
+
+import { MEGABYTE } from '@domain/media';
+import { decode } from 'jpeg-js';
+
+import { createConversation, createUser } from '../dev/seed/factories';
+import {
+  attachFiles,
+  createPaddedCopy,
+  PDF_PATH,
+  PHOTO_PATH,
+  sendPreview,
+  VIDEO_PATH,
+} from './support/attachments';
+import { getBubble, getStatusIcon, openChat } from './support/chat';
+import { expect, test } from './support/fixtures';
+
+const OBJECT_URL_PATTERN = /\/objects\/message\//;
+
+async function openSenderThread(backend, signInAs) {
+  const sender = await signInAs('Aisyah');
+  const peer = await createUser(backend, { displayName: 'Hafiz' });
+  const messages = [{ sender: peer, body: 'Hello', createdAtMs: Date.now() }];
+  await createConversation(backend, { user: sender.user, peer, messages });
+  await openChat(sender, 'Hafiz');
+
+  const uploads = backend.firestore
+    .collection('attachments')
+    .where('ownerId', '==', sender.user.userId);
+  const listUploadStatuses = async () =>
+    (await uploads.get()).docs.map((upload) => upload.get('status'));
+  return { sender, peer, listUploadStatuses };
+}
+
+/** In the preview, a download stands in for the system viewer and the share sheet. */
+async function readOpenedFile({ page }, button) {
+  const [download] = await Promise.all([page.waitForEvent('download'), button.click()]);
+  return readFile(await download.path());
+}
+
+test('a 150 MB video shows a size error and uploads nothing', async ({ backend, signInAs }) => {
+  const { sender, listUploadStatuses } = await openSenderThread(backend, signInAs);
+
+  await attachFiles(sender, 'photosAndVideos', await createPaddedCopy(VIDEO_PATH, 150 * MEGABYTE));
+
+  await expect(sender.page.getByRole('alertdialog')).toContainText('150 MB. The limit is 100 MB.');
+  await sender.getButton('OK').click();
+  await expect(sender.page.getByRole('article')).toHaveCount(1);
+  expect(await listUploadStatuses()).toEqual([]);
+});
+
+test('the other user opens a photo, a video and a PDF', async ({ backend, signInAs }) => {
+  const { sender, peer } = await openSenderThread(backend, signInAs);
+  const pdf = {
+    name: '报价 (1).PDF',
+    mimeType: 'application/pdf',
+    buffer: await readFile(PDF_PATH),
+  };
+  await attachFiles(sender, 'photosAndVideos', [PHOTO_PATH, VIDEO_PATH]);
+  await sendPreview(sender, 'Our shop');
+  await attachFiles(sender, 'document', pdf);
+  await sendPreview(sender);
+  const recipient = await signInAs(peer);
+  const { page } = recipient;
+  const pdfButton = getBubble(recipient, pdf.name).getByRole('button');
+  await openChat(recipient, 'Aisyah');
+
+  await test.step('the PDF arrives unchanged', async () => {
+    await expect(pdfButton).toBeVisible({ timeout: 60_000 });
+    expect(await readOpenedFile(recipient, pdfButton)).toEqual(pdf.buffer);
+  });
+
+  await test.step('the photo is upright, 1600 pixels high and without EXIF data', async () => {
+    await recipient.getButton('Open photo').click();
+    const photo = decode(await readOpenedFile(recipient, recipient.getButton('Share')));
+    expect([photo.width, photo.height, photo.exifBuffer]).toEqual([1000, 1600, undefined]);
+  });
+
+  await test.step('a swipe reaches the video, which downloads and plays', async () => {
+    await page.mouse.move(360, 400);
+    await page.mouse.down();
+    await page.mouse.move(20, 400, { steps: 8 });
+    await page.mouse.up();
+    await recipient.getButton(/^Download/).click();
+    await expect
+      .poll(() => page.locator('video').evaluate((video) => video.played.length))
+      .toBeGreaterThan(0);
+  });
+
+  await test.step('the PDF opens offline after a restart', async () => {
+    await recipient.getButton('Close').click();
+    await recipient.setOnline(false);
+    await page.reload();
+    expect(await readOpenedFile(recipient, pdfButton)).toEqual(pdf.buffer);
+  });
+});
+
+test('an upload that a restart interrupts completes once', async ({ backend, signInAs }) => {
+  const { sender, listUploadStatuses } = await openSenderThread(backend, signInAs);
+  // A route that never responds keeps the first transfer in progress.
+  await sender.page.route(OBJECT_URL_PATTERN, () => {}, { times: 1 });
+  await attachFiles(sender, 'document', PDF_PATH);
+  await Promise.all([sender.page.waitForRequest(OBJECT_URL_PATTERN), sendPreview(sender)]);
+  await expect(getStatusIcon(sender, 'quote.pdf', 'sending')).toBeVisible();
+
+  await sender.page.reload();
+
+  await expect(getStatusIcon(sender, 'quote.pdf', 'sent')).toHaveCount(1);
+  expect(await listUploadStatuses()).toEqual(['verified']);
+});

@@ -1,0 +1,79 @@
+import { ImageManipulator } from 'expo-image-manipulator';
+import { createVideoPlayer } from 'expo-video';
+
+import { imageEncoder } from './image-encoder.adapter';
+
+jest.mock('expo-video', () => ({ createVideoPlayer: jest.fn() }));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
+
+const OPTIONS = { maxEdge: 1600, quality: 0.8 };
+
+function mockDecodedImage(width: number, height: number) {
+  const saveAsync = jest.fn().mockResolvedValue({ uri: 'file:///cache/out.jpg', width, height });
+  const image = { width, height, saveAsync, release: jest.fn() };
+  const context = { renderAsync: async () => image, resize: jest.fn(), release: jest.fn() };
+  jest.mocked(ImageManipulator.manipulate).mockReturnValue(context);
+  return { context, image };
+}
+
+/** Like the iOS player, this one has no frames until its source has loaded. */
+function mockVideoPlayer(frames: object[]) {
+  let isLoaded = false;
+  const player = {
+    replaceAsync: () => Promise.resolve().then(() => void (isLoaded = true)),
+    generateThumbnailsAsync: async () => (isLoaded ? frames : []),
+    release: jest.fn(),
+  };
+  jest.mocked(createVideoPlayer).mockReturnValue(player);
+  return player;
+}
+
+test.each([
+  [4000, 3000, [[{ width: 1600 }]]],
+  [3000, 4000, [[{ height: 1600 }]]],
+  [1600, 900, []],
+])('resizes a %i × %i image with %j', async (width, height, expectedCalls) => {
+  const { context } = mockDecodedImage(width, height);
+
+  await imageEncoder.encodeImage('file:///a.heic', OPTIONS);
+
+  expect(context.resize.mock.calls).toEqual(expectedCalls);
+});
+
+test('re-encodes an image that needs no resizing', async () => {
+  const { image } = mockDecodedImage(800, 600);
+
+  await imageEncoder.encodeImage('file:///a.jpg', OPTIONS);
+
+  expect(image.saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.8 });
+});
+
+test('releases the decoded image when saving fails', async () => {
+  const { image } = mockDecodedImage(800, 600);
+  image.saveAsync.mockRejectedValue(new Error('The disk is full'));
+
+  await expect(imageEncoder.encodeImage('file:///a.jpg', OPTIONS)).rejects.toThrow('disk is full');
+
+  expect(image.release).toHaveBeenCalled();
+});
+
+test('encodes the first frame of a video', async () => {
+  const frame = { requestedTime: 0 };
+  mockVideoPlayer([frame]);
+  mockDecodedImage(480, 270);
+
+  await imageEncoder.encodeVideoFrame('file:///a.mp4', OPTIONS);
+
+  expect(ImageManipulator.manipulate).toHaveBeenLastCalledWith(frame);
+});
+
+test('releases the player of a video without frames', async () => {
+  const player = mockVideoPlayer([]);
+
+  await expect(imageEncoder.encodeVideoFrame('file:///a.mp4', OPTIONS)).rejects.toThrow('no frame');
+
+  expect(player.release).toHaveBeenCalled();
+});

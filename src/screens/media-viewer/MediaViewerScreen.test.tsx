@@ -1,0 +1,87 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createAttachmentFixture } from '@tests/support/attachment-fixture';
+import { advanceTime, renderApp } from '@tests/support/render-app';
+import { waitUntil } from '@tests/support/wait-until';
+import { VideoView } from 'expo-video';
+
+/** Waits until the message has synced, and opens it. */
+async function renderViewer(client, { messageId }) {
+  await waitUntil(() => client.session.gallery.loadGallery(messageId));
+  await renderApp(client, `/media/${messageId}`);
+  await advanceTime(100);
+}
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await advanceTime(100);
+}
+
+test('opens at the requested item and leaves out documents', async () => {
+  const { client, receiveAttachment } = await createAttachmentFixture();
+  const attachments = ['video', 'document', 'image', 'image'].map((kind) =>
+    receiveAttachment(kind),
+  );
+
+  await renderViewer(client, attachments[2]);
+
+  expect(screen.getByText('2 of 3')).toBeOnTheScreen();
+});
+
+test('shares the downloaded photo', async () => {
+  const { client, fileViewer, receiveAttachment } = await createAttachmentFixture();
+  await renderViewer(client, receiveAttachment('image'));
+
+  await pressButton('Share');
+
+  expect(fileViewer.sharedFiles).toMatchObject([
+    { uri: expect.stringMatching(/original\/photo\.jpg$/) },
+  ]);
+});
+
+test('says that a removed photo is no longer available', async () => {
+  const { client, server, receiveAttachment } = await createAttachmentFixture();
+  const photo = receiveAttachment('image');
+  server.media.verifiedPaths.clear();
+
+  await renderViewer(client, photo);
+
+  expect(screen.getByText('No longer available')).toBeOnTheScreen();
+});
+
+test('explains a link to an unknown message', async () => {
+  const { client } = await createAttachmentFixture();
+
+  await renderApp(client, '/media/unknown');
+
+  expect(screen.getByText('This photo or video isn’t in your chats.')).toBeOnTheScreen();
+});
+
+describe('a downloaded video', () => {
+  const getPlayer = () => screen.UNSAFE_getByType(VideoView).props.player;
+
+  beforeEach(async () => {
+    const { client, receiveAttachment } = await createAttachmentFixture();
+    await renderViewer(client, receiveAttachment('video'));
+    await pressButton('Download · 2 KB');
+  });
+
+  test('pauses', async () => {
+    await pressButton('Pause');
+
+    expect(getPlayer().playing).toBe(false);
+  });
+
+  test('seeks to the position of the slider', () => {
+    getPlayer().currentTime = 3;
+
+    fireEvent(screen.getByLabelText('Playback position'), 'slidingComplete', 12);
+
+    expect(getPlayer().currentTime).toBe(12);
+  });
+
+  test('explains a playback error', () => {
+    act(() => getPlayer().emit('statusChange', { status: 'error' }));
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/can’t play the video/);
+  });
+});

@@ -1,0 +1,46 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createFakeClient } from '@tests/support/fake-client';
+import { createFakeServer } from '@tests/support/fake-server';
+import { advanceTime, renderApp } from '@tests/support/render-app';
+
+async function renderProfileSetup() {
+  const server = createFakeServer();
+  const user = server.createUser(null);
+  const client = await createFakeClient(server, user);
+  client.device.filePicker.selectFiles({ kind: 'image' });
+  await renderApp(client, '/profile-setup');
+  return { server, client, getPhotoPath: () => server.accounts.getDocument(user.userId).photoPath };
+}
+
+async function pressButtons(...names: string[]) {
+  for (const name of names) {
+    fireEvent.press(screen.getByRole('button', { name }));
+    await advanceTime();
+  }
+}
+
+test('saves the path of the uploaded photo', async () => {
+  const { server, getPhotoPath } = await renderProfileSetup();
+
+  await pressButtons('Add photo', 'Choose from gallery');
+
+  expect([...server.media.verifiedPaths]).toEqual([getPhotoPath()]);
+});
+
+test('removes the photo', async () => {
+  const { getPhotoPath } = await renderProfileSetup();
+  await pressButtons('Add photo', 'Take a photo');
+
+  await pressButtons('Change photo', 'Remove photo');
+
+  expect(getPhotoPath()).toBeNull();
+});
+
+test('reports an unreachable store', async () => {
+  const { client } = await renderProfileSetup();
+  client.device.fileStorage.transferMode = 'fail';
+
+  await pressButtons('Add photo', 'Choose from gallery');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/Can’t reach Dekat/);
+});
