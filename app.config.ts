@@ -39,7 +39,6 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: BRAND_COLOR,
     },
-    // WRITE_EXTERNAL_STORAGE stays: below Android 10, expo-image-picker's camera requires it.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
@@ -49,6 +48,7 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     './plugins/with-call-service',
+    './plugins/with-camera-storage-permission',
     [
       '@config-plugins/react-native-webrtc',
       { microphonePermission: 'Dekat uses the microphone for voice calls and videos.' },

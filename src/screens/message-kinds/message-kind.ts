@@ -1,6 +1,6 @@
 import type { Message } from '@domain/message';
 import type { TFunction } from 'i18next';
-import type { ComponentType, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import type { IconName } from '@/components/ui/Icon';
 import type { ColorName } from '@/constants/colors';
@@ -25,6 +25,6 @@ export interface MessageKind<Content> {
   /** True for an entry that the server writes, for which delivery ticks have no meaning. */
   isStatusHidden?: boolean;
   /** The inside of the bubble, including its padding. */
-  Body: ComponentType<MessageBodyProps<Content>>;
+  Body: (props: MessageBodyProps<Content>) => ReactNode;
   summarizeContent: (content: Content, context: { t: TFunction; isOwn: boolean }) => MessageSummary;
 }
