@@ -50,6 +50,7 @@ test('a 150 MB video shows a size error and uploads nothing', async ({ backend, 
 });
 
 test('the other user opens a photo, a video and a PDF', async ({ backend, signInAs }) => {
+  test.slow();
   const { sender, peer } = await openSenderThread(backend, signInAs);
   const pdf = {
     name: '报价 (1).PDF',

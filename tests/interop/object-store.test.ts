@@ -74,7 +74,7 @@ describe.each([
   test.each([
     ['a larger body', randomBytes(CONTENT.length + 1), METADATA.mime],
     ['a smaller body', randomBytes(CONTENT.length - 1), METADATA.mime],
-    ['another type', CONTENT, 'text/html'],
+    ['a different type', CONTENT, 'text/html'],
   ])('refuses an upload with %s than declared', async (_description, body, mime) => {
     const response = await putContent(await createUploadUrl(), body, mime);
 

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
@@ -22,6 +23,10 @@ export function PhotoPager({
   onClose,
 }: PhotoPagerProps): ReactNode {
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
+
+  // A modal layer would also cover a screen that opens later, such as an incoming call.
+  if (!isFocused) return null;
   return (
     <ModalLayer onRequestClose={onClose}>
       <MediaPager

@@ -29,6 +29,7 @@ export const attachments = defineTranslations({
     share: 'Share',
     play: 'Play',
     pause: 'Pause',
+    playbackDuringCall: 'Videos can’t play during a call.',
     playbackPosition: 'Playback position',
     playbackFailed: 'This phone can’t play the video. Share it to open it in another app.',
   },
@@ -59,6 +60,7 @@ export const attachments = defineTranslations({
     share: 'Kongsi',
     play: 'Main',
     pause: 'Jeda',
+    playbackDuringCall: 'Video tidak dapat dimainkan semasa panggilan.',
     playbackPosition: 'Kedudukan main balik',
     playbackFailed:
       'Telefon ini tidak dapat memainkan video ini. Kongsi untuk membukanya dalam aplikasi lain.',
@@ -90,6 +92,7 @@ export const attachments = defineTranslations({
     share: '分享',
     play: '播放',
     pause: '暂停',
+    playbackDuringCall: '通话期间无法播放视频。',
     playbackPosition: '播放进度',
     playbackFailed: '此手机无法播放该视频，可分享到其他应用打开。',
   },
@@ -120,6 +123,7 @@ export const attachments = defineTranslations({
     share: 'Bagikan',
     play: 'Putar',
     pause: 'Jeda',
+    playbackDuringCall: 'Video tidak dapat diputar selama panggilan.',
     playbackPosition: 'Posisi pemutaran',
     playbackFailed:
       'Ponsel ini tidak dapat memutar video. Bagikan untuk membukanya di aplikasi lain.',

@@ -51,7 +51,6 @@ export const fileStorage: FileStorage = {
     const { status } = await new File(uri).upload(url, {
       httpMethod: 'PUT',
       headers: { 'Content-Type': mime },
-      mimeType: mime,
       signal,
       onProgress: ({ bytesSent }) => onProgress(bytesSent),
     });

@@ -19,11 +19,11 @@ function mockDecodedImage(width: number, height: number) {
   return { context, image };
 }
 
-/** Like the iOS player, this one has no frames until its source has loaded. */
+/** Like the iOS player, this one attaches its source some time after replaceAsync resolves. */
 function mockVideoPlayer(frames: object[]) {
   let isLoaded = false;
   const player = {
-    replaceAsync: () => Promise.resolve().then(() => void (isLoaded = true)),
+    replaceAsync: async () => void setTimeout(() => (isLoaded = true)),
     generateThumbnailsAsync: async () => (isLoaded ? frames : []),
     release: jest.fn(),
   };

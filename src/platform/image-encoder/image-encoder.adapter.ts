@@ -1,7 +1,10 @@
+import { retry } from 'es-toolkit/function';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { createVideoPlayer, type VideoThumbnail } from 'expo-video';
+import { createVideoPlayer, type VideoPlayer, type VideoThumbnail } from 'expo-video';
 
 import type { EncodedImage, EncodeOptions, ImageEncoder } from './image-encoder';
+
+const FRAME_RETRY_OPTIONS = { retries: 5, delay: 100 };
 
 /** Decoding applies the EXIF orientation, and saving writes only the pixels. */
 async function encodeImage(
@@ -30,19 +33,24 @@ async function encodeImage(
   }
 }
 
+async function readFirstFrame(player: VideoPlayer, maxEdge: number): Promise<VideoThumbnail> {
+  const [frame] = await player.generateThumbnailsAsync([0], {
+    maxWidth: maxEdge,
+    maxHeight: maxEdge,
+  });
+  if (frame === undefined) throw new Error('The video has no frame at time 0');
+  return frame;
+}
+
 export const imageEncoder: ImageEncoder = {
   encodeImage,
 
   async encodeVideoFrame(videoUri, options) {
     const player = createVideoPlayer(null);
     try {
-      // On iOS, a player returns no thumbnails until it has loaded its source.
       await player.replaceAsync(videoUri);
-      const [frame] = await player.generateThumbnailsAsync([0], {
-        maxWidth: options.maxEdge,
-        maxHeight: options.maxEdge,
-      });
-      if (frame === undefined) throw new Error('The video has no frame at time 0');
+      // On iOS, replaceAsync can resolve before the main thread has attached the source.
+      const frame = await retry(() => readFirstFrame(player, options.maxEdge), FRAME_RETRY_OPTIONS);
       return await encodeImage(frame, options);
     } finally {
       player.release();

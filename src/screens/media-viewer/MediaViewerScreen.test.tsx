@@ -56,6 +56,16 @@ test('explains a link to an unknown message', async () => {
   expect(screen.getByText('This photo or video isn’t in your chats.')).toBeOnTheScreen();
 });
 
+test('mounts no video during a call', async () => {
+  const { client, receiveAttachment } = await createAttachmentFixture();
+  jest.spyOn(client.session.calls, 'hasLiveCall').mockReturnValue(true);
+  await renderViewer(client, receiveAttachment('video'));
+
+  await pressButton('Download · 2 KB');
+
+  expect(screen.UNSAFE_queryByType(VideoView)).toBeNull();
+});
+
 describe('a downloaded video', () => {
   const getPlayer = () => screen.UNSAFE_getByType(VideoView).props.player;
 

@@ -1,4 +1,5 @@
 import { MAX_MESSAGE_LENGTH } from '@domain/message-content';
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -27,6 +28,7 @@ interface AttachmentPreviewProps {
 /** Covers the conversation with the picked files, each with its own caption. */
 export function AttachmentPreview({ pickedFiles, onClose }: AttachmentPreviewProps): ReactNode {
   const { t } = useTranslation();
+  const isFocused = useIsFocused();
   const flows = useAttachmentPreviewFlows(pickedFiles, onClose);
   const { files, currentFile, excessLength, sendAction, requestClose } = flows;
   const errorMessage =
@@ -34,7 +36,8 @@ export function AttachmentPreview({ pickedFiles, onClose }: AttachmentPreviewPro
       ? t('chat.messageTooLong', { limit: MAX_MESSAGE_LENGTH, excessLength })
       : sendAction.errorMessage;
 
-  if (currentFile === undefined) return null;
+  // A modal layer would also cover a screen that opens later, such as an incoming call.
+  if (currentFile === undefined || !isFocused) return null;
   return (
     <ModalLayer onRequestClose={requestClose}>
       <FadeInView>

@@ -13,12 +13,23 @@ import { Icon } from '@/components/ui/Icon';
 import { createBrandCorners, RADII, SCREEN_MARGIN } from '@/constants/layout';
 import { formatFileSize } from '@/i18n/format-file-size';
 import type { PickedFile } from '@/platform/file-picker/file-picker';
+import { useCanPlayVideo } from '@/screens/shared/useCanPlayVideo';
 
 const MEDIA_STYLE = { height: '100%', width: '100%' } as const;
 const EMBLEM_SIZE = 104;
 
 function PickedVideo({ uri }: { uri: string }): ReactNode {
-  const player = useVideoPlayer(uri);
+  const { t } = useTranslation();
+  const canPlayVideo = useCanPlayVideo();
+  const player = useVideoPlayer(canPlayVideo ? uri : null);
+
+  if (!canPlayVideo) {
+    return (
+      <AppText color="foregroundMuted" isCentered>
+        {t('attachments.playbackDuringCall')}
+      </AppText>
+    );
+  }
   return (
     <VideoView
       player={player}

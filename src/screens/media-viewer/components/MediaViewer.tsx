@@ -9,6 +9,7 @@ import { MediaPager } from '@/components/media/MediaPager';
 import { PhotoPage } from '@/components/media/PhotoPage';
 import { AppText } from '@/components/ui/AppText';
 import { useAttachmentFile } from '@/screens/shared/useAttachmentFile';
+import { useCanPlayVideo } from '@/screens/shared/useCanPlayVideo';
 import type { Gallery, GalleryMessage } from '@/state/media/gallery.store';
 
 import { DownloadOverlay } from './DownloadOverlay';
@@ -24,7 +25,9 @@ export function MediaViewer({ gallery }: { gallery: Gallery }): ReactNode {
   const [message, setMessage] = useState(requestedMessage);
   const { kind, body, attachment } = message.content;
   const file = useAttachmentFile(attachment);
-  const videoUri = kind === 'video' && file.state.status === 'local' ? file.state.uri : null;
+  const canPlayVideo = useCanPlayVideo();
+  const videoUri =
+    kind === 'video' && canPlayVideo && file.state.status === 'local' ? file.state.uri : null;
   // Only the current page has a player, so a swipe stops playback and releases the decoder.
   const player = useVideoPlayer(videoUri, (newPlayer) => {
     newPlayer.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SECONDS;
@@ -38,12 +41,17 @@ export function MediaViewer({ gallery }: { gallery: Gallery }): ReactNode {
     return <VideoPage attachment={content.attachment} player={isPlayable ? player : null} />;
   }
 
-  const footer = (body !== '' || videoUri !== null) && (
+  const footer = (body !== '' || kind === 'video') && (
     <>
       {body !== '' && (
-        <ScrollView style={styles.caption} contentContainerStyle={styles.captionContent}>
+        <ScrollView style={styles.caption} contentContainerStyle={styles.text}>
           <AppText color="onImage">{body}</AppText>
         </ScrollView>
+      )}
+      {kind === 'video' && !canPlayVideo && (
+        <AppText variant="secondary" color="onImage" isCentered style={styles.text}>
+          {t('attachments.playbackDuringCall')}
+        </AppText>
       )}
       {videoUri !== null && <VideoControls key={videoUri} player={player} />}
     </>
@@ -66,5 +74,5 @@ export function MediaViewer({ gallery }: { gallery: Gallery }): ReactNode {
 
 const styles = StyleSheet.create({
   caption: { maxHeight: 132 },
-  captionContent: { paddingHorizontal: 14, paddingVertical: 10 },
+  text: { paddingHorizontal: 14, paddingVertical: 10 },
 });
