@@ -2,6 +2,7 @@ import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'app.dekat.messenger';
 const BRAND_COLOR = '#00BB77';
+const MICROPHONE_PERMISSION = 'Dekat uses the microphone for calls and for the sound in videos.';
 
 const FONT_FACES = ['400Regular', '500Medium', '600SemiBold', '700Bold'].map((face) => ({
   path: `./node_modules/@expo-google-fonts/gantari/${face}/Gantari_${face}.ttf`,
@@ -49,10 +50,8 @@ const config: ExpoConfig = {
     'expo-router',
     './plugins/with-call-service',
     './plugins/with-camera-storage-permission',
-    [
-      '@config-plugins/react-native-webrtc',
-      { microphonePermission: 'Dekat uses the microphone for voice calls and videos.' },
-    ],
+    ['@config-plugins/react-native-webrtc', { microphonePermission: MICROPHONE_PERMISSION }],
+    ['expo-asset', { assets: ['./assets/sounds'] }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-sqlite', { useSQLCipher: true }],
     [
@@ -79,7 +78,7 @@ const config: ExpoConfig = {
       {
         photosPermission: 'Dekat uses the photos and videos that you choose to send or show.',
         cameraPermission: 'Dekat uses the camera to take the photos and videos that you send.',
-        microphonePermission: 'Dekat uses the microphone for calls and for the sound in videos.',
+        microphonePermission: MICROPHONE_PERMISSION,
       },
     ],
     [

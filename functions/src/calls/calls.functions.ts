@@ -22,6 +22,7 @@ export function createCallFunctions(context: BackendContext): FunctionGroup {
       name: 'startCall',
       handler: startCall,
       rateLimit: { limit: 60, windowMs: HOUR_MS },
+      secretScopes: ['push'],
     }),
     ...defineCallable(context, { name: 'answerCall', handler: answerCall }),
     ...defineCallable(context, { name: 'endCall', handler: endCall }),

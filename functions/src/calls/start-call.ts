@@ -3,6 +3,7 @@ import type { CallableOutput, ParsedCallableInput } from '@domain/callables';
 import type { Caller } from '../shared/callable';
 import type { BackendContext } from '../shared/context';
 import { createCall } from './create-call';
+import { notifyCallee } from './notify-callee';
 import { scheduleRingTimeout } from './ring-timeout';
 
 export async function startCall(
@@ -10,7 +11,7 @@ export async function startCall(
   input: ParsedCallableInput<'startCall'>,
   caller: Caller,
 ): Promise<CallableOutput<'startCall'>> {
-  const { call } = await createCall(context, input, caller);
-  await scheduleRingTimeout(context, call);
+  const { call, isNew } = await createCall(context, input, caller);
+  await Promise.all([scheduleRingTimeout(context, call), isNew && notifyCallee(context, call)]);
   return { callId: call.id };
 }

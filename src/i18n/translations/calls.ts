@@ -71,7 +71,7 @@ export const calls = defineTranslations({
     microphoneMessage:
       'Dekat memerlukan mikrofon supaya orang lain dapat mendengar anda. Hidupkannya dalam Tetapan, kemudian cuba lagi.',
     voiceCall: 'Panggilan suara',
-    missedCall: 'Panggilan terlepas',
+    missedCall: 'Panggilan tidak dijawab',
     tapToCallBack: 'Ketik untuk panggil balik',
     seconds: '{{seconds}} saat',
     minutes: '{{minutes}} min',

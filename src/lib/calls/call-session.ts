@@ -117,6 +117,8 @@ export function startCallSession(
 
   function handleConnectionChange(isConnected: boolean): void {
     if (isConnected) {
+      // On iOS, WebRTC configures the audio session as it connects, which resets the route.
+      if (call.isSpeakerOn) device.callAudio.setSpeakerOn(true);
       updateCall({ phase: 'active', connectedAtMs: call.connectedAtMs ?? Date.now() });
     } else if (call.phase === 'active') {
       updateCall({ phase: 'reconnecting' });

@@ -38,8 +38,9 @@ function runForegroundService(
 export function createCallAudio(crashReporter: CrashReporter): CallAudio {
   return {
     startRingtone() {
+      // iOS gives apps no access to the user's ringtone, so it plays the files in assets/sounds.
       InCallManager.startRingtone(
-        '_DEFAULT_',
+        Platform.OS === 'ios' ? '_BUNDLE_' : '_DEFAULT_',
         VIBRATION_PATTERN_MS,
         'default',
         RING_TIMEOUT_SECONDS,
@@ -48,7 +49,7 @@ export function createCallAudio(crashReporter: CrashReporter): CallAudio {
     },
 
     startRingback() {
-      InCallManager.startRingback('_DTMF_');
+      InCallManager.startRingback(Platform.OS === 'ios' ? '_BUNDLE_' : '_DTMF_');
       return () => InCallManager.stopRingback();
     },
 
@@ -68,6 +69,10 @@ export function createCallAudio(crashReporter: CrashReporter): CallAudio {
       };
     },
 
-    setSpeakerOn: (isSpeakerOn) => InCallManager.setForceSpeakerphoneOn(isSpeakerOn),
+    setSpeakerOn(isSpeakerOn) {
+      // false would force the earpiece even with a headset. null, which the library documents but
+      // omits from its types, selects the default route.
+      InCallManager.setForceSpeakerphoneOn((isSpeakerOn ? true : null) as boolean);
+    },
   };
 }

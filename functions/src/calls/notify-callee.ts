@@ -1,0 +1,30 @@
+import type { CallLog } from '@domain/call';
+import { getCallEntryId } from '@domain/call-state';
+import type { Language } from '@domain/language';
+
+import { notifyUser } from '../notifications/notify-user';
+import type { BackendContext } from '../shared/context';
+
+const INCOMING_CALL_TEXT: Record<Language, string> = {
+  en: 'Incoming voice call',
+  ms: 'Panggilan suara masuk',
+  zh: '语音来电',
+  id: 'Panggilan suara masuk',
+};
+
+/** Does nothing for a call that has ended. */
+export async function notifyCallee(context: BackendContext, call: CallLog): Promise<void> {
+  const { caller, conversationId } = call;
+  if (caller === null) return;
+  await notifyUser(context, call.calleeId, {
+    // The missed call's notification has this id too, and so replaces this one.
+    id: getCallEntryId(call.id),
+    category: 'incoming-call',
+    conversationId,
+    route: `/call?conversationId=${conversationId}`,
+    createText: (language) => ({
+      title: caller.business?.name ?? caller.peer.displayName,
+      body: INCOMING_CALL_TEXT[language],
+    }),
+  });
+}

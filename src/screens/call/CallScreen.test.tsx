@@ -1,0 +1,123 @@
+import { getConversationId } from '@domain/conversation';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createCallFixture } from '@tests/support/call-fixture';
+import { advanceTime, layOutLists, renderApp } from '@tests/support/render-app';
+import { Linking } from 'react-native';
+
+async function pressControl(name: string | RegExp, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await advanceTime();
+}
+
+/** Renders the app of Wei Ling, whom Aisyah calls. */
+async function renderIncomingCall() {
+  const fixture = await createCallFixture();
+  await renderApp(fixture.callee.client);
+  fixture.caller.calls.startCall(fixture.callee.target);
+  await advanceTime();
+  return fixture;
+}
+
+async function renderActiveCall() {
+  const fixture = await renderIncomingCall();
+  await pressControl('Accept');
+  return fixture;
+}
+
+/** Opens the link of a call's notification, in the app of `role`, after the caller cancelled. */
+async function renderMissedCall(role: 'caller' | 'callee') {
+  const fixture = await createCallFixture();
+  const { caller, callee } = fixture;
+  jest.useFakeTimers();
+  caller.calls.startCall(callee.target);
+  caller.calls.endCall();
+  await jest.advanceTimersByTimeAsync(5_000);
+  const conversationId = getConversationId(caller.user.userId, callee.user.userId, null);
+  await renderApp(fixture[role].client, `/call?conversationId=${conversationId}`);
+  await screen.findByLabelText('Message');
+  await layOutLists();
+  return fixture;
+}
+
+test('an incoming call opens the Call screen with the caller’s name', async () => {
+  await renderIncomingCall();
+
+  expect(await screen.findByRole('heading', { name: 'Aisyah' })).toBeOnTheScreen();
+  expect(screen.getByText('Incoming voice call')).toBeOnTheScreen();
+});
+
+test('an accepted call shows its timer', async () => {
+  await renderActiveCall();
+
+  await advanceTime(65_000);
+
+  expect(screen.getByRole('timer')).toHaveTextContent('1:05');
+});
+
+test('Speaker routes the audio to the speaker', async () => {
+  const { callee } = await renderActiveCall();
+
+  await pressControl('Speaker', 'switch');
+
+  expect(callee.device.callAudio.isSpeakerOn).toBe(true);
+  expect(screen.getByRole('switch', { name: 'Speaker' })).toBeChecked();
+});
+
+test('a minimized call continues and reopens from its bar', async () => {
+  await renderActiveCall();
+
+  await pressControl('Minimise call');
+  expect(screen.queryByRole('timer')).toBeNull();
+  await pressControl('Return to call with Aisyah');
+
+  expect(screen.getByRole('timer')).toBeOnTheScreen();
+});
+
+test('the screen shows why the call ended and then closes', async () => {
+  const { caller } = await renderActiveCall();
+
+  await act(async () => caller.calls.endCall());
+  expect(await screen.findByText('Call ended')).toBeOnTheScreen();
+  await advanceTime(2_000);
+
+  expect(screen.getByRole('heading', { name: 'Chats' })).toBeOnTheScreen();
+});
+
+test('a tap on a missed call’s entry calls back', async () => {
+  const { caller } = await renderMissedCall('callee');
+
+  await pressControl(/Tap to call back/);
+
+  expect(await screen.findByText('Ringing…')).toBeOnTheScreen();
+  expect(caller.getPhase()).toBe('incoming');
+});
+
+test('the caller’s entry has no delivery ticks', async () => {
+  await renderMissedCall('caller');
+
+  expect(await screen.findByRole('button', { name: /No answer/ })).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^(Sent|Delivered|Read)$/)).toBeNull();
+});
+
+describe('without the microphone permission', () => {
+  test('calling shows the explainer and starts no call', async () => {
+    const { callee } = await renderMissedCall('callee');
+    callee.device.webRtc.hasMicrophonePermission = false;
+
+    await pressControl(/Tap to call back/);
+
+    expect(await screen.findByText('Allow the microphone')).toBeOnTheScreen();
+    expect(callee.client.connection.listRequests('startCall')).toEqual([]);
+  });
+
+  test('accepting leads to Settings and does not answer', async () => {
+    const { callee } = await renderIncomingCall();
+    callee.device.webRtc.hasMicrophonePermission = false;
+
+    await pressControl('Accept');
+    await pressControl('Open Settings');
+
+    expect(Linking.openSettings).toHaveBeenCalled();
+    expect(callee.getPhase()).toBe('incoming');
+  });
+});
