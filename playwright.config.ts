@@ -3,11 +3,19 @@ import which from 'which';
 
 import { LOOPBACK_HOST, PORTS } from './dev/endpoints';
 
-const baseURL = `http://${LOOPBACK_HOST}:${PORTS.preview}`;
+export const PREVIEW_URL = `http://${LOOPBACK_HOST}:${PORTS.preview}`;
+export const PREVIEW_SERVER_ARGUMENTS = [
+  'dev/preview/dist',
+  '--single',
+  '--quiet',
+  `--host=${LOOPBACK_HOST}`,
+  `--port=${PORTS.preview}`,
+];
 
 export default defineConfig({
   projects: [
-    { name: 'e2e', testDir: 'e2e', testIgnore: 'screenshots/**' },
+    { name: 'e2e', testDir: 'e2e', testIgnore: ['interop/**', 'screenshots/**'] },
+    { name: 'interop', testDir: 'e2e/interop' },
     { name: 'seed', testDir: 'e2e/screenshots', testMatch: 'seed.setup.ts' },
     ...(
       [
@@ -29,7 +37,7 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   reporter: 'list',
   use: {
-    baseURL,
+    baseURL: PREVIEW_URL,
     actionTimeout: 20_000,
     viewport: { width: 390, height: 844 },
     timezoneId: 'Asia/Kuala_Lumpur',
@@ -44,7 +52,7 @@ export default defineConfig({
     },
   },
   webServer: {
-    command: `sirv dev/preview/dist --single --quiet --host ${LOOPBACK_HOST} --port ${PORTS.preview}`,
-    url: baseURL,
+    command: `sirv ${PREVIEW_SERVER_ARGUMENTS.join(' ')}`,
+    url: PREVIEW_URL,
   },
 });

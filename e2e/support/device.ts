@@ -1,5 +1,11 @@
 import type { Language } from '@domain/language';
-import type { Browser, BrowserContext, Locator, Page } from '@playwright/test';
+import type {
+  Browser,
+  BrowserContext,
+  BrowserContextOptions,
+  Locator,
+  Page,
+} from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { createI18n } from '@/i18n/i18n';
@@ -32,8 +38,10 @@ export interface Device {
 export async function launchDevice(
   browser: Browser,
   { language = 'en', settings = {} }: DeviceOptions,
+  // Playwright's test runner supplies these by itself.
+  contextOptions: Pick<BrowserContextOptions, 'baseURL' | 'viewport'> = {},
 ): Promise<Device> {
-  const context = await browser.newContext({ locale: LOCALE_TAGS[language] });
+  const context = await browser.newContext({ ...contextOptions, locale: LOCALE_TAGS[language] });
   await context.route(NON_LOOPBACK_URL_PATTERN, (route) => route.abort());
   await context.addInitScript((initialSettings) => {
     if (location.protocol !== 'http:') return;

@@ -1,3 +1,5 @@
+import { isEnquiry } from '@domain/conversation';
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
@@ -9,8 +11,6 @@ import { formatDuration } from '@/i18n/format-time';
 import type { Call } from '@/lib/calls/call';
 import { ConversationAvatar } from '@/screens/shared/ConversationAvatar';
 import { useConversationTitle } from '@/screens/shared/useConversationTitle';
-import { isEnquiry } from '@domain/conversation';
-import type { TFunction } from 'i18next';
 
 import { CALL_COLORS } from '../call-colors';
 import { describeCallPhase, useCallStatus } from '../useCallStatus';
