@@ -1,5 +1,4 @@
 import { extractVerificationCode } from '@domain/auth';
-import { expect } from '@playwright/test';
 
 import { fetchSmsInbox } from '../../dev/fakes/sms/sms.gateway';
 import { getVerificationRef } from '../../functions/src/auth/verification-record';
@@ -19,7 +18,7 @@ export function createWrongCode(code: string) {
 export async function requestCode({ page, t, getButton }: Device, phone: string) {
   await page.getByRole('textbox', { name: t('auth.phoneLabel') }).fill(phone);
   await getButton(t('auth.sendCode')).click();
-  await expect(page.getByRole('heading', { name: t('auth.codeTitle') })).toBeVisible();
+  await page.getByRole('heading', { name: t('auth.codeTitle') }).waitFor();
   return readLatestCode(phone);
 }
 
@@ -31,5 +30,5 @@ export async function signIn(device: Device, backend: BackendContext, phone: str
   // Without its record, a number can sign in on a second device within the resend interval.
   await getVerificationRef(backend, phone).delete();
   await enterCode(device, await requestCode(device, phone));
-  await expect(device.page.getByRole('tab', { name: device.t('common.chatsTab') })).toBeVisible();
+  await device.page.getByRole('tab', { name: device.t('common.chatsTab') }).waitFor();
 }
