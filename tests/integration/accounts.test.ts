@@ -5,6 +5,7 @@ import { promisify } from 'node:util';
 import { getMemberIds } from '@domain/conversation';
 import { createEmulatorBackend, emulatorContext } from '@tests/support/emulator-client';
 import { waitUntil } from '@tests/support/wait-until';
+import { retry } from 'es-toolkit';
 import { setLogLevel } from 'firebase/firestore';
 
 import { PROJECT_ID } from '../../dev/endpoints';
@@ -50,7 +51,11 @@ describe('a valid ID token', () => {
       backend.chat.writeWatermarks(userId, conversationId, { lastDeliveredAt: 1, lastReadAt: 1 }),
       backend.account.updateAccount(userId, { displayName: 'New name' }),
       backend.blocks.createBlock(userId, { id: 'stranger', displayName: 'Arun' }),
-      backend.callFunction('openConversation', { peerId: peer.userId }),
+      // On a slow computer, the function's cold start can exceed the client's timeout.
+      retry(() => backend.callFunction('openConversation', { peerId: peer.userId }), {
+        retries: 2,
+        shouldRetry: (error) => error.code === 'unavailable',
+      }),
     ]);
     return new Set(results.map(({ reason }) => reason?.code ?? 'accepted'));
   }

@@ -5,6 +5,7 @@ import { refreshPeerProfile } from '../chat/refresh-profiles';
 import { removeAuthoredMedia } from '../media/remove-media';
 import { removeUserDeviceTokens } from '../notifications/device-tokens';
 import { deleteProviderProfile } from '../provider/delete-provider-profile';
+import { removeListing } from '../provider/remove-listing';
 import type { BackendContext } from '../shared/context';
 
 const WRITES_PER_BATCH = 200;
@@ -14,13 +15,14 @@ type DeletionStep = (context: BackendContext, userId: string) => Promise<void>;
 
 /** The steps run in order. A feature that stores personal data adds its step here. */
 export const DELETION_STEPS: DeletionStep[] = [
-  deleteProviderProfile,
+  removeListing,
   ({ firestore }, userId) => removeUserDeviceTokens(firestore, userId),
   deleteAuthUser,
   anonymizeMemberships,
   anonymizeBlocks,
   deleteUserSubcollections,
-  // This is last, so that an outage of the object store delays no other step.
+  // These two are last, so that an outage of the object store delays no other step.
+  deleteProviderProfile,
   removeAuthoredMedia,
 ];
 

@@ -12,6 +12,7 @@ import { ConversationFooter } from './components/ConversationFooter';
 import { ConversationHeader } from './components/ConversationHeader';
 import { MessageList } from './components/MessageList';
 import { ThreadSkeleton } from './components/ThreadSkeleton';
+import { UnknownSenderNotice } from './components/UnknownSenderNotice';
 import { useOpenThread } from './conversation.flows';
 import { ThreadContext } from './thread.context';
 
@@ -48,6 +49,7 @@ function ConversationContent({ conversationId }: { conversationId: string }): Re
     <ThreadContext value={thread}>
       <ConversationHeader membership={membership} />
       <OfflineBanner />
+      <UnknownSenderNotice membership={membership} />
       {isLoaded ? <MessageList /> : <ThreadSkeleton />}
       <ConversationFooter membership={membership} />
     </ThreadContext>

@@ -1,5 +1,5 @@
 import { useValue } from '@legendapp/state/react';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -15,8 +15,15 @@ import { useSession } from '@/state/session/session.context';
 export function SuspendedScreen(): ReactNode {
   const { t } = useTranslation();
   const { supportUrl } = useApplication().device.links;
-  const { suspensionReason = 'other' } = useValue(useSession().account.getAccount);
+  const { account, calls } = useSession();
+  const { suspensionReason = 'other' } = useValue(account.getAccount);
   const openUrl = useOpenUrl();
+
+  // This screen replaces the Call screen, so a call in progress would continue without controls.
+  useEffect(() => {
+    if (calls.hasLiveCall()) calls.endCall();
+  }, [calls]);
+
   return (
     <Screen>
       <EmptyView

@@ -1,4 +1,5 @@
 import type { BlockedUser } from '@domain/safety';
+import { useValue } from '@legendapp/state/react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,13 +11,17 @@ import { Spinner } from '@/components/ui/Spinner';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADII, SCREEN_MARGIN } from '@/constants/layout';
 import { useUnblockAction } from '@/screens/shared/useBlockActions';
+import { useSession } from '@/state/session/session.context';
 
 export const BLOCKED_AVATAR_SIZE = 46;
 
 export function BlockedUserRow({ user }: { user: BlockedUser }): ReactNode {
   const { t } = useTranslation();
   const unblockAction = useUnblockAction();
-  const name = user.displayName || t('chat.deletedUser');
+  const { contacts } = useSession();
+  const localName = useValue(() => contacts.getLocalName(user.id));
+  const isDeleted = user.displayName === '';
+  const name = isDeleted ? t('chat.deletedUser') : (localName ?? user.displayName);
   return (
     <Touchable
       aria-label={t('safety.unblockUser', { name })}
@@ -24,7 +29,7 @@ export function BlockedUserRow({ user }: { user: BlockedUser }): ReactNode {
       onPress={() => unblockAction.run(user.id, name)}
       style={styles.row}
     >
-      <PersonAvatar id={user.id} name={user.displayName} size={BLOCKED_AVATAR_SIZE} />
+      <PersonAvatar id={user.id} name={isDeleted ? '' : name} size={BLOCKED_AVATAR_SIZE} />
       <AppText weight="semibold" numberOfLines={2} style={styles.name}>
         {name}
       </AppText>

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { LanguageRow } from '@/screens/shared/LanguageRow';
+import { useContactSyncSetting } from '@/screens/shared/useContactSyncSetting';
 import { useNotificationsSetting } from '@/screens/shared/useNotificationsSetting';
 import { useApplication } from '@/state/application/application.context';
 
@@ -16,6 +17,7 @@ export function PreferenceRows(): ReactNode {
   const appearanceMode = useValue(useApplication().preferences.appearanceMode$);
   const openAppearancePicker = useAppearancePicker();
   const notifications = useNotificationsSetting();
+  const contactSync = useContactSyncSetting();
   return (
     <ListGroup>
       <LanguageRow />
@@ -31,6 +33,12 @@ export function PreferenceRows(): ReactNode {
         label={t('settings.notifications')}
         isOn={notifications.isEnabled}
         onChange={notifications.setEnabled}
+      />
+      <SwitchRow
+        icon="account-sync-outline"
+        label={t('settings.contactSync')}
+        isOn={contactSync.isEnabled}
+        onChange={contactSync.setEnabled}
       />
       <ListRow
         icon="cancel"
