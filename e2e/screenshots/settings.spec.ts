@@ -12,6 +12,7 @@ test('settings', async ({ signInAs, colorScheme }) => {
   const device = await signInAs('Aisyah Rahman');
   const { page, t, getButton } = device;
   await device.openTab(t('common.settingsTab'));
+  await expect(page.getByRole('switch', { name: t('settings.contactSync') })).toBeChecked();
   await captureScreen(device, 'settings');
 
   await getButton(t('settings.help')).click();
@@ -38,6 +39,7 @@ test('settings', async ({ signInAs, colorScheme }) => {
   await pressDialogButton(device, t('profile.keepEditing'));
   await getButton(t('profile.save')).click();
 
+  await page.getByRole('switch', { name: t('settings.notifications') }).click();
   await page.getByRole('button', { name: t('settings.appearance') }).click();
   await captureScreen(device, 'settings-appearance');
   const oppositeScheme = colorScheme === 'dark' ? 'light' : 'dark';

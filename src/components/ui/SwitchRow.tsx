@@ -39,7 +39,7 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
       trailing={
         <View style={styles.track(isOn)}>
           <Animated.View style={thumbStyle}>
-            <View style={styles.thumb} />
+            <View style={styles.thumb(isOn)} />
           </Animated.View>
         </View>
       }
@@ -55,10 +55,10 @@ const styles = StyleSheet.create((theme) => ({
     padding: TRACK_PADDING,
     width: THUMB_SIZE + THUMB_OFFSET + 2 * TRACK_PADDING,
   }),
-  thumb: {
-    backgroundColor: theme.colors.background,
+  thumb: (isOn: boolean) => ({
+    backgroundColor: isOn ? theme.colors.onImage : theme.colors.background,
     borderRadius: RADII.pill,
     height: THUMB_SIZE,
     width: THUMB_SIZE,
-  },
+  }),
 }));

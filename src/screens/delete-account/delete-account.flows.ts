@@ -5,12 +5,18 @@ import { type Action, useAction } from '@/screens/shared/useAction';
 import { useApplication } from '@/state/application/application.context';
 import { useSession } from '@/state/session/session.context';
 
+/** `isRunning` is true only after the confirmation. */
 export function useDeleteAccountAction(): Action {
   const { t } = useTranslation();
   const { dialogs, toasts } = useApplication();
   const { account } = useSession();
 
-  return useAction(async () => {
+  const deleteAction = useAction(async () => {
+    await account.deleteAccount();
+    toasts.showToast(t('account.deleted'));
+  });
+
+  const confirmAction = useAction(async () => {
     const phone = formatPhoneNumber(account.getAccount().phone ?? '');
     const isConfirmed = await dialogs.confirm({
       title: t('account.confirmTitle'),
@@ -18,9 +24,8 @@ export function useDeleteAccountAction(): Action {
       confirmLabel: t('account.confirmDelete'),
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-
-    await account.deleteAccount();
-    toasts.showToast(t('account.deleted'));
+    if (isConfirmed) deleteAction.run();
   });
+
+  return { ...deleteAction, run: confirmAction.run };
 }

@@ -33,21 +33,25 @@ export function useBlockAction(
   });
 }
 
-/** Asks for a confirmation, then unblocks `userId`. */
+/** Asks for a confirmation, then unblocks `userId`. `isRunning` covers only the request. */
 export function useUnblockAction(): Action<[userId: string, name: string]> {
   const { t } = useTranslation();
   const { dialogs, toasts } = useApplication();
   const { blocks } = useSession();
 
-  return useAction(async (userId: string, name: string) => {
+  const unblockAction = useAction(async (userId: string, name: string) => {
+    await blocks.unblockUser(userId);
+    toasts.showToast(t('safety.userUnblocked', { name }));
+  });
+
+  const confirmAction = useAction(async (userId: string, name: string) => {
     const isConfirmed = await dialogs.confirm({
       title: t('safety.unblockTitle', { name }),
       message: t('safety.unblockMessage'),
       confirmLabel: t('safety.unblock'),
     });
-    if (!isConfirmed) return;
-
-    await blocks.unblockUser(userId);
-    toasts.showToast(t('safety.userUnblocked', { name }));
+    if (isConfirmed) unblockAction.run(userId, name);
   });
+
+  return { ...unblockAction, run: confirmAction.run };
 }
