@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { FILL_STYLE } from '@/constants/layout';
+import { FILL_STYLE, RADII } from '@/constants/layout';
 
 import { ProgressRing } from './ProgressRing';
 
@@ -21,7 +21,9 @@ export function UploadingPhoto({ uri, progress }: UploadingPhotoProps): ReactNod
     <View style={styles.layer}>
       <Image source={{ uri }} accessibilityLabel="" cachePolicy="none" style={FILL_STYLE} />
       <View style={[styles.layer, styles.scrim]}>
-        <ProgressRing progress={progress} label={t('media.uploading')} size={36} />
+        <View style={styles.ringBackground}>
+          <ProgressRing progress={progress} label={t('media.uploading')} size={36} />
+        </View>
       </View>
     </View>
   );
@@ -30,4 +32,5 @@ export function UploadingPhoto({ uri, progress }: UploadingPhotoProps): ReactNod
 const styles = StyleSheet.create((theme) => ({
   layer: { bottom: 0, left: 0, position: 'absolute', right: 0, top: 0 },
   scrim: { alignItems: 'center', backgroundColor: theme.colors.scrim, justifyContent: 'center' },
+  ringBackground: { backgroundColor: theme.colors.viewerBar, borderRadius: RADII.pill, padding: 4 },
 }));
