@@ -2,6 +2,9 @@ export const SCREEN_MARGIN = 20;
 export const MIN_TOUCH_SIZE = 44;
 export const TRANSITION_DURATION_MS = 200;
 
+/** A window of at most this height, such as that of an iPhone SE, gets compact layouts. */
+export const SHORT_WINDOW_HEIGHT = 700;
+
 export const RADII = { field: 14, card: 20, sheet: 28, pill: 999 } as const;
 
 /** For third-party components, which cannot take a Unistyles style. */

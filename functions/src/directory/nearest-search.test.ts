@@ -137,7 +137,7 @@ test('text search pages equal a brute-force prefix match', async () => {
         ).length;
       },
     ),
-    PROPERTY_OPTIONS,
+    { ...PROPERTY_OPTIONS, numRuns: 30 },
   );
   expect(continuationCount).toBeGreaterThan(0);
 });

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { type ColorName, type Tone, TONES } from '@/constants/colors';
-import { createCorners, RADII, SCREEN_MARGIN } from '@/constants/layout';
+import { createCorners, RADII, SCREEN_MARGIN, SHORT_WINDOW_HEIGHT } from '@/constants/layout';
 
 import { AppText } from '../ui/AppText';
 import { Button, type ButtonProps } from '../ui/Button';
@@ -30,11 +30,13 @@ export function EmptyView({
   secondaryAction,
 }: EmptyViewProps): ReactNode {
   const { content, container } = TONES[tone];
+  const isCompact = useWindowDimensions().height <= SHORT_WINDOW_HEIGHT;
+  const emblemSize = isCompact ? 64 : 108;
   return (
     <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-      <View style={styles.ring}>
-        <View style={styles.emblem(container)}>
-          <Icon name={icon} size={52} color={content} />
+      <View style={!isCompact && styles.ring}>
+        <View style={styles.emblem(container, emblemSize)}>
+          <Icon name={icon} size={emblemSize / 2} color={content} />
         </View>
       </View>
       <View style={styles.text}>
@@ -70,13 +72,13 @@ const styles = StyleSheet.create((theme) => ({
     borderWidth: 1,
     padding: 28,
   },
-  emblem: (container: ColorName) => ({
-    ...createCorners(54, 54, 14, 54),
+  emblem: (container: ColorName, size: number) => ({
+    ...createCorners(size / 2, size / 2, size / 8, size / 2),
     alignItems: 'center',
     backgroundColor: theme.colors[container],
-    height: 108,
+    height: size,
     justifyContent: 'center',
-    width: 108,
+    width: size,
   }),
   text: { gap: 8, maxWidth: 300 },
   actions: { gap: 4, maxWidth: '100%', minWidth: 220 },

@@ -7,10 +7,12 @@ import { MIN_TOUCH_SIZE, RADII } from '@/constants/layout';
 import { AppText } from '../ui/AppText';
 import { formatBadgeCount } from '../ui/CountBadge';
 
+const BADGE_SIZE = 36;
+
 export function ClusterBadge({ count }: { count: number }): ReactNode {
   return (
     <View style={styles.badge}>
-      <AppText weight="bold" color="background" maxFontSizeMultiplier={1}>
+      <AppText variant="secondary" weight="bold" color="background" maxFontSizeMultiplier={1}>
         {formatBadgeCount(count)}
       </AppText>
     </View>
@@ -24,8 +26,9 @@ const styles = StyleSheet.create((theme) => ({
     borderColor: theme.colors.background,
     borderRadius: RADII.pill,
     borderWidth: 2,
-    height: MIN_TOUCH_SIZE,
+    height: BADGE_SIZE,
     justifyContent: 'center',
-    width: MIN_TOUCH_SIZE,
+    margin: (MIN_TOUCH_SIZE - BADGE_SIZE) / 2,
+    width: BADGE_SIZE,
   },
 }));

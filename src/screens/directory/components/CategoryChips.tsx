@@ -3,9 +3,8 @@ import { useValue } from '@legendapp/state/react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CategoryChipRow } from '@/components/directory/CategoryChipRow';
 import { useSession } from '@/state/session/session.context';
-
-import { CategoryChipRow } from './CategoryChipRow';
 
 /** A row of categories and, once one is selected, a row of its sub-categories. */
 export function CategoryChips(): ReactNode {

@@ -3,7 +3,7 @@ import { MAP_TILE_SIZE, MAX_MAP_ZOOM } from '@domain/map-camera';
 import Supercluster from 'supercluster';
 
 /** Pins that are closer than this many points would cover each other. */
-const CLUSTER_RADIUS = 36;
+const CLUSTER_RADIUS = 30;
 
 /** Supercluster has whole zoom levels only. Scaling its tile size gives the steps between them. */
 const ZOOM_STEP = 0.25;

@@ -1,4 +1,4 @@
-import { getCategoryName } from '@domain/category';
+import { type Category, getCategoryName } from '@domain/category';
 import type { ProviderSummary } from '@domain/directory';
 import type { Coordinates } from '@domain/geo';
 import { useValue } from '@legendapp/state/react';
@@ -36,8 +36,13 @@ export function useProviderMarkers(
   const { dialogs } = useApplication();
   const { categories, directory } = useSession();
   const providers = useValue(directory.getProviders);
+  const catalog = useValue(categories.getCategories);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selectedProvider = providers.find(({ id }) => id === selectedId);
+
+  function findCategory(categoryId: string): Category | undefined {
+    return catalog.find(({ id }) => id === categoryId);
+  }
 
   function selectProvider(providerId: string | null): void {
     Keyboard.dismiss();
@@ -48,7 +53,7 @@ export function useProviderMarkers(
   const openCluster = useAction(async (members: ProviderSummary[]) => {
     if (canSeparateItems(members)) return fitPositions(members);
     const choices = members.map(({ id, name, categoryId }) => {
-      const category = categories.getCategory(categoryId);
+      const category = findCategory(categoryId);
       const description = category && getCategoryName(category, language);
       return { value: id, label: name, description, icon: getCategoryIcon(category) };
     });
@@ -65,7 +70,7 @@ export function useProviderMarkers(
       label: provider.name,
       anchor: 'bottom',
       zIndex: isSelected ? Z_INDEXES.selectedPin : Z_INDEXES.pin,
-      content: <MapPin category={categories.getCategory(provider.categoryId)} size={size} />,
+      content: <MapPin category={findCategory(provider.categoryId)} size={size} />,
       onPress: () => selectProvider(provider.id),
     };
   }

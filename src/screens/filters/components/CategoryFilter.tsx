@@ -2,16 +2,17 @@ import { getCategoryName, listChildCategories } from '@domain/category';
 import { useValue } from '@legendapp/state/react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { BusinessTile } from '@/components/avatars/BusinessTile';
 import { getCategoryIcon } from '@/components/avatars/CategoryGradient';
+import { CategoryChipRow } from '@/components/directory/CategoryChipRow';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { RADII } from '@/constants/layout';
+import { RADII, SCREEN_MARGIN, SHORT_WINDOW_HEIGHT } from '@/constants/layout';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useAction } from '@/screens/shared/useAction';
 import { useApplication } from '@/state/application/application.context';
@@ -29,6 +30,8 @@ interface CategoryFilterProps {
 export function CategoryFilter({ categoryId, onChange }: CategoryFilterProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
+  // On a short screen, wrapped chips would push the other filters out of sight.
+  const shouldWrapChips = useWindowDimensions().height > SHORT_WINDOW_HEIGHT;
   const { dialogs } = useApplication();
   const { getCategories, getCategory } = useSession().categories;
   const catalog = useValue(getCategories);
@@ -73,7 +76,19 @@ export function CategoryFilter({ categoryId, onChange }: CategoryFilterProps): R
         <AppText style={styles.name}>{parentName}</AppText>
         <Icon name="chevron-right" />
       </Touchable>
-      {parent && (
+      {parent && !shouldWrapChips && (
+        <View style={styles.chipRow}>
+          <CategoryChipRow
+            key={parent.id}
+            label={t('directory.subcategory')}
+            categories={listChildCategories(catalog, parent.id)}
+            selectedId={categoryId === parent.id ? null : categoryId}
+            hasAllChip
+            onSelect={(subcategoryId) => onChange(subcategoryId ?? parent.id)}
+          />
+        </View>
+      )}
+      {parent && shouldWrapChips && (
         <View role="radiogroup" aria-label={t('directory.subcategory')} style={styles.chips}>
           {renderChip(parent.id, t('common.all'))}
           {listChildCategories(catalog, parent.id).map((subcategory) =>
@@ -96,5 +111,6 @@ const styles = StyleSheet.create((theme) => ({
     paddingVertical: 8,
   },
   name: { flex: 1 },
+  chipRow: { marginHorizontal: -SCREEN_MARGIN },
   chips: { columnGap: 8, flexDirection: 'row', flexWrap: 'wrap' },
 }));

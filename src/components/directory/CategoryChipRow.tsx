@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { getCategoryIcon } from '@/components/avatars/CategoryGradient';
-import { Chip } from '@/components/ui/Chip';
 import { SCREEN_MARGIN } from '@/constants/layout';
 import { useLanguage } from '@/i18n/useLanguage';
+
+import { getCategoryIcon } from '../avatars/CategoryGradient';
+import { Chip } from '../ui/Chip';
 
 /** The space that stays visible before the selected chip, so that its neighbour shows. */
 const LEADING_SPACE = 104;
