@@ -13,6 +13,7 @@ export const PORTS = {
   auth: emulators.auth.port,
   firestore: emulators.firestore.port,
   functions: emulators.functions.port,
+  hub: emulators.hub.port,
   fakes: isTestBackend ? 19400 : 9400,
   phoneMetro: 8081,
   preview: isTestBackend ? 18082 : 8082,
