@@ -30,6 +30,8 @@ export const authCallables = {
     input: z.strictObject({
       phone: phoneSchema,
       code: z.string().length(CODE_LENGTH).regex(/^\d+$/),
+      /** A random id that a retry repeats. A used code is accepted only with the id that used it. */
+      attemptId: z.uuid().optional(),
     }),
     output: z.object({ customToken: z.string(), userId: userIdSchema, account: accountSchema }),
   },

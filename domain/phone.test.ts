@@ -62,6 +62,10 @@ describe('formatPhoneInput', () => {
     expect(formatPhoneInput({ region: 'MY', text }).text).toBe(expected);
   });
 
+  test('ends an area code with a digit, so that backspace can delete it', () => {
+    expect(formatPhoneInput({ region: 'ID', text: '021' }).text).toBe('021');
+  });
+
   test('takes the region from a pasted international number', () => {
     expect(formatPhoneInput({ region: 'MY', text: '+65 8123 4567' })).toEqual({
       region: 'SG',

@@ -69,7 +69,10 @@ export function formatPhoneInput({ region, text }: PhoneInput): PhoneInput {
       ? formatPhoneInput({ region: phoneNumber.country, text: phoneNumber.nationalNumber })
       : { region, text: new AsYouType().input(digits) };
   }
-  if (digits.startsWith('0')) return { region, text: new AsYouType(region).input(digits) };
+  if (digits.startsWith('0')) {
+    // Formatting would restore a trailing ")" as soon as the user deleted it.
+    return { region, text: new AsYouType(region).input(digits).replace(/[()]/g, '') };
+  }
 
   // National formats require the trunk prefix, so digits without it use the international format.
   const callingCode = getCallingCode(region);

@@ -29,7 +29,7 @@ function createAuthFixture() {
     sendSms,
     getCode,
     sendCode: (fields = {}) => requestCode(context, { phone: PHONE, language: 'en', ...fields }),
-    submitCode: () => verifyCode(context, { phone: PHONE, code: getCode() }),
+    submitCode: (fields = {}) => verifyCode(context, { phone: PHONE, code: getCode(), ...fields }),
     submitWrongCode: () =>
       verifyCode(context, { phone: PHONE, code: getCode() === '000000' ? '000001' : '000000' }),
   };
@@ -117,6 +117,14 @@ describe('requestCode', () => {
     expect(sendSms).toHaveBeenCalledTimes(1);
   });
 
+  test('reports no usable code after a failed SMS', async () => {
+    const { sendCode, sendSms } = createAuthFixture();
+    sendSms.mockRejectedValue(new Error('Webhook timeout'));
+    await sendCode().catch(() => {});
+
+    await expect(sendCode()).rejects.toMatchObject({ details: { hasUsableCode: false } });
+  });
+
   test('reports a gateway failure as "sms-failed"', async () => {
     const { sendCode, sendSms } = createAuthFixture();
     sendSms.mockRejectedValue(new Error('Webhook timeout'));
@@ -193,6 +201,14 @@ describe('verifyCode', () => {
     expect(
       countFulfilled(await Promise.allSettled([submitCode(), submitCode(), submitCode()])),
     ).toBe(1);
+  });
+
+  test('accepts a retry of the attempt that used the code', async () => {
+    const { sendCode, submitCode } = createAuthFixture();
+    await sendCode();
+    const { userId } = await submitCode({ attemptId: 'first-attempt' });
+
+    await expect(submitCode({ attemptId: 'first-attempt' })).resolves.toMatchObject({ userId });
   });
 
   test('rejects a code after ten minutes', async () => {

@@ -4,6 +4,7 @@ import {
   CODE_LENGTH,
   CODE_RESEND_INTERVAL_MS,
   CODE_TTL_MS,
+  MAX_CODE_ATTEMPTS,
   MAX_CODE_REQUESTS_PER_HOUR,
 } from '@domain/auth';
 import type { CallableOutput, ParsedCallableInput } from '@domain/callables';
@@ -14,7 +15,12 @@ import { Timestamp } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
 import type { BackendContext } from '../shared/context';
-import { getVerificationRef, hashCode, hasUnexpiredCode, parsePhone } from './verification-record';
+import {
+  getVerificationRef,
+  hashCode,
+  parsePhone,
+  type VerificationRecord,
+} from './verification-record';
 
 const SMS_TEMPLATES: Record<Language, (code: string) => string> = {
   en: (code) => `${code} is your Dekat code. Don't share it with anyone.`,
@@ -39,13 +45,15 @@ export async function requestCode(
     if (retryAfterSeconds > 0) {
       throw new AppError('rate-limited', `The next code is allowed in ${retryAfterSeconds} s`, {
         retryAfterSeconds,
-        hasUsableCode: hasUnexpiredCode(record, nowMs),
+        hasUsableCode: record !== undefined && isCodeUsable(record, nowMs),
       });
     }
     const requestTimesMs = [...earlierTimesMs, nowMs];
     transaction.set(recordRef, {
       codeHash: hashCode(context, phone, code),
       codeExpiresAtMs: nowMs + CODE_TTL_MS,
+      usedByAttemptId: null,
+      hasSendFailed: false,
       failedAttemptCount: 0,
       requestTimesMs,
       language: input.language,
@@ -58,12 +66,22 @@ export async function requestCode(
     await context.gateways.sms.send({ to: phone, text: SMS_TEMPLATES[input.language](code) });
   } catch (error) {
     logger.error('SmsGateway.send failed', error);
+    await recordRef.update({ hasSendFailed: true });
     // The request still counts, because a gateway that timed out may have sent the SMS.
     throw new AppError('sms-failed', 'SmsGateway.send failed', {
       retryAfterSeconds: resendAfterSeconds,
     });
   }
   return { resendAfterSeconds };
+}
+
+function isCodeUsable(record: VerificationRecord, nowMs: number): boolean {
+  return (
+    !record.hasSendFailed &&
+    record.usedByAttemptId === null &&
+    record.failedAttemptCount < MAX_CODE_ATTEMPTS &&
+    record.codeExpiresAtMs > nowMs
+  );
 }
 
 /** Returns the time until both the resend interval and the hourly limit allow a request. */

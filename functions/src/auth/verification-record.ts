@@ -8,8 +8,10 @@ import { computeHmac } from '../shared/hash';
 
 /** `verificationCodes/{keyed hash of the number}`. It holds neither the number nor the code. */
 export interface VerificationRecord {
-  /** Null once the code has been used. */
-  codeHash: string | null;
+  codeHash: string;
+  /** Null until the code has been used. */
+  usedByAttemptId: string | null;
+  hasSendFailed: boolean;
   codeExpiresAtMs: number;
   failedAttemptCount: number;
   /** The times of the requests of the last hour, oldest first. */
@@ -17,13 +19,6 @@ export interface VerificationRecord {
   language: Language;
   /** The TTL policy deletes the record after this time. */
   expiresAt: Timestamp;
-}
-
-export function hasUnexpiredCode(
-  record: VerificationRecord | undefined,
-  nowMs: number,
-): record is VerificationRecord & { codeHash: string } {
-  return record !== undefined && record.codeHash !== null && record.codeExpiresAtMs > nowMs;
 }
 
 export function parsePhone(input: string): string {

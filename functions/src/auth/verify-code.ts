@@ -1,4 +1,4 @@
-import { timingSafeEqual } from 'node:crypto';
+import { randomUUID, timingSafeEqual } from 'node:crypto';
 
 import { MAX_CODE_ATTEMPTS } from '@domain/auth';
 import type { CallableOutput, ParsedCallableInput } from '@domain/callables';
@@ -6,7 +6,7 @@ import { AppError } from '@domain/errors';
 
 import type { BackendContext } from '../shared/context';
 import { findOrCreateUser } from './find-or-create-user';
-import { getVerificationRef, hashCode, hasUnexpiredCode, parsePhone } from './verification-record';
+import { getVerificationRef, hashCode, parsePhone } from './verification-record';
 
 export async function verifyCode(
   context: BackendContext,
@@ -15,10 +15,12 @@ export async function verifyCode(
   const phone = parsePhone(input.phone);
   const recordRef = getVerificationRef(context, phone);
   const submittedHash = hashCode(context, phone, input.code);
+  const attemptId = input.attemptId ?? randomUUID();
 
   const result = await context.firestore.runTransaction(async (transaction) => {
     const record = (await transaction.get(recordRef)).data();
-    if (!hasUnexpiredCode(record, context.getNowMs())) {
+    const isUsedByOtherAttempt = (record?.usedByAttemptId ?? attemptId) !== attemptId;
+    if (!record || record.codeExpiresAtMs <= context.getNowMs() || isUsedByOtherAttempt) {
       throw new AppError('code-expired', 'phone has no unused, unexpired code');
     }
     if (record.failedAttemptCount >= MAX_CODE_ATTEMPTS) throw createWrongCodeError(0);
@@ -30,7 +32,7 @@ export async function verifyCode(
       return createWrongCodeError(MAX_CODE_ATTEMPTS - failedAttemptCount);
     }
     const user = await findOrCreateUser(context, transaction, phone, record.language);
-    transaction.update(recordRef, { codeHash: null });
+    transaction.update(recordRef, { usedByAttemptId: attemptId });
     return user;
   });
   if (result instanceof AppError) throw result;

@@ -5,8 +5,8 @@ import type { FirebaseClient } from '@/platform/firebase/firebase';
 
 import { type AccountApi, createAccountApi } from '../account/account.api';
 import { type AuthApi, createAuthApi } from '../auth/auth.api';
-import { type CallsApi, createCallsApi } from '../calls/calls.api';
 import { type BusinessApi, createBusinessApi } from '../business/business.api';
+import { type CallsApi, createCallsApi } from '../calls/calls.api';
 import { type ChatApi, createChatApi } from '../chat/chat.api';
 import { type CategoriesApi, createCategoriesApi } from '../directory/categories.api';
 import { type BlocksApi, createBlocksApi } from '../safety/blocks.api';
@@ -35,8 +35,8 @@ export function createBackend(
   return {
     callFunction: createCallFunction(functions),
     async reconnect() {
-      await disableNetwork(firestore);
-      await enableNetwork(firestore);
+      // The SDK runs these in call order. Queueing both at once lets no read run between them.
+      await Promise.all([disableNetwork(firestore), enableNetwork(firestore)]);
     },
     account: createAccountApi(firestore),
     auth: createAuthApi(auth),

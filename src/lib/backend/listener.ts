@@ -27,14 +27,20 @@ interface ListenerOptions<Value> {
  * error, so any failure, one in `handleValue` included, restarts it after a backoff delay.
  */
 export function startListener<Value>(tasks: TaskScope, options: ListenerOptions<Value>): void {
+  let failureCount = 0;
+
   tasks.run(async () => {
-    for (let failureCount = 0; !tasks.isDisposed(); failureCount += 1) {
+    while (!tasks.isDisposed()) {
+      const startedAtMs = Date.now();
       try {
         const subscribe = await options.prepare();
         if (!tasks.isDisposed()) await consumeValues(tasks, subscribe, options.handleValue);
       } catch (error) {
         if (getErrorCode(error) !== 'unavailable') tasks.reportError(error);
+        // A listener that ran for longer than the longest delay had recovered.
+        if (Date.now() - startedAtMs > MAX_RESTART_DELAY_MS) failureCount = 0;
         await tasks.delay(Math.min(SECOND_MS * 2 ** failureCount, MAX_RESTART_DELAY_MS));
+        failureCount += 1;
       }
     }
   });

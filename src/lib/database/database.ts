@@ -37,14 +37,23 @@ export async function openDatabase(
     });
   }
 
-  const [pragma] = await connection.getAllAsync<{ user_version: number }>(
-    'PRAGMA user_version',
-    [],
-  );
-  for (let version = pragma?.user_version ?? 0; version < migrations.length; version += 1) {
-    await runTransaction(() =>
-      connection.execAsync(`${migrations[version]}; PRAGMA user_version = ${version + 1}`),
+  async function applyMigrations(): Promise<void> {
+    const [pragma] = await connection.getAllAsync<{ user_version: number }>(
+      'PRAGMA user_version',
+      [],
     );
+    for (let version = pragma?.user_version ?? 0; version < migrations.length; version += 1) {
+      await runTransaction(() =>
+        connection.execAsync(`${migrations[version]}; PRAGMA user_version = ${version + 1}`),
+      );
+    }
+  }
+
+  try {
+    await applyMigrations();
+  } catch (error) {
+    await connection.closeAsync();
+    throw error;
   }
 
   return {

@@ -22,7 +22,10 @@ export interface LocalMedia {
   removeAllFiles: () => Promise<void>;
 }
 
-export function createLocalMedia({ userId, device: { fileStorage } }: SessionScope): LocalMedia {
+export function createLocalMedia({
+  userId,
+  device: { fileStorage },
+}: Pick<SessionScope, 'userId' | 'device'>): LocalMedia {
   function getObjectDirectory(objectPath: string): StorageDirectory {
     // Attachments must open offline. The system may evict profile and provider photos.
     const area = objectPath.startsWith('message/') ? 'persistent' : 'cache';

@@ -32,3 +32,14 @@ test('treats an unknown state as online', () => {
 
   expect(connectivity.isOnline()).toBe(true);
 });
+
+test('reports a handover between networks as a reconnection', () => {
+  const listener = jest.fn();
+  createConnectivity().subscribe(listener);
+  const [handleState] = jest.mocked(NetInfo.addEventListener).mock.lastCall;
+
+  handleState({ isConnected: true, type: 'wifi' });
+  handleState({ isConnected: true, type: 'cellular' });
+
+  expect(listener.mock.calls).toEqual([[false], [true]]);
+});

@@ -5,7 +5,11 @@ import { createEncryptedDatabaseFiles } from './database.adapter';
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn(), deleteDatabaseAsync: jest.fn() }));
 
 function createFixture({ cipherVersionRow = { cipher_version: '4.7.0' } } = {}) {
-  const connection = { execAsync: jest.fn(), getFirstAsync: async () => cipherVersionRow };
+  const connection = {
+    execAsync: jest.fn(),
+    closeAsync: jest.fn(),
+    getFirstAsync: async () => cipherVersionRow,
+  };
   jest.mocked(openDatabaseAsync).mockResolvedValue(connection);
   return { connection, files: createEncryptedDatabaseFiles({ keyId: 'id', databaseKey: 'abcd' }) };
 }
@@ -33,4 +37,12 @@ test('removes the file that it opened', async () => {
   expect(jest.mocked(deleteDatabaseAsync).mock.lastCall).toEqual(
     jest.mocked(openDatabaseAsync).mock.lastCall,
   );
+});
+
+test('closes a connection that it could not configure', async () => {
+  const { connection, files } = createFixture({ cipherVersionRow: null });
+
+  await files.open('user').catch(() => {});
+
+  expect(connection.closeAsync).toHaveBeenCalled();
 });

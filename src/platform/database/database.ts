@@ -10,6 +10,6 @@ export interface SqlConnection {
 
 export interface DatabaseFiles {
   open: (name: string) => Promise<SqlConnection>;
-  /** The database must be closed. */
+  /** The database must be closed, and need not exist. */
   remove: (name: string) => Promise<void>;
 }

@@ -1,4 +1,5 @@
 import type { Backend } from '@/lib/backend/backend';
+import { deleteLocalData } from '@/lib/session/local-data';
 import { createTaskScope } from '@/lib/tasks/task-scope';
 import type { DeviceServices } from '@/platform/services';
 
@@ -36,6 +37,7 @@ export function createApplication(device: DeviceServices, backend: Backend): App
     storage: device.storage,
     authApi: backend.auth,
     tasks,
+    deleteLocalData: (userId) => deleteLocalData(device, userId),
     createSession: (user, onRevoked) =>
       createSession({ user, onRevoked, device, backend, deviceStatus, preferences }),
   });
@@ -47,7 +49,7 @@ export function createApplication(device: DeviceServices, backend: Backend): App
     deviceStatus,
     preferences,
     auth,
-    signIn: createSignInStore({ locale: device.locale, backend, auth, preferences }),
+    signIn: createSignInStore({ device, backend, auth, preferences }),
     notifications: createNotificationsStore({
       device,
       backend,

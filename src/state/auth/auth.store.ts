@@ -20,17 +20,26 @@ export interface AuthStore {
   signOut: () => Promise<void>;
 }
 
+/** Identifies the user whose data is on the device, which can outlast that user's session. */
+interface LocalDataRecord {
+  userId: string;
+  /** Set first at sign-out, so that the next launch finishes an interrupted deletion. */
+  isDeletionPending: boolean;
+}
+
 interface AuthDependencies {
   storage: KeyValueStorage;
   authApi: AuthApi;
   tasks: TaskScope;
+  deleteLocalData: (userId: string) => Promise<void>;
   createSession: (user: SignedInUser, onRevoked: () => void) => Promise<Session>;
 }
 
 export function createAuthStore(dependencies: AuthDependencies): AuthStore {
-  const { storage, authApi, tasks, createSession } = dependencies;
+  const { storage, authApi, tasks, createSession, deleteLocalData } = dependencies;
   // Firebase Auth waits for the network before it reports its user, so the app stores its own copy.
   const user$ = createPersistedObservable<SignedInUser | null>(storage, 'signedInUser', null);
+  const localData$ = createPersistedObservable<LocalDataRecord | null>(storage, 'localData', null);
   const status$ = observable<AuthStatus>('restoring');
   const mutex = new Mutex();
   let session: Session | null = null;
@@ -53,9 +62,26 @@ export function createAuthStore(dependencies: AuthDependencies): AuthStore {
     });
   }
 
+  async function endSession(): Promise<void> {
+    const endingSession = session;
+    session = null;
+    user$.set(null);
+    status$.set('signed-out');
+    await endingSession?.close();
+    await authApi.signOut();
+  }
+
+  async function deleteRecordedData(): Promise<void> {
+    const localData = localData$.peek();
+    if (localData) await deleteLocalData(localData.userId);
+    localData$.set(null);
+  }
+
   function signIn({ customToken, ...user }: CallableOutput<'verifyCode'>): Promise<void> {
     return mutex.runExclusive(async () => {
+      if (localData$.peek()?.userId !== user.userId) await deleteRecordedData();
       await authApi.signIn(customToken);
+      localData$.set({ userId: user.userId, isDeletionPending: false });
       user$.set(user);
       await startSession(user);
     });
@@ -63,22 +89,18 @@ export function createAuthStore(dependencies: AuthDependencies): AuthStore {
 
   function signOut(): Promise<void> {
     return mutex.runExclusive(async () => {
-      const endingSession = session;
-      session = null;
-      status$.set('signed-out');
-      await endingSession?.close();
-      await authApi.signOut();
-      await endingSession?.deleteLocalData();
-      // This is last, so that the next launch finishes a sign-out that was interrupted.
-      user$.set(null);
+      localData$.set((localData) => localData && { ...localData, isDeletionPending: true });
+      await endSession();
+      await deleteRecordedData();
     });
   }
 
-  tasks.run(restoreSession);
+  tasks.run(localData$.peek()?.isDeletionPending ? signOut : restoreSession);
   tasks.onDispose(
     authApi.subscribeToUserId((userId) => {
       const user = user$.peek();
-      if (user !== null && user.userId !== userId) tasks.run(signOut);
+      // Firebase Auth also drops its user after a server error, so unsent messages are kept.
+      if (user !== null && user.userId !== userId) tasks.run(() => mutex.runExclusive(endSession));
     }),
   );
 

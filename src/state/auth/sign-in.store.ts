@@ -1,4 +1,3 @@
-import type { CallableOutput } from '@domain/callables';
 import { AppError, getErrorDetails } from '@domain/errors';
 import {
   DEFAULT_REGION,
@@ -11,7 +10,7 @@ import { SECOND_MS } from '@domain/time';
 import { type Observable, observable } from '@legendapp/state';
 
 import type { Backend } from '@/lib/backend/backend';
-import type { DeviceLocale } from '@/platform/locale/locale';
+import type { DeviceServices } from '@/platform/services';
 
 import type { PreferencesStore } from '../preferences/preferences.store';
 import type { AuthStore } from './auth.store';
@@ -33,19 +32,18 @@ export interface SignInStore {
 }
 
 interface SignInDependencies {
-  locale: DeviceLocale;
+  device: DeviceServices;
   backend: Backend;
   auth: AuthStore;
   preferences: PreferencesStore;
 }
 
 export function createSignInStore(dependencies: SignInDependencies): SignInStore {
-  const { locale, backend, auth, preferences } = dependencies;
-  const region = resolveRegion(locale.regionCode) ?? DEFAULT_REGION;
+  const { device, backend, auth, preferences } = dependencies;
+  const region = resolveRegion(device.locale.regionCode) ?? DEFAULT_REGION;
   const phoneInput$ = observable<PhoneInput>({ region, text: '' });
   const codeRequest$ = observable<CodeRequest | null>(null);
-  // A code is single-use, so a retry after a failed token exchange must reuse the token.
-  let credentials: CallableOutput<'verifyCode'> | null = null;
+  let attemptId = device.cryptography.createUuid();
 
   function startCountdown(phone: string, waitSeconds: number): void {
     codeRequest$.set({ phone, resendAtMs: Date.now() + waitSeconds * SECOND_MS });
@@ -58,7 +56,6 @@ export function createSignInStore(dependencies: SignInDependencies): SignInStore
   }
 
   async function requestCode(phone: string): Promise<void> {
-    credentials = null;
     try {
       const language = preferences.getLanguage();
       const { resendAfterSeconds } = await backend.callFunction('requestCode', { phone, language });
@@ -82,9 +79,10 @@ export function createSignInStore(dependencies: SignInDependencies): SignInStore
   }
 
   async function verifyCode(code: string): Promise<void> {
-    credentials ??= await backend.callFunction('verifyCode', { phone: getRequestedPhone(), code });
-    await auth.signIn(credentials);
-    credentials = null;
+    const input = { phone: getRequestedPhone(), code, attemptId };
+    await auth.signIn(await backend.callFunction('verifyCode', input));
+    // After a later sign-out, the used code must not sign this device in again.
+    attemptId = device.cryptography.createUuid();
   }
 
   // The next user of the device must not see this user's number.

@@ -5,8 +5,8 @@ import { startChatClient } from '@/lib/chat/chat-client';
 import { openDatabase } from '@/lib/database/database';
 import { MIGRATIONS } from '@/lib/database/migrations';
 import { createMediaClient } from '@/lib/media/media-client';
+import { createUserStorage } from '@/lib/session/local-data';
 import type { SessionScope } from '@/lib/session/session-scope';
-import { createPrefixedStorage } from '@/lib/storage/prefixed-storage';
 import { createTaskScope } from '@/lib/tasks/task-scope';
 import type { DeviceServices } from '@/platform/services';
 
@@ -58,8 +58,6 @@ export interface Session {
   createThread: (conversationId: string) => ThreadStore;
   /** Stops all background work and closes the database. */
   close: () => Promise<void>;
-  /** The session must be closed. */
-  deleteLocalData: () => Promise<void>;
 }
 
 interface SessionOptions {
@@ -76,7 +74,7 @@ export async function createSession(options: SessionOptions): Promise<Session> {
   const { user, device, backend, deviceStatus, preferences, onRevoked } = options;
   const { userId } = user;
   const database = await openDatabase(await device.databaseFiles.open(userId), MIGRATIONS);
-  const userStorage = createPrefixedStorage(device.storage, `users/${userId}/`);
+  const userStorage = createUserStorage(device, userId);
   const tasks = createTaskScope(device.crashReporter);
   const scope: SessionScope = { userId, backend, device, database, userStorage, tasks };
 
@@ -114,11 +112,6 @@ export async function createSession(options: SessionOptions): Promise<Session> {
       tasks.dispose();
       userStorage.disableWrites();
       await database.close();
-    },
-    async deleteLocalData() {
-      userStorage.getAllKeys().forEach(userStorage.remove);
-      await device.databaseFiles.remove(userId);
-      await mediaClient.localMedia.removeAllFiles();
     },
   };
 }
