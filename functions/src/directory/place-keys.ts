@@ -3,13 +3,14 @@ import { truncateText } from '@domain/text';
 import { range, uniq, windowed } from 'es-toolkit';
 
 import { computeSha256 } from '../shared/hash';
-import { listPrefixes, splitWords } from './words';
+import { isChineseCharacter, listPrefixes, splitWords } from './words';
 
 /** About 28 km. Areas that have the same name in different cells are different places. */
 const CELL_SIZE_DEGREES = 0.25;
 const PLACE_ID_LENGTH = 24;
 const MAX_PREFIX_LENGTH = 30;
 const MAX_NAME_WORD_COUNT = 4;
+const MAX_CHINESE_NAME_LENGTH = 8;
 
 /** Returns the form of an area label that ignores case, accents, spacing and punctuation. */
 export function normalizePlaceName(label: string): string {
@@ -41,7 +42,9 @@ export function getPrefixKey(text: string): string {
 /** Returns the keys of the places whose whole name occurs in `address`. */
 export function listAddressKeys(address: string): string[] {
   const words = splitWords(address);
-  const phrases = range(1, MAX_NAME_WORD_COUNT + 1).flatMap((size) => windowed(words, size));
+  const phrases = range(1, MAX_CHINESE_NAME_LENGTH + 1)
+    .flatMap((size) => windowed(words, size))
+    .filter((phrase) => phrase.length <= MAX_NAME_WORD_COUNT || phrase.every(isChineseCharacter));
   return uniq(phrases.map(getNameKey));
 }
 

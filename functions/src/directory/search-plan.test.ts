@@ -38,6 +38,10 @@ describe('category names and keywords', () => {
     '修水管',
     'Tukang Ledeng',
     'plumbers near me',
+    'plumbing services',
+    'tukang paip dekat sini',
+    '找水喉',
+    'leaking pipe',
     '附近的水喉师傅',
   ])('"%s" finds only plumbers', (text) => {
     expect(findCategoryIds(text)).toEqual(['plumbing']);
@@ -66,6 +70,11 @@ describe('category names and keywords', () => {
     expect(findCategoryIds('laundry')).toEqual(['laundry']);
   });
 
+  test('keeps a stop word that helps name a category', () => {
+    expect(findCategoryIds('car service')).toContain('car-repair');
+    expect(findCategoryIds('car service')).not.toContain('car-wash');
+  });
+
   test('the category filter applies together with the text', () => {
     expect(findCategoryIds('aircond', 'vehicles')).toEqual(['car-repair']);
   });
@@ -79,7 +88,8 @@ describe('business names', () => {
     ['full-width forms', 'ｆｉｘｆｏｎｅ　ＳＳ２', 'FixFone SS 2'],
     ['an added space', 'fix fone', 'FixFone'],
     ['an omitted space', 'ahkeong', 'Ah Keong Trading'],
-    ['all spaces omitted', 'kekcikyam', 'Kek Cik Yam'],
+    ['all spaces omitted', 'kekcikyam', 'Kek Cik Yam Trading'],
+    ['a spelled-out ampersand', 'Kumar Lock and Key', 'Kumar Lock & Key'],
     ['word order', 'jaya hafiz', 'Hafiz Jaya'],
     ['an apostrophe', 'lees', 'Lee’s Corner'],
     ['an unfinished word', 'haf', 'Hafiz Jaya'],

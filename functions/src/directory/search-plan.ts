@@ -11,8 +11,9 @@ import { splitWords } from './words';
 /** The number of segmentations grows exponentially, so later words are ignored. */
 const MAX_QUERY_WORD_COUNT = 16;
 
-/** People add these phrases from habit, and every search is already a nearby search. */
-const PROXIMITY_PHRASE_PATTERN = /\b(?:near me|nearby|berdekatan|terdekat)\b|附近的?/g;
+/** People add these words from habit, and most matching listings do not contain them. */
+const STOP_WORD_PATTERN =
+  /\b(?:near me|nearby|near|in|and|services?|dekat sini|berdekatan|terdekat|cari|dan|di|jasa|perkhidmatan)\b|附近的?|服务|找/g;
 
 export interface IndexedListing {
   categoryId: string;
@@ -36,10 +37,7 @@ interface IndexFilter {
  * which is the category or one word, and `isMatch` applies all conditions to the query's results.
  */
 export function createSearchPlan(text: string, categoryId: string | null): SearchPlan {
-  const words = splitWords(foldText(text).replace(PROXIMITY_PHRASE_PATTERN, ' ')).slice(
-    0,
-    MAX_QUERY_WORD_COUNT,
-  );
+  const words = listQueryWords(text);
   const segmentations = listSegmentations(words);
 
   // minBy keeps the first of equal filters, and a longer word is usually rarer.
@@ -54,6 +52,19 @@ export function createSearchPlan(text: string, categoryId: string | null): Searc
       (categoryId === null || listing.searchKeys.includes(getCategoryKey(categoryId))) &&
       matchesText(listing, segmentations),
   };
+}
+
+/** Omits stop words, unless they are the whole query or help name a category ("car service"). */
+function listQueryWords(text: string): string[] {
+  const allWords = splitWords(text).slice(0, MAX_QUERY_WORD_COUNT);
+  const otherWords = splitWords(foldText(text).replace(STOP_WORD_PATTERN, ' '));
+  const segmentations = listSegmentations(allWords);
+  const namesCategory = BUNDLED_CATEGORIES.some(({ id }) =>
+    matchesText({ categoryId: id, searchKeys: [] }, segmentations),
+  );
+  return namesCategory || otherWords.length === 0
+    ? allWords
+    : otherWords.slice(0, MAX_QUERY_WORD_COUNT);
 }
 
 function createCategoryFilter(categoryId: string): IndexFilter {

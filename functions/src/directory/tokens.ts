@@ -9,13 +9,14 @@ function listWordTokens(word: string): string[] {
 
 /**
  * Lists the strings that find `text`: the prefixes of each word, the same prefixes joined to the
- * previous word, and the whole text without spaces. For Chinese, these are its characters and its
- * pairs of adjacent characters. The list may contain duplicates.
+ * previous word, and its leading words without spaces. For Chinese, these include its characters
+ * and its pairs of adjacent characters. The list may contain duplicates.
  */
 export function listTokens(text: string): string[] {
   const words = splitWords(text);
   const tokens = words.flatMap((word, index) =>
     listWordTokens(word).flatMap((token) => [token, (words[index - 1] ?? '') + token]),
   );
-  return words.length > 0 ? [...tokens, words.join('')] : [];
+  const leadingPhrases = words.map((_, index) => words.slice(0, index + 1).join(''));
+  return [...tokens, ...leadingPhrases];
 }

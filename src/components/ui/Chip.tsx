@@ -11,6 +11,8 @@ import { Touchable } from './Touchable';
 
 interface ChipProps {
   label: string;
+  /** Text after the label that stays visible when the label is truncated. */
+  suffix?: string;
   onPress: () => void;
   icon?: IconName;
   trailingIcon?: IconName;
@@ -21,6 +23,7 @@ interface ChipProps {
 
 export function Chip({
   label,
+  suffix,
   onPress,
   icon,
   trailingIcon,
@@ -38,7 +41,7 @@ export function Chip({
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
-      aria-label={label}
+      aria-label={suffix === undefined ? label : `${label} ${suffix}`}
       aria-checked={isSelected}
       onPress={handlePress}
       style={styles.touchTarget}
@@ -54,6 +57,11 @@ export function Chip({
         >
           {label}
         </AppText>
+        {suffix !== undefined && (
+          <AppText variant="secondary" weight="medium" color={color}>
+            {suffix}
+          </AppText>
+        )}
         {trailingIcon && <Icon name={trailingIcon} size={18} color={color} />}
       </View>
     </Touchable>

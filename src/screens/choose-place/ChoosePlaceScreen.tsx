@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { PlaceIcon } from '@/components/directory/PlaceList';
@@ -16,7 +16,8 @@ export function ChoosePlaceScreen(): ReactNode {
   const { t } = useTranslation();
   const { choosePlace, openMap } = useChoosePlaceFlows();
   return (
-    <Screen>
+    // iOS presents this route as a sheet, which starts below the status bar.
+    <Screen edges={Platform.OS === 'ios' ? ['bottom'] : undefined}>
       <StackHeader title={t('directory.choosePlace')} />
       <PlaceSearch onSelect={({ lat, lng, label }) => choosePlace({ lat, lng, label })}>
         <View style={styles.options}>

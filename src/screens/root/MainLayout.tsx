@@ -19,7 +19,7 @@ export function MainLayout(): ReactNode {
           options={{ presentation: 'transparentModal', animation: 'fade' }}
         />
         {/* These open above the filter sheet, and iOS cannot push a card above a modal. */}
-        <Stack.Screen name="choose-place" options={{ presentation: 'fullScreenModal' }} />
+        <Stack.Screen name="choose-place" options={{ presentation: 'modal' }} />
         <Stack.Screen name="choose-on-map" options={{ presentation: 'fullScreenModal' }} />
         <Stack.Screen name="call" options={{ animation: 'fade', gestureEnabled: false }} />
         <Stack.Screen

@@ -68,6 +68,19 @@ test('updates an expired position when the app resumes', async () => {
   expect(store.state$.position.get()).toEqual(offsetNorth(POSITION, 30));
 });
 
+test.each([
+  ['differs by measurement noise', async () => offsetNorth(POSITION, 0.1)],
+  ['fails', () => Promise.reject(new Error('Location services are disabled'))],
+])('keeps the position when a reading on resume %s', async (_outcome, getCurrentPosition) => {
+  const { service, store, resumeAfter } = await createFixture();
+  await store.refreshPosition();
+  service.getCurrentPosition = getCurrentPosition;
+
+  await resumeAfter(POSITION_TTL_MS);
+
+  expect(store.state$.get()).toEqual({ status: 'ready', position: POSITION });
+});
+
 test('recovers when the permission was granted in the system settings', async () => {
   const { service, store, resumeAfter } = await createFixture();
   service.requestPermission = async () => false;

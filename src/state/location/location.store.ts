@@ -11,7 +11,10 @@ export const POSITION_TIMEOUT_MS = 8 * SECOND_MS;
 export const POSITION_TTL_MS = 5 * MINUTE_MS;
 
 /** A smaller change is measurement noise, and would restart the directory's search. */
-const MIN_MOVEMENT_KM = 0.02;
+const MIN_AUTOMATIC_MOVEMENT_KM = 0.15;
+
+/** A user who asks for the position, for example to place a pin, expects a closer one. */
+const MIN_REQUESTED_MOVEMENT_KM = 0.02;
 
 export interface LocationState {
   status: 'idle' | 'locating' | 'ready' | 'denied' | 'unavailable';
@@ -42,11 +45,13 @@ export function createLocationStore(
     const position = await pTimeout(location.getCurrentPosition({ canPrompt }), {
       milliseconds: POSITION_TIMEOUT_MS,
     }).catch(() => location.getLastKnownPosition());
-    if (position === null) return { status: 'unavailable', position };
 
     const previous = state$.position.peek();
-    const hasMoved = previous === null || computeDistanceKm(previous, position) >= MIN_MOVEMENT_KM;
-    return { status: 'ready', position: hasMoved ? position : previous };
+    const minMovementKm = canPrompt ? MIN_REQUESTED_MOVEMENT_KM : MIN_AUTOMATIC_MOVEMENT_KM;
+    if (previous && (position === null || computeDistanceKm(previous, position) < minMovementKm)) {
+      return { status: 'ready', position: previous };
+    }
+    return { status: position ? 'ready' : 'unavailable', position };
   }
 
   async function updateState(canPrompt: boolean): Promise<void> {
@@ -56,7 +61,7 @@ export function createLocationStore(
       state$.set(await readLocation(canPrompt));
     } catch (error) {
       tasks.reportError(error);
-      state$.set({ status: 'unavailable', position: null });
+      state$.status.set(state$.position.peek() ? 'ready' : 'unavailable');
     }
   }
 

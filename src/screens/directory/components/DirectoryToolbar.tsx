@@ -53,7 +53,8 @@ function LocationChip(): ReactNode {
   return (
     <Chip
       icon={place ? 'map-marker-outline' : 'crosshairs-gps'}
-      label={`${placeName} · ${t('directory.radius', { radiusKm })}`}
+      label={placeName}
+      suffix={`· ${t('directory.radius', { radiusKm })}`}
       trailingIcon="chevron-down"
       onPress={() => router.navigate('/filters')}
     />
