@@ -51,4 +51,6 @@ export const fileStorage: FileStorage = {
     }
   },
   removeTemporaryFile: async (uri) => URL.revokeObjectURL(uri),
+  // Temporary files are object URLs, which end with the page.
+  removeAllTemporaryFiles: async () => {},
 };

@@ -80,10 +80,11 @@ async function storeRecord(
   newRecord: AttachmentRecord,
 ): Promise<AttachmentRecord> {
   const { firestore, getNowMs } = context;
-  const { objectPath, ownerId, sizeBytes } = newRecord;
+  const { objectPath, ownerId, sizeBytes, thumbnailSizeBytes } = newRecord;
+  const totalBytes = sizeBytes + (thumbnailSizeBytes ?? 0);
   const recordRef = getAttachmentRef(firestore, objectPath);
   if (!(await recordRef.get()).exists) {
-    await consumeRateLimit(context, `${ownerId}_uploadBytes`, UPLOAD_BYTES_PER_ACCOUNT, sizeBytes);
+    await consumeRateLimit(context, `${ownerId}_uploadBytes`, UPLOAD_BYTES_PER_ACCOUNT, totalBytes);
   }
 
   return firestore.runTransaction(async (transaction) => {

@@ -98,6 +98,16 @@ test('does not transfer a file again after a lost acknowledgement', async () => 
   expect(listServerBodies()).toEqual(['File']);
 });
 
+test('gives status "failed" if the store refuses the transfer', async () => {
+  const { thread, fileStorage, sendFile } = await createFixture();
+  const refusal = new AppError('permission-denied', 'Upload failed with status 413');
+  jest.spyOn(fileStorage, 'uploadFile').mockRejectedValue(refusal);
+
+  await sendFile();
+
+  expect(thread.listStatuses()).toEqual(['failed']);
+});
+
 describe('an upload that the server refuses', () => {
   async function createRefusedFixture() {
     const fixture = await createFixture();

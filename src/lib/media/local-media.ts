@@ -52,6 +52,7 @@ export function createLocalMedia({
     async removeAllFiles() {
       await fileStorage.removeDirectory({ area: 'persistent', path: userId });
       await fileStorage.removeDirectory({ area: 'cache', path: userId });
+      await fileStorage.removeAllTemporaryFiles();
     },
   };
 }

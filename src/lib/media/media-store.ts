@@ -46,7 +46,12 @@ export function createMediaStore(scope: SessionScope, localMedia: LocalMedia): M
     if (options.signal.aborted) throw new AppError('unavailable', 'The upload was aborted');
     try {
       await fileStorage.uploadFile(uri, url, mime, options);
-    } catch {
+    } catch (error) {
+      if (error instanceof AppError) {
+        // The store refused a URL that the functions signed, so one of them is misconfigured.
+        tasks.reportError(error);
+        throw error;
+      }
       // The cause is omitted because a native error can contain the signed URL.
       throw new AppError('unavailable', 'The transfer to the object store failed');
     }

@@ -1,7 +1,7 @@
 // jest-expo replaces the native module with expo-file-system's own in-memory one.
 import { randomUUID } from 'node:crypto';
 
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 
 import { fileStorage } from './file-storage.adapter';
 
@@ -87,12 +87,27 @@ test('uploads a file as a cancellable PUT with its type', async () => {
   );
 });
 
-test('rejects an upload that the store refuses', async () => {
-  jest.spyOn(File.prototype, 'upload').mockResolvedValue({ status: 403 });
+test.each([
+  [403, 'AppError'],
+  [413, 'AppError'],
+  [429, 'Error'],
+  [503, 'Error'],
+])('rejects upload status %i with an %s', async (status, name) => {
+  jest.spyOn(File.prototype, 'upload').mockResolvedValue({ status });
 
   const upload = fileStorage.uploadFile(createFile().uri, SIGNED_URL, 'video/mp4', createOptions());
 
-  await expect(upload).rejects.toThrow('status 403');
+  await expect(upload).rejects.toMatchObject({ name });
+});
+
+test.each(['partial', 'ImagePicker'])('removeAllTemporaryFiles empties %s', async (name) => {
+  const directory = new Directory(Paths.cache, name);
+  directory.create({ idempotent: true });
+  const file = createFile(directory);
+
+  await fileStorage.removeAllTemporaryFiles();
+
+  expect(file.exists).toBe(false);
 });
 
 test.each([

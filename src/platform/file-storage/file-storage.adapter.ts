@@ -1,7 +1,13 @@
+import { AppError } from '@domain/errors';
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 
 import type { FileStorage, StorageDirectory } from './file-storage';
+
+const PARTIAL_DIRECTORY_NAME = 'partial';
+/** The cache subdirectories to which the Expo modules write their output, on both platforms. */
+const MODULE_DIRECTORY_NAMES = ['DocumentPicker', 'ImageManipulator', 'ImagePicker'];
+const RETRYABLE_CLIENT_STATUSES = [408, 429];
 
 function resolveDirectory({ area, path }: StorageDirectory): Directory {
   return new Directory(area === 'cache' ? Paths.cache : Paths.document, 'media', path);
@@ -13,7 +19,9 @@ async function writeAtomically(
   fileName: string,
   writeFile: (temporaryFile: File) => Promise<unknown>,
 ): Promise<string> {
-  const temporaryFile = new File(Paths.cache, `${randomUUID()}.partial`);
+  const partialDirectory = new Directory(Paths.cache, PARTIAL_DIRECTORY_NAME);
+  partialDirectory.create({ idempotent: true });
+  const temporaryFile = new File(partialDirectory, randomUUID());
   try {
     await writeFile(temporaryFile);
     const directory = resolveDirectory(storageDirectory);
@@ -54,7 +62,10 @@ export const fileStorage: FileStorage = {
       signal,
       onProgress: ({ bytesSent }) => onProgress(bytesSent),
     });
-    if (status < 200 || status >= 300) throw new Error(`Upload failed with status ${status}`);
+    if (status >= 200 && status < 300) return;
+    const message = `Upload failed with status ${status}`;
+    const isRetryable = status >= 500 || RETRYABLE_CLIENT_STATUSES.includes(status);
+    throw isRetryable ? new Error(message) : new AppError('permission-denied', message);
   },
 
   async removeDirectory(storageDirectory) {
@@ -66,5 +77,12 @@ export const fileStorage: FileStorage = {
     if (!uri.startsWith(Paths.cache.uri)) return;
     const file = new File(uri);
     if (file.exists) file.delete();
+  },
+
+  async removeAllTemporaryFiles() {
+    for (const name of [PARTIAL_DIRECTORY_NAME, ...MODULE_DIRECTORY_NAMES]) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) directory.delete();
+    }
   },
 };

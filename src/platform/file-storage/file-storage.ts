@@ -23,10 +23,12 @@ export interface FileStorage {
     fileName: string,
     options: TransferOptions,
   ) => Promise<string>;
-  /** Sends the file as the body of a PUT. Rejects unless the status is 2xx. */
+  /** Sends the file as the body of a PUT. Rejects with an AppError if a retry cannot succeed. */
   uploadFile: (uri: string, url: string, mime: string, options: TransferOptions) => Promise<void>;
   /** Removes subdirectories too. Succeeds if `directory` does not exist. */
   removeDirectory: (directory: StorageDirectory) => Promise<void>;
   /** Removes the output of a picker or an encoder. Ignores a file outside the app's cache. */
   removeTemporaryFile: (uri: string) => Promise<void>;
+  /** Removes the temporary and partial files that earlier launches left, and those of this one. */
+  removeAllTemporaryFiles: () => Promise<void>;
 }

@@ -48,10 +48,10 @@ function DocumentBody({
 
   function describeFile(): string {
     if (state.status === 'missing') return t('attachments.unavailable');
-    const prefix = transfer
-      ? `${Math.floor((100 * transfer.transferredBytes) / sizeBytes)}%`
-      : getFileTypeLabel(fileName);
-    return compact([prefix, formatFileSize(t, sizeBytes)]).join(' · ');
+    const total = formatFileSize(t, sizeBytes);
+    if (transfer === null) return compact([getFileTypeLabel(fileName), total]).join(' · ');
+    const transferred = formatFileSize(t, transfer.transferredBytes);
+    return t('attachments.transferProgress', { transferred, total });
   }
 
   const description = (

@@ -91,5 +91,5 @@ test('deletes every file at sign-out', async () => {
 
   await client.application.auth.signOut();
 
-  expect(fileStorage.listUris()).toEqual([photo.uri]);
+  expect(fileStorage.listUris()).toEqual([]);
 });

@@ -63,6 +63,9 @@ function createFakeFileStorage() {
       listUris(getDirectoryUri(directory)).forEach((uri) => sizesByUri.delete(uri));
     },
     removeTemporaryFile: async (uri: string) => void sizesByUri.delete(uri),
+    async removeAllTemporaryFiles() {
+      listUris('file:///temporary/').forEach((uri) => sizesByUri.delete(uri));
+    },
   };
   return fileStorage;
 }

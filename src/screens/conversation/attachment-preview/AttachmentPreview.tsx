@@ -71,6 +71,11 @@ export function AttachmentPreview({ pickedFiles, onClose }: AttachmentPreviewPro
               />
             )}
             <View style={styles.composer}>
+              {files.some(({ kind }) => kind === 'video') && (
+                <AppText variant="caption" color="foregroundMuted" isCentered>
+                  {t('attachments.videoLocationNotice')}
+                </AppText>
+              )}
               {errorMessage !== null && <FieldError message={errorMessage} />}
               <View style={styles.controls}>
                 <ComposerField

@@ -12,6 +12,8 @@ import { RADII } from '@/constants/layout';
 import { formatDuration } from '@/i18n/format-time';
 import type { PickedFile } from '@/platform/file-picker/file-picker';
 
+import { usePreviewImageUri } from './usePreviewImageUri';
+
 const TILE_SIZE = 56;
 const IMAGE_STYLE = { height: TILE_SIZE, width: TILE_SIZE };
 
@@ -22,15 +24,24 @@ interface PickedFileStripProps {
 }
 
 function TileContent({ file }: { file: PickedFile }): ReactNode {
-  const { kind, uri, fileName, durationSec } = file;
-  if (kind === 'image') {
-    return <Image source={{ uri }} accessibilityLabel="" cachePolicy="none" style={IMAGE_STYLE} />;
+  const { kind, fileName, durationSec } = file;
+  const uri = usePreviewImageUri(file);
+  if (uri === null) {
+    return (
+      <Icon name={kind === 'video' ? 'video-outline' : getFileIcon(fileName)} color="accent" />
+    );
   }
   return (
     <>
-      <Icon name={kind === 'video' ? 'video-outline' : getFileIcon(fileName)} color="accent" />
+      <Image source={{ uri }} accessibilityLabel="" cachePolicy="none" style={IMAGE_STYLE} />
       {durationSec !== null && (
-        <AppText variant="caption" color="foregroundMuted" allowFontScaling={false}>
+        <AppText
+          variant="caption"
+          color="onImage"
+          isCentered
+          allowFontScaling={false}
+          style={styles.duration}
+        >
           {formatDuration(Math.round(durationSec))}
         </AppText>
       )}
@@ -81,6 +92,12 @@ const styles = StyleSheet.create((theme) => ({
     height: TILE_SIZE,
     justifyContent: 'center',
     overflow: 'hidden',
+    width: TILE_SIZE,
+  },
+  duration: {
+    backgroundColor: theme.colors.viewerBar,
+    bottom: 0,
+    position: 'absolute',
     width: TILE_SIZE,
   },
 }));
