@@ -66,9 +66,10 @@ async function main(): Promise<void> {
 
   const userId = await resolveUserId(firestore, options.account);
   switch (options.command) {
-    case 'suspend':
-      await suspendAccount(firestore, userId, options.reason);
-      return console.log(`Suspended ${userId}`);
+    case 'suspend': {
+      const suspendedUserId = await suspendAccount(firestore, userId, options.reason);
+      return console.log(`Suspended ${suspendedUserId ?? "the number's next account"}`);
+    }
     case 'restore':
       await restoreAccount(firestore, userId);
       return console.log(`Restored ${userId}`);

@@ -1,6 +1,6 @@
 import { createHandlerContext } from '@tests/support/handler-context';
 
-import { createPublishedProvider, createUser } from '../../dev/seed/factories';
+import { createConversation, createPublishedProvider, createUser } from '../../dev/seed/factories';
 import { deleteAccount } from '../../functions/src/account/delete-account';
 import { getListing } from '../../functions/src/directory/listings';
 import { loadCategories } from '../../functions/src/directory/load-categories';
@@ -9,6 +9,7 @@ import {
   restoreAccount,
   suspendAccount,
 } from '../../functions/src/safety/moderation';
+import { reportAbuse } from '../../functions/src/safety/report-abuse';
 import { getAccount } from '../../functions/src/shared/accounts';
 
 async function createFixture() {
@@ -41,6 +42,45 @@ test('a deleted account cannot be restored', async () => {
   await deleteAccount(context, {}, user);
 
   await expect(restoreAccount(firestore, user.userId)).rejects.toThrow('is deleted');
+});
+
+describe('suspending a deleted account', () => {
+  async function createReportedFixture() {
+    const { context, firestore, user } = await createFixture();
+    const reporter = await createUser(context, { displayName: 'Aisyah' });
+    const conversationId = await createConversation(context, { user, peer: reporter });
+    const target = { kind: 'user', userId: user.userId, conversationId };
+    await reportAbuse(context, { target, reason: 'scam' }, reporter);
+    await deleteAccount(context, {}, user);
+    const signUpAgain = () => createUser(context, { displayName: 'Hafiz', phone: user.phone });
+    return { firestore, user, signUpAgain };
+  }
+
+  test("suspends the reported number's current account", async () => {
+    const { firestore, user, signUpAgain } = await createReportedFixture();
+    const currentUser = await signUpAgain();
+
+    await suspendAccount(firestore, user.userId, 'scam');
+
+    expect(await getAccount(firestore, currentUser.userId)).toMatchObject({ status: 'suspended' });
+  });
+
+  test("suspends the reported number's next account", async () => {
+    const { firestore, user, signUpAgain } = await createReportedFixture();
+
+    await suspendAccount(firestore, user.userId, 'scam');
+
+    expect((await signUpAgain()).account.status).toBe('suspended');
+  });
+
+  test('fails if the account was never reported', async () => {
+    const { context, firestore, user } = await createFixture();
+    await deleteAccount(context, {}, user);
+
+    await expect(suspendAccount(firestore, user.userId, 'scam')).rejects.toThrow(
+      'no earlier report',
+    );
+  });
 });
 
 test('resolves a phone number as people write it', async () => {

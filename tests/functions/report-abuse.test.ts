@@ -48,7 +48,18 @@ test('copies the text of a reported profile', async () => {
   ]);
 });
 
-test("replaces the caller's earlier report", async () => {
+test('keeps the earlier report if the reported text has changed', async () => {
+  const { context, reporter, peer, sendReport, readReports } = await createFixture();
+  await sendReport();
+  const messages = [{ sender: peer, body: '7', createdAtMs: 100 }];
+  await createConversation(context, { user: reporter, peer, messages });
+
+  await sendReport();
+
+  expect(await readReports()).toHaveLength(2);
+});
+
+test("replaces the caller's earlier report of the same text", async () => {
   const { sendReport, readReports } = await createFixture();
   await sendReport();
 

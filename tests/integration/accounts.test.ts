@@ -18,6 +18,14 @@ const { firestore } = emulatorContext;
 // The SDK logs each denied write.
 setLogLevel('silent');
 
+/** On a slow computer, a function's cold start can exceed the client's timeout. */
+function callWithRetry(backend, name: string, input: object) {
+  return retry(() => backend.callFunction(name, input), {
+    retries: 2,
+    shouldRetry: (error) => error.code === 'unavailable',
+  });
+}
+
 /** A signed-in user who has received one message from a peer. */
 async function createFixture(body = 'Hi') {
   const user = await createUser(emulatorContext, { displayName: 'Aisyah' });
@@ -51,11 +59,7 @@ describe('a valid ID token', () => {
       backend.chat.writeWatermarks(userId, conversationId, { lastDeliveredAt: 1, lastReadAt: 1 }),
       backend.account.updateAccount(userId, { displayName: 'New name' }),
       backend.blocks.createBlock(userId, { id: 'stranger', displayName: 'Arun' }),
-      // On a slow computer, the function's cold start can exceed the client's timeout.
-      retry(() => backend.callFunction('openConversation', { peerId: peer.userId }), {
-        retries: 2,
-        shouldRetry: (error) => error.code === 'unavailable',
-      }),
+      callWithRetry(backend, 'openConversation', { peerId: peer.userId }),
     ]);
     return new Set(results.map(({ reason }) => reason?.code ?? 'accepted'));
   }
@@ -86,7 +90,7 @@ describe('a valid ID token', () => {
     const { backend, user, readUser } = await createFixture();
     await suspendAccount(firestore, user.userId, 'spam');
 
-    await backend.callFunction('deleteAccount', {});
+    await callWithRetry(backend, 'deleteAccount', {});
 
     expect(await readUser()).toMatchObject({ status: 'deleted' });
   });
@@ -103,7 +107,7 @@ describe('the operator command', () => {
   test('lists a report with its control characters escaped', async () => {
     const { backend, peer, conversationId } = await createFixture('\u001B[2JSend RM 500');
     const target = { kind: 'user', userId: peer.userId, conversationId };
-    await backend.callFunction('reportAbuse', { target, reason: 'scam' });
+    await callWithRetry(backend, 'reportAbuse', { target, reason: 'scam' });
 
     const { stdout } = await runCommand('reports');
 

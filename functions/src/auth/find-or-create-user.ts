@@ -37,6 +37,7 @@ export async function findOrCreateUser(
   transaction.create(userRef, {
     ...account,
     phoneHash: computeSha256(phone),
+    keyedPhoneHash: suspensionRef.id,
     createdAt: FieldValue.serverTimestamp(),
     deletedAt: null,
   });

@@ -7,8 +7,9 @@ import { toDate } from '@domain/time';
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
+import { getSuspensionRefByHash } from '../account/suspension-record';
 import { removeListing } from '../provider/remove-listing';
-import { findUserByPhone, parseAccount } from '../shared/accounts';
+import { findUserByPhone, getAccount, parseAccount } from '../shared/accounts';
 
 const abuseReportSchema = z.object({
   createdAt: timestampSchema.transform(toDate),
@@ -40,14 +41,44 @@ export async function resolveUserId(firestore: Firestore, identifier: string): P
   return userId;
 }
 
+/**
+ * Resolves to the id of the suspended account. If `userId` is deleted, that is the current account
+ * of the same number, or null if the suspension waits for the number's next account.
+ */
 export async function suspendAccount(
   firestore: Firestore,
   userId: string,
   reason: AbuseReason,
-): Promise<void> {
+): Promise<string | null> {
+  const isDeleted = (await getAccount(firestore, userId))?.status === 'deleted';
+  if (isDeleted) return suspendReportedNumber(firestore, userId, reason);
+
   // The status changes first, so that the owner cannot publish again in between.
   await updateAccount(firestore, userId, { status: 'suspended', suspensionReason: reason });
   await removeListing({ firestore }, userId);
+  return userId;
+}
+
+async function suspendReportedNumber(
+  firestore: Firestore,
+  deletedUserId: string,
+  reason: AbuseReason,
+): Promise<string | null> {
+  const reports = firestore.collection('abuseReports').where('target.userId', '==', deletedUserId);
+  const keyedPhoneHash = (await reports.select('keyedPhoneHash').get()).docs
+    .map((report): unknown => report.get('keyedPhoneHash'))
+    .find((hash) => typeof hash === 'string');
+  if (keyedPhoneHash === undefined) {
+    throw new Error(`The account of userId ${deletedUserId} is deleted and has no earlier report`);
+  }
+
+  const users = firestore.collection('users').where('keyedPhoneHash', '==', keyedPhoneHash);
+  const currentUser = await firestore.runTransaction(async (transaction) => {
+    const [user] = (await transaction.get(users.limit(1))).docs;
+    if (!user) transaction.set(getSuspensionRefByHash(firestore, keyedPhoneHash), { reason });
+    return user;
+  });
+  return currentUser ? suspendAccount(firestore, currentUser.id, reason) : null;
 }
 
 /** The provider profile stays unpublished until its owner publishes it again. */

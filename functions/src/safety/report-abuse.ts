@@ -9,10 +9,11 @@ import { getMembershipRef } from '../chat/membership-ref';
 import { getListing } from '../directory/listings';
 import type { Caller } from '../shared/callable';
 import type { BackendContext } from '../shared/context';
+import { computeSha256 } from '../shared/hash';
 
 const REPORT_RETENTION_MS = 90 * DAY_MS;
 
-/** Stores a report with the reported text. A repeated report replaces the caller's earlier one. */
+/** Stores a report with the reported text. Reporting the same text again adds no report. */
 export async function reportAbuse(
   { firestore, getNowMs }: BackendContext,
   { target, reason }: ParsedCallableInput<'reportAbuse'>,
@@ -24,11 +25,15 @@ export async function reportAbuse(
   const excerpts = await listExcerpts(firestore, reporterId, target);
   const nowMs = getNowMs();
   const targetId = target.kind === 'user' ? target.conversationId : target.userId;
-  await firestore.doc(`abuseReports/${reporterId}_${target.kind}_${targetId}`).set({
+  const reportId = computeSha256(JSON.stringify([reporterId, targetId, excerpts]));
+  const reportedUser = await firestore.doc(`users/${target.userId}`).get();
+  await firestore.doc(`abuseReports/${reportId}`).set({
     reporterId,
     target,
     reason,
     excerpts,
+    // With this, an operator can suspend the number even if the account is deleted first.
+    keyedPhoneHash: reportedUser.get('keyedPhoneHash') ?? null,
     createdAt: Timestamp.fromMillis(nowMs),
     expiresAt: Timestamp.fromMillis(nowMs + REPORT_RETENTION_MS),
   });

@@ -10,7 +10,7 @@ export const account = defineTranslations({
     removedChats: 'Your chat history on this phone',
     afterwardsTitle: 'Afterwards',
     afterwardsMessages:
-      'People keep your text messages and anything they downloaded. They see you as “$t(chat.deletedUser)”.',
+      'People keep your text messages, captions and file names, and anything they downloaded. They see you as “$t(chat.deletedUser)”.',
     afterwardsNumber: 'Your number can start a new, empty account.',
     afterwardsSuspension: 'A new account with your number will also be suspended.',
     deleteMyAccount: 'Delete my account',
@@ -31,12 +31,12 @@ export const account = defineTranslations({
     delete: 'Padam akaun',
     removedTitle: 'Ini akan dipadamkan selamanya',
     removedProfile: 'Nama, foto dan nombor telefon anda',
-    removedBusiness: 'Profil perniagaan anda, jika ada',
+    removedBusiness: 'Profil bisnes anda, jika ada',
     removedMedia: 'Foto, video dan fail yang anda hantar',
     removedChats: 'Sejarah sembang dalam telefon ini',
     afterwardsTitle: 'Selepas itu',
     afterwardsMessages:
-      'Orang lain masih menyimpan mesej teks anda dan apa yang telah dimuat turun. Anda dipaparkan sebagai “$t(chat.deletedUser)”.',
+      'Orang lain masih menyimpan mesej teks, kapsyen dan nama fail anda, serta apa yang telah dimuat turun. Anda dipaparkan sebagai “$t(chat.deletedUser)”.',
     afterwardsNumber: 'Nombor anda boleh digunakan untuk membuka akaun baharu yang kosong.',
     afterwardsSuspension: 'Akaun baharu dengan nombor anda juga akan digantung.',
     deleteMyAccount: 'Padam akaun saya',
@@ -63,7 +63,7 @@ export const account = defineTranslations({
     removedChats: '这部手机上的聊天记录',
     afterwardsTitle: '注销之后',
     afterwardsMessages:
-      '对方仍会保留你的文字消息和已下载的内容，你将显示为“$t(chat.deletedUser)”。',
+      '对方仍会保留你的文字消息、说明文字、文件名和已下载的内容，你将显示为“$t(chat.deletedUser)”。',
     afterwardsNumber: '你的号码可以重新注册一个全新的账号。',
     afterwardsSuspension: '用此号码注册的新账号同样会被停用。',
     deleteMyAccount: '注销我的账号',
@@ -89,7 +89,7 @@ export const account = defineTranslations({
     removedChats: 'Riwayat chat di ponsel ini',
     afterwardsTitle: 'Setelah itu',
     afterwardsMessages:
-      'Orang lain tetap menyimpan pesan teks Anda dan apa yang sudah diunduh. Anda tampil sebagai “$t(chat.deletedUser)”.',
+      'Orang lain tetap menyimpan pesan teks, keterangan, dan nama file Anda, serta apa yang sudah diunduh. Anda tampil sebagai “$t(chat.deletedUser)”.',
     afterwardsNumber: 'Nomor Anda bisa dipakai untuk membuat akun baru yang kosong.',
     afterwardsSuspension: 'Akun baru dengan nomor Anda juga akan ditangguhkan.',
     deleteMyAccount: 'Hapus akun saya',

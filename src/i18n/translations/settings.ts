@@ -37,7 +37,7 @@ export const settings = defineTranslations({
     terms: 'Terma perkhidmatan',
     privacy: 'Dasar privasi',
     notesTitle: 'Perlu tahu',
-    numberNote: 'Dekat tidak memaparkan nombor telefon anda kepada orang lain atau perniagaan.',
+    numberNote: 'Dekat tidak memaparkan nombor telefon anda kepada orang lain atau bisnes.',
     safetyNote: 'Untuk menyekat atau melaporkan seseorang, gunakan menu di bahagian atas sembang.',
     version: 'Dekat versi {{version}}',
     signOut: 'Log keluar',

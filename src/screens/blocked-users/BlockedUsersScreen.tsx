@@ -1,6 +1,7 @@
 import { useValue } from '@legendapp/state/react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { EmptyView } from '@/components/feedback/EmptyView';
@@ -48,9 +49,11 @@ function BlockedUserList(): ReactNode {
       estimatedItemSize={64}
       recycleItems={false}
       ListHeaderComponent={
-        <AppText variant="secondary" color="foregroundMuted" style={styles.introduction}>
-          {t('safety.blockedMessage')}
-        </AppText>
+        <View style={styles.introduction}>
+          <AppText variant="secondary" color="foregroundMuted">
+            {t('safety.blockedMessage')}
+          </AppText>
+        </View>
       }
     />
   );

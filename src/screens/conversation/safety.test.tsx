@@ -1,5 +1,5 @@
 import { getMembershipId } from '@domain/conversation';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createContactsFixture } from '@tests/support/contacts-fixture';
 import { createChatFixture } from '@tests/support/fake-client';
 import { pressControl } from '@tests/support/press-control';
@@ -37,6 +37,14 @@ describe('the unknown sender notice', () => {
     await renderThread();
 
     expect(screen.getByText(NOTICE)).toBeOnTheScreen();
+  });
+
+  test('makes no claim about the address book while contact sync is off', async () => {
+    const { client } = await renderContactThread();
+
+    await act(() => client.session.contacts.sync.disableSync());
+
+    expect(screen.getByText('Do you know this person?')).toBeOnTheScreen();
   });
 
   test('is absent for a contact', async () => {

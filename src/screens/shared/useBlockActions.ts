@@ -11,7 +11,7 @@ import { type Action, useAction } from './useAction';
  * address-book name goes in `localName`, which is only displayed.
  */
 export function useBlockAction(
-  onBlocked?: () => void,
+  closeScreen?: () => void,
 ): Action<[user: BlockedUser, localName?: string]> {
   const { t } = useTranslation();
   const { dialogs, toasts } = useApplication();
@@ -28,8 +28,10 @@ export function useBlockAction(
     if (!isConfirmed) return;
 
     await blocks.blockUser(user);
+    // A screen that stays open shows the block itself, and a toast would cover that notice.
+    if (closeScreen === undefined) return;
+    closeScreen();
     toasts.showToast(t('safety.userBlocked', { name }));
-    onBlocked?.();
   });
 }
 

@@ -10,6 +10,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { SCREEN_MARGIN } from '@/constants/layout';
 import type { Conversation } from '@/lib/chat/conversation.repository';
+import type { ContactSyncStore } from '@/state/contacts/contact-sync.store';
 import { useSession } from '@/state/session/session.context';
 
 import { usePeerStatus, useSafetyFlows } from '../safety.flows';
@@ -23,19 +24,20 @@ export function UnknownSenderNotice({ membership }: { membership: Membership }):
   const peerStatus = usePeerStatus(membership);
   const { blockPeer, reportPeer } = useSafetyFlows(membership);
   const isUnknownSender = useValue(
-    () =>
-      isUnsolicited(thread.getConversation()) &&
-      !contacts.sync.state$.isLoading.get() &&
-      !contacts.isContact(membership.peer.userId),
+    () => isUnsolicited(thread.getConversation()) && !contacts.isContact(membership.peer.userId),
   );
+  // The permission is read after the stored contacts have loaded.
+  const areContactsLoaded = useValue(() => contacts.sync.state$.permission.get() !== null);
+  const isAddressBookKnown = useValue(() => isFullySynced(contacts.sync));
   // On a small phone, the notice and the keyboard together would cover the messages.
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
 
-  if (!isUnknownSender || peerStatus !== 'available' || isKeyboardVisible) return null;
+  if (!areContactsLoaded || !isUnknownSender || peerStatus !== 'available' || isKeyboardVisible)
+    return null;
   return (
     <View style={styles.notice}>
       <AppText variant="secondary" weight="semibold" isCentered>
-        {t('safety.unknownSenderTitle')}
+        {t(isAddressBookKnown ? 'safety.notInContactsTitle' : 'safety.unknownSenderTitle')}
       </AppText>
       <AppText variant="secondary" color="foregroundMuted" isCentered>
         {t('safety.unknownSenderMessage')}
@@ -46,6 +48,11 @@ export function UnknownSenderNotice({ membership }: { membership: Membership }):
       </View>
     </View>
   );
+}
+
+function isFullySynced(sync: ContactSyncStore): boolean {
+  const { permission, isLoading, errorCode } = sync.state$.get();
+  return sync.isEnabled() && permission === 'granted' && !isLoading && errorCode === null;
 }
 
 /** Returns true if only the peer has written, and the peer is not a business that the user chose. */
