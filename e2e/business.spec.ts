@@ -10,6 +10,9 @@ import {
 } from './support/business';
 import { expect, test } from './support/fixtures';
 
+/** Publishing is a read, a write and a callable in sequence, each with its own timeout. */
+const PUBLISH_TIMEOUT_MS = 40_000;
+
 test('Publish names the missing location and keeps the status "draft"', async ({
   backend,
   signInAs,
@@ -40,7 +43,7 @@ test('a plumber who publishes 2 km away is found within 5 km and not within 1 km
   await owner.getButton('Use this location').click();
   await getTextField(owner, 'Description').fill('Leaks, blocked drains and water heaters.');
   await owner.getButton('Publish').click();
-  await expect(owner.getButton('View profile')).toBeVisible();
+  await expect(owner.getButton('View profile')).toBeVisible({ timeout: PUBLISH_TIMEOUT_MS });
 
   const seeker = await signInAs('Aisyah', { settings: { location: center } });
   await seeker.openTab('Directory');

@@ -45,8 +45,8 @@ export const provider = defineTranslations({
     savedEmptyMessage: 'Tap the bookmark on a profile to keep it here.',
     savedLoadFailedTitle: 'Couldn’t load your saved providers',
     savedOutdated: 'Couldn’t refresh. This list may be out of date.',
-    savedUnavailable_one: '{{count}} saved profile isn’t available right now.',
-    savedUnavailable_other: '{{count}} saved profiles aren’t available right now.',
+    savedUnavailable_one: '{{count}} saved profile isn’t available right now',
+    savedUnavailable_other: '{{count}} saved profiles aren’t available right now',
   },
   ms: {
     chat: 'Sembang',
@@ -92,7 +92,7 @@ export const provider = defineTranslations({
     savedEmptyMessage: 'Ketik penanda pada profil untuk menyimpannya di sini.',
     savedLoadFailedTitle: 'Penyedia yang disimpan tidak dapat dimuatkan',
     savedOutdated: 'Gagal dikemas kini. Senarai ini mungkin lapuk.',
-    savedUnavailable_other: '{{count}} profil yang disimpan tidak tersedia sekarang.',
+    savedUnavailable_other: '{{count}} profil yang disimpan tidak tersedia sekarang',
   },
   zh: {
     chat: '聊天',
@@ -137,7 +137,7 @@ export const provider = defineTranslations({
     savedEmptyMessage: '点按商家资料上的书签，即可收藏到这里。',
     savedLoadFailedTitle: '无法加载收藏',
     savedOutdated: '无法刷新，列表可能不是最新的。',
-    savedUnavailable_other: '有 {{count}} 个收藏的商家目前已下架。',
+    savedUnavailable_other: '有 {{count}} 个收藏的商家目前已下架',
   },
   id: {
     chat: 'Chat',
@@ -183,6 +183,6 @@ export const provider = defineTranslations({
     savedEmptyMessage: 'Ketuk ikon penanda di profil untuk menyimpannya di sini.',
     savedLoadFailedTitle: 'Gagal memuat penyedia tersimpan',
     savedOutdated: 'Gagal memperbarui. Daftar ini mungkin sudah usang.',
-    savedUnavailable_other: '{{count}} profil tersimpan sedang tidak tersedia.',
+    savedUnavailable_other: '{{count}} profil tersimpan sedang tidak tersedia',
   },
 });

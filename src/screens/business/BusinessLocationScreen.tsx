@@ -33,19 +33,21 @@ export function BusinessLocationScreen(): ReactNode {
   if (isSearching) {
     return (
       <Screen>
-        <StackHeader title={t('business.searchAddress')} />
+        <StackHeader title={t('business.locationLabel')} />
         <PlaceSearch
           onSelect={(place) => {
             selectPlace(place);
             setIsSearching(false);
           }}
         >
-          <ListRow
-            icon="map-marker-plus-outline"
-            label={t('business.dropPin')}
-            hasChevron
-            onPress={() => setIsSearching(false)}
-          />
+          <View style={styles.mapRow}>
+            <ListRow
+              icon="map-marker-plus-outline"
+              label={t('business.dropPin')}
+              hasChevron
+              onPress={() => setIsSearching(false)}
+            />
+          </View>
         </PlaceSearch>
       </Screen>
     );
@@ -118,6 +120,7 @@ export function BusinessLocationScreen(): ReactNode {
 const styles = StyleSheet.create({
   map: { flex: 1, minHeight: 120, overflow: 'hidden' },
   search: { alignSelf: 'center', maxWidth: '90%', position: 'absolute', top: 8 },
+  mapRow: { paddingHorizontal: 12 },
   panel: { flexShrink: 1 },
   panelContent: { gap: 4, paddingBottom: 4, paddingHorizontal: 4, paddingTop: 12 },
   fields: { gap: 8, paddingHorizontal: SCREEN_MARGIN - 4 },

@@ -12,7 +12,6 @@ async function openProfile(fields: Partial<ProviderListing> = {}) {
   const fixture = await createBusinessFixture();
   const listing = createListing(fields);
   fixture.server.business.listings.setDocument(listing.id, listing);
-  await fixture.client.session.location.refreshPosition();
   await renderApp(fixture.client, `/provider/${listing.id}`);
   await screen.findByText(listing.name);
   return fixture;

@@ -32,9 +32,8 @@ test('removes the entries of unavailable profiles on request', async () => {
   const { client, server } = await createSavedFixture();
   server.business.listings.setDocument(LISTING.id, null);
   await renderApp(client, '/saved');
-  await layOutLists();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Remove from Saved' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Remove from Saved' }));
 
   expect(await screen.findByText('No saved providers')).toBeOnTheScreen();
 });

@@ -11,6 +11,7 @@ import { ListSkeleton } from '@/components/feedback/Skeleton';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { RADII } from '@/constants/layout';
+import { useAction } from '@/screens/shared/useAction';
 import { useSession } from '@/state/session/session.context';
 
 import { SavedList } from './components/SavedList';
@@ -35,6 +36,7 @@ function SavedContent(): ReactNode {
   const list = useValue(saved.getList);
   const errorCode = useValue(saved.getLoadErrorCode);
   const blockedUserIds = useValue(blocks.listBlockedUserIds);
+  const removeAction = useAction(saved.removeUnavailableProviders);
 
   if (list === null) {
     return errorCode === null ? (
@@ -50,16 +52,17 @@ function SavedContent(): ReactNode {
 
   const providers = list.providers.filter(({ id }) => !blockedUserIds.includes(id));
   const unavailableIds = list.unavailableIds.filter((id) => !blockedUserIds.includes(id));
+  const browseAction = {
+    label: t('provider.browseDirectory'),
+    onPress: () => router.dismissTo('/directory'),
+  };
   if (providers.length === 0 && unavailableIds.length === 0) {
     return (
       <EmptyView
         icon="bookmark-outline"
         title={t('provider.savedEmptyTitle')}
         message={t('provider.savedEmptyMessage')}
-        primaryAction={{
-          label: t('provider.browseDirectory'),
-          onPress: () => router.dismissTo('/directory'),
-        }}
+        primaryAction={browseAction}
       />
     );
   }
@@ -68,7 +71,24 @@ function SavedContent(): ReactNode {
       {errorCode !== null && (
         <Banner icon="cloud-off-outline" tone="warning" message={t('provider.savedOutdated')} />
       )}
-      <SavedList providers={providers} unavailableCount={unavailableIds.length} />
+      {providers.length > 0 ? (
+        <SavedList
+          providers={providers}
+          unavailableCount={unavailableIds.length}
+          onRemoveUnavailable={removeAction.run}
+        />
+      ) : (
+        <EmptyView
+          icon="store-off-outline"
+          title={t('provider.savedUnavailable', { count: unavailableIds.length })}
+          primaryAction={browseAction}
+          secondaryAction={{
+            label: t('provider.unsave'),
+            isBusy: removeAction.isRunning,
+            onPress: removeAction.run,
+          }}
+        />
+      )}
     </>
   );
 }

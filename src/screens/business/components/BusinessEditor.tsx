@@ -3,6 +3,7 @@ import { useValue } from '@legendapp/state/react';
 import { router } from 'expo-router';
 import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { ActionBar } from '@/components/layout/ActionBar';
 import { Screen } from '@/components/layout/Screen';
@@ -83,6 +84,7 @@ export function BusinessEditor(): ReactNode {
               isBusy={isSaving}
               isDisabled={!hasUnsavedEdits || publishAction.isRunning}
               onPress={saveAction.run}
+              style={styles.secondaryButton}
             />
             <Button
               label={t(status === 'published' ? 'business.publishChanges' : 'business.publish')}
@@ -97,3 +99,5 @@ export function BusinessEditor(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ secondaryButton: { maxWidth: '50%' } });

@@ -2,6 +2,7 @@ import type { ProviderListing } from '@domain/directory';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { Notice } from '@/components/feedback/Notice';
 import { Button } from '@/components/ui/Button';
@@ -24,6 +25,7 @@ export function OwnerView({ provider }: { provider: ProviderListing }): ReactNod
             label={t('provider.share')}
             variant="secondary"
             onPress={shareAction.run}
+            style={styles.secondaryButton}
           />
           <Button
             icon="pencil-outline"
@@ -36,3 +38,5 @@ export function OwnerView({ provider }: { provider: ProviderListing }): ReactNod
     />
   );
 }
+
+const styles = StyleSheet.create({ secondaryButton: { maxWidth: '50%' } });

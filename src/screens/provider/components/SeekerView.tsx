@@ -1,7 +1,8 @@
 import { toBusinessProfile } from '@domain/conversation';
 import type { ProviderListing } from '@domain/directory';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
@@ -9,6 +10,7 @@ import { FILL_STYLE } from '@/constants/layout';
 import type { ConversationTarget } from '@/lib/chat/provisional-membership';
 import { useOpenConversation } from '@/screens/shared/useOpenConversation';
 import { useStartCall } from '@/screens/shared/useStartCall';
+import { useSession } from '@/state/session/session.context';
 
 import {
   useBookmark,
@@ -20,6 +22,7 @@ import { ProviderProfile } from './ProviderProfile';
 
 export function SeekerView({ provider }: { provider: ProviderListing }): ReactNode {
   const { t } = useTranslation();
+  const { location } = useSession();
   const { isSaved, toggleSaved } = useBookmark(provider);
   const callAction = useStartCall();
   const chatAction = useOpenConversation();
@@ -30,6 +33,11 @@ export function SeekerView({ provider }: { provider: ProviderListing }): ReactNo
     peer: { userId: provider.id, displayName: provider.name, photoPath: null, isDeleted: false },
     business: toBusinessProfile(provider),
   };
+
+  // A profile that opens from a link or a chat has no position from the Directory.
+  useEffect(() => {
+    if (location.state$.status.peek() === 'idle') location.refreshPositionIfPermitted();
+  }, [location]);
 
   return (
     <ProviderProfile
@@ -66,6 +74,7 @@ export function SeekerView({ provider }: { provider: ProviderListing }): ReactNo
             label={t('calls.call')}
             variant="secondary"
             onPress={() => callAction.run(target)}
+            style={styles.secondaryButton}
           />
           <Button
             icon="message-text-outline"
@@ -78,3 +87,5 @@ export function SeekerView({ provider }: { provider: ProviderListing }): ReactNo
     />
   );
 }
+
+const styles = StyleSheet.create({ secondaryButton: { maxWidth: '50%' } });

@@ -17,9 +17,14 @@ import { useSession } from '@/state/session/session.context';
 interface SavedListProps {
   providers: ProviderSummary[];
   unavailableCount: number;
+  onRemoveUnavailable: () => void;
 }
 
-export function SavedList({ providers, unavailableCount }: SavedListProps): ReactNode {
+export function SavedList({
+  providers,
+  unavailableCount,
+  onRemoveUnavailable,
+}: SavedListProps): ReactNode {
   const refreshAction = useAction(useSession().saved.refreshList);
   return (
     <AppList
@@ -27,7 +32,9 @@ export function SavedList({ providers, unavailableCount }: SavedListProps): Reac
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <SavedRow provider={item} />}
       ListFooterComponent={
-        unavailableCount > 0 ? <UnavailableFooter count={unavailableCount} /> : null
+        unavailableCount > 0 ? (
+          <UnavailableFooter count={unavailableCount} onRemove={onRemoveUnavailable} />
+        ) : null
       }
       estimatedItemSize={94}
       recycleItems
@@ -51,19 +58,20 @@ function SavedRow({ provider }: { provider: ProviderSummary }): ReactNode {
   );
 }
 
-function UnavailableFooter({ count }: { count: number }): ReactNode {
+function UnavailableFooter({
+  count,
+  onRemove,
+}: {
+  count: number;
+  onRemove: () => void;
+}): ReactNode {
   const { t } = useTranslation();
-  const removeAction = useAction(useSession().saved.removeUnavailableProviders);
   return (
     <View style={styles.footer}>
       <AppText variant="secondary" color="foregroundMuted" isCentered>
         {t('provider.savedUnavailable', { count })}
       </AppText>
-      <Chip
-        icon="bookmark-remove-outline"
-        label={t('provider.unsave')}
-        onPress={removeAction.run}
-      />
+      <Chip icon="bookmark-remove-outline" label={t('provider.unsave')} onPress={onRemove} />
     </View>
   );
 }
