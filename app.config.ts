@@ -28,6 +28,8 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     // Keeps a call running while the screen is locked.
     infoPlist: { UIBackgroundModes: ['audio'] },
+    // Lets the notification of an incoming call pass through a Focus.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
   },
   android: {
     package: APPLICATION_ID,

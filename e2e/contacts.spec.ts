@@ -32,6 +32,7 @@ test('a chat with a contact starts offline, and its message is sent later', asyn
   const addressBook = { Mak: `03-7956 1234 / ${member.phone.replace('+6', '')}` };
   const device = await signInAs('Aisyah', { settings: { addressBook } });
   await device.openTab('Contacts');
+  await device.getButton('Find my contacts').click();
   await expect(device.getButton('Mak Rohana')).toBeVisible();
   await device.setOnline(false);
   await device.page.reload();

@@ -11,6 +11,7 @@ test('contacts and search', async ({ backend, signInAs }) => {
   const device = await signInAs(await createUser(backend, PEOPLE.aisyah));
   const { page, t, getButton } = device;
   await getButton(t('chat.startChat')).click();
+  await getButton(t('contacts.findContacts')).click();
   await expect(getButton('Mak Rohana')).toBeVisible();
   await captureScreen(device, 'contacts-new-chat');
 

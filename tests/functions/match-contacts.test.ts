@@ -2,7 +2,11 @@ import { DAY_MS } from '@domain/time';
 import { createHandlerContext } from '@tests/support/handler-context';
 
 import { createUser } from '../../dev/seed/factories';
-import { DAILY_HASH_QUOTA, matchContacts } from '../../functions/src/contacts/match-contacts';
+import {
+  DAILY_HASH_QUOTA,
+  DAILY_SYNC_QUOTA,
+  matchContacts,
+} from '../../functions/src/contacts/match-contacts';
 import { computeSha256 } from '../../functions/src/shared/hash';
 import { consumeRateLimit } from '../../functions/src/shared/rate-limit';
 
@@ -60,10 +64,26 @@ test('stores no hash of the request', async () => {
   expect(NON_MEMBER_HASHES.filter((hash) => storedText.includes(hash))).toEqual([]);
 });
 
-test('counts each hash against the daily quota', async () => {
-  const { memberHash, matchHashes, consumeQuota } = await createFixture();
-  await consumeQuota(DAILY_HASH_QUOTA.limit - NON_MEMBER_HASHES.length);
+test('counts each hash of a sync against the daily quota', async () => {
+  const { matchHashes, consumeQuota } = await createFixture();
+  await consumeQuota(DAILY_SYNC_QUOTA.limit - NON_MEMBER_HASHES.length);
   await matchHashes(NON_MEMBER_HASHES);
+
+  const request = matchHashes(NON_MEMBER_HASHES.slice(0, 2));
+
+  await expect(request).rejects.toMatchObject({ code: 'rate-limited' });
+});
+
+test('allows a number search after syncs have used their quota', async () => {
+  const { memberHash, matchHashes, consumeQuota } = await createFixture();
+  await consumeQuota(DAILY_SYNC_QUOTA.limit);
+
+  expect(await matchHashes([memberHash])).toHaveLength(1);
+});
+
+test('rejects a number search above the daily quota', async () => {
+  const { memberHash, matchHashes, consumeQuota } = await createFixture();
+  await consumeQuota(DAILY_HASH_QUOTA.limit);
 
   await expect(matchHashes([memberHash])).rejects.toMatchObject({ code: 'rate-limited' });
 });

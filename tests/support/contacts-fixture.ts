@@ -16,6 +16,10 @@ export async function createContactsFixture(prepareDevice?: (device: FakeDevice)
   const client = await createFakeClient(server, user, device);
   const waitForSync = () => when(() => !client.session.contacts.sync.state$.isLoading.get());
   await waitForSync();
+  if (device.addressBook.permission !== 'undetermined') {
+    await client.session.contacts.sync.enableSync();
+    await waitForSync();
+  }
 
   return {
     server,

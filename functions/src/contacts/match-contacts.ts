@@ -10,6 +10,12 @@ import { consumeRateLimit, type RateLimit } from '../shared/rate-limit';
 /** The hash of any number can be computed, so this quota is what limits enumeration. */
 export const DAILY_HASH_QUOTA: RateLimit = { limit: 10_000, windowMs: DAY_MS };
 
+/** A sync cannot use the last 200 hashes of the quota, so that number search stays available. */
+export const DAILY_SYNC_QUOTA: RateLimit = {
+  ...DAILY_HASH_QUOTA,
+  limit: DAILY_HASH_QUOTA.limit - 200,
+};
+
 const MAX_IN_FILTER_VALUES = 30;
 
 /** Splits hashes into the values of "in" queries, each of which bills its results and at least one read. */
@@ -28,7 +34,8 @@ export async function matchContacts(
 ): Promise<CallableOutput<'matchContacts'>> {
   const phoneHashes = [...new Set(input.phoneHashes)];
   const quotaKey = `${caller.userId}_phoneHashes`;
-  await consumeRateLimit(context, quotaKey, DAILY_HASH_QUOTA, phoneHashes.length);
+  const quota = phoneHashes.length === 1 ? DAILY_HASH_QUOTA : DAILY_SYNC_QUOTA;
+  await consumeRateLimit(context, quotaKey, quota, phoneHashes.length);
 
   const users = context.firestore.collection('users');
   const snapshots = await Promise.all(

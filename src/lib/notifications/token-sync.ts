@@ -1,4 +1,4 @@
-import { getErrorCode } from '@domain/errors';
+import { AppError, getErrorCode } from '@domain/errors';
 import { MINUTE_MS, SECOND_MS } from '@domain/time';
 import { debounce } from 'es-toolkit/function';
 import pTimeout from 'p-timeout';
@@ -37,6 +37,8 @@ export function createTokenSync(options: TokenSyncOptions): () => void {
 
     const deviceToken = await pTimeout(device.notifications.getToken(), {
       milliseconds: TOKEN_TIMEOUT_MS,
+    }).catch((error: unknown) => {
+      throw new AppError('unavailable', `getToken failed: ${String(error)}`);
     });
     if (getRecipientId() !== userId) return;
     if (registration?.userId === userId && registration.token === deviceToken.token) return;

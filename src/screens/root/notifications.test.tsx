@@ -1,5 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { createChatFixture } from '@tests/support/fake-client';
+import { createChatFixture, createFakeClient } from '@tests/support/fake-client';
+import { createFakeDevice } from '@tests/support/fake-device';
+import { createFakeServer } from '@tests/support/fake-server';
+import { pressControl } from '@tests/support/press-control';
 import { advanceTime, renderApp } from '@tests/support/render-app';
 
 async function createFixture() {
@@ -8,6 +11,22 @@ async function createFixture() {
   const notification = { userId: user.userId, category: 'message', conversationId, route } as const;
   return { client, peer, route, notification, service: client.device.notifications };
 }
+
+test('the system prompt appears when the contacts explainer closes', async () => {
+  const server = createFakeServer();
+  const device = createFakeDevice();
+  device.notifications.permission = 'requestable';
+  const client = await createFakeClient(server, null, device);
+  await client.signIn(server.createUser(null));
+  await renderApp(client);
+  fireEvent.changeText(await screen.findByLabelText('Your name'), 'Aisyah');
+  await pressControl('Continue');
+  expect(device.notifications.promptCount).toBe(0);
+
+  await pressControl('Not now');
+
+  expect(device.notifications.promptCount).toBe(1);
+});
 
 test('a tap opens the thread', async () => {
   const { client, service, notification } = await createFixture();

@@ -7,11 +7,12 @@ import { useSession } from '@/state/session/session.context';
 /** Offers contact sync once, to a user who has just saved Profile setup. */
 export function useContactsExplainer(): void {
   const { isExplainerPending$ } = useSession().contacts.sync;
-  const requestConsent = useAction(useContactSyncConsent()).run;
+  const requestConsent = useContactSyncConsent();
+  const showExplainer = useAction(() =>
+    requestConsent().finally(() => isExplainerPending$.set(false)),
+  ).run;
 
   useEffect(() => {
-    if (!isExplainerPending$.peek()) return;
-    isExplainerPending$.set(false);
-    requestConsent();
-  }, [isExplainerPending$, requestConsent]);
+    if (isExplainerPending$.peek()) showExplainer();
+  }, [isExplainerPending$, showExplainer]);
 }

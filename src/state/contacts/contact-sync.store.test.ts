@@ -126,6 +126,30 @@ test('a new number is matched although the quota ends after one batch', async ()
   expect(listNames().members).toEqual(['Mak', 'Zul']);
 });
 
+test('the failure of a sync is still reported after a restart', async () => {
+  const { client, server, restartApp } = await createContactsFixture();
+  server.callables.matchContacts = jest
+    .fn()
+    .mockRejectedValue(new AppError('rate-limited', 'Exceeded the daily quota'));
+  await expect(client.session.contacts.sync.refreshContacts()).rejects.toThrow('quota');
+
+  await restartApp();
+
+  expect(client.session.contacts.sync.state$.errorCode.get()).toBe('rate-limited');
+});
+
+test('a sign-in uploads nothing although the permission is already granted', async () => {
+  const { client, user, listMatchRequests } = await createContactsFixture();
+  await client.session.contacts.sync.disableSync();
+  await client.application.auth.signOut();
+  const expectedRequests = listMatchRequests();
+
+  await client.signIn(user);
+  await client.session.contacts.sync.refreshContacts();
+
+  expect(listMatchRequests()).toEqual(expectedRequests);
+});
+
 test('turning sync off clears the matches', async () => {
   const { client, listNames } = await createContactsFixture();
 

@@ -27,7 +27,7 @@ export interface ContactSyncState {
 
 export interface ContactSyncStore {
   state$: Observable<ContactSyncState>;
-  /** True for a new user who has not yet been told what a sync uploads. */
+  /** True for a new user who has not yet answered the dialog about what a sync uploads. */
   isExplainerPending$: Observable<boolean>;
   isEnabled: () => boolean;
   /** Requests the permission, and resolves to the answer without waiting for the sync. */
@@ -47,6 +47,7 @@ interface ContactSyncOptions {
 interface SyncRecord {
   timeMs: number;
   permission: AddressBookPermission;
+  errorCode: ErrorCode | null;
 }
 
 export function createContactSyncStore(
@@ -54,9 +55,9 @@ export function createContactSyncStore(
   { user, deviceStatus, publishContacts }: ContactSyncOptions,
 ): ContactSyncStore {
   const repository = createContactRepository(database);
-  // An earlier account may have granted the permission, so a new user must also agree to the sync.
+  // An earlier account may have granted the permission, so each sign-in needs its own consent.
+  const isEnabled$ = createPersistedObservable(userStorage, 'isContactSyncEnabled', false);
   const isNewUser = user.account.displayName === null;
-  const isEnabled$ = createPersistedObservable(userStorage, 'isContactSyncEnabled', !isNewUser);
   const isExplainerPending$ = createPersistedObservable(
     userStorage,
     'contactsExplainer',
@@ -66,7 +67,7 @@ export function createContactSyncStore(
   const state$ = observable<ContactSyncState>({
     permission: null,
     isLoading: true,
-    errorCode: null,
+    errorCode: lastSync$.peek()?.errorCode ?? null,
   });
   const mutex = new Mutex();
 
@@ -91,8 +92,9 @@ export function createContactSyncStore(
     });
     if (!isEnabled$.peek()) return;
     await storeContacts(contacts);
+    const errorCode = failure?.code ?? null;
     // Only a network failure is worth a retry before the next interval.
-    if (failure?.code !== 'unavailable') lastSync$.set({ timeMs: Date.now(), permission });
+    if (errorCode !== 'unavailable') lastSync$.set({ timeMs: Date.now(), permission, errorCode });
     if (failure) throw failure;
   }
 

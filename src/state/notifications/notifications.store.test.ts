@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@domain/time';
 import { createChatFixture, createFakeClient } from '@tests/support/fake-client';
 import { createFakeDevice } from '@tests/support/fake-device';
 import { createFakeServer } from '@tests/support/fake-server';
@@ -17,11 +18,17 @@ async function createFixture() {
   };
 }
 
-function createUnpromptedDevice() {
+/** A null `displayName` signs in a new user. */
+async function createUnpromptedClient(displayName: string | null = null) {
+  const server = createFakeServer();
   const device = createFakeDevice();
   device.notifications.permission = 'requestable';
-  return device;
+  const client = await createFakeClient(server, null, device);
+  await client.signIn(server.createUser(displayName));
+  return client;
 }
+
+afterEach(() => jest.useRealTimers());
 
 describe('token', () => {
   test('is registered for the signed-in user', async () => {
@@ -36,6 +43,20 @@ describe('token', () => {
     service.rotateToken();
 
     await waitUntil(() => expect([...userIdsByToken.keys()]).toEqual([service.token]));
+  });
+
+  test.each([
+    ['rejects', () => Promise.reject(new Error('SERVICE_NOT_AVAILABLE'))],
+    ['times out', () => new Promise(() => {})],
+  ])('is registered by a retry after getToken %s', async (_failure, getToken) => {
+    const { userIdsByToken, service } = await createFixture();
+    jest.useFakeTimers();
+    jest.spyOn(service, 'getToken').mockImplementationOnce(getToken);
+
+    service.rotateToken();
+    await jest.advanceTimersByTimeAsync(2 * MINUTE_MS);
+
+    expect([...userIdsByToken.keys()]).toEqual([service.token]);
   });
 
   test('is not removed by a restart', async () => {
@@ -88,35 +109,34 @@ describe('token', () => {
 });
 
 describe('permission', () => {
-  test('is not requested from a user without conversations', async () => {
-    const server = createFakeServer();
-    const device = createUnpromptedDevice();
+  test('is not requested while the contacts explainer is pending', async () => {
+    const client = await createUnpromptedClient();
 
-    await createFakeClient(server, server.createUser('Aisyah'), device);
-
-    expect(device.notifications.promptCount).toBe(0);
+    expect(client.device.notifications.promptCount).toBe(0);
   });
 
-  test('is requested when the first conversation appears', async () => {
-    const { client, receiveText } = await createChatFixture(createUnpromptedDevice());
+  test('is requested after the contacts explainer, before any conversation', async () => {
+    const client = await createUnpromptedClient();
 
-    receiveText('Hi');
+    client.session.contacts.sync.isExplainerPending$.set(false);
 
-    await waitUntil(() => expect(client.device.notifications.promptCount).toBe(1));
+    expect(client.device.notifications.promptCount).toBe(1);
+  });
+
+  test('is requested when a returning user signs in', async () => {
+    const client = await createUnpromptedClient('Aisyah');
+
+    expect(client.device.notifications.promptCount).toBe(1);
   });
 
   test('is not requested again after a refusal', async () => {
-    const device = createUnpromptedDevice();
-    device.notifications.promptResult = 'requestable';
-    const { client, receiveText } = await createChatFixture(device);
-    receiveText('Hi');
-    await waitUntil(() => expect(device.notifications.promptCount).toBe(1));
+    const client = await createUnpromptedClient();
+    client.device.notifications.promptResult = 'requestable';
+    client.session.contacts.sync.isExplainerPending$.set(false);
 
     await client.restart();
 
-    const { conversationIds } = client.session.chats.state$;
-    await waitUntil(() => expect(conversationIds.get()).toHaveLength(1));
-    expect(device.notifications.promptCount).toBe(1);
+    expect(client.device.notifications.promptCount).toBe(1);
   });
 
   test('leads to a registration when it is granted in the system settings', async () => {

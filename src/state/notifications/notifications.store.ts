@@ -51,14 +51,12 @@ export function createNotificationsStore(
     permission$.set(await notifications.requestPermission());
   }
 
-  /** The prompt waits for the first conversation, when the user has a reason to accept it. */
-  function promptOnFirstConversation(): void {
+  /** For a new user, the prompt follows the one for contacts, so that the two never overlap. */
+  function promptAfterContactsExplainer(): void {
     const session = auth.getSession();
     if (!session || permission$.get() !== 'requestable' || hasPrompted$.peek()) return;
-    const hasConversation = session.chats.state$.conversationIds.get().length > 0;
-    if (hasConversation && session.account.getAccount().notificationsEnabled) {
-      tasks.run(requestPermission);
-    }
+    if (session.contacts.sync.isExplainerPending$.get()) return;
+    if (session.account.getAccount().notificationsEnabled) tasks.run(requestPermission);
   }
 
   function configureChannels(): void {
@@ -105,7 +103,7 @@ export function createNotificationsStore(
       data.conversationId !== openConversationId,
   );
   tasks.onDispose(observe(configureChannels));
-  tasks.onDispose(observe(promptOnFirstConversation));
+  tasks.onDispose(observe(promptAfterContactsExplainer));
   tasks.onDispose(observe(dismissAllWhenSignedOut));
   tasks.onDispose(observe(syncTokenAfterLaunch));
   tasks.onDispose(recipientId$.onChange(syncTokenAfterLaunch));
