@@ -11,6 +11,7 @@ const NOTICE = 'Not in your contacts';
 async function renderThread(membershipChanges = {}) {
   const fixture = await createChatFixture();
   const { server, client, user, conversationId } = fixture;
+  await client.session.contacts.sync.enableSync();
   server.callables.reportAbuse = () => ({});
   server.chat.memberships.updateDocument(
     getMembershipId(conversationId, user.userId),

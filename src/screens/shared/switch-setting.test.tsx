@@ -39,11 +39,16 @@ describe('Notifications', () => {
     expect(server.accounts.getDocument(user.userId).notificationsEnabled).toBe(false);
   });
 
-  test('turning it on requests the permission', async () => {
-    const { isEnabled, setEnabled } = await renderSetting(useNotificationsSetting, (device) => {
-      device.notifications.permission = 'requestable';
-    });
+  test('turning it on requests the permission again after a refusal', async () => {
+    const { client, isEnabled, setEnabled } = await renderSetting(
+      useNotificationsSetting,
+      ({ notifications }) => {
+        notifications.permission = 'requestable';
+        notifications.promptResult = 'requestable';
+      },
+    );
     expect(isEnabled()).toBe(false);
+    client.device.notifications.promptResult = 'granted';
 
     await setEnabled(true);
 
