@@ -34,6 +34,9 @@ export function getCallTransition(
   if (call.state === 'active' && event.type === 'end') return endActiveCall(call, event, nowMs);
   if (call.state !== 'ringing') return null;
 
+  // Audio connects in parallel with answerCall, so a call can have talk time before it is active.
+  if (event.type === 'end' && event.durationSeconds !== null)
+    return endActiveCall(call, event, nowMs);
   // The deadline holds even if its task is late.
   if (nowMs >= getRingDeadlineMs(call)) return endUnansweredCall('no-answer');
   if (event.type === 'answer') return { state: 'active', endReason: null };
@@ -52,6 +55,8 @@ function endActiveCall(call: CallLog, event: EndEvent, nowMs: number): TerminalT
   const isFromUnansweredDevice =
     userId === call.calleeId && ['declined', 'busy', 'no-answer'].includes(reason);
   if (isFromUnansweredDevice) return null;
+  // The caller left before learning of the answer, so no audio connected.
+  if (reason === 'cancelled' || reason === 'no-answer') return endUnansweredCall(reason);
 
   const elapsedMs = nowMs - toDate(call.answeredAt ?? call.startedAt).getTime();
   return {

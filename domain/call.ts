@@ -77,9 +77,10 @@ export const callCallables = {
     output: z.object({ callId: callIdSchema }),
   },
   answerCall: {
-    input: z.strictObject({ callId: callIdSchema }),
-    /** `endReason` is set if the call ended before the answer arrived. */
-    output: z.object({ endReason: endReasonSchema.nullable() }),
+    /** `answerId` tells a repeated request from that of the user's other device. */
+    input: z.strictObject({ callId: callIdSchema, answerId: z.uuid() }),
+    /** `endReason` is set if the call ended, or another device answered, before this request. */
+    output: z.object({ endReason: endReasonSchema.or(z.literal('answered-elsewhere')).nullable() }),
   },
   endCall: {
     input: z.strictObject({

@@ -12,7 +12,13 @@ module.exports = function withCallService(config) {
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults);
     application.service = [
       ...(application.service ?? []).filter(({ $ }) => $['android:name'] !== SERVICE_NAME),
-      { $: { 'android:name': SERVICE_NAME, 'android:foregroundServiceType': 'microphone' } },
+      {
+        $: {
+          'android:name': SERVICE_NAME,
+          'android:foregroundServiceType': 'microphone',
+          'android:stopWithTask': 'true',
+        },
+      },
     ];
     return manifestConfig;
   });

@@ -47,6 +47,7 @@ test('answered call', async ({ backend, signInAs }) => {
   await caller.getButton(t('calls.end')).click();
   await captureWithText(callee, t('calls.ended'), 'call-ended');
   await expect(page.getByText(t('calls.ended'))).toBeHidden();
+  await expect(getBubble(caller, t('calls.voiceCall'))).toBeVisible();
   await captureScreen(caller, 'call-entries');
 
   await connectCall(caller, callee);

@@ -25,8 +25,8 @@ async function createFixture() {
     context,
     caller,
     callee,
-    placeCall: async (from: Caller = caller, to: Caller = callee, callId: string = randomUUID()) =>
-      (await createCall(context, { callId, peerId: to.userId, providerId: null }, from)).call,
+    placeCall: (from: Caller = caller, to: Caller = callee, callId: string = randomUUID()) =>
+      createCall(context, { callId, peerId: to.userId, providerId: null }, from),
     blockUser: (user: Caller, blockedUser: Caller) =>
       firestore.doc(`users/${user.userId}/blockedUsers/${blockedUser.userId}`).set({}),
     listEntries: async () =>
@@ -41,7 +41,8 @@ async function createRingingFixture() {
   return {
     ...fixture,
     call,
-    answerAs: (user: Caller = callee) => answerCall(context, { callId: call.id }, user),
+    answerAs: (user: Caller = callee, answerId: string = randomUUID()) =>
+      answerCall(context, { callId: call.id, answerId }, user),
     endAs: (user: Caller, reason: EndReason, durationSeconds: number | null = null) =>
       endCall(context, { callId: call.id, reason, durationSeconds }, user),
     fetchCall: async () => parseCall(await getCallRef(context.firestore, call.id).get()),
@@ -116,6 +117,21 @@ describe('answerCall', () => {
     const { caller, answerAs } = await createRingingFixture();
 
     await expect(answerAs(caller)).rejects.toMatchObject({ code: 'permission-denied' });
+  });
+
+  test('accepts a repeated request', async () => {
+    const { callee, answerAs } = await createRingingFixture();
+    const answerId = randomUUID();
+    await answerAs(callee, answerId);
+
+    expect(await answerAs(callee, answerId)).toEqual({ endReason: null });
+  });
+
+  test('tells a second device that the call was answered elsewhere', async () => {
+    const { answerAs } = await createRingingFixture();
+    await answerAs();
+
+    expect(await answerAs()).toEqual({ endReason: 'answered-elsewhere' });
   });
 
   test('rejects a callee who was blocked while the call rang', async () => {
@@ -205,7 +221,7 @@ test('the callee gets a high-priority notification that opens the call', async (
   context.gateways.push = { send };
   await registerDeviceToken(context, { token: 'token', platform: 'ios' }, callee);
 
-  await notifyCallee(context, call);
+  await notifyCallee(context, call.id);
 
   expect(send.mock.lastCall[1]).toMatchObject({
     title: 'Aisyah',

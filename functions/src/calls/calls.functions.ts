@@ -1,5 +1,5 @@
 import { HOUR_MS } from '@domain/time';
-import { onDocumentUpdated } from 'firebase-functions/v2/firestore';
+import { onDocumentCreated, onDocumentUpdated } from 'firebase-functions/v2/firestore';
 import { onTaskDispatched } from 'firebase-functions/v2/tasks';
 
 import { defineCallable } from '../shared/callable';
@@ -7,6 +7,7 @@ import { type BackendContext, type FunctionGroup, getDeployOptions } from '../sh
 import { answerCall } from './answer-call';
 import { getCallRef, parseCall } from './call-logs';
 import { endCall } from './end-call';
+import { notifyCallee } from './notify-callee';
 import {
   expireRingingCall,
   RING_TIMEOUT_FUNCTION_NAME,
@@ -22,7 +23,6 @@ export function createCallFunctions(context: BackendContext): FunctionGroup {
       name: 'startCall',
       handler: startCall,
       rateLimit: { limit: 60, windowMs: HOUR_MS },
-      secretScopes: ['push'],
     }),
     ...defineCallable(context, { name: 'answerCall', handler: answerCall }),
     ...defineCallable(context, { name: 'endCall', handler: endCall }),
@@ -36,6 +36,12 @@ export function createCallFunctions(context: BackendContext): FunctionGroup {
     [RING_TIMEOUT_FUNCTION_NAME]: onTaskDispatched<RingTimeoutTask>(
       { ...getDeployOptions(context), retryConfig: { maxAttempts: 10, minBackoffSeconds: 2 } },
       ({ data }) => expireRingingCall(context, data.callId),
+    ),
+
+    // In startCall, a slow push gateway would delay the caller's offer.
+    notifyCalleeOnCall: onDocumentCreated(
+      { ...getDeployOptions(context, ['push']), retry: true, document: 'callLogs/{callId}' },
+      ({ params }) => notifyCallee(context, params.callId),
     ),
 
     deleteSignalingOnCallEnd: onDocumentUpdated(

@@ -12,18 +12,12 @@ import type { Caller } from '../shared/callable';
 import type { BackendContext } from '../shared/context';
 import { applyCallEvent, getCallRef, parseCall, parseOwnCall } from './call-logs';
 
-export interface CreateCallResult {
-  call: CallLog;
-  /** False for a repeated request, and for the peer's own call to this user. */
-  isNew: boolean;
-}
-
 /** Creates a ringing call. Two users who call each other at once get the same call. */
 export async function createCall(
   context: BackendContext,
   { callId, peerId, providerId }: ParsedCallableInput<'startCall'>,
   caller: Caller,
-): Promise<CreateCallResult> {
+): Promise<CallLog> {
   const { firestore, getNowMs } = context;
   const { userId } = caller;
   const [{ conversationId }, peerAccount] = await Promise.all([
@@ -46,7 +40,7 @@ export async function createCall(
 
   return firestore.runTransaction(async (transaction) => {
     const existingCall = await transaction.get(callRef);
-    if (existingCall.exists) return { call: parseOwnCall(existingCall, userId), isNew: false };
+    if (existingCall.exists) return parseOwnCall(existingCall, userId);
 
     const liveCalls = (await transaction.get(liveCallsQuery)).docs.map(parseCall);
     const nowMs = getNowMs();
@@ -64,7 +58,7 @@ export async function createCall(
     }
 
     const peerCall = liveCalls.find((call) => isAnswerable(call) && call.callerId === peerId);
-    if (peerCall) return { call: peerCall, isNew: false };
+    if (peerCall) return peerCall;
 
     const fields = {
       conversationId,
@@ -80,6 +74,6 @@ export async function createCall(
       endedAt: null,
     };
     transaction.create(callRef, fields);
-    return { call: callLogSchema.parse({ ...fields, id: callId }), isNew: true };
+    return callLogSchema.parse({ ...fields, id: callId });
   });
 }

@@ -1,9 +1,9 @@
-import type { CallLog } from '@domain/call';
 import { getCallEntryId } from '@domain/call-state';
 import type { Language } from '@domain/language';
 
 import { notifyUser } from '../notifications/notify-user';
 import type { BackendContext } from '../shared/context';
+import { getCallRef, parseCall } from './call-logs';
 
 const INCOMING_CALL_TEXT: Record<Language, string> = {
   en: 'Incoming voice call',
@@ -12,10 +12,11 @@ const INCOMING_CALL_TEXT: Record<Language, string> = {
   id: 'Panggilan suara masuk',
 };
 
-/** Does nothing for a call that has ended. */
-export async function notifyCallee(context: BackendContext, call: CallLog): Promise<void> {
+/** Safe to repeat. Does nothing if it runs after the call has stopped ringing. */
+export async function notifyCallee(context: BackendContext, callId: string): Promise<void> {
+  const call = parseCall(await getCallRef(context.firestore, callId).get());
   const { caller, conversationId } = call;
-  if (caller === null) return;
+  if (call.state !== 'ringing' || caller === null) return;
   await notifyUser(context, call.calleeId, {
     // The missed call's notification has this id too, and so replaces this one.
     id: getCallEntryId(call.id),

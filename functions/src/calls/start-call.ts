@@ -3,7 +3,6 @@ import type { CallableOutput, ParsedCallableInput } from '@domain/callables';
 import type { Caller } from '../shared/callable';
 import type { BackendContext } from '../shared/context';
 import { createCall } from './create-call';
-import { notifyCallee } from './notify-callee';
 import { scheduleRingTimeout } from './ring-timeout';
 
 export async function startCall(
@@ -11,7 +10,7 @@ export async function startCall(
   input: ParsedCallableInput<'startCall'>,
   caller: Caller,
 ): Promise<CallableOutput<'startCall'>> {
-  const { call, isNew } = await createCall(context, input, caller);
-  await Promise.all([scheduleRingTimeout(context, call), isNew && notifyCallee(context, call)]);
+  const call = await createCall(context, input, caller);
+  await scheduleRingTimeout(context, call);
   return { callId: call.id };
 }

@@ -98,6 +98,21 @@ test('ends an answered call whose audio never connects', async () => {
   expect(listEntries()).toMatchObject([{ outcome: 'ended', durationSeconds: null }]);
 });
 
+test.each(['caller', 'callee'] as const)(
+  'a hang-up by the %s that overtakes a slow answerCall is logged as answered',
+  async (role) => {
+    const fixture = await createRingingFixture();
+    fixture.server.callables.answerCall = () => new Promise(noop);
+    fixture.callee.calls.acceptCall();
+    await advanceTime(3_000);
+
+    fixture[role].calls.endCall();
+    await advanceTime();
+
+    expect(fixture.listEntries()).toMatchObject([{ outcome: 'ended', durationSeconds: 3 }]);
+  },
+);
+
 test('a hang-up while offline reaches the server later, with the talk time', async () => {
   const { caller, listEntries } = await createActiveFixture();
   await advanceTime(30_000);

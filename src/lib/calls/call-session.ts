@@ -91,7 +91,7 @@ export function startCallSession(
     markEnded(ending);
     const request = { callId: call.id, reason, durationSeconds: call.durationSeconds };
     // An endCall that overtook its startCall would leave the call ringing.
-    void startRequestCompletion.then(() => endRequests.enqueueRequest(request));
+    endRequests.enqueueRequest(request, startRequestCompletion);
   }
 
   function failCall(error: unknown): void {
@@ -103,7 +103,7 @@ export function startCallSession(
     tasks.run(() => step().catch(failCall));
   }
 
-  function handleServerEnd(reason: EndReason): void {
+  function handleServerEnd(reason: EndReason | 'answered-elsewhere'): void {
     endRequests.untrackCall(call.id);
     markEnded({ reason });
   }
@@ -173,8 +173,9 @@ export function startCallSession(
     updateCall({ phase: 'connecting' });
     runStep(connectAudio);
     runStep(async () => {
+      const input = { callId: call.id, answerId: device.cryptography.createUuid() };
       const { endReason } = await retryRequest(tasks, () =>
-        backend.callFunction('answerCall', { callId: call.id }),
+        backend.callFunction('answerCall', input),
       );
       if (endReason !== null) handleServerEnd(endReason);
     });

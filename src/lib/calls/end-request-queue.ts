@@ -1,6 +1,7 @@
 import type { CallableInput } from '@domain/callables';
 import { getErrorCode } from '@domain/errors';
 import { SECOND_MS } from '@domain/time';
+import { createNanoEvents } from 'nanoevents';
 
 import type { SessionScope } from '../session/session-scope';
 import { createPrefixedStorage } from '../storage/prefixed-storage';
@@ -16,14 +17,19 @@ export interface EndRequestQueue {
   trackCall: (callId: string) => void;
   /** Removes the request of a call that the server has ended. */
   untrackCall: (callId: string) => void;
-  enqueueRequest: (request: EndRequest) => void;
+  /** Stores `request` at once, and sends it after `precondition` resolves. */
+  enqueueRequest: (request: EndRequest, precondition?: Promise<unknown>) => void;
   hasRequest: (callId: string) => boolean;
+  /** Resolves when no stored request remains. */
+  waitUntilEmpty: () => Promise<void>;
 }
 
 export function startEndRequestQueue(scope: SessionScope): EndRequestQueue {
   const { backend, device, tasks, userStorage } = scope;
   const storage = createPrefixedStorage(userStorage, 'endCallRequests/');
   const queuedCallIds = new Set(storage.getAllKeys());
+  const events = createNanoEvents<{ empty: () => void }>();
+  const isEmpty = (): boolean => storage.getAllKeys().length === 0;
 
   function storeRequest(request: EndRequest): void {
     storage.set(request.callId, JSON.stringify(request));
@@ -32,6 +38,7 @@ export function startEndRequestQueue(scope: SessionScope): EndRequestQueue {
   function removeRequest(callId: string): void {
     queuedCallIds.delete(callId);
     storage.remove(callId);
+    if (isEmpty()) events.emit('empty');
   }
 
   async function sendRequest(callId: string): Promise<void> {
@@ -60,11 +67,17 @@ export function startEndRequestQueue(scope: SessionScope): EndRequestQueue {
   return {
     trackCall: (callId) => storeRequest({ callId, reason: 'connection-lost' }),
     untrackCall: removeRequest,
-    enqueueRequest(request) {
+    enqueueRequest(request, precondition) {
       storeRequest(request);
-      queuedCallIds.add(request.callId);
-      scheduleFlush();
+      tasks.run(async () => {
+        await precondition;
+        queuedCallIds.add(request.callId);
+        scheduleFlush();
+      });
     },
     hasRequest: (callId) => queuedCallIds.has(callId),
+    async waitUntilEmpty() {
+      if (!isEmpty()) await new Promise<void>((resolve) => events.on('empty', resolve));
+    },
   };
 }

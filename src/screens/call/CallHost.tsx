@@ -11,13 +11,17 @@ import { CALL_PATH, openCallScreen } from './open-call-screen';
 /** Opens the Call screen for each new call, and shows the call as a bar over any other screen. */
 export function CallHost({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
-  const call = useValue(useSession().calls.getCall);
+  const { calls } = useSession();
+  const call = useValue(calls.getCall);
   const isBarVisible = usePathname() !== CALL_PATH && call !== null;
   const callId = call?.id;
 
   useEffect(() => {
     if (callId !== undefined) openCallScreen();
   }, [callId]);
+
+  // Removing the app from Android's Recents unmounts the screens, but the process can live on.
+  useEffect(() => () => calls.endCall(), [calls]);
 
   // The bar counts as part of the top inset, so screens clear it and keep their keyboard offsets.
   const top = isBarVisible ? insets.top + CALL_BAR_HEIGHT : insets.top;

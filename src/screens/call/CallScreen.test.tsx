@@ -51,7 +51,7 @@ test('an accepted call shows its timer', async () => {
 
   await advanceTime(65_000);
 
-  expect(screen.getByRole('timer')).toHaveTextContent('1:05');
+  expect(screen.getByRole('timer')).toHaveTextContent('01:05');
 });
 
 test('Speaker routes the audio to the speaker', async () => {
@@ -81,6 +81,15 @@ test('the screen shows why the call ended and then closes', async () => {
   await advanceTime(2_000);
 
   expect(screen.getByRole('heading', { name: 'Chats' })).toBeOnTheScreen();
+});
+
+test('unmounting the app ends the call', async () => {
+  const { caller } = await renderActiveCall();
+
+  screen.unmount();
+  await advanceTime();
+
+  expect(caller.getEndReason()).toBe('hang-up');
 });
 
 test('a tap on a missed call’s entry calls back', async () => {

@@ -13,6 +13,11 @@ function subscribeToClock(listener: () => void): () => void {
   return () => clearInterval(timer);
 }
 
+/** "02:14" or "1:02:14". */
+export function formatCallTimer(totalSeconds: number): string {
+  return formatDuration(totalSeconds).padStart('00:00'.length, '0');
+}
+
 /** Returns the name of the call's phase, or the reason for which it ended. */
 export function describeCallPhase(t: TFunction, { role, phase, ending }: Call): string {
   if (ending === null) return t(`calls.${phase}`);
@@ -31,5 +36,5 @@ export function useCallStatus(call: Call): string {
       ? Math.max(Math.floor((Date.now() - connectedAtMs) / SECOND_MS), 0)
       : null,
   );
-  return elapsedSeconds === null ? describeCallPhase(t, call) : formatDuration(elapsedSeconds);
+  return elapsedSeconds === null ? describeCallPhase(t, call) : formatCallTimer(elapsedSeconds);
 }

@@ -67,6 +67,7 @@ export function createAuthStore(dependencies: AuthDependencies): AuthStore {
     session = null;
     user$.set(null);
     status$.set('signed-out');
+    await endingSession?.calls.endCallBeforeSignOut();
     await endingSession?.close();
     await authApi.signOut();
   }

@@ -170,6 +170,27 @@ describe('in an answered call', () => {
     expect(secondDevice.getEndReason()).toBe('answered-elsewhere');
   });
 
+  test('a late accept on the callee’s other device does not end the call', async () => {
+    const { caller, callee, secondDevice } = await createRingingFixture();
+    secondDevice.client.connection.stallListeners();
+    callee.calls.acceptCall();
+    await advanceTime();
+
+    secondDevice.calls.acceptCall();
+    await advanceTime(30_000);
+
+    expect([caller.getPhase(), secondDevice.getPhase()]).toEqual(['active', undefined]);
+  });
+
+  test('signing out hangs up', async () => {
+    const { caller, callee } = await createActiveFixture();
+
+    await caller.client.application.auth.signOut();
+    await advanceTime();
+
+    expect(callee.getEndReason()).toBe('hang-up');
+  });
+
   test('a second caller gets "busy", and the call continues', async () => {
     const { caller, thirdParty } = await createActiveFixture();
 

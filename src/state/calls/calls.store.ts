@@ -13,7 +13,8 @@ import type { SessionScope } from '@/lib/session/session-scope';
 import type { PreferencesStore } from '../preferences/preferences.store';
 
 const ENDED_DISPLAY_MS = 2 * SECOND_MS;
-const REDIAL_DISPLAY_MS = 15 * SECOND_MS;
+const UNSUCCESSFUL_DISPLAY_MS = 15 * SECOND_MS;
+const SIGN_OUT_TIMEOUT_MS = 3 * SECOND_MS;
 
 /** The controls of CallSession apply to the current call, and do nothing without one. */
 export interface CallsStore extends CallSession {
@@ -23,6 +24,8 @@ export interface CallsStore extends CallSession {
   /** Requires the microphone permission. Does nothing during another call. */
   startCall: (target: CallTarget) => void;
   dismissEndedCall: () => void;
+  /** Ends any call and waits briefly for the server, which accepts no request after sign-out. */
+  endCallBeforeSignOut: () => Promise<void>;
 }
 
 /** Returns true if the call ended in a way that makes the user likely to call again. */
@@ -62,7 +65,8 @@ export function createCallsStore(scope: SessionScope, { i18n }: PreferencesStore
     audio.applyPhase(call.phase);
     state$.set(ObservableHint.opaque({ call }));
     if (call.phase !== 'ended') return;
-    const displayMs = canRedial(call) ? REDIAL_DISPLAY_MS : ENDED_DISPLAY_MS;
+    const isUnsuccessful = canRedial(call) || call.ending?.reason === 'failed';
+    const displayMs = isUnsuccessful ? UNSUCCESSFUL_DISPLAY_MS : ENDED_DISPLAY_MS;
     dismissTimer = setTimeout(dismissEndedCall, displayMs);
     ringingCalls.forEach(handleRingingCall);
   }
@@ -95,6 +99,12 @@ export function createCallsStore(scope: SessionScope, { i18n }: PreferencesStore
     startSession(createInitialCall(userId, { id, role: 'caller', target }));
   }
 
+  async function endCallBeforeSignOut(): Promise<void> {
+    session?.endCall();
+    if (!device.connectivity.isOnline()) return;
+    await Promise.race([endRequests.waitUntilEmpty(), tasks.delay(SIGN_OUT_TIMEOUT_MS)]);
+  }
+
   startListener<CallLog[]>(tasks, {
     prepare: () => (observer) => backend.calls.subscribeToRingingCalls(userId, observer),
     handleValue(calls) {
@@ -112,6 +122,7 @@ export function createCallsStore(scope: SessionScope, { i18n }: PreferencesStore
     hasLiveCall: () => getLiveCall() !== null,
     startCall,
     dismissEndedCall,
+    endCallBeforeSignOut,
     acceptCall: () => session?.acceptCall(),
     endCall: () => session?.endCall(),
     setMuted: (isMuted) => session?.setMuted(isMuted),

@@ -23,6 +23,7 @@ export function createFakeCallService(
 ) {
   const callLogs = createCollection<CallLog>();
   const signalingMessages = createCollection<SignalingMessage & { callId: string }>();
+  const answerIdsByCallId: Record<string, string> = {};
   const getNowMicros = () => Date.now() * 1_000;
 
   function applyEvent(callId: string, event: CallEvent) {
@@ -71,7 +72,11 @@ export function createFakeCallService(
       });
       return { callId };
     },
-    answerCall: ({ callId }) => ({ endReason: applyEvent(callId, { type: 'answer' }).endReason }),
+    answerCall({ callId, answerId }) {
+      answerIdsByCallId[callId] ??= answerId;
+      if (answerIdsByCallId[callId] !== answerId) return { endReason: 'answered-elsewhere' };
+      return { endReason: applyEvent(callId, { type: 'answer' }).endReason };
+    },
     endCall({ callId, reason, durationSeconds = null }, userId: string) {
       applyEvent(callId, { type: 'end', userId, reason, durationSeconds });
       return {};

@@ -7,20 +7,19 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from '@/components/ui/AppText';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { formatDuration } from '@/i18n/format-time';
 import type { Call } from '@/lib/calls/call';
 import { ConversationAvatar } from '@/screens/shared/ConversationAvatar';
 import { useConversationTitle } from '@/screens/shared/useConversationTitle';
 
 import { CALL_COLORS } from '../call-colors';
-import { describeCallPhase, useCallStatus } from '../useCallStatus';
+import { describeCallPhase, formatCallTimer, useCallStatus } from '../useCallStatus';
 import { AvatarHalo } from './AvatarHalo';
 
 const COMPACT_WINDOW_HEIGHT = 700;
 
 function getDetailText(t: TFunction, { ending, durationSeconds, membership }: Call): string | null {
   if (ending?.reason === 'failed') return t(`errors.${ending.errorCode}`);
-  if (durationSeconds !== null) return formatDuration(durationSeconds);
+  if (durationSeconds !== null) return formatCallTimer(durationSeconds);
   return isEnquiry(membership) ? t('calls.enquiry') : null;
 }
 
