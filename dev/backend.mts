@@ -35,6 +35,8 @@ export async function startBackend(group: ProcessGroup, options: BackendOptions)
     'emulators:start',
     '--only=auth,firestore,functions',
     '--log-verbosity=QUIET',
+    // This runs all functions in one process. Otherwise each one's first call takes seconds.
+    `--inspect-functions=${PORTS.functionsInspector}`,
     `--config=${FIREBASE_CONFIG_FILE}`,
     `--project=${PROJECT_ID}`,
     ...options.emulatorArguments,

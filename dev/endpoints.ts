@@ -13,6 +13,7 @@ export const PORTS = {
   auth: emulators.auth.port,
   firestore: emulators.firestore.port,
   functions: emulators.functions.port,
+  functionsInspector: isTestBackend ? 19230 : 9230,
   hub: emulators.hub.port,
   fakes: isTestBackend ? 19400 : 9400,
   phoneMetro: 8081,

@@ -1,3 +1,4 @@
+import { delayedTaskQueue } from '../fakes/tasks/task-queue.gateway';
 import type { BackendOptions } from '../../functions/src/shared/context';
 import { FUNCTIONS_REGION } from '../endpoints';
 import { fakePushSender } from '../fakes/push/push.gateway';
@@ -7,6 +8,12 @@ import { directTurnGateway } from '../fakes/turn/turn.gateway';
 
 export const DEV_BACKEND_OPTIONS: BackendOptions = {
   region: FUNCTIONS_REGION,
-  gateways: { push: fakePushSender, objectStore: createFakeObjectStore(), sms: fakeSmsGateway, turn: directTurnGateway },
+  gateways: {
+    push: fakePushSender,
+    objectStore: createFakeObjectStore(),
+    sms: fakeSmsGateway,
+    taskQueue: delayedTaskQueue,
+    turn: directTurnGateway,
+  },
   secrets: { getCodeHashKey: () => 'development-code-hash-key', bindings: {} },
 };

@@ -1,3 +1,4 @@
+import { createCloudTaskQueue } from './gateways/task-queue.gateway';
 import { initializeApp } from 'firebase-admin/app';
 import { defineSecret, defineString } from 'firebase-functions/params';
 
@@ -32,10 +33,17 @@ module.exports = createFunctions({
     push: createWebhookPushSender({ url: pushWebhookUrl, secret: pushWebhookSecret }),
     objectStore: createS3ObjectStore(s3Parameters),
     sms: createWebhookSmsGateway({ url: smsWebhookUrl, secret: smsWebhookSecret }),
+    taskQueue: createCloudTaskQueue(() => region.value()),
     turn: createTurnRestGateway({ urls: turnUrls, secret: turnSecret }),
   },
   secrets: {
     getCodeHashKey: () => readParameter(codeHashKey),
-    bindings: { codeHash: [codeHashKey], push: [pushWebhookSecret], objectStore: [s3Parameters.secretAccessKey], sms: [smsWebhookSecret], turn: [turnSecret] },
+    bindings: {
+      codeHash: [codeHashKey],
+      push: [pushWebhookSecret],
+      objectStore: [s3Parameters.secretAccessKey],
+      sms: [smsWebhookSecret],
+      turn: [turnSecret],
+    },
   },
 });

@@ -3,7 +3,6 @@ import { setTimeout as delay } from 'node:timers/promises';
 import type { CallLog } from '@domain/call';
 import { getRingDeadlineMs } from '@domain/call-state';
 import { SECOND_MS } from '@domain/time';
-import { getFunctions } from 'firebase-admin/functions';
 
 import type { BackendContext } from '../shared/context';
 import { applyCallEvent, getCallRef, parseCall } from './call-logs';
@@ -16,22 +15,13 @@ export interface RingTimeoutTask {
 }
 
 /** Safe to repeat, because the task id is the call id. */
-export async function scheduleRingTimeout(
-  { region }: BackendContext,
-  call: CallLog,
-): Promise<void> {
-  const location = typeof region === 'string' ? region : region.value();
-  const queue = getFunctions().taskQueue<RingTimeoutTask>(
-    `locations/${location}/functions/${RING_TIMEOUT_FUNCTION_NAME}`,
-  );
-  try {
-    await queue.enqueue(
-      { callId: call.id },
-      { id: call.id, scheduleTime: new Date(getRingDeadlineMs(call)) },
-    );
-  } catch (error) {
-    if ((error as { code?: unknown }).code !== 'functions/task-already-exists') throw error;
-  }
+export function scheduleRingTimeout({ gateways }: BackendContext, call: CallLog): Promise<void> {
+  return gateways.taskQueue.enqueueTask({
+    id: call.id,
+    functionName: RING_TIMEOUT_FUNCTION_NAME,
+    data: { callId: call.id } satisfies RingTimeoutTask,
+    runAtMs: getRingDeadlineMs(call),
+  });
 }
 
 /** Marks a call missed if it rings until its deadline. A task that arrives early waits for it. */

@@ -1,3 +1,4 @@
+import type { TaskQueue } from '../gateways/task-queue.gateway';
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { Expression } from 'firebase-functions/params';
@@ -12,6 +13,7 @@ export interface Gateways {
   push: PushSender;
   objectStore: ObjectStore;
   sms: SmsGateway;
+  taskQueue: TaskQueue;
   turn: TurnGateway;
 }
 
