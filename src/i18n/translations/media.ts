@@ -23,6 +23,8 @@ export const media = defineTranslations({
     acknowledge: 'OK',
     cameraDeniedTitle: 'Allow camera access',
     cameraDeniedMessage: 'To take photos and videos, turn on the camera for Dekat in Settings.',
+    uploadFailedTitle_one: 'Couldn’t upload a photo',
+    uploadFailedTitle_other: 'Couldn’t upload {{count}} photos',
   },
   ms: {
     photo: 'Foto',
@@ -46,6 +48,7 @@ export const media = defineTranslations({
     cameraDeniedTitle: 'Benarkan akses kamera',
     cameraDeniedMessage:
       'Untuk mengambil foto dan video, hidupkan kamera untuk Dekat dalam Tetapan.',
+    uploadFailedTitle_other: '{{count}} foto tidak dapat dimuat naik',
   },
   zh: {
     photo: '照片',
@@ -68,6 +71,7 @@ export const media = defineTranslations({
     acknowledge: '知道了',
     cameraDeniedTitle: '允许使用相机',
     cameraDeniedMessage: '如需拍摄照片和视频，请在设置中允许 Dekat 使用相机。',
+    uploadFailedTitle_other: '有 {{count}} 张照片上传失败',
   },
   id: {
     photo: 'Foto',
@@ -91,5 +95,6 @@ export const media = defineTranslations({
     cameraDeniedTitle: 'Izinkan akses kamera',
     cameraDeniedMessage:
       'Untuk mengambil foto dan video, aktifkan kamera untuk Dekat di Pengaturan.',
+    uploadFailedTitle_other: '{{count}} foto gagal diunggah',
   },
 });

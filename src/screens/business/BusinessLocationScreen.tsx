@@ -1,4 +1,5 @@
 import { getPublicCoordinates, MAX_APPROXIMATION_ERROR_KM } from '@domain/provider';
+import { useValue } from '@legendapp/state/react';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,15 +18,16 @@ import { TextField } from '@/components/ui/TextField';
 import { FILL_STYLE, SCREEN_MARGIN } from '@/constants/layout';
 import { MapPointPicker } from '@/screens/shared/MapPointPicker';
 import { PlaceSearch } from '@/screens/shared/PlaceSearch';
+import { useSession } from '@/state/session/session.context';
 
 import { AreaSuggestions } from './components/AreaSuggestions';
 import { useLocationFlows } from './location.flows';
 
 export function BusinessLocationScreen(): ReactNode {
   const { t } = useTranslation();
-  const { form, pointError, areaError, editForm, selectPlace, confirmLocation } =
-    useLocationFlows();
-  const { point, areaLabel, isLocationApproximate } = form;
+  const { getDraft, editDraft } = useSession().business;
+  const { areaLabel, isLocationApproximate } = useValue(getDraft);
+  const { point, pointError, areaError, confirmLocation } = useLocationFlows();
   const [isSearching, setIsSearching] = useState(false);
 
   usePreventRemove(isSearching, () => setIsSearching(false));
@@ -35,8 +37,8 @@ export function BusinessLocationScreen(): ReactNode {
       <Screen>
         <StackHeader title={t('business.locationLabel')} />
         <PlaceSearch
-          onSelect={(place) => {
-            selectPlace(place);
+          onSelect={({ lat, lng, label }) => {
+            editDraft({ lat, lng, areaLabel: label });
             setIsSearching(false);
           }}
         >
@@ -65,11 +67,7 @@ export function BusinessLocationScreen(): ReactNode {
     <Screen>
       <StackHeader title={t('business.locationLabel')} />
       <View style={styles.map}>
-        <MapPointPicker
-          point={point}
-          circle={publicArea}
-          onChange={(nextPoint) => editForm({ point: nextPoint })}
-        />
+        <MapPointPicker point={point} circle={publicArea} onChange={editDraft} />
         <View style={styles.search}>
           <Chip
             icon="magnify"
@@ -89,13 +87,13 @@ export function BusinessLocationScreen(): ReactNode {
               enterKeyHint="done"
               value={areaLabel}
               error={areaError}
-              onChangeText={(text) => editForm({ areaLabel: text })}
+              onChangeText={(text) => editDraft({ areaLabel: text })}
             />
             {point && (
               <AreaSuggestions
                 point={point}
                 selectedLabel={areaLabel}
-                onSelect={(label) => editForm({ areaLabel: label })}
+                onSelect={(label) => editDraft({ areaLabel: label })}
               />
             )}
           </View>
@@ -106,7 +104,7 @@ export function BusinessLocationScreen(): ReactNode {
               isLocationApproximate ? 'business.approximateNotice' : 'business.exactNotice',
             )}
             isOn={isLocationApproximate}
-            onChange={(isOn) => editForm({ isLocationApproximate: isOn })}
+            onChange={(isOn) => editDraft({ isLocationApproximate: isOn })}
           />
         </ScrollView>
       </View>

@@ -1,25 +1,10 @@
 import { AppError } from '@domain/errors';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { enterText, openEditor, pressButton } from '@tests/support/business-editor';
 import { createBusinessFixture } from '@tests/support/business-fixture';
 import { createOffering, createPromotion } from '@tests/support/provider-drafts';
 import { advanceTime, renderApp } from '@tests/support/render-app';
 import { ScrollView } from 'react-native';
-
-async function openEditor(...options: Parameters<typeof createBusinessFixture>) {
-  const fixture = await createBusinessFixture(...options);
-  await renderApp(fixture.client, '/business');
-  await screen.findByLabelText('Business name');
-  return { ...fixture, getDraft: fixture.client.session.business.getDraft };
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime();
-}
-
-function enterText(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
 
 describe('publishing', () => {
   test('names each missing field', async () => {
@@ -143,6 +128,16 @@ describe('the location step', () => {
     expect(getDraft()).toMatchObject({ lat: 3.2, lng: 101.7, isLocationApproximate: true });
   });
 
+  test('keeps the approximate setting when the user goes back', async () => {
+    const { getDraft } = await openEditor('draft');
+    await pressButton(/^Location/);
+
+    fireEvent.press(screen.getByRole('switch'));
+    await pressButton('Back');
+
+    expect(getDraft().isLocationApproximate).toBe(true);
+  });
+
   test('takes the point and the area name from a searched place', async () => {
     const { server, getDraft } = await openEditor();
     const place = { id: 'tebet', label: 'Tebet', lat: -6.2265, lng: 106.8525, providerCount: 2 };
@@ -164,33 +159,6 @@ describe('the location step', () => {
     await pressButton('Use this location');
 
     expect(screen.getByText('Move the map to put the pin on your location.')).toBeOnTheScreen();
-  });
-});
-
-describe('photos', () => {
-  test('adds each uploaded photo to the draft', async () => {
-    const { client } = await openEditor();
-    client.device.filePicker.selectFiles({ kind: 'image' }, { kind: 'image' });
-
-    await pressButton('Add photos');
-    await pressButton(/Choose from gallery/);
-
-    expect(await screen.findByText('Photos · 2 of 10')).toBeOnTheScreen();
-  });
-
-  test('moves the chosen cover to the front', async () => {
-    const { getDraft } = await openEditor('draft', { photoPaths: ['first', 'second', 'third'] });
-
-    await pressButton('Photo 3 of 3');
-    await pressButton(/Use as cover/);
-
-    expect(getDraft().photoPaths).toEqual(['third', 'first', 'second']);
-  });
-
-  test('offers no eleventh photo', async () => {
-    await openEditor('draft', { photoPaths: [...'abcdefghij'] });
-
-    expect(screen.queryByLabelText('Add photos')).toBeNull();
   });
 });
 
@@ -216,6 +184,31 @@ describe('offerings and promotions', () => {
     expect(screen.getByText('Check your products and services.')).toBeOnTheScreen();
   });
 
+  test('adds no offering that has only a kind', async () => {
+    const { getDraft } = await openEditor();
+    await pressButton('Add a product or service');
+
+    fireEvent.press(screen.getByRole('radio', { name: 'Product' }));
+
+    expect(getDraft().offerings).toEqual([]);
+  });
+
+  test('keeps the position of an edited offering', async () => {
+    const offerings = [
+      createOffering(),
+      createOffering({ id: 'offering-2', title: 'Water filter' }),
+    ];
+    const { getDraft } = await openEditor('draft', { offerings });
+    await pressButton(/Leak repair/);
+
+    enterText('Title', 'Pipe repair');
+
+    expect(getDraft().offerings).toMatchObject([
+      { title: 'Pipe repair' },
+      { title: 'Water filter' },
+    ]);
+  });
+
   test('removes an offering after a confirmation', async () => {
     const { getDraft } = await openEditor('draft', { offerings: [createOffering()] });
     await pressButton(/Leak repair/);
@@ -239,6 +232,7 @@ describe('offerings and promotions', () => {
   test('moves the last day when the first day passes it', async () => {
     const { getDraft } = await openEditor();
     await pressButton('Add a promotion');
+    enterText('Title', '15% off repairs');
 
     await pressButton(/^First day/);
     fireEvent(screen.UNSAFE_getByType('DatePicker'), 'change', '2099-06-01');

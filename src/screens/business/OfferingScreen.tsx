@@ -26,6 +26,7 @@ export function OfferingScreen(): ReactNode {
   const { item, editItem, getTextError, finishEditing, removeItem } = useDraftItemFlows<Offering>({
     items,
     blankItem: { id: offeringId, kind: 'service', title: '', priceText: null, detail: '' },
+    textFields: ['title', 'priceText', 'detail'],
     schema: offeringSchema,
     onItemsChange: (offerings) => business.editDraft({ offerings }),
   });

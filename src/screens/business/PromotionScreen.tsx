@@ -36,6 +36,7 @@ export function PromotionScreen(): ReactNode {
   const { item, editItem, getTextError, finishEditing, removeItem } = useDraftItemFlows({
     items,
     blankItem: { id: promotionId, title: '', detail: '', startsOn: today, endsOn: defaultEndsOn },
+    textFields: ['title', 'detail'],
     schema: promotionSchema,
     onItemsChange: (promotions) => business.editDraft({ promotions }),
   });

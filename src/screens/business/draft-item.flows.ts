@@ -9,8 +9,9 @@ import { useApplication } from '@/state/application/application.context';
 
 interface DraftItemOptions<Item> {
   items: Item[];
-  /** The item to show while `items` has none with its id. The first edit adds it. */
+  /** The item to show while `items` has none with its id. Its first text adds it. */
   blankItem: Item;
+  textFields: (keyof Item)[];
   schema: z.ZodType<Item>;
   onItemsChange: (items: Item[]) => void;
 }
@@ -28,6 +29,7 @@ interface DraftItemFlows<Item> {
 export function useDraftItemFlows<Item extends { id: string; title: string }>({
   items,
   blankItem,
+  textFields,
   schema,
   onItemsChange,
 }: DraftItemOptions<Item>): DraftItemFlows<Item> {
@@ -35,12 +37,20 @@ export function useDraftItemFlows<Item extends { id: string; title: string }>({
   const { dialogs } = useApplication();
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const storedItem = items.find(({ id }) => id === blankItem.id);
-  const item = storedItem ?? blankItem;
+  const [isNew] = useState(storedItem === undefined);
+  const [localItem, setLocalItem] = useState(blankItem);
+  const item = storedItem ?? localItem;
+  const otherItems = items.filter(({ id }) => id !== item.id);
   const issues = schema.safeParse(item).error?.issues ?? [];
 
   function editItem(edits: Partial<Item>): void {
-    const allItems = storedItem ? items : [...items, blankItem];
-    onItemsChange(allItems.map((entry) => (entry.id === item.id ? { ...entry, ...edits } : entry)));
+    const editedItem = { ...item, ...edits };
+    if (!isNew) return onItemsChange(items.map((entry) => (entry === item ? editedItem : entry)));
+
+    // A new item without text stays out of the draft, where it would prevent saving.
+    const hasText = textFields.some((field) => Boolean(editedItem[field]));
+    setLocalItem(editedItem);
+    onItemsChange(hasText ? [...otherItems, editedItem] : otherItems);
   }
 
   function getTextError(field: keyof Item): string | null {
@@ -65,7 +75,7 @@ export function useDraftItemFlows<Item extends { id: string; title: string }>({
     });
     if (!isConfirmed) return;
     navigateBack();
-    onItemsChange(items.filter(({ id }) => id !== item.id));
+    onItemsChange(otherItems);
   });
 
   return {

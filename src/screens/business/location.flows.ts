@@ -1,5 +1,4 @@
 import type { Coordinates } from '@domain/geo';
-import type { Place } from '@domain/place';
 import { PROVIDER_LIMITS, publishableProviderSchema } from '@domain/provider';
 import { useValue } from '@legendapp/state/react';
 import { useEffect, useState } from 'react';
@@ -9,19 +8,12 @@ import { navigateBack } from '@/components/layout/navigate-back';
 import { playHaptic } from '@/components/ui/haptics';
 import { useSession } from '@/state/session/session.context';
 
-interface LocationForm {
-  point: Coordinates | null;
-  areaLabel: string;
-  isLocationApproximate: boolean;
-}
-
 interface LocationFlows {
-  form: LocationForm;
+  /** The draft's pin, or the user's position while the draft has none. */
+  point: Coordinates | null;
   pointError: string | null;
   areaError: string | null;
-  editForm: (edits: Partial<LocationForm>) => void;
-  selectPlace: (place: Place) => void;
-  /** Copies a valid form to the draft and closes the screen. */
+  /** Closes the screen if the location is complete. */
   confirmLocation: () => void;
 }
 
@@ -29,26 +21,15 @@ export function useLocationFlows(): LocationFlows {
   const { t } = useTranslation();
   const { business, location } = useSession();
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const [formEdits, setFormEdits] = useState<Partial<LocationForm>>({});
-  const draft = useValue(business.getDraft);
+  const { lat, lng, areaLabel } = useValue(business.getDraft);
   const position = useValue(location.state$.position);
-  const { lat, lng } = draft;
   const hasPin = lat !== null && lng !== null;
-  const form: LocationForm = {
-    point: hasPin ? { lat, lng } : position,
-    areaLabel: draft.areaLabel,
-    isLocationApproximate: draft.isLocationApproximate,
-    ...formEdits,
-  };
-  const parsedArea = publishableProviderSchema.shape.areaLabel.safeParse(form.areaLabel);
+  const point = hasPin ? { lat, lng } : position;
+  const parsedArea = publishableProviderSchema.shape.areaLabel.safeParse(areaLabel);
 
   useEffect(() => {
     if (!hasPin) void location.refreshPosition();
   }, [hasPin, location]);
-
-  function editForm(edits: Partial<LocationForm>): void {
-    setFormEdits((earlierEdits) => ({ ...earlierEdits, ...edits }));
-  }
 
   function getAreaError(): string | null {
     if (parsedArea.error?.issues[0]?.code === 'too_big') {
@@ -58,19 +39,16 @@ export function useLocationFlows(): LocationFlows {
   }
 
   function confirmLocation(): void {
-    const { point, isLocationApproximate } = form;
     setHasSubmitted(true);
     if (point === null || !parsedArea.success) return playHaptic('error');
-    business.editDraft({ ...point, areaLabel: parsedArea.data, isLocationApproximate });
+    business.editDraft(point);
     navigateBack();
   }
 
   return {
-    form,
-    pointError: hasSubmitted && form.point === null ? t('business.pinRequired') : null,
+    point,
+    pointError: hasSubmitted && point === null ? t('business.pinRequired') : null,
     areaError: getAreaError(),
-    editForm,
-    selectPlace: ({ lat, lng, label }) => editForm({ point: { lat, lng }, areaLabel: label }),
     confirmLocation,
   };
 }

@@ -71,6 +71,16 @@ test('keeps an edit that is made during a save', async () => {
   expect(business.getDraft().name).toBe('Hafiz Plumbing');
 });
 
+test('keeps an edit that restores the earlier value during a save', async () => {
+  const { business, server } = await createLoadedFixture('draft', { radiusKm: 10 });
+  business.editDraft({ radiusKm: 25 });
+  server.business.profiles.subscribe(() => business.editDraft({ radiusKm: 10 }));
+
+  await business.saveDraft();
+
+  expect(business.getDraft().radiusKm).toBe(10);
+});
+
 test('keeps a field that another device saved', async () => {
   const { business, server, user, getServerProfile } = await createLoadedFixture('draft');
   const otherDevice = await createFakeClient(server, user);

@@ -32,6 +32,8 @@ export interface BusinessStore {
   /** Stores `edits` on the device before it returns. */
   editDraft: (edits: DraftEdits) => void;
   discardEdits: () => void;
+  /** The signal aborts when the current edits are discarded or the profile is deleted. */
+  getDiscardSignal: () => AbortSignal;
   /** Never rejects. `getLoadErrorCode` reports a failure. */
   refreshProfile: () => Promise<void>;
   /** The draft must pass `validateDraft`. */
@@ -59,10 +61,12 @@ export function createBusinessStore(
   const loadErrorCode$ = observable<ErrorCode | null>(null);
   // Requests run one at a time, so that a slow refresh cannot overwrite the result of a save.
   const mutex = new Mutex();
+  let discardController = new AbortController();
 
   const getProfile = (): OwnedProfile | null => cache$.get()?.profile ?? null;
   const getStatus = (): ProviderStatus | null => getProfile()?.status ?? null;
   const getStoredDraft = (): ProviderDraft => getProfile()?.draft ?? createEmptyDraft();
+  const getDraft = (): ProviderDraft => ({ ...getStoredDraft(), ...edits$.get() });
   const hasUnsavedEdits = (): boolean => Object.keys(edits$.get()).length > 0;
 
   function storeProfile(profile: OwnedProfile | null): void {
@@ -74,6 +78,12 @@ export function createBusinessStore(
 
   function storeStatus(status: ProviderStatus): void {
     storeProfile({ draft: getStoredDraft(), status, hasUnpublishedChanges: false });
+  }
+
+  function discardEdits(): void {
+    discardController.abort();
+    discardController = new AbortController();
+    edits$.set({});
   }
 
   async function fetchProfile(): Promise<void> {
@@ -97,13 +107,14 @@ export function createBusinessStore(
     const profile = getProfile();
     if (profile !== null && !hasUnsavedEdits()) return;
 
-    const draft = providerDraftSchema.parse({ ...getStoredDraft(), ...submittedEdits });
+    const submittedDraft = { ...getStoredDraft(), ...submittedEdits };
+    const draft = providerDraftSchema.parse(submittedDraft);
     await backend.business.saveDraft(userId, draft, profile?.draft ?? null);
     const status = profile?.status ?? 'draft';
     batch(() => {
-      storeProfile({ draft, status, hasUnpublishedChanges: status === 'published' });
       // A field that changed during the request stays unsaved.
-      edits$.set(omitEqualFields(edits$.peek(), submittedEdits));
+      edits$.set(omitEqualFields(getDraft(), submittedDraft));
+      storeProfile({ draft, status, hasUnpublishedChanges: status === 'published' });
     });
   }
 
@@ -121,7 +132,7 @@ export function createBusinessStore(
   async function deleteProfile(): Promise<void> {
     await backend.callFunction('deleteProvider', {});
     batch(() => {
-      edits$.set({});
+      discardEdits();
       storeProfile(null);
     });
   }
@@ -136,7 +147,7 @@ export function createBusinessStore(
     isLoaded: () => cache$.get() !== null,
     getLoadErrorCode: () => loadErrorCode$.get(),
     getStatus,
-    getDraft: () => ({ ...getStoredDraft(), ...edits$.get() }),
+    getDraft,
     hasUnsavedEdits,
     hasUnpublishedChanges() {
       const profile = getProfile();
@@ -147,7 +158,8 @@ export function createBusinessStore(
     editDraft(edits) {
       edits$.set(omitEqualFields({ ...edits$.peek(), ...edits }, getStoredDraft()));
     },
-    discardEdits: () => edits$.set({}),
+    discardEdits,
+    getDiscardSignal: () => discardController.signal,
     refreshProfile,
     saveDraft: () => mutex.runExclusive(saveEdits),
     publishProfile: () => mutex.runExclusive(publishProfile),

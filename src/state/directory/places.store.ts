@@ -1,7 +1,8 @@
-import type { Coordinates } from '@domain/geo';
+import { computeDistanceKm, type Coordinates } from '@domain/geo';
 import type { Place } from '@domain/place';
+import { getPublicCoordinates } from '@domain/provider';
 import type { Observable } from '@legendapp/state';
-import { uniqBy } from 'es-toolkit/array';
+import { sortBy, uniqBy } from 'es-toolkit/array';
 
 import type { SessionScope } from '@/lib/session/session-scope';
 
@@ -28,7 +29,11 @@ export function createPlacesStore({ backend, userStorage }: SessionScope): Place
     },
     clearRecentPlaces: () => recentPlaces$.set([]),
     async searchPlaces(text, origin) {
-      return (await backend.callFunction('places', { text, origin })).places;
+      // `origin` can be a pin that its owner keeps private, so the request holds only its grid cell.
+      const cellCenter = origin && getPublicCoordinates({ ...origin, isLocationApproximate: true });
+      const { places } = await backend.callFunction('places', { text, origin: cellCenter });
+      if (origin === null || text !== '') return places;
+      return sortBy(places, [(place) => computeDistanceKm(origin, place)]);
     },
   };
 }

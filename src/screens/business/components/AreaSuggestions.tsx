@@ -27,7 +27,7 @@ export function AreaSuggestions({
 }: AreaSuggestionsProps): ReactNode {
   const { t } = useTranslation();
   const { places } = useSession();
-  // The request carries only the grid cell, so it never holds a pin that the owner keeps private.
+  // Moving the pin within one grid cell sends no new request.
   const { lat, lng } = getPublicCoordinates({ ...point, isLocationApproximate: true });
   const fetchNearbyPlaces = useCallback(
     () => places.searchPlaces('', { lat, lng }),

@@ -18,7 +18,7 @@ export function LocationField({ isInvalid }: { isInvalid: boolean }): ReactNode 
     <PickerField
       label={t('business.locationLabel')}
       icon={hasPin ? 'map-marker-outline' : 'map-marker-plus-outline'}
-      value={hasPin ? areaText : ''}
+      value={hasPin && areaLabel.trim() !== '' ? areaText : ''}
       placeholder={t('business.locationPlaceholder')}
       error={isInvalid ? t('business.locationRequired') : null}
       onPress={() => router.navigate('/business/location')}

@@ -53,7 +53,7 @@ export function PhotosField({ upload, isInvalid }: PhotosFieldProps): ReactNode 
         {itemCount < limit && !upload.isUploading && (
           <Touchable
             aria-label={t('media.addPhotos')}
-            onPress={() => upload.pickPhotos(limit - itemCount)}
+            onPress={() => upload.pickPhotos(limit - itemCount, business.getDiscardSignal())}
             style={[styles.tile, styles.addTile]}
           >
             <Icon name="camera-plus-outline" size={28} color="accent" />
