@@ -1,8 +1,9 @@
 import type { ExpoConfig } from 'expo/config';
 
+import purposeStrings from './assets/purpose-strings.json';
+
 const APPLICATION_ID = 'app.dekat.messenger';
 const BRAND_COLOR = '#00BB77';
-const MICROPHONE_PERMISSION = 'Dekat uses the microphone for calls and for the sound in videos.';
 
 const FONT_FACES = ['400Regular', '500Medium', '600SemiBold', '700Bold'].map((face) => ({
   path: `./node_modules/@expo-google-fonts/gantari/${face}/Gantari_${face}.ttf`,
@@ -24,6 +25,9 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  locales: Object.fromEntries(
+    Object.entries(purposeStrings).map(([locale, ios]) => [locale, { ios }]),
+  ),
   ios: {
     bundleIdentifier: APPLICATION_ID,
     // Keeps a call running while the screen is locked.
@@ -52,15 +56,17 @@ const config: ExpoConfig = {
     'expo-router',
     './plugins/with-call-service',
     './plugins/with-camera-storage-permission',
-    ['@config-plugins/react-native-webrtc', { microphonePermission: MICROPHONE_PERMISSION }],
+    [
+      '@config-plugins/react-native-webrtc',
+      { microphonePermission: purposeStrings.en.NSMicrophoneUsageDescription },
+    ],
     ['expo-asset', { assets: ['./assets/sounds'] }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-sqlite', { useSQLCipher: true }],
     [
       'expo-contacts',
       {
-        contactsPermission:
-          'Dekat checks which of your contacts use the app. Their names stay on your phone.',
+        contactsPermission: purposeStrings.en.NSContactsUsageDescription,
       },
     ],
     [
@@ -78,17 +84,17 @@ const config: ExpoConfig = {
     [
       'expo-image-picker',
       {
-        photosPermission: 'Dekat uses the photos and videos that you choose to send or show.',
-        cameraPermission: 'Dekat uses the camera to take the photos and videos that you send.',
-        microphonePermission: MICROPHONE_PERMISSION,
+        photosPermission: purposeStrings.en.NSPhotoLibraryUsageDescription,
+        cameraPermission: purposeStrings.en.NSCameraUsageDescription,
+        microphonePermission: purposeStrings.en.NSMicrophoneUsageDescription,
       },
     ],
     [
       'expo-location',
       {
-        locationWhenInUsePermission:
-          'Dekat uses your location to show the providers closest to you.',
+        locationWhenInUsePermission: purposeStrings.en.NSLocationWhenInUseUsageDescription,
         locationAlwaysPermission: false,
+        motionUsagePermission: false,
         locationAlwaysAndWhenInUsePermission: false,
       },
     ],
