@@ -1,4 +1,5 @@
 import type { Message } from '@domain/message';
+import { useValue } from '@legendapp/state/react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,7 +13,8 @@ import { useThread } from '../thread.context';
 
 export function RetryControl({ message }: { message: Message }): ReactNode {
   const { t } = useTranslation();
-  const { retryMessage, discardMessage } = useThread();
+  const { getConversation, retryMessage, discardMessage } = useThread();
+  const isPeerDeleted = useValue(() => getConversation()?.membership.peer.isDeleted);
   const retryAction = useAction(() => retryMessage(message.id));
   const discardAction = useAction(() => discardMessage(message));
   return (
@@ -21,10 +23,12 @@ export function RetryControl({ message }: { message: Message }): ReactNode {
         {t('chat.notSent')}
       </AppText>
       {/* An unsent attachment keeps its file on the device. */}
-      {'attachment' in message.content && (
+      {(isPeerDeleted || 'attachment' in message.content) && (
         <Chip label={t('attachments.discard')} onPress={discardAction.run} />
       )}
-      <Chip icon="refresh" label={t('common.retry')} isDestructive onPress={retryAction.run} />
+      {!isPeerDeleted && (
+        <Chip icon="refresh" label={t('common.retry')} isDestructive onPress={retryAction.run} />
+      )}
     </View>
   );
 }
