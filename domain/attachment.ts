@@ -12,6 +12,8 @@ const attachmentSchema = z.object({
   width: z.number().nullable(),
   height: z.number().nullable(),
   durationSec: z.number().nullable(),
+  /** Only a voice message has one. */
+  waveform: z.string().optional(),
 });
 export type Attachment = z.infer<typeof attachmentSchema>;
 
@@ -23,5 +25,6 @@ export const attachmentContentSchema = z.discriminatedUnion('kind', [
   captionedAttachmentSchema.extend({ kind: z.literal('image') }),
   captionedAttachmentSchema.extend({ kind: z.literal('video') }),
   captionedAttachmentSchema.extend({ kind: z.literal('document') }),
+  captionedAttachmentSchema.extend({ kind: z.literal('voice') }),
 ]);
 export type AttachmentContent = z.infer<typeof attachmentContentSchema>;

@@ -10,8 +10,10 @@ export const MAX_IMAGE_EDGE = 1600;
 export const MAX_THUMBNAIL_EDGE = 480;
 export const MAX_THUMBNAIL_SIZE_BYTES = 512 * KILOBYTE;
 export const MAX_PATHS_PER_REQUEST = 50;
+export const MIN_VOICE_DURATION_SEC = 0.5;
+export const MAX_VOICE_DURATION_SEC = 600;
 
-export const mediaKindSchema = z.enum(['image', 'video', 'document']);
+export const mediaKindSchema = z.enum(['image', 'video', 'document', 'voice']);
 export type MediaKind = z.infer<typeof mediaKindSchema>;
 
 interface MediaKindRules {
@@ -29,6 +31,7 @@ export const MEDIA_KINDS: Record<MediaKind, MediaKindRules> = {
     mimePrefix: '',
     defaultMime: 'application/octet-stream',
   },
+  voice: { maxSizeBytes: 16 * MEGABYTE, mimePrefix: 'audio/', defaultMime: 'audio/mp4' },
 };
 
 const MIME_PATTERN = /^[a-z0-9-]{1,20}\/[a-z0-9._+-]{1,100}$/;

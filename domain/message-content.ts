@@ -10,9 +10,17 @@ const MAX_SNIPPET_LENGTH = 120;
 const textContentSchema = z.object({ kind: z.literal('text'), body: z.string() });
 export type TextContent = z.infer<typeof textContentSchema>;
 
+const deletedContentSchema = z.object({
+  kind: z.literal('deleted'),
+  body: z.literal(''),
+  isUnreadExempt: z.literal(true),
+});
+export type DeletedContent = z.infer<typeof deletedContentSchema>;
+
 /** The fields of a message that depend on its kind. Each kind has one schema in this union. */
 const messageContentSchema = z.discriminatedUnion('kind', [
   textContentSchema,
+  deletedContentSchema,
   attachmentContentSchema,
   callContentSchema,
 ]);
@@ -22,7 +30,13 @@ export type MessageContent = z.infer<typeof messageContentSchema>;
  * Content as it is stored and synced. It is parsed only for display, so a kind that a later
  * release adds is stored whole and appears after the upgrade.
  */
-export const rawContentSchema = z.looseObject({ kind: z.string(), body: z.string() });
+export const rawContentSchema = z.looseObject({
+  kind: z.string(),
+  body: z.string(),
+  /** The quoted message. A reply holds no copy of it, so its deletion leaves nothing behind. */
+  replyToId: z.string().optional(),
+  isEdited: z.boolean().optional(),
+});
 export type RawContent = z.infer<typeof rawContentSchema>;
 
 /** Returns null if this release cannot display `content`. */

@@ -26,6 +26,17 @@ export const serverMessageSchema = rawContentSchema
   }));
 export type ServerMessage = z.infer<typeof serverMessageSchema>;
 
+/** `users/{userId}/hiddenMessages/{messageId}`: a message that the user deleted for themselves. */
+export const hiddenMessageSchema = z.object({
+  id: z.string(),
+  conversationId: conversationIdSchema,
+  /** The message's own time, which identifies it in a membership's `lastMessage`. */
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+});
+export type ServerHiddenMessage = z.infer<typeof hiddenMessageSchema>;
+export type HiddenMessage = Omit<ServerHiddenMessage, 'updatedAt'>;
+
 export type SendState = 'sending' | 'sent' | 'failed';
 export type MessageStatus = SendState | 'delivered' | 'read';
 
@@ -40,6 +51,10 @@ export interface Message {
   createdAt: EpochMicros | null;
   /** `createdAt`, or the device time of queueing before that. It never affects order. */
   displayedAt: EpochMicros;
+  /** Device time. Set if this device sent the message. */
+  queuedAt?: EpochMicros | null;
+  /** An edit or a deletion that the server has not accepted. `content` includes a pending one. */
+  localChange?: { status: 'pending' | 'rejected'; content: RawContent } | null;
 }
 
 /** The sort key of a synced message. */

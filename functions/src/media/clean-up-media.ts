@@ -1,4 +1,5 @@
 import type { MediaPurpose } from '@domain/media';
+import { TOMBSTONE } from '@domain/message-change';
 import { difference } from 'es-toolkit';
 import { type DocumentSnapshot, Timestamp } from 'firebase-admin/firestore';
 
@@ -26,6 +27,17 @@ export async function removeReplacedPhotos(
     listReferencedPaths(after, purpose),
   );
   for (const objectPath of droppedPaths) await removeIfUnreferenced(context, before.id, objectPath);
+}
+
+/** Removes the attachment of a message that `change` replaced with a tombstone. */
+export async function removeDeletedAttachment(
+  context: BackendContext,
+  { before, after }: DocumentChange,
+): Promise<void> {
+  if (after.get('kind') !== TOMBSTONE.kind) return;
+  for (const objectPath of listReferencedPaths(before, 'message')) {
+    await removeIfUnreferenced(context, String(before.get('senderId')), objectPath);
+  }
 }
 
 /** Deletes each upload that is due for cleanup and that nothing refers to, with its record. */

@@ -9,7 +9,11 @@ import {
   getDeployOptions,
   type SecretScope,
 } from '../shared/context';
-import { removeAbandonedUploads, removeReplacedPhotos } from './clean-up-media';
+import {
+  removeAbandonedUploads,
+  removeDeletedAttachment,
+  removeReplacedPhotos,
+} from './clean-up-media';
 import { completeUpload } from './complete-upload';
 import { createUpload } from './create-upload';
 import { getDownloadUrls } from './get-download-urls';
@@ -33,6 +37,10 @@ export function createMediaFunctions(context: BackendContext): FunctionGroup {
       secretScopes,
     }),
 
+    removeDeletedAttachmentOnMessage: onDocumentUpdated(
+      { ...triggerOptions, document: 'messages/{messageId}' },
+      ({ data }) => data && removeDeletedAttachment(context, data),
+    ),
     removeReplacedPhotosOnUser: onDocumentUpdated(
       { ...triggerOptions, document: 'users/{userId}' },
       ({ data }) => data && removeReplacedPhotos(context, 'profile-photo', data),

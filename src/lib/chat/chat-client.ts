@@ -1,3 +1,5 @@
+import type { Message } from '@domain/message';
+
 import type { MediaClient } from '../media/media-client';
 import type { SessionScope } from '../session/session-scope';
 import { startCollectionSync } from '../sync/collection-sync';
@@ -8,6 +10,8 @@ import {
 } from './conversation.repository';
 import { createMessageHistory, type MessageHistory } from './history';
 import { createMessageRepository, type MessageRepository } from './message.repository';
+import { createMessageChangeRepository } from './message-change.repository';
+import { type MessageChangeQueue, startMessageChangeQueue } from './message-change-queue';
 import { type Outbox, startOutbox } from './outbox';
 import { createOutboxRepository } from './outbox.repository';
 import { isProvisional } from './provisional-membership';
@@ -18,10 +22,15 @@ export interface ChatClient {
   messages: MessageRepository;
   history: MessageHistory;
   outbox: Outbox;
+  changeQueue: MessageChangeQueue;
+  /** Fetches a message that is not stored. Resolves to undefined if it is missing or hidden. */
+  loadMessage: (messageId: string) => Promise<Message | undefined>;
   /** Creates the conversation on the server if only this device has it. */
   ensureConversation: (conversationId: string) => Promise<void>;
   /** Resolves once SQLite holds the user's conversations, from this launch or an earlier one. */
   initialSync: Promise<void>;
+  /** Resolves once SQLite holds what changed while the app was closed, suspended or offline. */
+  waitUntilCurrent: () => Promise<unknown>;
   /** Calls the listener after each committed change to the chat tables. */
   subscribe: ChatDatabase['subscribe'];
 }
@@ -31,7 +40,25 @@ export function startChatClient(scope: SessionScope, mediaClient: MediaClient): 
   const { backend } = scope;
   const chatDatabase = createChatDatabase(scope.database);
   const conversations = createConversationRepository(chatDatabase);
-  const messages = createMessageRepository(chatDatabase);
+  const changes = createMessageChangeRepository(chatDatabase);
+  const hiddenMessageSync = startCollectionSync(scope, {
+    cursorName: 'hiddenMessages',
+    subscribe: backend.chat.subscribeToHiddenMessages,
+    store: (hiddenMessages) => changes.hideMessages(hiddenMessages, 'server'),
+  });
+
+  /** A new device must know what the user deleted before it stores anything that could show it. */
+  function deferStore<Document>(
+    store: (documents: Document[]) => Promise<void>,
+  ): (documents: Document[]) => Promise<void> {
+    return (documents) => hiddenMessageSync.initialSync.then(() => store(documents));
+  }
+
+  const messageRepository = createMessageRepository(chatDatabase);
+  const messages = {
+    ...messageRepository,
+    upsertMessages: deferStore(messageRepository.upsertMessages),
+  };
   const history = createMessageHistory(scope, messages);
 
   async function ensureConversation(conversationId: string): Promise<void> {
@@ -41,12 +68,20 @@ export function startChatClient(scope: SessionScope, mediaClient: MediaClient): 
     await backend.callFunction('openConversation', { peerId: peer.userId, providerId });
   }
 
-  const { initialSync } = startCollectionSync(scope, {
+  async function loadMessage(messageId: string): Promise<Message | undefined> {
+    const [storedMessage] = await messages.getMessages([messageId]);
+    if (storedMessage) return storedMessage;
+    const serverMessage = await backend.chat.fetchMessage(messageId);
+    if (serverMessage) await messages.upsertMessages([serverMessage]);
+    return (await messages.getMessages([messageId]))[0];
+  }
+
+  const membershipSync = startCollectionSync(scope, {
     cursorName: 'memberships',
     subscribe: backend.chat.subscribeToMemberships,
-    store: conversations.upsertMemberships,
+    store: deferStore(conversations.upsertMemberships),
   });
-  startCollectionSync(scope, {
+  const messageSync = startCollectionSync(scope, {
     cursorName: 'messages',
     getInitialCursor: history.getSyncStart,
     subscribe: backend.chat.subscribeToMessages,
@@ -64,7 +99,11 @@ export function startChatClient(scope: SessionScope, mediaClient: MediaClient): 
       ensureConversation,
     }),
     ensureConversation,
-    initialSync,
+    changeQueue: startMessageChangeQueue(scope, changes),
+    loadMessage,
+    initialSync: membershipSync.initialSync,
+    waitUntilCurrent: () =>
+      Promise.all([membershipSync.waitUntilCurrent(), messageSync.waitUntilCurrent()]),
     subscribe: chatDatabase.subscribe,
   };
 }

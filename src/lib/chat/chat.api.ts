@@ -4,11 +4,21 @@ import {
   membershipSchema,
   type Watermarks,
 } from '@domain/conversation';
-import { type MessageKey, type ServerMessage, serverMessageSchema } from '@domain/message';
+import {
+  type HiddenMessage,
+  hiddenMessageSchema,
+  type MessageKey,
+  type ServerHiddenMessage,
+  type ServerMessage,
+  serverMessageSchema,
+} from '@domain/message';
+import { TOMBSTONE } from '@domain/message-change';
 import { timestampSchema } from '@domain/schemas';
 import type { EpochMicros } from '@domain/time';
 import {
   collection,
+  type CollectionReference,
+  deleteField,
   doc,
   documentId,
   type Firestore,
@@ -34,11 +44,13 @@ import {
 import { createChangeSubscriber } from '../sync/changes.api';
 import type { SubscribeToChanges } from '../sync/collection-sync';
 
+/** The optional fields of every kind that a sender can delete. The rules deny a tombstone with one. */
+const OPTIONAL_CONTENT_FIELDS = ['attachment', 'isEdited', 'location', 'replyToId'];
+
 export type OutgoingMessage = Omit<ServerMessage, 'createdAt' | 'updatedAt'>;
 
-export interface HistoryRequest {
+interface PageRequest {
   conversationId: string;
-  before: MessageKey;
   pageSize: number;
 }
 
@@ -48,15 +60,34 @@ export interface HistoryPage {
   oldestKey: MessageKey | null;
 }
 
+interface NewerPage {
+  messages: ServerMessage[];
+  /** Null if the page reaches the end of the conversation. */
+  newestKey: MessageKey | null;
+}
+
 export interface ChatApi {
   subscribeToMemberships: SubscribeToChanges<Membership>;
   subscribeToMessages: SubscribeToChanges<ServerMessage>;
+  subscribeToHiddenMessages: SubscribeToChanges<ServerHiddenMessage>;
   /** Resolves to 0 if the user has no messages. */
   fetchNewestUpdateTime: (userId: string) => Promise<EpochMicros>;
-  fetchHistoryPage: (userId: string, request: HistoryRequest) => Promise<HistoryPage>;
+  fetchHistoryPage: (
+    userId: string,
+    request: PageRequest & { before: MessageKey },
+  ) => Promise<HistoryPage>;
+  fetchNewerPage: (
+    userId: string,
+    request: PageRequest & { after: MessageKey },
+  ) => Promise<NewerPage>;
+  fetchMessage: (messageId: string) => Promise<ServerMessage | null>;
   /** The rules deny a second write of the same id. */
   createMessage: (message: OutgoingMessage) => Promise<void>;
   hasMessage: (messageId: string) => Promise<boolean>;
+  editMessage: (messageId: string, body: string) => Promise<void>;
+  /** Replaces the message with a tombstone. */
+  deleteMessage: (messageId: string) => Promise<void>;
+  hideMessage: (userId: string, message: HiddenMessage) => Promise<void>;
   writeWatermarks: (
     userId: string,
     conversationId: string,
@@ -71,6 +102,33 @@ export function createChatApi(firestore: Firestore, crashReporter: CrashReporter
     query(messages, where('memberIds', 'array-contains', userId));
   const queryMemberships = (userId: string): Query =>
     query(memberships, where('userId', '==', userId));
+  const getHiddenMessages = (userId: string): CollectionReference =>
+    collection(firestore, 'users', userId, 'hiddenMessages');
+
+  async function fetchPage(
+    userId: string,
+    { conversationId, pageSize }: PageRequest,
+    cursor: MessageKey,
+    direction: 'asc' | 'desc',
+  ): Promise<{ messages: ServerMessage[]; lastKey: MessageKey | null }> {
+    const documents = await fetchDocuments(
+      query(
+        queryMessages(userId),
+        where('conversationId', '==', conversationId),
+        orderBy('createdAt', direction),
+        orderBy(documentId(), direction),
+        startAfter(toTimestamp(cursor.createdAt), cursor.id),
+        limit(pageSize),
+      ),
+    );
+    const last = documents[pageSize - 1];
+    return {
+      messages: parseDocuments(documents, serverMessageSchema, crashReporter),
+      lastKey: last
+        ? { createdAt: timestampSchema.parse(last.get('createdAt')), id: last.id }
+        : null,
+    };
+  }
 
   return {
     subscribeToMemberships: createChangeSubscriber(
@@ -79,6 +137,11 @@ export function createChatApi(firestore: Firestore, crashReporter: CrashReporter
       crashReporter,
     ),
     subscribeToMessages: createChangeSubscriber(queryMessages, serverMessageSchema, crashReporter),
+    subscribeToHiddenMessages: createChangeSubscriber(
+      getHiddenMessages,
+      hiddenMessageSchema,
+      crashReporter,
+    ),
 
     async fetchNewestUpdateTime(userId) {
       const [newestMessage] = await fetchDocuments(
@@ -87,24 +150,20 @@ export function createChatApi(firestore: Firestore, crashReporter: CrashReporter
       return newestMessage ? timestampSchema.parse(newestMessage.get('updatedAt')) : 0;
     },
 
-    async fetchHistoryPage(userId, { conversationId, before, pageSize }) {
-      const documents = await fetchDocuments(
-        query(
-          queryMessages(userId),
-          where('conversationId', '==', conversationId),
-          orderBy('createdAt', 'desc'),
-          orderBy(documentId(), 'desc'),
-          startAfter(toTimestamp(before.createdAt), before.id),
-          limit(pageSize),
-        ),
-      );
-      const oldest = documents[pageSize - 1];
-      return {
-        messages: parseDocuments(documents, serverMessageSchema, crashReporter),
-        oldestKey: oldest
-          ? { createdAt: timestampSchema.parse(oldest.get('createdAt')), id: oldest.id }
-          : null,
-      };
+    async fetchHistoryPage(userId, { before, ...request }) {
+      const page = await fetchPage(userId, request, before, 'desc');
+      return { messages: page.messages, oldestKey: page.lastKey };
+    },
+
+    async fetchNewerPage(userId, { after, ...request }) {
+      const page = await fetchPage(userId, request, after, 'asc');
+      return { messages: page.messages, newestKey: page.lastKey };
+    },
+
+    async fetchMessage(messageId) {
+      const document = await awaitRequest(getDocFromServer(doc(messages, messageId)));
+      if (!document.exists()) return null;
+      return parseDocuments([document], serverMessageSchema, crashReporter)[0] ?? null;
     },
 
     createMessage: ({ id, content, ...envelope }) =>
@@ -120,6 +179,33 @@ export function createChatApi(firestore: Firestore, crashReporter: CrashReporter
     async hasMessage(messageId) {
       return (await awaitRequest(getDocFromServer(doc(messages, messageId)))).exists();
     },
+
+    editMessage: (messageId, body) =>
+      commitWrites(firestore, (writes) =>
+        writes.update(doc(messages, messageId), {
+          body,
+          isEdited: true,
+          updatedAt: serverTimestamp(),
+        }),
+      ),
+
+    deleteMessage: (messageId) =>
+      commitWrites(firestore, (writes) =>
+        writes.update(doc(messages, messageId), {
+          ...Object.fromEntries(OPTIONAL_CONTENT_FIELDS.map((field) => [field, deleteField()])),
+          ...TOMBSTONE,
+          updatedAt: serverTimestamp(),
+        }),
+      ),
+
+    hideMessage: (userId, { id, conversationId, createdAt }) =>
+      commitWrites(firestore, (writes) =>
+        writes.set(doc(getHiddenMessages(userId), id), {
+          conversationId,
+          createdAt: toTimestamp(createdAt),
+          updatedAt: serverTimestamp(),
+        }),
+      ),
 
     writeWatermarks: (userId, conversationId, { lastDeliveredAt, lastReadAt }) =>
       commitWrites(firestore, (writes) =>

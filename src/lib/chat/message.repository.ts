@@ -7,7 +7,10 @@ import type { ChatDatabase } from './chat-database';
 export const MESSAGE_JSON = sql`json_object(
   'id', messages.id, 'conversationId', conversation_id, 'senderId', sender_id,
   'content', json(content), 'sendState', send_state,
-  'createdAt', created_at, 'displayedAt', IFNULL(created_at, queued_at))`;
+  'createdAt', created_at, 'displayedAt', IFNULL(created_at, queued_at), 'queuedAt', queued_at,
+  'localChange', json((
+    SELECT json_object('status', status, 'content', json(message_changes.content))
+    FROM message_changes WHERE message_id = messages.id)))`;
 
 export interface MessageRange {
   conversationId: string;
@@ -18,14 +21,23 @@ export interface MessageRange {
 }
 
 export interface MessageRepository {
+  /** Skips the messages that the user deleted for themselves, and keeps a pending local change. */
   upsertMessages: (messages: ServerMessage[]) => Promise<void>;
   getMessages: (messageIds: string[]) => Promise<Message[]>;
   /** Lists synced messages from `from` in server order, and then unsynced ones in local order. */
   listThreadIds: (conversationId: string, from: MessageKey) => Promise<string[]>;
+  /** Lists synced messages in server order. Both keys are inclusive. */
+  listRangeIds: (conversationId: string, from: MessageKey, to: MessageKey) => Promise<string[]>;
   /** Lists the stored messages of `kinds`, in the order of the thread. */
   listMessagesByKind: (conversationId: string, kinds: string[]) => Promise<Message[]>;
   /** Lists up to `maxCount` keys of `range`, newest first. */
   listKeys: (range: MessageRange, maxCount: number) => Promise<MessageKey[]>;
+  /** Lists up to `maxCount` keys, oldest first. */
+  listNewerKeys: (
+    conversationId: string,
+    after: MessageKey,
+    maxCount: number,
+  ) => Promise<MessageKey[]>;
 }
 
 export function createMessageRepository(database: ChatDatabase): MessageRepository {
@@ -36,10 +48,14 @@ export function createMessageRepository(database: ChatDatabase): MessageReposito
           ({ id, conversationId, senderId, content, createdAt, updatedAt }) => sql`
             INSERT INTO messages
               (id, conversation_id, sender_id, content, send_state, created_at, updated_at)
-            VALUES (${id}, ${conversationId}, ${senderId}, ${JSON.stringify(content)}, 'sent',
-              ${createdAt}, ${updatedAt})
+            SELECT ${id}, ${conversationId}, ${senderId}, ${JSON.stringify(content)}, 'sent',
+              ${createdAt}, ${updatedAt}
+            WHERE NOT EXISTS (SELECT 1 FROM hidden_messages WHERE message_id = ${id})
             ON CONFLICT (id) DO UPDATE SET
-              content = excluded.content, send_state = 'sent',
+              content = IFNULL(
+                (SELECT content FROM message_changes WHERE message_id = ${id} AND status = 'pending'),
+                excluded.content),
+              send_state = 'sent',
               created_at = excluded.created_at, updated_at = excluded.updated_at
             WHERE updated_at IS NULL OR excluded.updated_at > updated_at`,
         ),
@@ -68,6 +84,16 @@ export function createMessageRepository(database: ChatDatabase): MessageReposito
       return rows.map(({ id }) => id);
     },
 
+    async listRangeIds(conversationId, from, to) {
+      const rows = await database.query<{ id: string }>(sql`
+        SELECT id FROM messages
+        WHERE conversation_id = ${conversationId}
+          AND (created_at, id) >= (${from.createdAt}, ${from.id})
+          AND (created_at, id) <= (${to.createdAt}, ${to.id})
+        ORDER BY created_at, id`);
+      return rows.map(({ id }) => id);
+    },
+
     async listMessagesByKind(conversationId, kinds) {
       const rows = await database.query<{ message: string }>(sql`
         SELECT ${MESSAGE_JSON} AS message FROM messages
@@ -83,5 +109,12 @@ export function createMessageRepository(database: ChatDatabase): MessageReposito
           AND (created_at, id) >= (${from.createdAt}, ${from.id})
           AND (created_at, id) < (${before.createdAt}, ${before.id})
         ORDER BY created_at DESC, id DESC LIMIT ${maxCount}`),
+
+    listNewerKeys: (conversationId, after, maxCount) =>
+      database.query<MessageKey>(sql`
+        SELECT created_at AS createdAt, id FROM messages
+        WHERE conversation_id = ${conversationId}
+          AND (created_at, id) > (${after.createdAt}, ${after.id})
+        ORDER BY created_at, id LIMIT ${maxCount}`),
   };
 }

@@ -3,7 +3,7 @@ import { getMemberIds } from '@domain/conversation';
 import { AppError, getErrorCode } from '@domain/errors';
 import { getObjectPath } from '@domain/media';
 import type { Message } from '@domain/message';
-import { MAX_MESSAGE_LENGTH, type MessageContent } from '@domain/message-content';
+import { MAX_MESSAGE_LENGTH, type MessageContent, type RawContent } from '@domain/message-content';
 import { SECOND_MS } from '@domain/time';
 import { memoize, noop } from 'es-toolkit/function';
 
@@ -21,9 +21,18 @@ const INITIAL_BACKOFF_MS = 2 * SECOND_MS;
 
 export interface Outbox {
   /** Resolves to the message id once the message is stored. Sending continues in the background. */
-  enqueueMessage: (conversationId: string, content: MessageContent) => Promise<string>;
+  enqueueMessage: (
+    conversationId: string,
+    content: MessageContent,
+    replyToId?: string,
+  ) => Promise<string>;
   /** Resolves to the message id once the message and a private copy of `file` are stored. */
-  enqueueAttachment: (conversationId: string, file: PickedFile, caption: string) => Promise<string>;
+  enqueueAttachment: (
+    conversationId: string,
+    file: PickedFile,
+    caption: string,
+    replyToId?: string,
+  ) => Promise<string>;
   retryMessage: (message: MessageReference) => Promise<void>;
   /** Deletes a message and its files, unless it is already "sent". */
   discardMessage: (message: Message) => Promise<void>;
@@ -74,7 +83,7 @@ export function startOutbox(
     (await repository.listPendingConversationIds()).forEach(scheduleQueue);
   }
 
-  async function storeMessage(message: MessageReference, content: MessageContent): Promise<void> {
+  async function storeMessage(message: MessageReference, content: RawContent): Promise<void> {
     await repository.insertMessage({
       ...message,
       senderId: userId,
@@ -132,19 +141,22 @@ export function startOutbox(
   tasks.run(schedulePendingSends);
 
   return {
-    async enqueueMessage(conversationId, content) {
+    async enqueueMessage(conversationId, content, replyToId) {
       assertBodyLength(content.body);
       const id = device.cryptography.createUuid();
-      await storeMessage({ id, conversationId }, content);
+      await storeMessage({ id, conversationId }, { ...content, replyToId });
       return id;
     },
 
-    async enqueueAttachment(conversationId, file, caption) {
+    async enqueueAttachment(conversationId, file, caption, replyToId) {
       assertBodyLength(caption);
       const id = device.cryptography.createUuid();
       const attachment = await importFile(file, getObjectPath('message', userId, id));
       try {
-        await storeMessage({ id, conversationId }, { kind: file.kind, body: caption, attachment });
+        await storeMessage(
+          { id, conversationId },
+          { kind: file.kind, body: caption, attachment, replyToId },
+        );
       } catch (error) {
         await localMedia.removeFiles(attachment.objectPath);
         throw error;

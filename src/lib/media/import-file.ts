@@ -39,7 +39,7 @@ export function createFileImporter(
 
   async function storeVariants(file: PickedFile, objectPath: string): Promise<Attachment> {
     const original = await encodeOriginal(file);
-    const { kind, uri, mime, sizeBytes, width, height, durationSec } = original;
+    const { kind, uri, mime, sizeBytes, width, height, durationSec, waveform } = original;
     const fileName = toDisplayFileName(original.fileName);
     await localMedia.copyFile(uri, { objectPath, variant: 'original' }, fileName);
 
@@ -61,6 +61,7 @@ export function createFileImporter(
       width,
       height,
       durationSec,
+      waveform,
     };
   }
 

@@ -1,4 +1,5 @@
 import type { EpochMicros } from '@domain/time';
+import { observable, when } from '@legendapp/state';
 
 import type { Unsubscribe } from '@/platform/subscription';
 
@@ -34,15 +35,22 @@ interface CollectionSyncOptions<Document> {
 interface CollectionSync {
   /** Resolves once a server-consistent snapshot is stored, by this launch or an earlier one. */
   initialSync: Promise<void>;
+  /** Resolves once one is stored after the last launch, outage or time in the background. */
+  waitUntilCurrent: () => Promise<unknown>;
 }
 
 /** Copies the user's documents to SQLite as they change, resuming from a stored `updatedAt`. */
 export function startCollectionSync<Document extends { updatedAt: EpochMicros }>(
-  { userId, database, tasks }: SessionScope,
+  { userId, database, device, tasks }: SessionScope,
   { cursorName, getInitialCursor, subscribe, store }: CollectionSyncOptions<Document>,
 ): CollectionSync {
   const cursors = createCursorRepository(database);
+  const isCurrent$ = observable(false);
   let nextCursor = 0;
+
+  // The application reconnects on each resume, which produces a new server-consistent snapshot.
+  tasks.onDispose(device.connectivity.subscribe(() => isCurrent$.set(false)));
+  tasks.onDispose(device.lifecycle.subscribe(() => isCurrent$.set(false)));
 
   const initialSync = new Promise<void>((resolveInitialSync) => {
     startListener<ChangeBatch<Document>>(tasks, {
@@ -59,8 +67,9 @@ export function startCollectionSync<Document extends { updatedAt: EpochMicros }>
         if (!isServerConsistent) return;
         await cursors.advanceCursor(cursorName, nextCursor);
         resolveInitialSync();
+        isCurrent$.set(true);
       },
     });
   });
-  return { initialSync };
+  return { initialSync, waitUntilCurrent: () => when(isCurrent$) };
 }

@@ -10,6 +10,8 @@ export interface PickedFile {
   width: number | null;
   height: number | null;
   durationSec: number | null;
+  /** Only a voice recording has one. */
+  waveform?: string;
 }
 
 export interface GalleryOptions {

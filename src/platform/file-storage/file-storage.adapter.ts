@@ -5,8 +5,14 @@ import { Directory, File, Paths } from 'expo-file-system';
 import type { FileStorage, StorageDirectory } from './file-storage';
 
 const PARTIAL_DIRECTORY_NAME = 'partial';
-/** The cache subdirectories to which the Expo modules write their output, on both platforms. */
-const MODULE_DIRECTORY_NAMES = ['DocumentPicker', 'ImageManipulator', 'ImagePicker'];
+/** The cache subdirectories to which the Expo modules write their output. */
+const MODULE_DIRECTORY_NAMES = [
+  'Audio',
+  'DocumentPicker',
+  'ExpoAudio',
+  'ImageManipulator',
+  'ImagePicker',
+];
 const RETRYABLE_CLIENT_STATUSES = [408, 429];
 
 function resolveDirectory({ area, path }: StorageDirectory): Directory {

@@ -1,5 +1,5 @@
 import { useValue } from '@legendapp/state/react';
-import { useLocalSearchParams } from 'expo-router';
+import { Stack, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +7,7 @@ import { EmptyView } from '@/components/feedback/EmptyView';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { OfflineBanner } from '@/screens/shared/OfflineBanner';
+import { useApplication } from '@/state/application/application.context';
 
 import { ConversationFooter } from './components/ConversationFooter';
 import { ConversationHeader } from './components/ConversationHeader';
@@ -15,19 +16,35 @@ import { ThreadSkeleton } from './components/ThreadSkeleton';
 import { UnknownSenderNotice } from './components/UnknownSenderNotice';
 import { useOpenThread } from './conversation.flows';
 import { ThreadContext } from './thread.context';
+import { VoicePlayerProvider } from './voice/voice-player.context';
+
+// From iOS 26, the back gesture covers the whole screen, where it would take the swipe to reply.
+const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
+
+type ConversationParameters = {
+  conversationId: string;
+  /** Opens the thread at this message, and highlights it. */
+  messageId?: string;
+};
 
 export function ConversationScreen(): ReactNode {
-  const { conversationId } = useLocalSearchParams<{ conversationId: string }>();
+  const { conversationId, messageId } = useLocalSearchParams<ConversationParameters>();
   return (
     <Screen>
-      <ConversationContent key={conversationId} conversationId={conversationId} />
+      <Stack.Screen options={SCREEN_OPTIONS} />
+      <ConversationContent
+        key={`${conversationId}/${messageId}`}
+        conversationId={conversationId}
+        messageId={messageId}
+      />
     </Screen>
   );
 }
 
-function ConversationContent({ conversationId }: { conversationId: string }): ReactNode {
+function ConversationContent({ conversationId, messageId }: ConversationParameters): ReactNode {
   const { t } = useTranslation();
-  const thread = useOpenThread(conversationId);
+  const thread = useOpenThread(conversationId, messageId);
+  const isOnline = useValue(useApplication().deviceStatus.isOnline$);
   const isLoaded = useValue(thread.state$.isLoaded);
   const membership = useValue(thread.getConversation)?.membership;
 
@@ -35,7 +52,9 @@ function ConversationContent({ conversationId }: { conversationId: string }): Re
     return (
       <>
         <StackHeader />
-        {isLoaded && (
+        {isOnline && !isLoaded ? (
+          <ThreadSkeleton />
+        ) : (
           <EmptyView
             icon="message-off-outline"
             title={t('chat.notFoundTitle')}
@@ -50,8 +69,10 @@ function ConversationContent({ conversationId }: { conversationId: string }): Re
       <ConversationHeader membership={membership} />
       <OfflineBanner />
       <UnknownSenderNotice membership={membership} />
-      {isLoaded ? <MessageList /> : <ThreadSkeleton />}
-      <ConversationFooter membership={membership} />
+      <VoicePlayerProvider>
+        {isLoaded ? <MessageList /> : <ThreadSkeleton />}
+        <ConversationFooter membership={membership} />
+      </VoicePlayerProvider>
     </ThreadContext>
   );
 }

@@ -5,6 +5,7 @@ import type { Choice } from '@/components/overlays/ChoiceSheet';
 import type { PickedFile } from '@/platform/file-picker/file-picker';
 import { useAction } from '@/screens/shared/useAction';
 import { useFilePicker } from '@/screens/shared/useFilePicker';
+import type { MenuItem } from '@/screens/shared/useMenu';
 import { useApplication } from '@/state/application/application.context';
 
 const MAX_GALLERY_SELECTION = 10;
@@ -14,14 +15,14 @@ type AttachmentSource = 'gallery' | 'document' | 'photo' | 'video';
 interface AttachmentPickerFlows {
   /** The selection that awaits confirmation in the preview. */
   pickedFiles: PickedFile[];
-  openAttachMenu: () => void;
+  attachmentItems: MenuItem[];
   takePhoto: () => void;
   clearPickedFiles: () => void;
 }
 
 export function useAttachmentPickerFlows(): AttachmentPickerFlows {
   const { t } = useTranslation();
-  const { device, dialogs } = useApplication();
+  const { device } = useApplication();
   const picker = useFilePicker();
   const [pickedFiles, setPickedFiles] = useState<PickedFile[]>([]);
 
@@ -46,10 +47,8 @@ export function useAttachmentPickerFlows(): AttachmentPickerFlows {
     }
   }
 
-  const pickAction = useAction(async (presetSource: AttachmentSource | null) => {
-    const source =
-      presetSource ?? (await dialogs.choose({ title: t('attachments.attach'), choices }));
-    if (source !== null) setPickedFiles(await pickFiles(source));
+  const pickAction = useAction(async (source: AttachmentSource) => {
+    setPickedFiles(await pickFiles(source));
   });
 
   const clearAction = useAction(async () => {
@@ -59,7 +58,10 @@ export function useAttachmentPickerFlows(): AttachmentPickerFlows {
 
   return {
     pickedFiles,
-    openAttachMenu: () => pickAction.run(null),
+    attachmentItems: choices.map((choice) => ({
+      ...choice,
+      onSelect: () => pickAction.run(choice.value),
+    })),
     takePhoto: () => pickAction.run('photo'),
     clearPickedFiles: clearAction.run,
   };

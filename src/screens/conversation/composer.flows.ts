@@ -1,5 +1,5 @@
 import { MAX_MESSAGE_LENGTH } from '@domain/message-content';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { playHaptic } from '@/components/ui/haptics';
@@ -8,20 +8,25 @@ import { useSession } from '@/state/session/session.context';
 
 import { useThread } from './thread.context';
 
+const REPEATED_TAP_INTERVAL_MS = 600;
+
 interface ComposerFlows {
   text: string;
   /** The number of characters over the limit, or 0. */
   excessLength: number;
   changeText: (text: string) => void;
   sendText: () => void;
+  /** The record button replaces Send, so this ignores the taps that quickly follow a send. */
+  requestRecording: () => void;
 }
 
-export function useComposerFlows(): ComposerFlows {
+export function useComposerFlows(onRecord: () => void): ComposerFlows {
   const { t } = useTranslation();
   const { device, toasts } = useApplication();
   const { drafts } = useSession();
   const { conversationId, sendMessage } = useThread();
   const [text, setText] = useState(() => drafts.readDraft(conversationId));
+  const lastTapAtMsRef = useRef(0);
 
   useEffect(() => () => drafts.publishDraft(conversationId), [drafts, conversationId]);
 
@@ -34,6 +39,7 @@ export function useComposerFlows(): ComposerFlows {
     // Unlike `text`, the stored draft is cleared synchronously, so a repeated tap finds it empty.
     const body = drafts.readDraft(conversationId).trim();
     if (body === '' || body.length > MAX_MESSAGE_LENGTH) return;
+    lastTapAtMsRef.current = Date.now();
     changeText('');
     playHaptic('impact');
     sendMessage({ kind: 'text', body }).catch((error: unknown) => {
@@ -43,6 +49,12 @@ export function useComposerFlows(): ComposerFlows {
     });
   }
 
+  function requestRecording(): void {
+    const isRepeatedTap = Date.now() - lastTapAtMsRef.current < REPEATED_TAP_INTERVAL_MS;
+    if (isRepeatedTap) lastTapAtMsRef.current = Date.now();
+    else onRecord();
+  }
+
   const excessLength = Math.max(text.trim().length - MAX_MESSAGE_LENGTH, 0);
-  return { text, excessLength, changeText, sendText };
+  return { text, excessLength, changeText, sendText, requestRecording };
 }

@@ -10,7 +10,7 @@ import { useSession } from '@/state/session/session.context';
  * Follows a conversation while the screen is mounted. While the screen is visible, marks the
  * conversation read and suppresses its notifications.
  */
-export function useOpenThread(conversationId: string): ThreadStore {
+export function useOpenThread(conversationId: string, messageId: string | undefined): ThreadStore {
   const session = useSession();
   const [thread] = useState(() => session.createThread(conversationId));
   const { deviceStatus, notifications } = useApplication();
@@ -18,14 +18,15 @@ export function useOpenThread(conversationId: string): ThreadStore {
   const isVisible = useIsFocused() && isForeground;
   // The unread divider is placed during loading, from the watermark that markRead changes.
   const isLoaded = useValue(thread.state$.isLoaded);
+  const canMarkRead = !useValue(thread.state$.hasNewerMessages) && isLoaded && isVisible;
   const receivedAt = useValue(() => thread.getConversation()?.receivedAt ?? 0);
   const readAt = useValue(() => thread.getConversation()?.readAt ?? 0);
 
-  useEffect(() => thread.start(), [thread]);
+  useEffect(() => thread.start(messageId), [thread, messageId]);
 
   useEffect(() => {
-    if (isLoaded && isVisible && receivedAt > readAt) thread.markRead();
-  }, [thread, isLoaded, isVisible, receivedAt, readAt]);
+    if (canMarkRead && receivedAt > readAt) thread.markRead();
+  }, [thread, canMarkRead, receivedAt, readAt]);
 
   useEffect(
     () => (isVisible ? notifications.suppressConversation(conversationId) : undefined),

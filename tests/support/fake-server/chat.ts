@@ -1,6 +1,7 @@
 import { getMemberIds, getMembershipId, type Membership } from '@domain/conversation';
 import { AppError } from '@domain/errors';
-import type { ServerMessage } from '@domain/message';
+import type { ServerHiddenMessage, ServerMessage } from '@domain/message';
+import { EDIT_WINDOW_MS, TOMBSTONE } from '@domain/message-change';
 import { createSnippet } from '@domain/message-content';
 import { isCountedAsUnread } from '@domain/unread';
 import { toPublicProfile } from '@domain/user';
@@ -16,6 +17,7 @@ import type { FakeServerCore } from './core';
 export function createFakeChatService({ accounts, getServerTime }: FakeServerCore) {
   const messages = createCollection<ServerMessage>();
   const memberships = createCollection<Membership>();
+  const hiddenMessages = createCollection<ServerHiddenMessage & { userId: string }>();
 
   const listThread = (conversationId: string) =>
     messages
@@ -90,6 +92,25 @@ export function createFakeChatService({ accounts, getServerTime }: FakeServerCor
     refreshSummary(message.conversationId);
   }
 
+  function replaceContent(id: string, content: ServerMessage['content']) {
+    const message = messages.getDocument(id)!;
+    if (message.content.kind === TOMBSTONE.kind) {
+      throw new AppError('permission-denied', `Message ${id} is a tombstone`);
+    }
+    messages.updateDocument(id, { content, updatedAt: getServerTime() });
+    refreshSummary(message.conversationId);
+  }
+
+  function editMessage(id: string, body: string) {
+    const { content, createdAt } = messages.getDocument(id)!;
+    if (getServerTime() >= createdAt + EDIT_WINDOW_MS * 1_000) {
+      throw new AppError('permission-denied', `The edit window of message ${id} has ended`);
+    }
+    replaceContent(id, { ...content, body, isEdited: true });
+  }
+
+  const deleteMessage = (id: string) => replaceContent(id, TOMBSTONE);
+
   /** Commits a message from a user who has no client in the test. */
   function sendText(senderId: string, recipientId: string, body: string, requestTime?: number) {
     const conversationId = openConversation(senderId, recipientId);
@@ -123,6 +144,10 @@ export function createFakeChatService({ accounts, getServerTime }: FakeServerCor
       subscribeToMessages: createSubscriber(messages, (message, userId) =>
         message.memberIds.includes(userId),
       ),
+      subscribeToHiddenMessages: createSubscriber(
+        hiddenMessages,
+        (message, userId) => message.userId === userId,
+      ),
       fetchNewestUpdateTime: (userId) =>
         sendRequest('fetchNewestUpdateTime', userId, () => {
           const userMessages = messages
@@ -145,6 +170,28 @@ export function createFakeChatService({ accounts, getServerTime }: FakeServerCor
             oldestKey: oldest && { createdAt: oldest.createdAt, id: oldest.id },
           };
         }),
+      fetchNewerPage: (_userId, request) =>
+        sendRequest('fetchNewerPage', request, () => {
+          const page = listThread(request.conversationId)
+            .filter(({ createdAt }) => createdAt > request.after.createdAt)
+            .slice(0, request.pageSize);
+          const newest = page[request.pageSize - 1] ?? null;
+          return {
+            messages: page,
+            newestKey: newest && { createdAt: newest.createdAt, id: newest.id },
+          };
+        }),
+      fetchMessage: (id) => sendRequest('fetchMessage', id, () => messages.getDocument(id)),
+      editMessage: (id, body) => sendRequest('editMessage', id, () => editMessage(id, body)),
+      deleteMessage: (id) => sendRequest('deleteMessage', id, () => deleteMessage(id)),
+      hideMessage: (userId, message) =>
+        sendRequest('hideMessage', message, () =>
+          hiddenMessages.setDocument(`${userId}/${message.id}`, {
+            ...message,
+            userId,
+            updatedAt: getServerTime(),
+          }),
+        ),
       createMessage: (message) =>
         sendRequest('createMessage', message, () => commitMessage(message)),
       hasMessage: (id) => sendRequest('hasMessage', id, () => messages.getDocument(id) !== null),
@@ -168,6 +215,8 @@ export function createFakeChatService({ accounts, getServerTime }: FakeServerCor
     openConversation,
     commitMessage,
     sendText,
+    editMessage,
+    deleteMessage,
     createApi,
   };
 }

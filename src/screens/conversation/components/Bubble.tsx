@@ -8,7 +8,7 @@ import { resolveMessageKind } from '@/screens/message-kinds/resolve-message-kind
 import { useSession } from '@/state/session/session.context';
 
 import { BubbleFooter } from './BubbleFooter';
-import { RetryControl } from './RetryControl';
+import { BubbleQuote } from './BubbleQuote';
 
 const SENDER_SIDE_RADIUS = 6;
 
@@ -21,22 +21,21 @@ interface BubbleProps {
 export function Bubble({ message, isGrouped }: BubbleProps): ReactNode {
   const isOwn = message.senderId === useSession().userId;
   const { Body, content } = resolveMessageKind(message.content);
+  const { replyToId } = message.content;
   const topRadius = isGrouped ? SENDER_SIDE_RADIUS : RADII.card;
   return (
-    <>
-      <View
-        role="article"
-        style={[styles.bubble, isOwn ? styles.own(topRadius) : styles.peer(topRadius)]}
-      >
-        <Body
-          message={message}
-          content={content}
-          isOwn={isOwn}
-          footer={<BubbleFooter message={message} isOwn={isOwn} />}
-        />
-      </View>
-      {message.sendState === 'failed' && <RetryControl message={message} />}
-    </>
+    <View
+      role="article"
+      style={[styles.bubble, isOwn ? styles.own(topRadius) : styles.peer(topRadius)]}
+    >
+      {replyToId !== undefined && <BubbleQuote messageId={replyToId} />}
+      <Body
+        message={message}
+        content={content}
+        isOwn={isOwn}
+        footer={<BubbleFooter message={message} isOwn={isOwn} />}
+      />
+    </View>
   );
 }
 

@@ -2,6 +2,7 @@ import { deriveMessageStatus, type Message } from '@domain/message';
 import { toDate } from '@domain/time';
 import { useValue } from '@legendapp/state/react';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -13,16 +14,19 @@ import { useDateFormatter } from '@/screens/shared/useDateFormatter';
 import { useThread } from '../thread.context';
 
 export function BubbleFooter({ message, isOwn }: { message: Message; isOwn: boolean }): ReactNode {
+  const { t } = useTranslation();
   const { formatTime } = useDateFormatter();
   const { getConversation } = useThread();
   const hasStatus = isOwn && !resolveMessageKind(message.content).isStatusHidden;
   const status = useValue(() => {
+    if (message.localChange?.status === 'pending') return 'sending';
     const membership = hasStatus ? getConversation()?.membership : undefined;
     return membership && deriveMessageStatus(message, membership);
   });
   return (
     <View style={styles.footer}>
       <AppText variant="caption" color="foregroundMuted">
+        {message.content.isEdited && `${t('messageActions.edited')} `}
         {formatTime(toDate(message.displayedAt))}
       </AppText>
       {status && <MessageStatusIcon status={status} />}

@@ -1,14 +1,17 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { type TextInput, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { AppTextInput } from '@/components/ui/AppTextInput';
+import { TRANSITION_DURATION_MS } from '@/constants/layout';
 
 interface ComposerFieldProps {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
   isReadOnly?: boolean;
+  /** The field takes the focus each time that this changes to a string. */
+  focusKey?: string;
   /** A button at the end of the field. */
   accessory?: ReactNode;
 }
@@ -18,11 +21,22 @@ export function ComposerField({
   value,
   onChangeText,
   isReadOnly,
+  focusKey,
   accessory,
 }: ComposerFieldProps): ReactNode {
+  const inputRef = useRef<TextInput>(null);
+
+  useEffect(() => {
+    if (focusKey === undefined) return;
+    // Android shows no keyboard while the window of a closing menu still has the focus.
+    const timer = setTimeout(() => inputRef.current?.focus(), TRANSITION_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [focusKey]);
+
   return (
     <View style={styles.field}>
       <AppTextInput
+        ref={inputRef}
         aria-label={label}
         multiline
         placeholder={label}

@@ -8,28 +8,46 @@ import { StyleSheet } from 'react-native-unistyles';
 import { EmptyView } from '@/components/feedback/EmptyView';
 import { AppList } from '@/components/ui/AppList';
 import { IconButton } from '@/components/ui/IconButton';
+import { useAction } from '@/screens/shared/useAction';
 
 import { useThread } from '../thread.context';
 import { MessageRow } from './MessageRow';
-import { OlderPageIndicator } from './OlderPageIndicator';
+import { NewerPageIndicator, OlderPageIndicator } from './PageIndicators';
 
 /** The distance from the end, in points, beyond which the jump button appears. */
 const JUMP_BUTTON_THRESHOLD = 240;
 const LIST_CONTENT_STYLE = { paddingBottom: 8 };
 
+/** A new anchor comes with different rows, so it mounts a new list. */
 export function MessageList(): ReactNode {
+  const anchorVersion = useValue(useThread().state$.anchorVersion);
+  return <AnchoredList key={anchorVersion} />;
+}
+
+function AnchoredList(): ReactNode {
   const { t } = useTranslation();
-  const { state$, loadOlderPage } = useThread();
+  const { state$, composer$, loadOlderPage, loadNewerPage, showLatest } = useThread();
   const messageIds = useValue(state$.messageIds);
   const hasOlderMessages = useValue(state$.hasOlderMessages);
-  const lastSentMessageId = useValue(state$.lastSentMessageId);
+  const hasNewerMessages = useValue(state$.hasNewerMessages);
+  const lastSentMessageId = useValue(composer$.lastSentMessageId);
   const listRef = useRef<LegendListRef>(null);
   const [isJumpButtonVisible, setIsJumpButtonVisible] = useState(false);
-  const [firstUnreadIndex] = useState(() =>
-    messageIds.findIndex((id) => id === state$.unreadDivider.peek()?.messageId),
-  );
+  const [initialPosition] = useState(() => {
+    const { anchorMessageId, unreadDivider } = state$.peek();
+    const index = messageIds.findIndex((id) => id === anchorMessageId);
+    const viewPosition = anchorMessageId === unreadDivider?.messageId ? 0 : 0.5;
+    return index === -1 ? undefined : { index, viewPosition };
+  });
+  const [initialSentMessageId] = useState(lastSentMessageId);
 
-  const isSentMessageListed = lastSentMessageId !== null && messageIds.includes(lastSentMessageId);
+  const jumpAction = useAction(async () => {
+    if (hasNewerMessages) await showLatest();
+    else void listRef.current?.scrollToEnd({ animated: true });
+  });
+
+  const isSentMessageListed =
+    lastSentMessageId !== initialSentMessageId && messageIds.some((id) => id === lastSentMessageId);
   useEffect(() => {
     if (isSentMessageListed) void listRef.current?.scrollToEnd({ animated: true });
   }, [isSentMessageListed, lastSentMessageId]);
@@ -40,7 +58,7 @@ export function MessageList(): ReactNode {
     setIsJumpButtonVisible(distanceFromEnd > JUMP_BUTTON_THRESHOLD);
   }
 
-  if (messageIds.length === 0 && !hasOlderMessages) {
+  if (messageIds.length === 0 && !hasOlderMessages && !hasNewerMessages) {
     return (
       <EmptyView
         icon="hand-wave-outline"
@@ -57,23 +75,25 @@ export function MessageList(): ReactNode {
         keyExtractor={(messageId) => messageId}
         renderItem={({ item }) => <MessageRow messageId={item} />}
         ListHeaderComponent={OlderPageIndicator}
+        ListFooterComponent={NewerPageIndicator}
         estimatedItemSize={52}
         recycleItems={false}
         alignItemsAtEnd
-        initialScrollAtEnd={firstUnreadIndex === -1}
-        initialScrollIndex={firstUnreadIndex === -1 ? undefined : firstUnreadIndex}
-        maintainScrollAtEnd
+        initialScrollAtEnd={initialPosition === undefined}
+        initialScrollIndex={initialPosition}
+        maintainScrollAtEnd={!hasNewerMessages}
         maintainVisibleContentPosition
         onScroll={handleScroll}
         onStartReached={() => void loadOlderPage()}
+        onEndReached={() => void loadNewerPage()}
         contentContainerStyle={LIST_CONTENT_STYLE}
       />
-      {isJumpButtonVisible && (
+      {(isJumpButtonVisible || hasNewerMessages) && (
         <IconButton
           icon="chevron-double-down"
           label={t('chat.jumpToLatest')}
           variant="floating"
-          onPress={() => void listRef.current?.scrollToEnd({ animated: true })}
+          onPress={jumpAction.run}
           style={styles.jumpButton}
         />
       )}

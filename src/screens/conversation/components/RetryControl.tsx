@@ -2,10 +2,8 @@ import type { Message } from '@domain/message';
 import { useValue } from '@legendapp/state/react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 
-import { AppText } from '@/components/ui/AppText';
+import { FailureRow } from '@/components/chat/FailureRow';
 import { Chip } from '@/components/ui/Chip';
 import { useAction } from '@/screens/shared/useAction';
 
@@ -18,10 +16,7 @@ export function RetryControl({ message }: { message: Message }): ReactNode {
   const retryAction = useAction(() => retryMessage(message.id));
   const discardAction = useAction(() => discardMessage(message));
   return (
-    <View style={styles.row}>
-      <AppText variant="caption" color="error">
-        {t('chat.notSent')}
-      </AppText>
+    <FailureRow message={t('chat.notSent')}>
       {/* An unsent attachment keeps its file on the device. */}
       {(isPeerDeleted || 'attachment' in message.content) && (
         <Chip label={t('attachments.discard')} onPress={discardAction.run} />
@@ -29,17 +24,6 @@ export function RetryControl({ message }: { message: Message }): ReactNode {
       {!isPeerDeleted && (
         <Chip icon="refresh" label={t('common.retry')} isDestructive onPress={retryAction.run} />
       )}
-    </View>
+    </FailureRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    alignItems: 'center',
-    columnGap: 8,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    paddingTop: 2,
-  },
-});

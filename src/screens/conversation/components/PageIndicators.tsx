@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { Chip } from '@/components/ui/Chip';
 import { Spinner } from '@/components/ui/Spinner';
+import type { PageStatus } from '@/state/chat/thread-window.store';
 
 import { useThread } from '../thread.context';
 
@@ -16,16 +17,35 @@ export function OlderPageIndicator(): ReactNode {
   const status = useValue(state$.olderPageStatus);
 
   if (!hasOlderMessages) return null;
+  return <PageIndicator label={t('chat.loadEarlier')} status={status} onLoad={loadOlderPage} />;
+}
+
+export function NewerPageIndicator(): ReactNode {
+  const { t } = useTranslation();
+  const { state$, loadNewerPage } = useThread();
+  const hasNewerMessages = useValue(state$.hasNewerMessages);
+  const status = useValue(state$.newerPageStatus);
+
+  if (!hasNewerMessages) return null;
+  return (
+    <PageIndicator label={t('messageActions.loadLater')} status={status} onLoad={loadNewerPage} />
+  );
+}
+
+interface PageIndicatorProps {
+  label: string;
+  status: PageStatus;
+  onLoad: () => Promise<void>;
+}
+
+function PageIndicator({ label, status, onLoad }: PageIndicatorProps): ReactNode {
+  const icon = status === 'error' ? 'refresh' : 'history';
   return (
     <View style={styles.container}>
       {status === 'loading' ? (
         <Spinner />
       ) : (
-        <Chip
-          icon={status === 'error' ? 'refresh' : 'history'}
-          label={t('chat.loadEarlier')}
-          onPress={() => void loadOlderPage()}
-        />
+        <Chip icon={icon} label={label} onPress={() => void onLoad()} />
       )}
     </View>
   );

@@ -1,0 +1,75 @@
+import { useValue } from '@legendapp/state/react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { useMenu } from '@/screens/shared/useMenu';
+
+import { useAttachmentPickerFlows } from '../attachment-picker.flows';
+import { AttachmentPreview } from '../attachment-preview/AttachmentPreview';
+import { useComposerFlows } from '../composer.flows';
+import { useThread } from '../thread.context';
+import { ComposerField } from './ComposerField';
+import { ComposerLayout } from './ComposerLayout';
+import { ReplyBanner } from './ReplyBanner';
+
+export function TextComposer({ onRecord }: { onRecord: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const replyToId = useValue(useThread().composer$.replyToId);
+  const { text, excessLength, changeText, sendText, requestRecording } = useComposerFlows(onRecord);
+  const { pickedFiles, attachmentItems, takePhoto, clearPickedFiles } = useAttachmentPickerFlows();
+  const openAttachMenu = useMenu(t('attachments.attach'), [...attachmentItems]);
+  return (
+    <>
+      <ComposerLayout
+        banner={<ReplyBanner />}
+        excessLength={excessLength}
+        leadingButton={
+          <IconButton
+            icon="plus"
+            label={t('attachments.attach')}
+            variant="filled"
+            onPress={openAttachMenu}
+          />
+        }
+        trailingButton={
+          text.trim() === '' ? (
+            <IconButton
+              icon="microphone"
+              label={t('voice.record')}
+              variant="brand"
+              onPress={requestRecording}
+            />
+          ) : (
+            <IconButton
+              icon="arrow-up"
+              label={t('chat.send')}
+              variant="brand"
+              isDisabled={excessLength > 0}
+              onPress={sendText}
+            />
+          )
+        }
+      >
+        <ComposerField
+          label={t('chat.messageLabel')}
+          focusKey={replyToId}
+          value={text}
+          onChangeText={changeText}
+          accessory={
+            text === '' && (
+              <IconButton
+                icon="camera-outline"
+                label={t('attachments.camera')}
+                onPress={takePhoto}
+              />
+            )
+          }
+        />
+      </ComposerLayout>
+      {pickedFiles.length > 0 && (
+        <AttachmentPreview pickedFiles={pickedFiles} onClose={clearPickedFiles} />
+      )}
+    </>
+  );
+}
