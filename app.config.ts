@@ -61,6 +61,10 @@ const config: ExpoConfig = {
       { microphonePermission: purposeStrings.en.NSMicrophoneUsageDescription },
     ],
     ['expo-asset', { assets: ['./assets/sounds'] }],
+    [
+      'expo-audio',
+      { microphonePermission: purposeStrings.en.NSMicrophoneUsageDescription, enableBackgroundPlayback: false },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-sqlite', { useSQLCipher: true }],
     [

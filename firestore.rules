@@ -88,6 +88,16 @@ service cloud.firestore {
         allow delete: if isActiveOwner(userId);
       }
 
+      match /hiddenMessages/{messageId} {
+        allow read: if isUser(userId);
+        allow create, update: if isActiveOwner(userId)
+          && isText(messageId, 1, 100)
+          && hasExactly(request.resource.data, ['conversationId', 'createdAt', 'updatedAt'])
+          && isText(request.resource.data.conversationId, 1, 200)
+          && request.resource.data.createdAt is timestamp
+          && request.resource.data.updatedAt == request.time;
+      }
+
       match /blockedUsers/{blockedUserId} {
         allow read: if isUser(userId);
         allow create, update: if isActiveOwner(userId)
@@ -120,15 +130,19 @@ service cloud.firestore {
 
     match /messages/{messageId} {
       function hasContentFields(message, contentFields) {
-        return hasExactly(message, contentFields.concat(
+        let replyFields = 'replyToId' in message ? ['replyToId'] : [];
+        return hasExactly(message, contentFields.concat(replyFields).concat(
           ['conversationId', 'senderId', 'memberIds', 'createdAt', 'updatedAt', 'kind', 'body']));
       }
 
       function isValidAttachment(message) {
         let attachment = message.attachment;
         let upload = getUpload(messageId);
+        let isVoice = message.kind == 'voice';
         return hasExactly(attachment,
-            ['objectPath', 'fileName', 'mime', 'sizeBytes', 'width', 'height', 'durationSec'])
+            ['objectPath', 'fileName', 'mime', 'sizeBytes', 'width', 'height', 'durationSec']
+              .concat(isVoice ? ['waveform'] : []))
+          && (!isVoice || (message.body == '' && attachment.waveform.matches('[0-9a-f]{32}')))
           && isOwnVerifiedUpload(upload, attachment.objectPath, 'message')
           && upload.conversationId == message.conversationId && upload.kind == message.kind
           && upload.mime == attachment.mime && upload.sizeBytes == attachment.sizeBytes
@@ -149,11 +163,34 @@ service cloud.firestore {
         return get(/databases/$(database)/documents/conversations/$(conversationId)).data;
       }
 
+      function isValidReply(message) {
+        return !('replyToId' in message)
+          || get(/databases/$(database)/documents/messages/$(message.replyToId)).data.conversationId
+            == message.conversationId;
+      }
+
+      function isValidEdit(message) {
+        return resource.data.kind in ['text', 'image', 'video', 'document']
+          && request.time < resource.data.createdAt + duration.value(15, 'm')
+          && changesOnly(['body', 'isEdited', 'updatedAt'])
+          && isText(message.body, message.kind == 'text' ? 1 : 0, 4000)
+          && message.isEdited == true;
+      }
+
+      function isValidTombstone(message) {
+        let fixedFields = ['conversationId', 'senderId', 'memberIds', 'createdAt'];
+        return resource.data.kind in ['text', 'image', 'video', 'document', 'voice', 'location']
+          && hasExactly(message, fixedFields.concat(['updatedAt', 'kind', 'body', 'isUnreadExempt']))
+          && !message.diff(resource.data).affectedKeys().hasAny(fixedFields)
+          && message.kind == 'deleted' && message.body == '' && message.isUnreadExempt == true;
+      }
+
       function isValidNewMessage(message) {
         return isUser(message.senderId)
           && isMember(message.memberIds)
           && messageId.matches('[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}')
           && isValidContent(message)
+          && isValidReply(message)
           && message.createdAt == request.time
           && message.updatedAt == request.time
           && message.memberIds == getConversation(message.conversationId).memberIds
@@ -164,6 +201,10 @@ service cloud.firestore {
       allow get: if request.auth != null && resource == null;
       allow read: if isMember(resource.data.memberIds);
       allow create: if isValidNewMessage(request.resource.data);
+      allow update: if isUser(resource.data.senderId)
+        && (isValidTombstone(request.resource.data) || isValidEdit(request.resource.data))
+        && request.resource.data.updatedAt == request.time
+        && canCommunicate(resource.data.memberIds);
     }
 
     match /callLogs/{callId} {

@@ -1,5 +1,6 @@
 import { MAX_FILE_NAME_LENGTH } from '@domain/file-name';
 import { MAX_MESSAGE_LENGTH } from '@domain/message-content';
+import { encodeWaveform } from '@domain/waveform';
 import {
   assertFails,
   assertSucceeds,
@@ -71,6 +72,22 @@ describe('message attachment', () => {
       ...fields,
     });
   }
+
+  describe('of a voice message', () => {
+    const waveform = encodeWaveform([0.2, 1]);
+
+    beforeEach(() => seedRecord({ kind: 'voice' }));
+
+    test('allows a waveform', () => assertSucceeds(sendMessage({ kind: 'voice' }, { waveform })));
+
+    test.each([
+      ['a missing waveform', {}, {}],
+      ['an oversize waveform', {}, { waveform: `${waveform}0` }],
+      ['a body', { body: 'Hi' }, { waveform }],
+    ])('denies %s', (_description, fields, attachmentFields) =>
+      assertFails(sendMessage({ kind: 'voice', ...fields }, attachmentFields)),
+    );
+  });
 
   beforeEach(() =>
     seedRecord({

@@ -90,6 +90,22 @@ describe('create', () => {
   });
 });
 
+describe('reply', () => {
+  test('allows a quote from the same conversation', async () => {
+    await seedDocuments({ 'messages/quoted': { conversationId: CONVERSATION_ID } });
+
+    await assertSucceeds(sendMessage({ replyToId: 'quoted' }));
+  });
+
+  test('denies a quote from another conversation', async () => {
+    await seedDocuments({ 'messages/quoted': { conversationId: 'member_stranger' } });
+
+    await assertFails(sendMessage({ replyToId: 'quoted' }));
+  });
+
+  test('denies a quote of a missing message', () => assertFails(sendMessage({ replyToId: 'quoted' })));
+});
+
 describe('an existing message', () => {
   beforeEach(() => sendMessage());
 

@@ -4,6 +4,7 @@ import '../../unistyles';
 
 import { configure } from '@testing-library/react-native';
 
+jest.mock('expo-audio', () => jest.requireActual('./fake-device/audio'));
 jest.mock('expo-video', () => jest.requireActual('./fake-device/video-player'));
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>

@@ -14,6 +14,7 @@ const TEXT_BY_KIND: Record<string, KindText> = {
   image: { label: { en: 'Photo', ms: 'Foto', zh: '照片', id: 'Foto' } },
   video: { label: { en: 'Video', ms: 'Video', zh: '视频', id: 'Video' } },
   document: { label: { en: 'Document', ms: 'Dokumen', zh: '文件', id: 'Dokumen' } },
+  voice: { label: { en: 'Voice message', ms: 'Mesej suara', zh: '语音消息', id: 'Pesan suara' } },
   call: {
     label: {
       en: 'Missed call',

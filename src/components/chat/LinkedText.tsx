@@ -1,9 +1,10 @@
 import * as Linking from 'expo-linking';
 import { tokenize } from 'linkifyjs';
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from '../ui/AppText';
+import { LongPressContext } from '../ui/long-press.context';
 
 // Other schemes, such as file:, could open something that the sender should not reach.
 const ALLOWED_URL_PATTERN = /^(https?|mailto):/i;
@@ -15,6 +16,7 @@ function openUrl(url: string): void {
 
 /** Text in which web and email addresses can be tapped. */
 export function LinkedText({ text }: { text: string }): ReactNode {
+  const onLongPress = use(LongPressContext);
   return (
     <AppText>
       {tokenize(text).map((token, index) => {
@@ -26,6 +28,7 @@ export function LinkedText({ text }: { text: string }): ReactNode {
             role="link"
             color="accent"
             onPress={() => openUrl(url)}
+            onLongPress={onLongPress}
             style={styles.link}
           >
             {token.toString()}

@@ -1,6 +1,8 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
+
+import { LongPressContext } from './long-press.context';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -11,6 +13,7 @@ export function Touchable({ style, ...pressableProps }: TouchableProps): ReactNo
   return (
     <Pressable
       role="button"
+      onLongPress={use(LongPressContext)}
       {...pressableProps}
       style={({ pressed }) => [style, pressed && styles.pressed]}
     />

@@ -46,6 +46,8 @@ interface ConversationRow {
   activity_at: EpochMicros;
   last_synced_message: string | null;
   last_unsynced_message: string | null;
+  /** 1 if the user deleted the membership's `lastMessage` for themselves. */
+  is_summary_hidden: number;
 }
 
 export function createConversationRepository(database: ChatDatabase): ConversationRepository {
@@ -82,7 +84,9 @@ export function createConversationRepository(database: ChatDatabase): Conversati
           (${threadMessages} AND created_at IS NOT NULL ORDER BY created_at DESC, id DESC LIMIT 1)
             AS last_synced_message,
           (${threadMessages} AND created_at IS NULL ORDER BY local_order DESC LIMIT 1)
-            AS last_unsynced_message
+            AS last_unsynced_message,
+          EXISTS (SELECT 1 FROM hidden_messages WHERE conversation_id = conversations.id
+            AND created_at = membership ->> '$.lastMessage.createdAt') AS is_summary_hidden
         FROM conversations WHERE id IN ${toSqlList(conversationIds)}`);
       return rows.map(toConversation);
     },
@@ -130,7 +134,7 @@ function toConversation(row: ConversationRow): Conversation {
   const membership = JSON.parse(row.membership) as Membership;
   return {
     membership,
-    lastMessage: selectLastMessage(row, membership.lastMessage),
+    lastMessage: selectLastMessage(row, row.is_summary_hidden ? null : membership.lastMessage),
     unreadCount: row.unread_count,
     readAt: row.read_at,
     receivedAt: row.received_at,

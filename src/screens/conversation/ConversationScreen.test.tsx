@@ -2,6 +2,7 @@ import { MAX_MESSAGE_LENGTH } from '@domain/message-content';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createChatFixture } from '@tests/support/fake-client';
 import { advanceTime, layOutLists, renderApp } from '@tests/support/render-app';
+import { createBodies } from '@tests/support/thread';
 import { Linking } from 'react-native';
 
 async function renderConversation() {
@@ -109,4 +110,85 @@ test('opens a tapped link', async () => {
   fireEvent.press(screen.getByRole('link'));
 
   expect(openUrl).toHaveBeenCalledWith('https://example.com/menu');
+});
+
+describe('a thread that opens before sync has caught up', () => {
+  async function createSuspendedFixture() {
+    const fixture = await createChatFixture();
+    fixture.client.device.lifecycle.setForeground(false);
+    fixture.client.device.lifecycle.setForeground(true);
+    fixture.client.connection.stallListeners();
+    return fixture;
+  }
+
+  async function renderUnsyncedConversation() {
+    const { server, user, client } = await createSuspendedFixture();
+    const sender = server.createUser('Arun');
+    server.chat.sendText(sender.userId, user.userId, 'Hi');
+    await renderApp(client, `/conversation/${server.chat.openConversation(sender.userId, user.userId)}`);
+    return client;
+  }
+
+  test('is not reported as missing', async () => {
+    await renderUnsyncedConversation();
+
+    expect(screen.queryByText('Chat not found')).toBeNull();
+  });
+
+  test('appears when its conversation arrives', async () => {
+    const client = await renderUnsyncedConversation();
+
+    await act(client.connection.reconnect);
+    await layOutLists();
+
+    expect(screen.getByText('1 unread message')).toBeOnTheScreen();
+  });
+
+  test('gets a divider above the messages that arrive late', async () => {
+    const { client, conversationId, receiveText } = await createSuspendedFixture();
+    receiveText('First');
+    receiveText('Second');
+    await renderApp(client, `/conversation/${conversationId}`);
+
+    await act(client.connection.reconnect);
+    await advanceTime();
+    await layOutLists();
+
+    expect(screen.getByText(/unread message/)).toBeOnTheScreen();
+  });
+});
+
+test('reports a conversation that the server does not have', async () => {
+  const { client } = await createChatFixture();
+
+  await renderApp(client, '/conversation/a_b');
+
+  expect(screen.getByText('Chat not found')).toBeOnTheScreen();
+});
+
+test("offers no Retry in a deleted user's thread", async () => {
+  const { server, user, peer, conversationId } = await renderConversation();
+  server.accounts.updateDocument(peer.userId, { status: 'deleted' });
+  fireEvent.changeText(getComposer(), 'Hi');
+  fireEvent.press(getSendButton());
+
+  const membershipId = `${conversationId}_${user.userId}`;
+  server.chat.memberships.updateDocument(membershipId, {
+    peer: { ...server.chat.memberships.getDocument(membershipId).peer, isDeleted: true },
+    updatedAt: server.getServerTime(),
+  });
+  await layOutLists();
+
+  expect(screen.getByRole('button', { name: 'Discard' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+});
+
+test('opens at the message that the route names', async () => {
+  const { client, conversationId, receiveText } = await createChatFixture();
+  const messageIds = createBodies(200).map((body) => receiveText(body));
+
+  await renderApp(client, `/conversation/${conversationId}?messageId=${messageIds[69]}`);
+  await layOutLists();
+
+  expect(screen.getByText(/^Message 70$/)).toBeOnTheScreen();
 });

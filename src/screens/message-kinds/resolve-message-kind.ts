@@ -1,18 +1,22 @@
 import { type MessageContent, parseMessageContent, type RawContent } from '@domain/message-content';
 
 import { callMessageKind } from './CallMessage';
+import { deletedMessageKind } from './DeletedMessage';
 import { documentMessageKind } from './DocumentMessage';
 import { imageMessageKind, videoMessageKind } from './media-messages';
 import type { MessageKind } from './message-kind';
 import { textMessageKind } from './TextMessage';
 import { unsupportedMessageKind } from './UnsupportedMessage';
+import { voiceMessageKind } from './VoiceMessage';
 
 const MESSAGE_KINDS: { [Content in MessageContent as Content['kind']]: MessageKind<Content> } = {
   call: callMessageKind,
+  deleted: deletedMessageKind,
   document: documentMessageKind,
   image: imageMessageKind,
   text: textMessageKind,
   video: videoMessageKind,
+  voice: voiceMessageKind,
 };
 
 /** Parses `rawContent`, and returns it with the definition that can display it. */

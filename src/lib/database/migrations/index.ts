@@ -1,5 +1,10 @@
 import { CREATE_CHAT_TABLES } from './001-chat';
 import { CREATE_CONTACTS_TABLE } from './002-contacts';
+import { CREATE_MESSAGE_CHANGE_TABLES } from './004-message-changes';
 
 /** A released migration never changes. A schema change is a new entry at the end. */
-export const MIGRATIONS: readonly string[] = [CREATE_CHAT_TABLES, CREATE_CONTACTS_TABLE];
+export const MIGRATIONS: readonly string[] = [
+  CREATE_CHAT_TABLES,
+  CREATE_CONTACTS_TABLE,
+  CREATE_MESSAGE_CHANGE_TABLES,
+];

@@ -1,7 +1,9 @@
 import { MEDIA_KINDS } from '@domain/media';
 import { SECOND_MS } from '@domain/time';
 import { encodeWaveform, toLevel } from '@domain/waveform';
+import { noop } from 'es-toolkit/function';
 import { type RecordingOptions, RecordingPresets, useAudioRecorder } from 'expo-audio';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect, useRef, useState } from 'react';
 
 import type { PickedFile } from '@/platform/file-picker/file-picker';
@@ -9,6 +11,7 @@ import { useApplication } from '@/state/application/application.context';
 
 import { setAudioMode } from './audio-mode';
 
+const KEEP_AWAKE_TAG = 'voice-recording';
 const METERING_INTERVAL_MS = 100;
 // The high-quality preset is AAC in MPEG-4 on both platforms. The other one is AMR on Android.
 const RECORDING_OPTIONS: RecordingOptions = {
@@ -56,6 +59,13 @@ export function useVoiceRecorder(): VoiceRecorder {
     }, METERING_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [isActive, recorder]);
+
+  useEffect(() => {
+    if (!isActive) return;
+    // If the wake lock is refused, the screen timeout stops the recording like any interruption.
+    activateKeepAwakeAsync(KEEP_AWAKE_TAG).catch(noop);
+    return () => void deactivateKeepAwake(KEEP_AWAKE_TAG).catch(noop);
+  }, [isActive]);
 
   async function startRecording(): Promise<void> {
     await setAudioMode('recording');

@@ -12,6 +12,7 @@ import { useSession } from '@/state/session/session.context';
 
 import { useDiscardPrompt } from '../discard-prompt.flows';
 import { useThread } from '../thread.context';
+import { setAudioMode } from './audio-mode';
 import { type Recording, useVoiceRecorder } from './useVoiceRecorder';
 import { useVoicePlayer } from './voice-player.context';
 
