@@ -22,6 +22,7 @@ export interface ThreadStore extends ThreadWindowStore, MessageChangeQueue {
   conversationId: string;
   composer$: Observable<ComposerState>;
   quotes: QuotesStore;
+  markRead: () => void;
   startReply: (messageId: string) => void;
   sendMessage: (content: MessageContent) => Promise<string>;
   sendAttachment: (file: PickedFile, caption: string) => Promise<string>;
@@ -37,7 +38,7 @@ export function createThreadStore(
   client: ChatClient,
   conversationId: string,
 ): ThreadStore {
-  const { outbox, changeQueue } = client;
+  const { conversations, outbox, changeQueue } = client;
   const windowStore = createThreadWindowStore(scope, client, conversationId);
   const composer$ = observable<ComposerState>({
     replyToId: undefined,
@@ -68,6 +69,7 @@ export function createThreadStore(
       ];
       return () => subscriptions.forEach((unsubscribe) => unsubscribe());
     },
+    markRead: () => scope.tasks.run(() => conversations.markRead(conversationId)),
     startReply(replyToId) {
       composer$.assign({ replyToId, editedMessageId: undefined });
     },
