@@ -98,6 +98,14 @@ service cloud.firestore {
           && request.resource.data.updatedAt == request.time;
       }
 
+      match /quickReplies/{replyId} {
+        allow read: if isUser(userId);
+        allow create, update: if isActiveOwner(userId)
+          && hasExactly(request.resource.data, ['text'])
+          && isText(request.resource.data.text, 1, 500);
+        allow delete: if isActiveOwner(userId);
+      }
+
       match /blockedUsers/{blockedUserId} {
         allow read: if isUser(userId);
         allow create, update: if isActiveOwner(userId)
@@ -122,9 +130,13 @@ service cloud.firestore {
 
       allow read: if isUser(resource.data.userId);
       allow update: if isActiveOwner(resource.data.userId)
-        && changesOnly(['lastDeliveredAt', 'lastReadAt', 'updatedAt'])
+        && changesOnly(
+          ['lastDeliveredAt', 'lastReadAt', 'clearedAt', 'isMuted', 'pinnedAt', 'updatedAt'])
         && isValidWatermark('lastDeliveredAt')
         && isValidWatermark('lastReadAt')
+        && isValidWatermark('clearedAt')
+        && request.resource.data.isMuted is bool
+        && request.resource.data.pinnedAt in [resource.data.pinnedAt, request.time, timestamp.value(0)]
         && request.resource.data.updatedAt == request.time;
     }
 

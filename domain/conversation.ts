@@ -53,12 +53,17 @@ export const membershipSchema = z.object({
     .object({ senderId: userIdSchema, createdAt: timestampSchema, snippet: snippetSchema })
     .nullable(),
   unreadCount: z.number().int(),
-  /** The value of `lastReadAt` from which `unreadCount` was computed. */
+  /** The later of `lastReadAt` and `clearedAt` when `unreadCount` was computed. */
   unreadSince: timestampSchema,
   lastDeliveredAt: timestampSchema,
   lastReadAt: timestampSchema,
   peerLastDeliveredAt: timestampSchema,
   peerLastReadAt: timestampSchema,
+  isMuted: z.boolean(),
+  /** 0 if the conversation is not pinned. */
+  pinnedAt: timestampSchema,
+  /** The `createdAt` of the newest message that the member deleted with "Delete chat". */
+  clearedAt: timestampSchema,
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
 });
@@ -72,6 +77,11 @@ export function isEnquiry({ userId, providerId }: Membership): boolean {
 /** A member's own receipts. Each is the `createdAt` of the newest peer message that it covers. */
 export type Watermarks = Pick<Membership, 'lastDeliveredAt' | 'lastReadAt'>;
 export type PeerWatermarks = Pick<Membership, 'peerLastDeliveredAt' | 'peerLastReadAt'>;
+
+export type ChatSettings = Pick<Membership, 'isMuted' | 'pinnedAt'>;
+
+export const CHAT_FILTERS = ['all', 'unread', 'providers', 'enquiries'] as const;
+export type ChatFilter = (typeof CHAT_FILTERS)[number];
 
 export const conversationCallables = {
   openConversation: {

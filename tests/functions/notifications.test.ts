@@ -120,10 +120,10 @@ describe('a new message', () => {
     expect(sendPush).toHaveBeenCalledTimes(1);
   });
 
-  test('does not notify once the recipient has read it', async () => {
+  test.each(['lastReadAt', 'clearedAt'])('does not notify once %s covers it', async (field) => {
     const { context, sendPush, recipient, conversationId, message } = await createFixture();
     await getMembershipRef(context.firestore, conversationId, recipient.userId).update({
-      lastReadAt: toTimestamp(message.createdAt),
+      [field]: toTimestamp(message.createdAt),
     });
 
     await notifyRecipient(context, message);
@@ -182,4 +182,24 @@ test('an incoming call has high priority and expires when the ringing ends', asy
   });
 
   expect(sendPush.mock.lastCall[1]).toMatchObject({ priority: 'high', ttlSeconds: 45 });
+});
+
+test.each([
+  ['message', 0],
+  ['incoming-call', 1],
+])('in a muted chat, the category "%s" sends %i notifications', async (category, expectedCount) => {
+  const { context, sendPush, recipient, conversationId } = await createFixture();
+  await getMembershipRef(context.firestore, conversationId, recipient.userId).update({
+    isMuted: true,
+  });
+
+  await notifyUser(context, recipient.userId, {
+    id: 'notification-1',
+    category,
+    conversationId,
+    route: '/',
+    createText: () => ({ title: 'Hafiz', body: 'Hi' }),
+  });
+
+  expect(sendPush).toHaveBeenCalledTimes(expectedCount);
 });

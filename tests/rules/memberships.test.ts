@@ -23,12 +23,16 @@ const MEMBERSHIP = {
   unreadCount: 2,
   lastDeliveredAt: STORED_TIME,
   lastReadAt: STORED_TIME,
+  isMuted: false,
+  pinnedAt: STORED_TIME,
+  clearedAt: STORED_TIME,
 };
 
 function updateMembership(changes = {}, role = 'owner') {
   return updateDoc(getRef(role, PATH), {
     lastDeliveredAt: LATER_TIME,
     lastReadAt: LATER_TIME,
+    clearedAt: LATER_TIME,
     updatedAt: serverTimestamp(),
     ...changes,
   });
@@ -48,13 +52,31 @@ test.each(NON_OWNERS)('denies an update by the %s user', (role) =>
   assertFails(updateMembership({}, role)),
 );
 
-describe.each(['lastDeliveredAt', 'lastReadAt'])('%s', (field) => {
+describe.each(['lastDeliveredAt', 'lastReadAt', 'clearedAt'])('%s', (field) => {
   test('denies a move backwards', () =>
     assertFails(updateMembership({ [field]: Timestamp.fromMillis(1_000) })));
 
   test('denies a time after request.time', () =>
     assertFails(updateMembership({ [field]: Timestamp.fromMillis(Date.now() + 600_000) })));
 });
+
+describe.each([
+  ['a mute', { isMuted: true }],
+  ['a pin', { pinnedAt: serverTimestamp() }],
+  ['an unpin', { pinnedAt: Timestamp.fromMillis(0) }],
+])('%s', (_description, changes) => {
+  test('is allowed for the owner', () => assertSucceeds(updateMembership(changes)));
+
+  test.each(NON_OWNERS)('is denied for the %s user', (role) =>
+    assertFails(updateMembership(changes, role)),
+  );
+});
+
+test('denies an isMuted that is not a boolean', () =>
+  assertFails(updateMembership({ isMuted: 'true' })));
+
+test('denies a pinnedAt from the device clock', () =>
+  assertFails(updateMembership({ pinnedAt: LATER_TIME })));
 
 test('denies an updatedAt from the device clock', () =>
   assertFails(updateMembership({ updatedAt: LATER_TIME })));

@@ -6,16 +6,27 @@ import { toTimestamp } from '../shared/timestamp';
 import { getMembershipRef } from './membership-ref';
 import { refreshSummary } from './refresh-summary';
 
-/** Copies a member's watermarks to the peer's membership. They never move backwards. */
+/** Handles a membership update. It does nothing unless one of the member's watermarks changed. */
 export async function forwardReceipts(
   firestore: Firestore,
   before: Membership,
   after: Membership,
 ): Promise<void> {
-  const { conversationId, lastDeliveredAt, lastReadAt } = after;
-  if (lastDeliveredAt === before.lastDeliveredAt && lastReadAt === before.lastReadAt) return;
+  const hasChanged = (field: keyof Membership): boolean => after[field] !== before[field];
+  if (hasChanged('lastDeliveredAt') || hasChanged('lastReadAt')) {
+    await copyReceiptsToPeer(firestore, after);
+  }
+  if (hasChanged('lastReadAt') || hasChanged('clearedAt')) {
+    await refreshSummary(firestore, after.conversationId);
+  }
+}
 
-  const peerMembershipRef = getMembershipRef(firestore, conversationId, after.peer.userId);
+/** The peer's copies never move backwards. */
+async function copyReceiptsToPeer(
+  firestore: Firestore,
+  { conversationId, peer, lastDeliveredAt, lastReadAt }: Membership,
+): Promise<void> {
+  const peerMembershipRef = getMembershipRef(firestore, conversationId, peer.userId);
   await retryOnConflict(async () => {
     const snapshot = await peerMembershipRef.get();
     const { peerLastDeliveredAt, peerLastReadAt } = membershipSchema.parse(snapshot.data());
@@ -30,6 +41,4 @@ export async function forwardReceipts(
       { lastUpdateTime: snapshot.updateTime },
     );
   });
-
-  if (lastReadAt !== before.lastReadAt) await refreshSummary(firestore, conversationId);
 }

@@ -57,6 +57,9 @@ export async function openConversation(
       lastReadAt: EPOCH,
       peerLastDeliveredAt: EPOCH,
       peerLastReadAt: EPOCH,
+      isMuted: false,
+      pinnedAt: EPOCH,
+      clearedAt: EPOCH,
       createdAt: FieldValue.serverTimestamp(),
       updatedAt: FieldValue.serverTimestamp(),
     };

@@ -2,7 +2,7 @@ import { type Membership, membershipSchema } from '@domain/conversation';
 import { type ServerMessage, serverMessageSchema } from '@domain/message';
 import { createSnippet } from '@domain/message-content';
 import { timestampSchema } from '@domain/schemas';
-import { toEpochMicros } from '@domain/time';
+import { type EpochMicros, toEpochMicros } from '@domain/time';
 import { UNREAD_EXEMPT_FIELD } from '@domain/unread';
 import { FieldValue, type Firestore, type Timestamp } from 'firebase-admin/firestore';
 
@@ -45,7 +45,7 @@ export function computeSummary(
           const membership = membershipSchema.parse(document.data());
           const newMessages = messages
             .where('senderId', '==', membership.peer.userId)
-            .where('createdAt', '>', toTimestamp(membership.lastReadAt));
+            .where('createdAt', '>', toTimestamp(getUnreadSince(membership)));
           // Firestore cannot match documents that lack a field, so the exempt ones are subtracted.
           const [total, exempt] = await Promise.all([
             transaction.get(newMessages.count()),
@@ -86,13 +86,18 @@ export async function storeSummary(
       { lastUpdateTime: conversation.updateTime },
     );
     for (const { membership, unreadCount } of members) {
+      const isCleared = lastMessage.createdAt <= membership.clearedAt;
       batch.update(getMembershipRef(firestore, conversationId, membership.userId), {
-        lastMessage: { senderId: lastMessage.senderId, createdAt, snippet },
+        lastMessage: isCleared ? null : { senderId: lastMessage.senderId, createdAt, snippet },
         unreadCount,
-        unreadSince: toTimestamp(membership.lastReadAt),
+        unreadSince: toTimestamp(getUnreadSince(membership)),
         updatedAt: FieldValue.serverTimestamp(),
       });
     }
     await batch.commit();
   });
+}
+
+function getUnreadSince({ lastReadAt, clearedAt }: Membership): EpochMicros {
+  return Math.max(lastReadAt, clearedAt);
 }

@@ -20,8 +20,8 @@ export async function notifyRecipient(
     hasBlockBetween(context.firestore, senderId, recipientId),
   ]);
   if (!membership.exists || isBlocked) return;
-  const { peer, business, lastReadAt } = membershipSchema.parse(membership.data());
-  if (peer.isDeleted || lastReadAt >= createdAt) return;
+  const { peer, business, lastReadAt, clearedAt } = membershipSchema.parse(membership.data());
+  if (peer.isDeleted || Math.max(lastReadAt, clearedAt) >= createdAt) return;
 
   await notifyUser(context, recipientId, {
     id,

@@ -5,6 +5,7 @@ import { DAY_MS, SECOND_MS } from '@domain/time';
 import { GrpcStatus, Timestamp } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
+import { getMembershipRef } from '../chat/membership-ref';
 import type { PushPayload } from '../gateways/push.gateway';
 import { getAccount } from '../shared/accounts';
 import type { BackendContext } from '../shared/context';
@@ -37,11 +38,13 @@ export async function notifyUser(
   { id, createText, ...data }: UserNotification,
 ): Promise<void> {
   const { firestore, gateways } = context;
-  const [account, deviceTokens] = await Promise.all([
+  const [account, deviceTokens, membership] = await Promise.all([
     getAccount(firestore, userId),
     listDeviceTokens(firestore, userId),
+    getMembershipRef(firestore, data.conversationId, userId).get(),
   ]);
   if (account?.status !== 'active' || !account.notificationsEnabled) return;
+  if (membership.get('isMuted') === true && data.category !== 'incoming-call') return;
   if (deviceTokens.length === 0) return;
   if (!(await createSentRecord(context, `${userId}_${data.category}_${id}`))) return;
 

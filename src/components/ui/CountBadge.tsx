@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { type ColorName, type Tone, TONES } from '@/constants/colors';
 import { RADII } from '@/constants/layout';
 
 import { AppText } from './AppText';
@@ -12,10 +13,17 @@ export function formatBadgeCount(count: number): string {
   return count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : String(count);
 }
 
-export function CountBadge({ count, label }: { count: number; label: string }): ReactNode {
+interface CountBadgeProps {
+  count: number;
+  label: string;
+  tone?: Tone;
+}
+
+export function CountBadge({ count, label, tone = 'brand' }: CountBadgeProps): ReactNode {
+  const { content, container } = TONES[tone];
   return (
-    <View accessible role="img" aria-label={label} style={styles.badge}>
-      <AppText variant="caption" weight="bold" color="onBrand">
+    <View accessible role="img" aria-label={label} style={styles.badge(container)}>
+      <AppText variant="caption" weight="bold" color={content}>
         {formatBadgeCount(count)}
       </AppText>
     </View>
@@ -23,13 +31,13 @@ export function CountBadge({ count, label }: { count: number; label: string }): 
 }
 
 const styles = StyleSheet.create((theme) => ({
-  badge: {
+  badge: (container: ColorName) => ({
     alignItems: 'center',
-    backgroundColor: theme.colors.brand,
+    backgroundColor: theme.colors[container],
     borderRadius: RADII.pill,
     justifyContent: 'center',
     minHeight: 22,
     minWidth: 22,
     paddingHorizontal: 6,
-  },
+  }),
 }));

@@ -9,6 +9,7 @@ import { type BusinessApi, createBusinessApi } from '../business/business.api';
 import { type CallsApi, createCallsApi } from '../calls/calls.api';
 import { type ChatApi, createChatApi } from '../chat/chat.api';
 import { type CategoriesApi, createCategoriesApi } from '../directory/categories.api';
+import { createQuickRepliesApi, type QuickRepliesApi } from '../quick-replies/quick-replies.api';
 import { type BlocksApi, createBlocksApi } from '../safety/blocks.api';
 import { createSavedApi, type SavedApi } from '../saved/saved.api';
 import { type CallFunction, createCallFunction } from './callable.api';
@@ -25,6 +26,7 @@ export interface Backend {
   business: BusinessApi;
   categories: CategoriesApi;
   chat: ChatApi;
+  quickReplies: QuickRepliesApi;
   saved: SavedApi;
 }
 
@@ -45,6 +47,7 @@ export function createBackend(
     business: createBusinessApi(firestore, crashReporter),
     categories: createCategoriesApi(firestore, crashReporter),
     chat: createChatApi(firestore, crashReporter),
+    quickReplies: createQuickRepliesApi(firestore, crashReporter),
     saved: createSavedApi(firestore),
   };
 }

@@ -4,6 +4,7 @@ import type { MediaClient } from '../media/media-client';
 import type { SessionScope } from '../session/session-scope';
 import { startCollectionSync } from '../sync/collection-sync';
 import { type ChatDatabase, createChatDatabase } from './chat-database';
+import { type ChatSettingsClient, startChatSettingsClient } from './chat-settings';
 import {
   type ConversationRepository,
   createConversationRepository,
@@ -25,6 +26,7 @@ export interface ChatClient {
   changeQueue: MessageChangeQueue;
   /** Fetches a message that is not stored. Resolves to undefined if it is missing or hidden. */
   loadMessage: (messageId: string) => Promise<Message | undefined>;
+  settings: ChatSettingsClient;
   /** Creates the conversation on the server if only this device has it. */
   ensureConversation: (conversationId: string) => Promise<void>;
   /** Resolves once SQLite holds the user's conversations, from this launch or an earlier one. */
@@ -88,16 +90,18 @@ export function startChatClient(scope: SessionScope, mediaClient: MediaClient): 
     store: messages.upsertMessages,
   });
   startReceiptSender(scope, chatDatabase, conversations);
+  const outbox = startOutbox(scope, {
+    repository: createOutboxRepository(chatDatabase),
+    mediaClient,
+    ensureConversation,
+  });
 
   return {
     conversations,
     messages,
     history,
-    outbox: startOutbox(scope, {
-      repository: createOutboxRepository(chatDatabase),
-      mediaClient,
-      ensureConversation,
-    }),
+    outbox,
+    settings: startChatSettingsClient(scope, chatDatabase, outbox),
     ensureConversation,
     changeQueue: startMessageChangeQueue(scope, changes),
     loadMessage,

@@ -6,6 +6,10 @@ import type { Unsubscribe } from '@/platform/subscription';
 import type { Database } from '../database/database';
 import { type Sql, sql, toSqlList } from '../database/sql';
 
+/** An SQL expression for the `lastMessage` of a row of `conversations`. NULL if it is cleared. */
+export const SUMMARY_JSON = sql`IIF(
+  membership ->> '$.lastMessage.createdAt' > cleared_at, membership -> 'lastMessage', NULL)`;
+
 export interface ChatChange {
   conversationIds: string[];
   messageIds: string[];
@@ -32,23 +36,24 @@ export function createChatDatabase(database: Database): ChatDatabase {
 
 /**
  * The server's unread count includes messages that this device never downloaded, but it arrives
- * after the messages do, and it is valid only for the read watermark that it was computed from.
+ * after the messages do, and it is valid only for the watermark that it was computed from.
  */
 function buildDerivedColumnsUpdate(conversationIds: string[]): Sql {
   const threadMessages = sql`messages WHERE conversation_id = conversations.id`;
   const peerMessages = sql`${threadMessages} AND sender_id = membership ->> '$.peer.userId'`;
   const unreadMessages = sql`${peerMessages}
     AND created_at > read_at AND content ->> ${UNREAD_EXEMPT_FIELD} IS NOT TRUE`;
+  const unreadSince = sql`MAX(read_at, cleared_at)`;
   return sql`
     UPDATE conversations SET
       received_at = IFNULL((SELECT MAX(created_at) FROM ${peerMessages}), 0),
       unread_count = MAX(
         (SELECT COUNT(*) FROM ${unreadMessages}),
-        IIF(membership ->> 'unreadSince' = read_at, membership ->> 'unreadCount', 0)
+        IIF(membership ->> 'unreadSince' = ${unreadSince}, membership ->> 'unreadCount', 0)
       ),
       activity_at = MAX(
-        activity_at,
-        IFNULL(membership ->> '$.lastMessage.createdAt', 0),
+        IIF(EXISTS (SELECT 1 FROM ${threadMessages}), activity_at, 0),
+        IFNULL(${SUMMARY_JSON} ->> 'createdAt', 0),
         IFNULL((SELECT MAX(created_at) FROM ${threadMessages}), 0)
       )
     WHERE id IN ${toSqlList(conversationIds)}`;

@@ -1,4 +1,5 @@
 import {
+  type ChatSettings,
   getMembershipId,
   type Membership,
   membershipSchema,
@@ -92,6 +93,12 @@ export interface ChatApi {
     userId: string,
     conversationId: string,
     watermarks: Watermarks,
+  ) => Promise<void>;
+  /** A `pinnedAt` other than 0 is written as the server's time. */
+  writeSettings: (
+    userId: string,
+    conversationId: string,
+    settings: Partial<ChatSettings> & Pick<Membership, 'clearedAt'>,
   ) => Promise<void>;
 }
 
@@ -212,6 +219,18 @@ export function createChatApi(firestore: Firestore, crashReporter: CrashReporter
         writes.update(doc(memberships, getMembershipId(conversationId, userId)), {
           lastDeliveredAt: toTimestamp(lastDeliveredAt),
           lastReadAt: toTimestamp(lastReadAt),
+          updatedAt: serverTimestamp(),
+        }),
+      ),
+
+    writeSettings: (userId, conversationId, { isMuted, pinnedAt, clearedAt }) =>
+      commitWrites(firestore, (writes) =>
+        writes.update(doc(memberships, getMembershipId(conversationId, userId)), {
+          ...(isMuted !== undefined && { isMuted }),
+          ...(pinnedAt !== undefined && {
+            pinnedAt: pinnedAt === 0 ? toTimestamp(0) : serverTimestamp(),
+          }),
+          clearedAt: toTimestamp(clearedAt),
           updatedAt: serverTimestamp(),
         }),
       ),

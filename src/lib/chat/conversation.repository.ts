@@ -1,18 +1,27 @@
-import type { Membership, Watermarks } from '@domain/conversation';
+import type { ChatFilter, Membership, Watermarks } from '@domain/conversation';
 import type { Message } from '@domain/message';
 import type { EpochMicros } from '@domain/time';
 
-import { sql, toSqlList } from '../database/sql';
-import type { ChatDatabase } from './chat-database';
+import { type Sql, sql, toSqlList } from '../database/sql';
+import { type ChatDatabase, SUMMARY_JSON } from './chat-database';
 import { MESSAGE_JSON } from './message.repository';
 
-const PEER_ID = sql`membership ->> '$.peer.userId'`;
+export const PEER_ID = sql`membership ->> '$.peer.userId'`;
+
+const FILTER_CONDITIONS: Record<ChatFilter, Sql> = {
+  all: sql`TRUE`,
+  unread: sql`unread_count > 0`,
+  providers: sql`membership ->> 'providerId' = ${PEER_ID}`,
+  enquiries: sql`membership ->> 'providerId' = membership ->> 'userId'`,
+};
 
 export type LastMessage = Omit<Message, 'id' | 'conversationId'>;
 
 /** A membership combined with what this device knows and the server may not know yet. */
 export interface Conversation {
   membership: Membership;
+  /** False until the first message, and from "Delete chat" until the next one. */
+  isListed: boolean;
   lastMessage: LastMessage | null;
   unreadCount: number;
   readAt: EpochMicros;
@@ -28,8 +37,9 @@ export interface ConversationRepository {
   /** Does nothing if the conversation is already stored. */
   insertMembership: (membership: Membership) => Promise<void>;
   getConversations: (conversationIds: string[]) => Promise<Conversation[]>;
-  /** Lists conversations that have a message, most recent first. */
-  listRecentIds: (maxCount: number, excludedPeerIds: string[]) => Promise<string[]>;
+  /** Lists conversations that have a message: the pinned ones, and then the most recent. */
+  listIds: (filter: ChatFilter, maxCount: number, excludedPeerIds: string[]) => Promise<string[]>;
+  /** Omits muted conversations. */
   countUnreadConversations: (excludedPeerIds: string[]) => Promise<number>;
   /** Counts the messages of all conversations that only this device has. */
   countUnsentMessages: () => Promise<number>;
@@ -44,6 +54,7 @@ interface ConversationRow {
   received_at: EpochMicros;
   unread_count: number;
   activity_at: EpochMicros;
+  summary: string | null;
   last_synced_message: string | null;
   last_unsynced_message: string | null;
   /** 1 if the user deleted the membership's `lastMessage` for themselves. */
@@ -53,19 +64,10 @@ interface ConversationRow {
 export function createConversationRepository(database: ChatDatabase): ConversationRepository {
   return {
     upsertMemberships: (memberships) =>
-      database.commit(
-        memberships.map(
-          (membership) => sql`
-            INSERT INTO conversations (id, membership, read_at)
-            VALUES (${membership.conversationId}, ${JSON.stringify(membership)}, ${membership.lastReadAt})
-            ON CONFLICT (id) DO UPDATE SET
-              membership = excluded.membership, read_at = MAX(read_at, excluded.read_at)`,
-        ),
-        {
-          conversationIds: memberships.map(({ conversationId }) => conversationId),
-          messageIds: [],
-        },
-      ),
+      database.commit(memberships.flatMap(buildMembershipUpsert), {
+        conversationIds: memberships.map(({ conversationId }) => conversationId),
+        messageIds: [],
+      }),
 
     insertMembership: (membership) =>
       database.commit(
@@ -80,7 +82,8 @@ export function createConversationRepository(database: ChatDatabase): Conversati
       const threadMessages = sql`
         SELECT ${MESSAGE_JSON} FROM messages WHERE conversation_id = conversations.id`;
       const rows = await database.query<ConversationRow>(sql`
-        SELECT membership, read_at, received_at, unread_count, activity_at,
+        SELECT json_patch(membership, IFNULL(pending_settings, '{}')) AS membership,
+          read_at, received_at, unread_count, activity_at, ${SUMMARY_JSON} AS summary,
           (${threadMessages} AND created_at IS NOT NULL ORDER BY created_at DESC, id DESC LIMIT 1)
             AS last_synced_message,
           (${threadMessages} AND created_at IS NULL ORDER BY local_order DESC LIMIT 1)
@@ -91,18 +94,19 @@ export function createConversationRepository(database: ChatDatabase): Conversati
       return rows.map(toConversation);
     },
 
-    async listRecentIds(maxCount, excludedPeerIds) {
+    async listIds(filter, maxCount, excludedPeerIds) {
       const rows = await database.query<{ id: string }>(sql`
         SELECT id FROM conversations
         WHERE activity_at > 0 AND ${PEER_ID} NOT IN ${toSqlList(excludedPeerIds)}
-        ORDER BY activity_at DESC, id DESC LIMIT ${maxCount}`);
+          AND ${FILTER_CONDITIONS[filter]}
+        ORDER BY pinned_at DESC, activity_at DESC, id DESC LIMIT ${maxCount}`);
       return rows.map(({ id }) => id);
     },
 
     async countUnreadConversations(excludedPeerIds) {
       const [row] = await database.query<{ count: number }>(sql`
         SELECT COUNT(*) AS count FROM conversations
-        WHERE unread_count > 0 AND ${PEER_ID} NOT IN ${toSqlList(excludedPeerIds)}`);
+        WHERE unread_count > 0 AND NOT is_muted AND ${PEER_ID} NOT IN ${toSqlList(excludedPeerIds)}`);
       return row?.count ?? 0;
     },
 
@@ -130,11 +134,25 @@ export function createConversationRepository(database: ChatDatabase): Conversati
   };
 }
 
+/** Also deletes the messages that the user has cleared on another device. */
+function buildMembershipUpsert(membership: Membership): Sql[] {
+  const { conversationId, lastReadAt, clearedAt } = membership;
+  const upsert = sql`
+    INSERT INTO conversations (id, membership, read_at, cleared_at)
+    VALUES (${conversationId}, ${JSON.stringify(membership)}, ${lastReadAt}, ${clearedAt})
+    ON CONFLICT (id) DO UPDATE SET membership = excluded.membership,
+      read_at = MAX(read_at, excluded.read_at), cleared_at = MAX(cleared_at, excluded.cleared_at)`;
+  const deletion = sql`
+    DELETE FROM messages WHERE conversation_id = ${conversationId} AND created_at <= ${clearedAt}`;
+  return clearedAt > 0 ? [upsert, deletion] : [upsert];
+}
+
 function toConversation(row: ConversationRow): Conversation {
-  const membership = JSON.parse(row.membership) as Membership;
+  const summary = row.summary ? (JSON.parse(row.summary) as Membership['lastMessage']) : null;
   return {
-    membership,
-    lastMessage: selectLastMessage(row, row.is_summary_hidden ? null : membership.lastMessage),
+    membership: JSON.parse(row.membership) as Membership,
+    isListed: row.activity_at > 0,
+    lastMessage: selectLastMessage(row, row.is_summary_hidden ? null : summary),
     unreadCount: row.unread_count,
     readAt: row.read_at,
     receivedAt: row.received_at,

@@ -1,13 +1,15 @@
 import type { Membership } from '@domain/conversation';
 import type { MessageKey } from '@domain/message';
+import type { EpochMicros } from '@domain/time';
 
 import type { Database } from '../database/database';
 import { sql } from '../database/sql';
 
-interface HistoryState {
+export interface HistoryState {
   membership: Membership;
   /** Null before the first page of history is fetched. */
   boundary: MessageKey | null;
+  clearedAt: EpochMicros;
 }
 
 export interface HistoryRepository {
@@ -19,7 +21,8 @@ export function createHistoryRepository(database: Database): HistoryRepository {
   return {
     async getHistoryState(conversationId) {
       const [row] = await database.query<{ state: string }>(sql`
-        SELECT json_object('membership', json(membership), 'boundary', json(history_boundary)) AS state
+        SELECT json_object('membership', json(membership), 'boundary', json(history_boundary),
+          'clearedAt', cleared_at) AS state
         FROM conversations WHERE id = ${conversationId}`);
       return row ? (JSON.parse(row.state) as HistoryState) : null;
     },

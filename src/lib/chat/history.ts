@@ -4,7 +4,7 @@ import { Mutex } from 'async-mutex';
 
 import type { SessionScope } from '../session/session-scope';
 import { createCursorRepository } from '../sync/cursor.repository';
-import { createHistoryRepository } from './history.repository';
+import { createHistoryRepository, type HistoryState } from './history.repository';
 import type { MessageRepository } from './message.repository';
 import { isProvisional } from './provisional-membership';
 
@@ -51,6 +51,12 @@ export function createMessageHistory(
   async function getBoundary(conversationId: string): Promise<MessageKey> {
     const state = await repository.getHistoryState(conversationId);
     if (state === null || isProvisional(state.membership)) return MIN_MESSAGE_KEY;
+    const boundary = await getStoredBoundary(state);
+    // The server has only cleared messages before such a boundary.
+    return boundary.createdAt <= state.clearedAt ? MIN_MESSAGE_KEY : boundary;
+  }
+
+  async function getStoredBoundary(state: HistoryState): Promise<MessageKey> {
     if (state.boundary) return state.boundary;
 
     const syncStart = await cursors.getCursor(SYNC_START_CURSOR);

@@ -21,6 +21,9 @@ export function createProvisionalMembership(
     lastReadAt: 0,
     peerLastDeliveredAt: 0,
     peerLastReadAt: 0,
+    isMuted: false,
+    pinnedAt: 0,
+    clearedAt: 0,
     createdAt: 0,
     updatedAt: 0,
   };

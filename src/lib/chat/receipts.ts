@@ -1,19 +1,14 @@
-import { getErrorCode } from '@domain/errors';
-import { SECOND_MS } from '@domain/time';
-
 import type { SessionScope } from '../session/session-scope';
-import { createWorker } from '../tasks/worker';
 import type { ChatDatabase } from './chat-database';
 import type { ConversationRepository, PendingReceipt } from './conversation.repository';
-
-const RETRY_DELAY_MS = 5 * SECOND_MS;
+import { startPendingWriteSender } from './pending-writes';
 
 /**
  * Writes the watermarks that are ahead of the server's. SQLite holds both values, so a receipt
  * survives an outage or a restart without a queue of its own.
  */
 export function startReceiptSender(
-  { userId, backend, device, tasks }: SessionScope,
+  scope: SessionScope,
   chatDatabase: ChatDatabase,
   conversations: ConversationRepository,
 ): void {
@@ -26,25 +21,12 @@ export function startReceiptSender(
   }
 
   async function writeReceipt(receipt: PendingReceipt): Promise<void> {
-    await backend.chat.writeWatermarks(userId, receipt.conversationId, receipt);
+    await scope.backend.chat.writeWatermarks(scope.userId, receipt.conversationId, receipt);
     writtenReceipts.set(receipt.conversationId, receipt);
   }
 
-  const scheduleFlush = createWorker(tasks, async () => {
-    if (!device.connectivity.isOnline()) return;
-    const receipts = (await conversations.listPendingReceipts()).filter(isUnwritten);
-    const results = await Promise.allSettled(receipts.map(writeReceipt));
-    // A denial means that another device is ahead. Its membership update schedules the next flush.
-    const needsRetry = results.some(
-      (result) => result.status === 'rejected' && getErrorCode(result.reason) === 'unavailable',
-    );
-    if (needsRetry) {
-      await tasks.delay(RETRY_DELAY_MS);
-      scheduleFlush();
-    }
+  startPendingWriteSender(scope, chatDatabase, {
+    listWrites: async () => (await conversations.listPendingReceipts()).filter(isUnwritten),
+    sendWrite: writeReceipt,
   });
-
-  tasks.onDispose(chatDatabase.subscribe(scheduleFlush));
-  tasks.onDispose(device.connectivity.subscribe(scheduleFlush));
-  scheduleFlush();
 }

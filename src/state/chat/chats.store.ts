@@ -1,3 +1,4 @@
+import type { ChatFilter } from '@domain/conversation';
 import { AppError } from '@domain/errors';
 import { batch, type Observable, observable } from '@legendapp/state';
 
@@ -18,14 +19,23 @@ const CHATS_PAGE_SIZE = 30;
 export interface ChatsState {
   /** While this is false, an empty `conversationIds` does not mean that the user has no chats. */
   hasSynced: boolean;
+  /** The filter that `conversationIds` match. */
+  filter: ChatFilter;
   conversationIds: string[];
+  /** Omits muted conversations, and ignores `filter`. */
   unreadConversationCount: number;
 }
 
 export interface ChatsStore {
   state$: Observable<ChatsState>;
   getConversation: (conversationId: string) => Conversation | undefined;
+  hasNoChats: () => boolean;
+  selectFilter: (filter: ChatFilter) => void;
   loadMore: () => void;
+  setPinned: (conversationId: string, isPinned: boolean) => Promise<void>;
+  setMuted: (conversationId: string, isMuted: boolean) => Promise<void>;
+  /** Deletes the messages for this user only. */
+  deleteChat: (conversationId: string) => Promise<void>;
   countUnsentMessages: () => Promise<number>;
   /** Resolves to the conversation id without waiting for the network. */
   openConversation: (target: ConversationTarget) => Promise<string>;
@@ -37,9 +47,10 @@ export function createChatsStore(
   client: ChatClient,
   blocks: BlocksStore,
 ): ChatsStore {
-  const { conversations } = client;
+  const { conversations, settings } = client;
   const state$ = observable<ChatsState>({
     hasSynced: false,
+    filter: 'all',
     conversationIds: [],
     unreadConversationCount: 0,
   });
@@ -48,23 +59,37 @@ export function createChatsStore(
     ({ membership }) => membership.conversationId,
   );
   let windowSize = CHATS_PAGE_SIZE;
+  let selectedFilter: ChatFilter = 'all';
   let hasSynced = false;
 
   const scheduleRefresh = createWorker(tasks, async () => {
     const hadSyncedBeforeQuery = hasSynced;
+    const filter = selectedFilter;
     const blockedUserIds = blocks.listBlockedUserIds();
-    const conversationIds = await conversations.listRecentIds(windowSize, blockedUserIds);
+    const conversationIds = await conversations.listIds(filter, windowSize, blockedUserIds);
     const unreadConversationCount = await conversations.countUnreadConversations(blockedUserIds);
     const publishRecords = await cache.loadRecords(conversationIds);
     batch(() => {
       publishRecords();
       state$.assign({
         hasSynced: hadSyncedBeforeQuery,
+        filter,
         conversationIds,
         unreadConversationCount,
       });
     });
   });
+
+  function hasNoChats(): boolean {
+    const state = state$.get();
+    return state.hasSynced && state.filter === 'all' && state.conversationIds.length === 0;
+  }
+
+  function selectFilter(filter: ChatFilter): void {
+    selectedFilter = filter;
+    windowSize = CHATS_PAGE_SIZE;
+    scheduleRefresh();
+  }
 
   function loadMore(): void {
     if (state$.conversationIds.peek().length < windowSize) return;
@@ -100,7 +125,14 @@ export function createChatsStore(
   return {
     state$,
     getConversation: cache.getRecord,
+    hasNoChats,
+    selectFilter,
     loadMore,
+    // The device time orders a pin only until the server's time replaces it.
+    setPinned: (conversationId, isPinned) =>
+      settings.updateSettings(conversationId, { pinnedAt: isPinned ? Date.now() * 1_000 : 0 }),
+    setMuted: (conversationId, isMuted) => settings.updateSettings(conversationId, { isMuted }),
+    deleteChat: settings.clearConversation,
     countUnsentMessages: conversations.countUnsentMessages,
     openConversation,
   };

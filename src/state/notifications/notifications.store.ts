@@ -17,6 +17,7 @@ export interface NotificationsStore {
   /** Null until the system has reported it. */
   permission$: Observable<NotificationPermission | null>;
   requestPermission: () => Promise<void>;
+  dismissConversation: (conversationId: string) => void;
   /** Dismisses a conversation's notifications, and hides new ones until the result is called. */
   suppressConversation: (conversationId: string) => Unsubscribe;
   /** Reports the route of each notification that the signed-in user taps. */
@@ -74,6 +75,12 @@ export function createNotificationsStore(
     tasks.run(() => notifications.dismissDelivered(() => true));
   }
 
+  function dismissConversation(conversationId: string): void {
+    tasks.run(() =>
+      notifications.dismissDelivered((data) => data.conversationId === conversationId),
+    );
+  }
+
   function isForSignedInUser({ userId }: NotificationData): boolean {
     return userId === auth.getSession()?.userId;
   }
@@ -115,11 +122,10 @@ export function createNotificationsStore(
   return {
     permission$,
     requestPermission,
+    dismissConversation,
     suppressConversation(conversationId) {
       openConversationId = conversationId;
-      tasks.run(() =>
-        notifications.dismissDelivered((data) => data.conversationId === conversationId),
-      );
+      dismissConversation(conversationId);
       return () => {
         if (openConversationId === conversationId) openConversationId = null;
       };

@@ -16,6 +16,7 @@ import { type BusinessStore, createBusinessStore } from '../business/business.st
 import { type CallsStore, createCallsStore } from '../calls/calls.store';
 import { type ChatsStore, createChatsStore } from '../chat/chats.store';
 import { createDraftsStore, type DraftsStore } from '../chat/drafts.store';
+import { type ChatSearchStore, createChatSearchStore } from '../chat/search.store';
 import { createThreadStore, type ThreadStore } from '../chat/thread.store';
 import { type ContactsStore, createContactsStore } from '../contacts/contacts.store';
 import { type CategoriesStore, createCategoriesStore } from '../directory/categories.store';
@@ -24,8 +25,13 @@ import { createPlacesStore, type PlacesStore } from '../directory/places.store';
 import { createLocationStore, type LocationStore } from '../location/location.store';
 import { createDownloadsStore, type DownloadsStore } from '../media/downloads.store';
 import { createGalleryStore, type GalleryStore } from '../media/gallery.store';
+import { startOrphanedFileRemoval } from '../media/orphaned-files';
 import { createPhotosStore, type PhotosStore } from '../media/photos.store';
 import type { PreferencesStore } from '../preferences/preferences.store';
+import {
+  createQuickRepliesStore,
+  type QuickRepliesStore,
+} from '../quick-replies/quick-replies.store';
 import { type BlocksStore, createBlocksStore } from '../safety/blocks.store';
 import { createReportsStore, type ReportsStore } from '../safety/reports.store';
 import { createSavedStore, type SavedStore } from '../saved/saved.store';
@@ -54,8 +60,10 @@ export interface Session {
   photos: PhotosStore;
   reports: ReportsStore;
   places: PlacesStore;
+  quickReplies: QuickRepliesStore;
   saved: SavedStore;
   createThread: (conversationId: string) => ThreadStore;
+  createChatSearch: () => ChatSearchStore;
   /** Stops all background work and closes the database. */
   close: () => Promise<void>;
 }
@@ -87,7 +95,10 @@ export async function createSession(options: SessionOptions): Promise<Session> {
   const mediaClient = createMediaClient(scope);
   const chatClient = startChatClient(scope, mediaClient);
   const chats = createChatsStore(scope, chatClient, blocks);
+  const contacts = createContactsStore(scope, { user, blocks, deviceStatus });
+  const downloads = createDownloadsStore(scope, mediaClient, deviceStatus);
   const location = createLocationStore(scope, deviceStatus);
+  startOrphanedFileRemoval(scope, { chatClient, mediaClient, downloads });
 
   return {
     userId,
@@ -97,17 +108,19 @@ export async function createSession(options: SessionOptions): Promise<Session> {
     business: createBusinessStore(scope, deviceStatus),
     categories: createCategoriesStore(scope),
     chats,
-    contacts: createContactsStore(scope, { user, blocks, deviceStatus }),
+    contacts,
     directory: createDirectoryStore(scope, { blocks, location, deviceStatus }),
-    downloads: createDownloadsStore(scope, mediaClient, deviceStatus),
+    downloads,
     drafts: createDraftsStore(scope),
     gallery: createGalleryStore(chatClient),
     location,
     photos: createPhotosStore(scope, mediaClient),
     reports: createReportsStore(scope),
     places: createPlacesStore(scope),
+    quickReplies: createQuickRepliesStore(scope),
     saved: createSavedStore(scope, deviceStatus),
     createThread: (conversationId) => createThreadStore(scope, chatClient, conversationId),
+    createChatSearch: () => createChatSearchStore(scope, { chatClient, contacts, blocks }),
     async close() {
       tasks.dispose();
       userStorage.disableWrites();

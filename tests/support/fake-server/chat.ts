@@ -63,16 +63,18 @@ export function createFakeChatService({ accounts, getServerTime }: FakeServerCor
     const thread = listThread(conversationId);
     const { senderId, createdAt, content, memberIds } = thread.at(-1)!;
     for (const userId of memberIds) {
-      const { lastReadAt } = memberships.getDocument(getMembershipId(conversationId, userId))!;
+      const membership = memberships.getDocument(getMembershipId(conversationId, userId))!;
+      const unreadSince = Math.max(membership.lastReadAt, membership.clearedAt);
+      const isCleared = createdAt <= membership.clearedAt;
       updateMembership(conversationId, userId, {
-        lastMessage: { senderId, createdAt, snippet: createSnippet(content) },
+        lastMessage: isCleared ? null : { senderId, createdAt, snippet: createSnippet(content) },
         unreadCount: thread.filter(
           (message) =>
             message.senderId !== userId &&
-            message.createdAt > lastReadAt &&
+            message.createdAt > unreadSince &&
             isCountedAsUnread(message.content),
         ).length,
-        unreadSince: lastReadAt,
+        unreadSince,
       });
     }
   }
@@ -195,6 +197,15 @@ export function createFakeChatService({ accounts, getServerTime }: FakeServerCor
       createMessage: (message) =>
         sendRequest('createMessage', message, () => commitMessage(message)),
       hasMessage: (id) => sendRequest('hasMessage', id, () => messages.getDocument(id) !== null),
+      writeSettings: (userId, conversationId, settings) =>
+        sendRequest('writeSettings', settings, () => {
+          const { clearedAt } = memberships.getDocument(getMembershipId(conversationId, userId))!;
+          if (settings.clearedAt < clearedAt) {
+            throw new AppError('permission-denied', 'The rules deny an earlier clearedAt');
+          }
+          updateMembership(conversationId, userId, settings);
+          if (settings.clearedAt > clearedAt) refreshSummary(conversationId);
+        }),
       writeWatermarks: (userId, conversationId, { lastDeliveredAt, lastReadAt }) =>
         sendRequest('writeWatermarks', { lastDeliveredAt, lastReadAt }, () => {
           const { peer } = memberships.getDocument(getMembershipId(conversationId, userId))!;

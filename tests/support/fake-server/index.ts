@@ -12,6 +12,7 @@ import { createFakeContactsCallables } from './contacts';
 import { createFakeServerCore } from './core';
 import { createFakeNotificationService } from './notifications';
 import { createFakeMediaService } from './media';
+import { createFakeQuickRepliesService } from './quick-replies';
 
 export type FakeServer = ReturnType<typeof createFakeServer>;
 
@@ -24,6 +25,7 @@ export function createFakeServer() {
   const chat = createFakeChatService(core);
   const notifications = createFakeNotificationService();
   const media = createFakeMediaService();
+  const quickReplies = createFakeQuickRepliesService();
   const calls = createFakeCallService(core, chat);
 
   /** Handlers of `(input, userId)` by callable name. A callable without one is "unavailable". */
@@ -77,9 +79,21 @@ export function createFakeServer() {
       },
       business: business.createApi(connection),
       chat: chat.createApi(connection),
+      quickReplies: quickReplies.createApi(connection),
       saved: business.createSavedApi(connection),
     };
   }
 
-  return { ...core, blocks, business, callables, calls, chat, notifications, media, createBackend };
+  return {
+    ...core,
+    blocks,
+    business,
+    callables,
+    calls,
+    chat,
+    notifications,
+    media,
+    quickReplies,
+    createBackend,
+  };
 }

@@ -17,36 +17,37 @@ import { CHAT_AVATAR_SIZE, ChatRow } from './ChatRow';
 // The padding lets the last row scroll clear of the floating button.
 const LIST_CONTENT_STYLE = { paddingBottom: 88 };
 
-function openNewChat(): void {
-  router.navigate('/new-chat');
-}
+const EMPTY_FILTER_ICONS = {
+  unread: 'check-all',
+  providers: 'storefront-outline',
+  enquiries: 'inbox-outline',
+} as const;
 
 export function ChatList(): ReactNode {
   const { t } = useTranslation();
   const { chats } = useSession();
   const conversationIds = useValue(chats.state$.conversationIds);
+  const filter = useValue(chats.state$.filter);
   const hasSynced = useValue(chats.state$.hasSynced);
 
   if (conversationIds.length === 0 && !hasSynced) {
     return <ListSkeleton rowCount={7} avatarSize={CHAT_AVATAR_SIZE} avatarRadius={RADII.pill} />;
   }
-  if (conversationIds.length === 0) {
+  if (conversationIds.length === 0 && filter !== 'all') {
     return (
       <EmptyView
-        icon="message-text-outline"
-        title={t('chat.emptyTitle')}
-        message={t('chat.emptyMessage')}
-        primaryAction={{ label: t('chat.startChat'), onPress: openNewChat }}
-        secondaryAction={{
-          label: t('chat.browseDirectory'),
-          onPress: () => router.navigate('/directory'),
-        }}
+        icon={EMPTY_FILTER_ICONS[filter]}
+        title={t(`chatList.${filter}EmptyTitle`)}
+        message={t(`chatList.${filter}EmptyMessage`)}
+        primaryAction={{ label: t('chatList.showAll'), onPress: () => chats.selectFilter('all') }}
       />
     );
   }
   return (
     <>
       <AppList
+        // The key returns the list to the top for each filter.
+        key={filter}
         data={conversationIds}
         keyExtractor={(conversationId) => conversationId}
         renderItem={({ item }) => <ChatRow conversationId={item} />}
@@ -57,7 +58,7 @@ export function ChatList(): ReactNode {
       />
       <Touchable
         aria-label={t('chat.startChat')}
-        onPress={openNewChat}
+        onPress={() => router.navigate('/new-chat')}
         style={styles.floatingButton}
       >
         <Icon name="message-plus-outline" size={26} color="onBrand" />

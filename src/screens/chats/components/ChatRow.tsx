@@ -1,23 +1,28 @@
 import { isEnquiry } from '@domain/conversation';
+import { splitByMatches } from '@domain/message-search';
 import { toDate } from '@domain/time';
 import { useValue } from '@legendapp/state/react';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { HighlightedText } from '@/components/chat/HighlightedText';
 import { AppText } from '@/components/ui/AppText';
-import { CountBadge } from '@/components/ui/CountBadge';
+import { playHaptic } from '@/components/ui/haptics';
 import { Tag } from '@/components/ui/Tag';
 import { Touchable } from '@/components/ui/Touchable';
 import { SCREEN_MARGIN } from '@/constants/layout';
 import type { Conversation } from '@/lib/chat/conversation.repository';
 import { ConversationAvatar } from '@/screens/shared/ConversationAvatar';
+import { useChatMenuItems } from '@/screens/shared/useChatMenuItems';
 import { useConversationTitle } from '@/screens/shared/useConversationTitle';
 import { useDateFormatter } from '@/screens/shared/useDateFormatter';
+import { useMenu } from '@/screens/shared/useMenu';
 import { useSession } from '@/state/session/session.context';
 
+import { ChatIndicators } from './ChatIndicators';
 import { ChatSnippet } from './ChatSnippet';
 
 export const CHAT_AVATAR_SIZE = 52;
@@ -32,24 +37,50 @@ export const ChatRow = memo(function ChatRow({
   return conversation && <ChatRowContent conversation={conversation} />;
 });
 
-function ChatRowContent({ conversation }: { conversation: Conversation }): ReactNode {
+interface ChatRowContentProps {
+  conversation: Conversation;
+  /** The folded words to highlight in the title. */
+  searchTerms?: string[];
+}
+
+export function ChatRowContent({ conversation, searchTerms }: ChatRowContentProps): ReactNode {
   const { t } = useTranslation();
   const { formatRelativeTime } = useDateFormatter();
   const { membership, lastMessage, unreadCount } = conversation;
   const title = useConversationTitle(membership);
+  const titleSegments = searchTerms
+    ? splitByMatches(title, searchTerms)
+    : [{ text: title, isMatch: false }];
   const hasUnread = unreadCount > 0;
+  const openMenu = useMenu(title, useChatMenuItems(conversation));
+
+  function openChat(): void {
+    Keyboard.dismiss();
+    router.navigate(`/conversation/${membership.conversationId}`);
+  }
+
+  function handleLongPress(): void {
+    playHaptic('impact');
+    openMenu();
+  }
 
   return (
     <Touchable
-      onPress={() => router.navigate(`/conversation/${membership.conversationId}`)}
+      onPress={openChat}
+      onLongPress={handleLongPress}
+      accessibilityActions={[{ name: 'longpress', label: t('safety.chatMenu') }]}
+      onAccessibilityAction={handleLongPress}
       style={styles.row}
     >
       <ConversationAvatar membership={membership} size={CHAT_AVATAR_SIZE} />
       <View style={styles.details}>
         <View style={styles.line}>
-          <AppText weight="semibold" numberOfLines={1} style={styles.title}>
-            {title}
-          </AppText>
+          <HighlightedText
+            segments={titleSegments}
+            weight="semibold"
+            numberOfLines={1}
+            style={styles.title}
+          />
           {isEnquiry(membership) && <Tag label={t('chat.enquiry')} />}
           {lastMessage && (
             <AppText
@@ -64,12 +95,7 @@ function ChatRowContent({ conversation }: { conversation: Conversation }): React
         </View>
         <View style={styles.line}>
           <ChatSnippet conversation={conversation} />
-          {hasUnread && (
-            <CountBadge
-              count={unreadCount}
-              label={t('chat.unreadMessages', { count: unreadCount })}
-            />
-          )}
+          <ChatIndicators conversation={conversation} />
         </View>
       </View>
     </Touchable>

@@ -41,6 +41,12 @@ export function PreferenceRows(): ReactNode {
         onChange={contactSync.setEnabled}
       />
       <ListRow
+        icon="lightning-bolt-outline"
+        label={t('quickReplies.title')}
+        hasChevron
+        onPress={() => router.navigate('/quick-replies')}
+      />
+      <ListRow
         icon="cancel"
         label={t('safety.blockedTitle')}
         hasChevron

@@ -1,0 +1,1 @@
+export { QuickReplyEditorScreen as default } from '@/screens/quick-replies/QuickReplyEditorScreen';

@@ -1,0 +1,1 @@
+export { QuickRepliesScreen as default } from '@/screens/quick-replies/QuickRepliesScreen';

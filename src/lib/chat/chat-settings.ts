@@ -1,0 +1,43 @@
+import type { SessionScope } from '../session/session-scope';
+import type { ChatDatabase } from './chat-database';
+import {
+  type ChatSettingsRepository,
+  createChatSettingsRepository,
+} from './chat-settings.repository';
+import type { Outbox } from './outbox';
+import { startPendingWriteSender } from './pending-writes';
+
+/** Each change resolves once SQLite has it. The write to the server continues in the background. */
+export interface ChatSettingsClient {
+  updateSettings: ChatSettingsRepository['updateSettings'];
+  /** Deletes the conversation's messages for this user, unsent ones included, and unpins it. */
+  clearConversation: (conversationId: string) => Promise<void>;
+}
+
+export function startChatSettingsClient(
+  scope: SessionScope,
+  chatDatabase: ChatDatabase,
+  outbox: Outbox,
+): ChatSettingsClient {
+  const { userId, backend } = scope;
+  const repository = createChatSettingsRepository(chatDatabase);
+
+  startPendingWriteSender(scope, chatDatabase, {
+    listWrites: repository.listPendingWrites,
+    async sendWrite(write) {
+      const { conversationId, settings, clearedAt } = write;
+      await backend.chat.writeSettings(userId, conversationId, { ...settings, clearedAt });
+      await repository.acknowledgeWrite(write);
+    },
+  });
+
+  return {
+    updateSettings: repository.updateSettings,
+    async clearConversation(conversationId) {
+      // Discarding a message also aborts its upload.
+      const unsentMessages = await repository.listUnsentMessages(conversationId);
+      await Promise.all(unsentMessages.map(outbox.discardMessage));
+      await repository.clearConversation(conversationId);
+    },
+  };
+}

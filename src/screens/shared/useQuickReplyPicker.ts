@@ -1,0 +1,36 @@
+import { collapseWhitespace, truncateText } from '@domain/text';
+import { useValue } from '@legendapp/state/react';
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { useSession } from '@/state/session/session.context';
+
+import { useMenu } from './useMenu';
+
+const MAX_LABEL_LENGTH = 90;
+
+function createLabel(text: string): string {
+  const line = collapseWhitespace(text);
+  const label = truncateText(line, MAX_LABEL_LENGTH);
+  return label === line ? label : `${label}…`;
+}
+
+/** Returns a function that shows the quick replies in a sheet and reports the selected text. */
+export function useQuickReplyPicker(onSelect: (text: string) => void): () => void {
+  const { t } = useTranslation();
+  const replies = useValue(useSession().quickReplies.listReplies) ?? [];
+  return useMenu(t('quickReplies.title'), [
+    ...replies.map(({ id, text }) => ({
+      value: id,
+      label: createLabel(text),
+      onSelect: () => onSelect(text),
+    })),
+    {
+      value: 'manage',
+      icon: 'playlist-edit',
+      label: t('quickReplies.manage'),
+      description: replies.length === 0 ? t('quickReplies.emptyMessage') : undefined,
+      onSelect: () => router.navigate('/quick-replies'),
+    },
+  ]);
+}

@@ -1,0 +1,104 @@
+import { createAttachmentFixture } from '@tests/support/attachment-fixture';
+import { startChatSearch } from '@tests/support/chat-search';
+import { createContactsFixture } from '@tests/support/contacts-fixture';
+import { createChatFixture, type FakeClient } from '@tests/support/fake-client';
+import { createBodies, openThread } from '@tests/support/thread';
+
+import { INDEX_BATCH_SIZE } from '@/lib/chat/search.repository';
+
+import { SEARCH_PAGE_SIZE } from './search.store';
+
+beforeEach(() => jest.useFakeTimers());
+
+const runPendingWork = () => jest.advanceTimersByTimeAsync(0);
+
+async function runSearch(client: FakeClient, query: string) {
+  await runPendingWork();
+  return startChatSearch(client, query);
+}
+
+describe('messages', () => {
+  test.each([
+    ['ignores case', 'ÉCOLE', 'une école', 'un col'],
+    ['ignores accents', 'cafe', 'Meet at the Café', 'Meet at the cave'],
+    ['ignores width', 'rm80', '价格ＲＭ８０', '价格ＲＭ９０'],
+    ['finds one Chinese character', '六', '星期六可以吗', '星期五可以吗'],
+    ['needs every word, in any order', 'sink leak', 'Leak under the sink', 'New sink'],
+    ['searches "%" as text', '50%', '50% deposit', 'RM 50 deposit'],
+    ['searches "_" as text', 'a_b', 'See a_b', 'See a-b'],
+    ['searches a backslash and quotes as text', `\\"'`, `a\\"'b`, 'ab'],
+  ])('%s', async (_description, query, matchingBody, otherBody) => {
+    const { client, receiveText } = await createChatFixture();
+    receiveText(matchingBody);
+    receiveText(otherBody);
+
+    expect((await runSearch(client, query)).listBodies()).toEqual([matchingBody]);
+  });
+
+  test('finds a document by its file name', async () => {
+    const { client, receiveAttachment } = await createAttachmentFixture();
+    receiveAttachment('document', { fileName: '报价 (1).PDF' }, 'Here it is');
+
+    expect((await runSearch(client, '报价')).listBodies()).toEqual(['Here it is']);
+  });
+
+  test('finds an unsent message offline', async () => {
+    const { client, conversationId } = await createChatFixture();
+    client.device.connectivity.setOnline(false);
+    await (await openThread(client, conversationId)).sendText('On my way');
+
+    expect((await runSearch(client, 'way')).listBodies()).toEqual(['On my way']);
+  });
+
+  test('follows an edit', async () => {
+    const { server, client, receiveText } = await createChatFixture();
+    const messageId = receiveText('Friday');
+    const search = await runSearch(client, 'saturday');
+
+    server.chat.messages.updateDocument(messageId, {
+      content: { kind: 'text', body: 'Saturday' },
+      updatedAt: server.getServerTime(),
+    });
+    await runPendingWork();
+
+    expect(search.listBodies()).toEqual(['Saturday']);
+  });
+
+  test('pages from the newest match, beyond the first index batch', async () => {
+    const { client, receiveText } = await createChatFixture();
+    const bodies = createBodies(INDEX_BATCH_SIZE + 1);
+    bodies.forEach((body) => receiveText(body));
+    const search = await runSearch(client, 'message');
+
+    search.loadMore();
+    await runPendingWork();
+
+    expect(search.listBodies()).toEqual(bodies.slice(-2 * SEARCH_PAGE_SIZE).reverse());
+  });
+});
+
+describe('chats', () => {
+  test.each(['mak', 'ROHANA'])('finds a contact by "%s"', async (query) => {
+    const { server, client, user, member } = await createContactsFixture();
+    server.chat.sendText(member.userId, user.userId, 'Hi');
+    server.chat.sendText(server.createUser('Arun').userId, user.userId, 'Hi');
+
+    expect((await runSearch(client, query)).listPeerIds()).toEqual([member.userId]);
+  });
+
+  test('omits a conversation without messages', async () => {
+    const { client } = await createChatFixture();
+
+    expect((await runSearch(client, 'wei')).listPeerIds()).toEqual([]);
+  });
+});
+
+test('omits the chat and the messages of a blocked user', async () => {
+  const { client, peer, receiveText } = await createChatFixture();
+  receiveText('This is Wei Ling');
+  await client.session.blocks.blockUser({ id: peer.userId, displayName: 'Wei Ling' });
+
+  const search = await runSearch(client, 'wei');
+
+  expect([...search.listPeerIds(), ...search.listBodies()]).toEqual([]);
+});

@@ -1,0 +1,122 @@
+import type { Membership } from '@domain/conversation';
+import { type ErrorCode, getErrorCode } from '@domain/errors';
+import type { Message } from '@domain/message';
+import { parseSearchTerms } from '@domain/message-search';
+import { foldText } from '@domain/text';
+import { observable, ObservableHint } from '@legendapp/state';
+import { memoize } from 'es-toolkit/function';
+
+import type { ChatClient } from '@/lib/chat/chat-client';
+import type { Conversation } from '@/lib/chat/conversation.repository';
+import { type ChatName, createSearchRepository } from '@/lib/chat/search.repository';
+import type { SessionScope } from '@/lib/session/session-scope';
+import { createWorker } from '@/lib/tasks/worker';
+import type { Unsubscribe } from '@/platform/subscription';
+
+import type { ContactsStore } from '../contacts/contacts.store';
+import type { BlocksStore } from '../safety/blocks.store';
+
+export const SEARCH_PAGE_SIZE = 50;
+
+export interface MessageMatch {
+  message: Message;
+  membership: Membership;
+}
+
+export interface SearchResults {
+  /** The folded words that these results contain. */
+  terms: string[];
+  conversations: Conversation[];
+  messages: MessageMatch[];
+}
+
+export type SearchState =
+  | { status: 'loading' }
+  | { status: 'ready'; results: SearchResults }
+  | { status: 'error'; errorCode: ErrorCode };
+
+export interface ChatSearchStore {
+  /** Keeps the results of the previous query until those of the next are ready. */
+  getState: () => SearchState;
+  /** Searches for `query`, and again after each change until the returned function is called. */
+  startSearch: (query: string) => Unsubscribe;
+  retrySearch: () => void;
+  loadMore: () => void;
+}
+
+interface ChatSearchDependencies {
+  chatClient: ChatClient;
+  contacts: ContactsStore;
+  blocks: BlocksStore;
+}
+
+/** Searches the chat names and messages in SQLite, except those of blocked users. */
+export function createChatSearchStore(
+  { database, tasks }: SessionScope,
+  { chatClient, contacts, blocks }: ChatSearchDependencies,
+): ChatSearchStore {
+  const repository = createSearchRepository(database);
+  const state$ = observable<object>(ObservableHint.opaque({ status: 'loading' }));
+  const getState = (): SearchState => state$.get() as SearchState;
+  const setState = (state: SearchState): void => state$.set(ObservableHint.opaque(state));
+  const foldName = memoize(foldText);
+  let request = { query: '', maxCount: SEARCH_PAGE_SIZE };
+
+  function matchesName({ peerId, displayName, businessName }: ChatName, terms: string[]): boolean {
+    const name = foldName(businessName ?? `${contacts.getLocalName(peerId) ?? ''} ${displayName}`);
+    return terms.every((term) => name.includes(term));
+  }
+
+  async function findResults(terms: string[], maxCount: number): Promise<SearchResults> {
+    if (terms.length === 0) return { terms, conversations: [], messages: [] };
+    const excludedPeerIds = blocks.listBlockedUserIds();
+    await repository.indexMessages();
+    const messages = await repository.findMessages({ terms, excludedPeerIds, maxCount });
+    const names = (await repository.listChatNames(excludedPeerIds))
+      .filter((name) => matchesName(name, terms))
+      .slice(0, maxCount);
+
+    const conversations = await chatClient.conversations.getConversations(
+      [...names, ...messages].map(({ conversationId }) => conversationId),
+    );
+    const conversationsById = new Map(
+      conversations.map((conversation) => [conversation.membership.conversationId, conversation]),
+    );
+    return {
+      terms,
+      conversations: names.flatMap((name) => conversationsById.get(name.conversationId) ?? []),
+      messages: messages.flatMap((message) => {
+        const membership = conversationsById.get(message.conversationId)?.membership;
+        return membership ? [{ message, membership }] : [];
+      }),
+    };
+  }
+
+  const scheduleSearch = createWorker(tasks, async () => {
+    try {
+      const results = await findResults(parseSearchTerms(request.query), request.maxCount);
+      setState({ status: 'ready', results });
+    } catch (error) {
+      setState({ status: 'error', errorCode: getErrorCode(error) });
+      throw error;
+    }
+  });
+
+  return {
+    getState,
+    startSearch(query) {
+      if (query !== request.query) request = { query, maxCount: SEARCH_PAGE_SIZE };
+      scheduleSearch();
+      return chatClient.subscribe(scheduleSearch);
+    },
+    retrySearch: scheduleSearch,
+    loadMore() {
+      const state = getState();
+      if (state.status !== 'ready') return;
+      const { conversations, messages } = state.results;
+      if (Math.max(conversations.length, messages.length) < request.maxCount) return;
+      request = { ...request, maxCount: request.maxCount + SEARCH_PAGE_SIZE };
+      scheduleSearch();
+    },
+  };
+}
