@@ -63,7 +63,10 @@ const config: ExpoConfig = {
     ['expo-asset', { assets: ['./assets/sounds'] }],
     [
       'expo-audio',
-      { microphonePermission: purposeStrings.en.NSMicrophoneUsageDescription, enableBackgroundPlayback: false },
+      {
+        microphonePermission: purposeStrings.en.NSMicrophoneUsageDescription,
+        enableBackgroundPlayback: false,
+      },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-sqlite', { useSQLCipher: true }],

@@ -1,13 +1,22 @@
 import { MINUTE_MS } from '@domain/time';
 
 import { createConversation, createUser } from '../dev/seed/factories';
-import { getBubble, getChatRow, getComposer, getStatusIcon, openChat, sendText } from './support/chat';
+import {
+  getBubble,
+  getChatRow,
+  getComposer,
+  getStatusIcon,
+  openChat,
+  sendText,
+} from './support/chat';
 import { expect, test } from './support/fixtures';
 import { recordVoice, selectMessageAction, swipeToReply } from './support/message-actions';
 
 test('voice, reply, edit and delete between two users', async ({ backend, signInAs }) => {
   const [sender, recipient] = await Promise.all([signInAs('Aisyah'), signInAs('Hafiz')]);
-  const messages = [{ sender: recipient.user, body: 'Which day suits you?', createdAtMs: Date.now() }];
+  const messages = [
+    { sender: recipient.user, body: 'Which day suits you?', createdAtMs: Date.now() },
+  ];
   await createConversation(backend, { user: sender.user, peer: recipient.user, messages });
   await openChat(sender, 'Hafiz');
   await openChat(recipient, 'Aisyah');
@@ -49,7 +58,9 @@ test('voice, reply, edit and delete between two users', async ({ backend, signIn
     await selectMessageAction(sender, sender.getButton('Play voice message'), 'deleteForEveryone');
     await expect(getBubble(recipient, 'Got it')).toContainText('Message deleted');
     await expect(recipient.page.getByRole('slider')).toBeHidden();
-    const uploads = backend.firestore.collection('attachments').where('ownerId', '==', sender.user.userId);
+    const uploads = backend.firestore
+      .collection('attachments')
+      .where('ownerId', '==', sender.user.userId);
     await expect.poll(async () => (await uploads.get()).docs[0].get('status')).toBe('removed');
   });
 
@@ -62,7 +73,10 @@ test('voice, reply, edit and delete between two users', async ({ backend, signIn
   });
 });
 
-test('a search result and a quote open a long thread at their message', async ({ backend, signInAs }) => {
+test('a search result and a quote open a long thread at their message', async ({
+  backend,
+  signInAs,
+}) => {
   const device = await signInAs('Aisyah');
   const peer = await createUser(backend, { displayName: 'Wei Ling' });
   const bodies = Array.from({ length: 200 }, (_, index) => `Message ${index + 1}`);

@@ -9,7 +9,9 @@ const QUESTION = 'Which day suits you? I can come in the morning or after four.'
 test('message actions', async ({ backend, signInAs }) => {
   const device = await signInAs('Aisyah Rahman');
   const { page, t, user } = device;
-  const peer = await createUser(backend, { displayName: 'Tengku Nur Aisyah Humaira binti Abdullah' });
+  const peer = await createUser(backend, {
+    displayName: 'Tengku Nur Aisyah Humaira binti Abdullah',
+  });
   const messages = [
     { sender: user, body: 'Wrong chat', createdAtMs: Date.now() - 2 },
     { sender: peer, body: QUESTION, createdAtMs: Date.now() - 1 },

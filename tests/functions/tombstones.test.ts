@@ -51,5 +51,8 @@ test("a tombstone clears the recipient's snippet and unread count", async () => 
   await refreshSummary(context.firestore, conversationId);
 
   const membership = await getMembershipRef(context.firestore, conversationId, member.userId).get();
-  expect([membership.get('lastMessage.snippet'), membership.get('unreadCount')]).toEqual([TOMBSTONE, 0]);
+  expect([membership.get('lastMessage.snippet'), membership.get('unreadCount')]).toEqual([
+    TOMBSTONE,
+    0,
+  ]);
 });

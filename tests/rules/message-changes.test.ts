@@ -10,7 +10,14 @@ import {
   NON_OWNERS,
   seedDocuments,
 } from '@tests/support/rules';
-import { deleteField, getDoc, serverTimestamp, setDoc, Timestamp, updateDoc } from 'firebase/firestore';
+import {
+  deleteField,
+  getDoc,
+  serverTimestamp,
+  setDoc,
+  Timestamp,
+  updateDoc,
+} from 'firebase/firestore';
 
 const PATH = 'messages/0b6f7c1e-5a0d-4c53-9d0e-2f1b8a7c6d5e';
 
@@ -20,7 +27,8 @@ const updateMessage = (fields: object, role: string) =>
   updateDoc(getRef(role, PATH), { updatedAt: serverTimestamp(), ...fields });
 const editMessage = (fields = {}, role = 'owner') =>
   updateMessage({ body: 'Changed', isEdited: true, ...fields }, role);
-const deleteMessage = (fields = {}, role = 'owner') => updateMessage({ ...TOMBSTONE, ...fields }, role);
+const deleteMessage = (fields = {}, role = 'owner') =>
+  updateMessage({ ...TOMBSTONE, ...fields }, role);
 
 beforeEach(() =>
   seedMessage({
@@ -68,11 +76,14 @@ describe('deletion for everyone', () => {
     await assertSucceeds(deleteMessage({ attachment: deleteField() }));
   });
 
-  test.each(['attachment', 'location', 'replyToId'])('denies a tombstone that keeps %s', async (field) => {
-    await seedMessage({ [field]: {} });
+  test.each(['attachment', 'location', 'replyToId'])(
+    'denies a tombstone that keeps %s',
+    async (field) => {
+      await seedMessage({ [field]: {} });
 
-    await assertFails(deleteMessage());
-  });
+      await assertFails(deleteMessage());
+    },
+  );
 
   test.each([{ body: 'Hi' }, { isUnreadExempt: false }])('denies a tombstone with %j', (fields) =>
     assertFails(deleteMessage(fields)),
@@ -91,7 +102,9 @@ describe.each([
     ['senderId', 'member'],
     ['memberIds', ['owner', 'stranger']],
     ['conversationId', 'owner_stranger'],
-  ])('is denied with a forged %s', (field, value) => assertFails(changeMessage({ [field]: value })));
+  ])('is denied with a forged %s', (field, value) =>
+    assertFails(changeMessage({ [field]: value })),
+  );
 
   test.each(['call', 'visit', 'deleted'])('is denied for the kind "%s"', async (kind) => {
     await seedMessage({ kind });
@@ -127,9 +140,13 @@ describe('hiddenMessages', () => {
 
   test('allows a read by the owner', () => assertSucceeds(getDoc(getRef('owner', path))));
 
-  test.each(NON_OWNERS)('denies a write by the %s user', (role) => assertFails(hideMessage({}, role)));
+  test.each(NON_OWNERS)('denies a write by the %s user', (role) =>
+    assertFails(hideMessage({}, role)),
+  );
 
-  test.each(NON_OWNERS)('denies a read by the %s user', (role) => assertFails(getDoc(getRef(role, path))));
+  test.each(NON_OWNERS)('denies a read by the %s user', (role) =>
+    assertFails(getDoc(getRef(role, path))),
+  );
 
   test.each([{ body: 'Hi' }, { createdAt: 1 }, { updatedAt: 1 }])('denies %j', (fields) =>
     assertFails(hideMessage(fields)),

@@ -103,7 +103,8 @@ describe('reply', () => {
     await assertFails(sendMessage({ replyToId: 'quoted' }));
   });
 
-  test('denies a quote of a missing message', () => assertFails(sendMessage({ replyToId: 'quoted' })));
+  test('denies a quote of a missing message', () =>
+    assertFails(sendMessage({ replyToId: 'quoted' })));
 });
 
 describe('an existing message', () => {

@@ -17,7 +17,7 @@ export function FailureRow({ message, children }: FailureRowProps): ReactNode {
       <AppText variant="caption" color="error">
         {message}
       </AppText>
-      {children}
+      <View style={styles.chips}>{children}</View>
     </View>
   );
 }
@@ -31,4 +31,5 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     paddingTop: 2,
   },
+  chips: { columnGap: 8, flexDirection: 'row', flexShrink: 1, flexWrap: 'wrap' },
 });

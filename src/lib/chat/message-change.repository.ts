@@ -63,6 +63,9 @@ export function createMessageChangeRepository(database: ChatDatabase): MessageCh
               VALUES (${id}, ${conversationId}, ${createdAt}, ${source === 'server' ? 1 : 0})`,
           ),
           sql`DELETE FROM messages WHERE id IN ${toSqlList(messageIds)}`,
+          // A pending change must still reach the peer.
+          sql`DELETE FROM message_changes
+            WHERE status = 'rejected' AND message_id IN ${toSqlList(messageIds)}`,
         ],
         { conversationIds: messages.map(({ conversationId }) => conversationId), messageIds },
       );

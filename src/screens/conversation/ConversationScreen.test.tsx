@@ -125,7 +125,10 @@ describe('a thread that opens before sync has caught up', () => {
     const { server, user, client } = await createSuspendedFixture();
     const sender = server.createUser('Arun');
     server.chat.sendText(sender.userId, user.userId, 'Hi');
-    await renderApp(client, `/conversation/${server.chat.openConversation(sender.userId, user.userId)}`);
+    await renderApp(
+      client,
+      `/conversation/${server.chat.openConversation(sender.userId, user.userId)}`,
+    );
     return client;
   }
 

@@ -46,7 +46,12 @@ export function InteractiveBubble({ message, isGrouped }: InteractiveBubbleProps
       <SwipeToReply isEnabled={canWrite && canReplyTo(message)} onReply={replyToMessage}>
         <View ref={anchorRef} collapsable={false} style={isMenuOpen && styles.hidden}>
           {/* An accessible container would hide the links and buttons in it from VoiceOver. */}
-          <Pressable accessible={false} tabIndex={-1} onLongPress={openMenu}>
+          <Pressable
+            accessible={false}
+            tabIndex={-1}
+            onPress={() => Keyboard.dismiss()}
+            onLongPress={openMenu}
+          >
             <LongPressContext value={openMenu}>{bubble}</LongPressContext>
           </Pressable>
           <Touchable

@@ -18,7 +18,9 @@ async function renderConversation(voiceMessageCount = 0) {
   if (voiceMessageCount > 0) await layOutLists();
 
   async function startCall() {
-    const membership = server.chat.memberships.getDocument(`${conversationId}_${client.session.userId}`);
+    const membership = server.chat.memberships.getDocument(
+      `${conversationId}_${client.session.userId}`,
+    );
     act(() => client.session.calls.startCall(membership));
     await advanceTime();
   }
@@ -102,15 +104,18 @@ describe('recording', () => {
   });
 });
 
-test.each(['Record a voice message', 'Play voice message'])('"%s" is refused during a call', async (label) => {
-  const { startCall } = await renderConversation(1);
-  await startCall();
-  act(() => router.back());
+test.each(['Record a voice message', 'Play voice message'])(
+  '"%s" is refused during a call',
+  async (label) => {
+    const { startCall } = await renderConversation(1);
+    await startCall();
+    act(() => router.back());
 
-  await pressControl(label);
+    await pressControl(label);
 
-  expect(screen.getByText(/aren’t available during a call/)).toBeOnTheScreen();
-});
+    expect(screen.getByText(/aren’t available during a call/)).toBeOnTheScreen();
+  },
+);
 
 describe('playback', () => {
   const listPlayingStates = () => fakePlayers.map(({ playing }) => playing);
