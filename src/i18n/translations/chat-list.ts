@@ -34,7 +34,7 @@ export const chatList = defineTranslations({
   ms: {
     filterLabel: 'Tapis sembang',
     allFilter: 'Semua',
-    unreadFilter: 'Belum dibaca',
+    unreadFilter: 'Belum baca',
     providersFilter: 'Penyedia',
     enquiriesFilter: 'Pertanyaan',
     unreadEmptyTitle: 'Semua sudah dibaca',
@@ -93,7 +93,7 @@ export const chatList = defineTranslations({
   id: {
     filterLabel: 'Filter chat',
     allFilter: 'Semua',
-    unreadFilter: 'Belum dibaca',
+    unreadFilter: 'Belum baca',
     providersFilter: 'Penyedia',
     enquiriesFilter: 'Pertanyaan',
     unreadEmptyTitle: 'Semua sudah dibaca',

@@ -14,6 +14,8 @@ export interface HistoryState {
 
 export interface HistoryRepository {
   getHistoryState: (conversationId: string) => Promise<HistoryState | null>;
+  /** Lists those of the `recentCount` most recent conversations that have fetched no history. */
+  listUnfetchedIds: (recentCount: number) => Promise<string[]>;
   setBoundary: (conversationId: string, boundary: MessageKey) => Promise<void>;
 }
 
@@ -25,6 +27,14 @@ export function createHistoryRepository(database: Database): HistoryRepository {
           'clearedAt', cleared_at) AS state
         FROM conversations WHERE id = ${conversationId}`);
       return row ? (JSON.parse(row.state) as HistoryState) : null;
+    },
+    async listUnfetchedIds(recentCount) {
+      const rows = await database.query<{ id: string }>(sql`
+        SELECT id FROM (
+          SELECT id, history_boundary FROM conversations
+          WHERE activity_at > 0 ORDER BY activity_at DESC LIMIT ${recentCount}
+        ) WHERE history_boundary IS NULL`);
+      return rows.map(({ id }) => id);
     },
     setBoundary: (conversationId, boundary) =>
       database.write([

@@ -9,6 +9,7 @@ import type { MessageRepository } from './message.repository';
 import { isProvisional } from './provisional-membership';
 
 export const MESSAGE_PAGE_SIZE = 50;
+const RECENT_CONVERSATION_COUNT = 30;
 
 // "~" sorts after every character of a message id.
 const MAX_MESSAGE_ID = '~';
@@ -28,6 +29,8 @@ export interface MessageHistory {
   getBoundary: (conversationId: string) => Promise<MessageKey>;
   /** Stores the page before the boundary, and moves the boundary to the start of that page. */
   fetchOlderPage: (conversationId: string) => Promise<void>;
+  /** Stores the first page of each recent conversation that has not fetched one. */
+  fetchFirstPages: () => Promise<void>;
 }
 
 export function createMessageHistory(
@@ -76,5 +79,10 @@ export function createMessageHistory(
     await repository.setBoundary(conversationId, page.oldestKey ?? MIN_MESSAGE_KEY);
   }
 
-  return { getSyncStart, getBoundary, fetchOlderPage };
+  async function fetchFirstPages(): Promise<void> {
+    const conversationIds = await repository.listUnfetchedIds(RECENT_CONVERSATION_COUNT);
+    await Promise.all(conversationIds.map(fetchOlderPage));
+  }
+
+  return { getSyncStart, getBoundary, fetchOlderPage, fetchFirstPages };
 }

@@ -40,7 +40,6 @@ export function QuickReplyEditorScreen(): ReactNode {
           label={t('quickReplies.textLabel')}
           placeholder={t('quickReplies.placeholder')}
           multiline
-          numberOfLines={8}
           autoFocus={isNew}
           value={text}
           lengthLimit={MAX_QUICK_REPLY_LENGTH}

@@ -1,7 +1,8 @@
+import { MINUTE_MS } from '@domain/time';
 import { createAttachmentFixture } from '@tests/support/attachment-fixture';
 import { startChatSearch } from '@tests/support/chat-search';
 import { createContactsFixture } from '@tests/support/contacts-fixture';
-import { createChatFixture, type FakeClient } from '@tests/support/fake-client';
+import { createChatFixture, createFakeClient, type FakeClient } from '@tests/support/fake-client';
 import { createBodies, openThread } from '@tests/support/thread';
 
 import { INDEX_BATCH_SIZE } from '@/lib/chat/search.repository';
@@ -74,6 +75,34 @@ describe('messages', () => {
     await runPendingWork();
 
     expect(search.listBodies()).toEqual(bodies.slice(-2 * SEARCH_PAGE_SIZE).reverse());
+  });
+});
+
+describe('a new device', () => {
+  async function createNewClient() {
+    const { server, user, receiveText } = await createChatFixture();
+    receiveText('Older');
+    server.advanceServerTime(MINUTE_MS);
+    receiveText('Newest');
+    return createFakeClient(server, user);
+  }
+
+  test('finds a message of a thread that it has never opened', async () => {
+    const search = await runSearch(await createNewClient(), 'older');
+
+    await runPendingWork();
+
+    expect(search.listBodies()).toEqual(['Older']);
+  });
+
+  test('fetches history only for its first search', async () => {
+    const client = await createNewClient();
+    await runSearch(client, 'older');
+
+    await runSearch(client, 'newest');
+    await runPendingWork();
+
+    expect(client.connection.listRequests('fetchHistoryPage')).toHaveLength(1);
   });
 });
 

@@ -4,7 +4,7 @@ import type { Message } from '@domain/message';
 import { parseSearchTerms } from '@domain/message-search';
 import { foldText } from '@domain/text';
 import { observable, ObservableHint } from '@legendapp/state';
-import { memoize } from 'es-toolkit/function';
+import { memoize, once } from 'es-toolkit/function';
 
 import type { ChatClient } from '@/lib/chat/chat-client';
 import type { Conversation } from '@/lib/chat/conversation.repository';
@@ -38,6 +38,8 @@ export type SearchState =
 export interface ChatSearchStore {
   /** Keeps the results of the previous query until those of the next are ready. */
   getState: () => SearchState;
+  /** While this is true, more results may arrive. */
+  isFetchingHistory: () => boolean;
   /** Searches for `query`, and again after each change until the returned function is called. */
   startSearch: (query: string) => Unsubscribe;
   retrySearch: () => void;
@@ -52,13 +54,14 @@ interface ChatSearchDependencies {
 
 /** Searches the chat names and messages in SQLite, except those of blocked users. */
 export function createChatSearchStore(
-  { database, tasks }: SessionScope,
+  { database, device, tasks }: SessionScope,
   { chatClient, contacts, blocks }: ChatSearchDependencies,
 ): ChatSearchStore {
   const repository = createSearchRepository(database);
   const state$ = observable<object>(ObservableHint.opaque({ status: 'loading' }));
   const getState = (): SearchState => state$.get() as SearchState;
   const setState = (state: SearchState): void => state$.set(ObservableHint.opaque(state));
+  const isFetchingHistory$ = observable(false);
   const foldName = memoize(foldText);
   let request = { query: '', maxCount: SEARCH_PAGE_SIZE };
 
@@ -102,9 +105,20 @@ export function createChatSearchStore(
     }
   });
 
+  /** Without this, a new device would not find even the messages that the Chats list shows. */
+  const fetchHistoryOnce = once(async () => {
+    isFetchingHistory$.set(true);
+    await chatClient.history.fetchFirstPages().catch((error: unknown) => {
+      if (getErrorCode(error) !== 'unavailable') tasks.reportError(error);
+    });
+    isFetchingHistory$.set(false);
+  });
+
   return {
     getState,
+    isFetchingHistory: () => isFetchingHistory$.get(),
     startSearch(query) {
+      if (device.connectivity.isOnline()) tasks.run(fetchHistoryOnce);
       if (query !== request.query) request = { query, maxCount: SEARCH_PAGE_SIZE };
       scheduleSearch();
       return chatClient.subscribe(scheduleSearch);

@@ -24,11 +24,13 @@ export function ChatSearchResults({ query }: { query: string }): ReactNode {
   const { t } = useTranslation();
   const [search] = useState(useSession().createChatSearch);
   const state = useValue(search.getState);
+  const isFetchingHistory = useValue(search.isFetchingHistory);
+  const isEmpty = state.status === 'ready' && countResults(state.results) === 0;
   const isFocused = useIsFocused();
 
   useEffect(() => (isFocused ? search.startSearch(query) : undefined), [search, query, isFocused]);
 
-  if (state.status === 'loading') {
+  if (state.status === 'loading' || (isEmpty && isFetchingHistory)) {
     return <ListSkeleton rowCount={3} avatarSize={CHAT_AVATAR_SIZE} avatarRadius={RADII.pill} />;
   }
   if (state.status === 'error') {
@@ -40,7 +42,20 @@ export function ChatSearchResults({ query }: { query: string }): ReactNode {
       />
     );
   }
+  if (isEmpty) {
+    return (
+      <EmptyView
+        icon="magnify"
+        title={t('chatList.noResultsTitle')}
+        message={t('chatList.noResultsMessage')}
+      />
+    );
+  }
   return <ResultList results={state.results} onEndReached={search.loadMore} />;
+}
+
+function countResults({ conversations, messages }: SearchResults): number {
+  return conversations.length + messages.length;
 }
 
 function createSection(headingKey: HeadingKey, items: ListItem[]): ListItem[] {
@@ -71,15 +86,6 @@ function ResultList({ results, onEndReached }: ResultListProps): ReactNode {
     return <ChatRowContent conversation={item} searchTerms={terms} />;
   }
 
-  if (items.length === 0) {
-    return (
-      <EmptyView
-        icon="magnify"
-        title={t('chatList.noResultsTitle')}
-        message={t('chatList.noResultsMessage')}
-      />
-    );
-  }
   return (
     <AppList
       // The key returns the list to the top for each query.
