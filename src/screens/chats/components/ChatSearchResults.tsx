@@ -73,7 +73,6 @@ interface ResultListProps {
 }
 
 function ResultList({ results, onEndReached }: ResultListProps): ReactNode {
-  const { t } = useTranslation();
   const { terms, conversations, messages } = results;
   const items = [
     ...createSection('common.chatsTab', conversations),
