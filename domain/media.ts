@@ -88,7 +88,8 @@ const uploadRequestSchema = z
     purpose: mediaPurposeSchema,
     conversationId: z
       .string()
-      .regex(/^[\w-]{1,200}$/)
+      // Firestore reserves ids of the form "__name__".
+      .regex(/^(?!_)[\w-]{1,200}$/)
       .nullable(),
     kind: mediaKindSchema,
     mime: z.string(),

@@ -15,12 +15,15 @@ import type { BackendContext, BackendOptions, FunctionGroup } from './shared/con
 
 /** Defines every function of the backend. The entry initializes the Admin SDK first. */
 export function createFunctions(options: BackendOptions): FunctionGroup {
-  const context: BackendContext = {
+  return defineFunctions({
     ...options,
     firestore: getFirestore(),
     auth: getAuth(),
     getNowMs: Date.now,
-  };
+  });
+}
+
+export function defineFunctions(context: BackendContext): FunctionGroup {
   return {
     ...createAccountFunctions(context),
     ...createAuthFunctions(context),

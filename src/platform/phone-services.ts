@@ -29,7 +29,7 @@ export interface PhoneConfig {
 
 export function createPhoneServices(config: PhoneConfig): AppServices {
   const storageKeys = loadStorageKeys();
-  const storage = createEncryptedStorage(storageKeys);
+  const storage = createEncryptedStorage(storageKeys, consoleCrashReporter);
   return {
     callAudio: createCallAudio(consoleCrashReporter),
     addressBook,

@@ -2,10 +2,14 @@ import type { CallableOutput, ParsedCallableInput } from '@domain/callables';
 import { DAY_MS } from '@domain/time';
 import { accountSchema, toPublicProfile } from '@domain/user';
 import { chunk } from 'es-toolkit';
+import { z } from 'zod';
 
 import type { Caller } from '../shared/callable';
 import type { BackendContext } from '../shared/context';
+import { parseDocuments } from '../shared/documents';
 import { consumeRateLimit, type RateLimit } from '../shared/rate-limit';
+
+const matchedUserSchema = accountSchema.extend({ id: z.string(), phoneHash: z.string() });
 
 /** The hash of any number can be computed, so this quota is what limits enumeration. */
 export const DAILY_HASH_QUOTA: RateLimit = { limit: 10_000, windowMs: DAY_MS };
@@ -43,12 +47,8 @@ export async function matchContacts(
   );
 
   const matches = snapshots
-    .flatMap((snapshot) => snapshot.docs)
-    .map((user) => ({ user, account: accountSchema.parse(user.data()) }))
-    .filter(({ account }) => account.status === 'active' && account.displayName !== null)
-    .map(({ user, account }) => ({
-      phoneHash: String(user.get('phoneHash')),
-      profile: toPublicProfile(user.id, account),
-    }));
+    .flatMap(({ docs }) => parseDocuments(docs, matchedUserSchema))
+    .filter(({ status, displayName }) => status === 'active' && displayName !== null)
+    .map((user) => ({ phoneHash: user.phoneHash, profile: toPublicProfile(user.id, user) }));
   return { matches };
 }

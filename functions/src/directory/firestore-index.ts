@@ -2,6 +2,7 @@ import type { BoundingBox } from '@domain/geo';
 import type { Query } from 'firebase-admin/firestore';
 import type { z } from 'zod';
 
+import { parseDocuments } from '../shared/documents';
 import type { SpatialEntry, SpatialIndex } from './nearest-search';
 
 /** Firestore's limit on the values of an `array-contains-any` filter. */
@@ -21,7 +22,7 @@ export async function fetchEntries<Entry>(
   schema: EntrySchema<Entry>,
 ): Promise<Entry[]> {
   const { docs } = await query.select(...Object.keys(schema.shape)).get();
-  return docs.map((document) => schema.parse({ ...document.data(), id: document.id }));
+  return parseDocuments(docs, schema);
 }
 
 /** An index over `documents`, which have `lat` and `lng` fields. */

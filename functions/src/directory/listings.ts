@@ -6,10 +6,12 @@ import {
 import { filterActivePromotions } from '@domain/promotion';
 import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 
+import { parseDocuments } from '../shared/documents';
+
+/** Returns null if the listing is missing or malformed. */
 export function parseListing(snapshot: DocumentSnapshot): ProviderListing | null {
-  return snapshot.exists
-    ? providerListingSchema.parse({ ...snapshot.data(), id: snapshot.id })
-    : null;
+  if (!snapshot.exists) return null;
+  return parseDocuments([snapshot], providerListingSchema)[0] ?? null;
 }
 
 export async function getListing(

@@ -7,6 +7,7 @@ import {
 import { AppError, type ErrorCode } from '@domain/errors';
 import { HOUR_MS } from '@domain/time';
 import type { Account } from '@domain/user';
+import * as logger from 'firebase-functions/logger';
 import {
   type CallableRequest,
   type FunctionsErrorCode,
@@ -24,6 +25,7 @@ import {
 } from './context';
 import { computeHmac } from './hash';
 import { consumeRateLimit, type RateLimit } from './rate-limit';
+import { isTransientError } from './transient-error';
 
 const DEFAULT_RATE_LIMIT: RateLimit = { limit: 600, windowMs: HOUR_MS };
 
@@ -106,12 +108,19 @@ function defineEndpoint(
       // Parsing strips every field that the contract does not declare.
       return callables[name].output.parse(await handleRequest(request));
     } catch (error) {
-      if (!(error instanceof AppError)) throw error;
-      const status = STATUS_BY_ERROR_CODE[error.code] ?? 'failed-precondition';
-      throw new HttpsError(status, error.message, { code: error.code, ...error.details });
+      if (error instanceof AppError) throw toHttpsError(error);
+      // The runtime logs any other error and responds with "internal", which marks a defect.
+      if (!isTransientError(error)) throw error;
+      logger.warn(`${name} failed on a transient Firestore error`, error);
+      throw toHttpsError(new AppError('unavailable', `${name} failed and can be repeated`));
     }
   });
   return { [name]: endpoint };
+}
+
+function toHttpsError({ code, message, details }: AppError): HttpsError {
+  const status = STATUS_BY_ERROR_CODE[code] ?? 'failed-precondition';
+  return new HttpsError(status, message, { code, ...details });
 }
 
 function parseInput<Name extends CallableName>(

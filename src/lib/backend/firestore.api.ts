@@ -17,12 +17,19 @@ import type { CrashReporter } from '@/platform/crash-reporter/crash-reporter';
 
 const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 
-/** Rejects with "permission-denied" if the rules denied `request`, and else with "unavailable". */
+/** A missing index or an invalid request. No retry can succeed. */
+const DEFECT_CODES: FirestoreError['code'][] = ['failed-precondition', 'invalid-argument'];
+
+/**
+ * Rejects with "permission-denied" if the rules denied `request`, and with "unavailable" if a retry
+ * can succeed. The error of a defect is left as it is, so that callers report it.
+ */
 export async function awaitRequest<Result>(request: Promise<Result>): Promise<Result> {
   try {
     return await pTimeout(request, { milliseconds: REQUEST_TIMEOUT_MS });
   } catch (error) {
     const { code, message } = error as FirestoreError;
+    if (DEFECT_CODES.includes(code)) throw error;
     throw new AppError(code === 'permission-denied' ? code : 'unavailable', message);
   }
 }

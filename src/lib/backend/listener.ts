@@ -1,12 +1,10 @@
 import { getErrorCode } from '@domain/errors';
-import { MINUTE_MS, SECOND_MS } from '@domain/time';
 import { Mutex } from 'async-mutex';
 
 import type { Unsubscribe } from '@/platform/subscription';
 
+import { computeBackoffMs, MAX_BACKOFF_MS } from '../tasks/backoff';
 import type { TaskScope } from '../tasks/task-scope';
-
-const MAX_RESTART_DELAY_MS = MINUTE_MS;
 
 export interface Observer<Value> {
   next: (value: Value) => void;
@@ -38,8 +36,8 @@ export function startListener<Value>(tasks: TaskScope, options: ListenerOptions<
       } catch (error) {
         if (getErrorCode(error) !== 'unavailable') tasks.reportError(error);
         // A listener that ran for longer than the longest delay had recovered.
-        if (Date.now() - startedAtMs > MAX_RESTART_DELAY_MS) failureCount = 0;
-        await tasks.delay(Math.min(SECOND_MS * 2 ** failureCount, MAX_RESTART_DELAY_MS));
+        if (Date.now() - startedAtMs > MAX_BACKOFF_MS) failureCount = 0;
+        await tasks.delay(computeBackoffMs(failureCount));
         failureCount += 1;
       }
     }

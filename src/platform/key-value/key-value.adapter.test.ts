@@ -13,3 +13,39 @@ test('opens MMKV with the AES-256 key', () => {
     encryptionType: 'AES-256',
   });
 });
+
+describe('on a full disk', () => {
+  const DISK_ERROR = new Error('Failed to set value');
+
+  function createFixture() {
+    const mmkv = {
+      getString: () => undefined,
+      set: jest.fn(() => {
+        throw DISK_ERROR;
+      }),
+    };
+    jest.mocked(createMMKV).mockReturnValue(mmkv);
+    const recordError = jest.fn();
+    const storage = createEncryptedStorage({ keyId: 'id', keyValueKey: 'key' }, { recordError });
+    storage.set('draft', 'H');
+    storage.set('draft', 'Hi');
+    return { mmkv, recordError, storage };
+  }
+
+  test('returns the value that it could not store', () => {
+    expect(createFixture().storage.getString('draft')).toBe('Hi');
+  });
+
+  test('reports the failure once', () => {
+    expect(createFixture().recordError.mock.calls).toEqual([[DISK_ERROR]]);
+  });
+
+  test('stores the value with the next write that succeeds', () => {
+    const { mmkv, storage } = createFixture();
+    mmkv.set.mockReset();
+
+    storage.set('language', 'ms');
+
+    expect(mmkv.set).toHaveBeenCalledWith('draft', 'Hi');
+  });
+});

@@ -1,14 +1,17 @@
-import type { ErrorBoundaryProps } from 'expo-router';
+import { type ErrorBoundaryProps, useNavigation } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorView } from '@/components/feedback/ErrorView';
+import { EmptyView } from '@/components/feedback/EmptyView';
 import { Screen } from '@/components/layout/Screen';
 import { useApplication } from '@/state/application/application.context';
 
+/** Replaces a screen that threw while rendering, or the whole app if a layout threw. */
 export function RenderErrorScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   const { t } = useTranslation();
   const { crashReporter } = useApplication().device;
+  const navigation = useNavigation();
+  const backAction = { label: t('common.back'), onPress: () => navigation.goBack() };
 
   useEffect(() => {
     crashReporter.recordError(error);
@@ -16,10 +19,13 @@ export function RenderErrorScreen({ error, retry }: ErrorBoundaryProps): ReactNo
 
   return (
     <Screen>
-      <ErrorView
+      <EmptyView
+        icon="alert-circle-outline"
+        tone="warning"
         title={t('common.renderErrorTitle')}
-        errorCode="unknown"
-        onRetry={() => void retry()}
+        message={t('errors.unknown')}
+        primaryAction={{ label: t('common.tryAgain'), onPress: () => void retry() }}
+        secondaryAction={navigation.canGoBack() ? backAction : undefined}
       />
     </Screen>
   );
