@@ -184,9 +184,9 @@ service cloud.firestore {
       function isValidEdit(message) {
         return resource.data.kind in ['text', 'image', 'video', 'document']
           && request.time < resource.data.createdAt + duration.value(15, 'm')
-          && changesOnly(['body', 'isEdited', 'updatedAt'])
+          && changesOnly(['body', 'editCount', 'updatedAt'])
           && isText(message.body, message.kind == 'text' ? 1 : 0, 4000)
-          && message.isEdited == true;
+          && message.editCount is int && message.editCount >= resource.data.get('editCount', 1);
       }
 
       function isValidTombstone(message) {

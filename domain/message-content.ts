@@ -35,7 +35,8 @@ export const rawContentSchema = z.looseObject({
   body: z.string(),
   /** The quoted message. A reply holds no copy of it, so its deletion leaves nothing behind. */
   replyToId: z.string().optional(),
-  isEdited: z.boolean().optional(),
+  /** The rules deny a lower value, so a delayed request cannot overwrite a later edit. */
+  editCount: z.number().optional(),
 });
 export type RawContent = z.infer<typeof rawContentSchema>;
 

@@ -26,7 +26,7 @@ const getPastTime = (ageMs: number) => Timestamp.fromMillis(Date.now() - ageMs);
 const updateMessage = (fields: object, role: string) =>
   updateDoc(getRef(role, PATH), { updatedAt: serverTimestamp(), ...fields });
 const editMessage = (fields = {}, role = 'owner') =>
-  updateMessage({ body: 'Changed', isEdited: true, ...fields }, role);
+  updateMessage({ body: 'Changed', editCount: 1, ...fields }, role);
 const deleteMessage = (fields = {}, role = 'owner') =>
   updateMessage({ ...TOMBSTONE, ...fields }, role);
 
@@ -49,6 +49,12 @@ describe('edit', () => {
     await assertSucceeds(editMessage());
   });
 
+  test('denies an edit that arrives after a later one', async () => {
+    await editMessage({ editCount: 2 });
+
+    await assertFails(editMessage({ editCount: 1 }));
+  });
+
   test('denies an edit after the window', async () => {
     await seedMessage({ createdAt: getPastTime(EDIT_WINDOW_MS) });
 
@@ -58,7 +64,7 @@ describe('edit', () => {
   test.each([
     ['an empty body', { body: '' }],
     ['an oversize body', { body: 'a'.repeat(MAX_MESSAGE_LENGTH + 1) }],
-    ['an edit that is not marked', { isEdited: false }],
+    ['an edit that is not marked', { editCount: 0 }],
     ['another kind', { kind: 'call' }],
   ])('denies %s', (_description, fields) => assertFails(editMessage(fields)));
 });

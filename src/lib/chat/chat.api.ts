@@ -46,7 +46,7 @@ import { createChangeSubscriber } from '../sync/changes.api';
 import type { SubscribeToChanges } from '../sync/collection-sync';
 
 /** The optional fields of every kind that a sender can delete. The rules deny a tombstone with one. */
-const OPTIONAL_CONTENT_FIELDS = ['attachment', 'isEdited', 'location', 'replyToId'];
+const OPTIONAL_CONTENT_FIELDS = ['attachment', 'editCount', 'location', 'replyToId'];
 
 export type OutgoingMessage = Omit<ServerMessage, 'createdAt' | 'updatedAt'>;
 
@@ -85,7 +85,7 @@ export interface ChatApi {
   /** The rules deny a second write of the same id. */
   createMessage: (message: OutgoingMessage) => Promise<void>;
   hasMessage: (messageId: string) => Promise<boolean>;
-  editMessage: (messageId: string, body: string) => Promise<void>;
+  editMessage: (messageId: string, body: string, editCount: number) => Promise<void>;
   /** Replaces the message with a tombstone. */
   deleteMessage: (messageId: string) => Promise<void>;
   hideMessage: (userId: string, message: HiddenMessage) => Promise<void>;
@@ -187,11 +187,11 @@ export function createChatApi(firestore: Firestore, crashReporter: CrashReporter
       return (await awaitRequest(getDocFromServer(doc(messages, messageId)))).exists();
     },
 
-    editMessage: (messageId, body) =>
+    editMessage: (messageId, body, editCount) =>
       commitWrites(firestore, (writes) =>
         writes.update(doc(messages, messageId), {
           body,
-          isEdited: true,
+          editCount,
           updatedAt: serverTimestamp(),
         }),
       ),

@@ -18,7 +18,7 @@ describe.each([
   [
     'an edit',
     (thread, message) => thread.editMessage(message, 'Hello'),
-    { kind: 'text', body: 'Hello', isEdited: true },
+    { kind: 'text', body: 'Hello', editCount: 1 },
   ],
   ['a deletion for everyone', (thread, message) => thread.deleteForEveryone(message), TOMBSTONE],
 ])('%s', (_description, changeMessage, expectedContent) => {

@@ -25,7 +25,7 @@ export function startMessageChangeQueue(
     const { id, content } = change;
     try {
       if (content.kind === TOMBSTONE.kind) await backend.chat.deleteMessage(id);
-      else await backend.chat.editMessage(id, content.body);
+      else await backend.chat.editMessage(id, content.body, content.editCount ?? 1);
     } catch (error) {
       if (getErrorCode(error) !== 'permission-denied') throw error;
       const serverContent = (await backend.chat.fetchMessage(id))?.content ?? TOMBSTONE;
@@ -60,7 +60,7 @@ export function startMessageChangeQueue(
 
   return {
     async editMessage({ id, conversationId, content }, body) {
-      const editedContent = { ...content, body, isEdited: true };
+      const editedContent = { ...content, body, editCount: (content.editCount ?? 0) + 1 };
       await repository.insertChange({ id, conversationId, content: editedContent });
       scheduleFlush();
     },

@@ -103,12 +103,12 @@ export function createFakeChatService({ accounts, getServerTime }: FakeServerCor
     refreshSummary(message.conversationId);
   }
 
-  function editMessage(id: string, body: string) {
+  function editMessage(id: string, body: string, editCount = 1) {
     const { content, createdAt } = messages.getDocument(id)!;
     if (getServerTime() >= createdAt + EDIT_WINDOW_MS * 1_000) {
       throw new AppError('permission-denied', `The edit window of message ${id} has ended`);
     }
-    replaceContent(id, { ...content, body, isEdited: true });
+    replaceContent(id, { ...content, body, editCount });
   }
 
   const deleteMessage = (id: string) => replaceContent(id, TOMBSTONE);
@@ -184,7 +184,8 @@ export function createFakeChatService({ accounts, getServerTime }: FakeServerCor
           };
         }),
       fetchMessage: (id) => sendRequest('fetchMessage', id, () => messages.getDocument(id)),
-      editMessage: (id, body) => sendRequest('editMessage', id, () => editMessage(id, body)),
+      editMessage: (id, body, editCount) =>
+        sendRequest('editMessage', id, () => editMessage(id, body, editCount)),
       deleteMessage: (id) => sendRequest('deleteMessage', id, () => deleteMessage(id)),
       hideMessage: (userId, message) =>
         sendRequest('hideMessage', message, () =>

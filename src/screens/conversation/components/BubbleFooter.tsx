@@ -26,7 +26,7 @@ export function BubbleFooter({ message, isOwn }: { message: Message; isOwn: bool
   return (
     <View style={styles.footer}>
       <AppText variant="caption" color="foregroundMuted">
-        {message.content.isEdited && `${t('messageActions.edited')} `}
+        {message.content.editCount !== undefined && `${t('messageActions.edited')} `}
         {formatTime(toDate(message.displayedAt))}
       </AppText>
       {status && <MessageStatusIcon status={status} />}
