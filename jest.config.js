@@ -33,7 +33,7 @@ module.exports = {
     {
       ...nodeProject,
       displayName: 'node',
-      roots: ['domain', 'functions/src', 'src', 'dev', 'tests/config'].map(
+      roots: ['domain', 'functions/src', 'src', 'dev', 'tests/config', 'tests/model'].map(
         (root) => `<rootDir>/${root}`,
       ),
       testMatch: ['**/*.test.ts'],

@@ -1,0 +1,60 @@
+import { createFakeDatabaseFiles } from '@tests/support/fake-device/database-files';
+import { launchChatClient } from '@tests/support/launch-chat-client';
+import { initializeApp } from 'firebase/app';
+import { connectAuthEmulator, initializeAuth } from 'firebase/auth';
+import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
+
+import { createBackend } from '@/lib/backend/backend';
+
+import { DEV_APP_CONFIG } from '../../dev/app-config';
+import { LOOPBACK_HOST, PORTS } from '../../dev/endpoints';
+
+interface ClientOptions {
+  userId: string;
+  customToken: string;
+  firestorePort: number;
+}
+
+const subscribeToNothing = () => () => {};
+
+/** Runs the app's chat client and the Firebase SDK in a page, without screens. */
+async function startClient({ userId, customToken, firestorePort }: ClientOptions) {
+  const recordedErrors: string[] = [];
+  const device = {
+    // The device is never told of an outage, so each cut connection costs a send attempt.
+    connectivity: { isOnline: () => true, subscribe: subscribeToNothing },
+    lifecycle: { isForeground: () => true, subscribe: subscribeToNothing },
+    crashReporter: { recordError: (error: unknown) => void recordedErrors.push(String(error)) },
+    cryptography: { createUuid: () => crypto.randomUUID() },
+    databaseFiles: createFakeDatabaseFiles(),
+  };
+
+  const app = initializeApp(DEV_APP_CONFIG.firebase);
+  const firebase = { auth: initializeAuth(app), firestore: getFirestore(app) };
+  connectAuthEmulator(firebase.auth, `http://${LOOPBACK_HOST}:${PORTS.auth}`);
+  connectFirestoreEmulator(firebase.firestore, LOOPBACK_HOST, firestorePort);
+  const backend = createBackend(firebase, device.crashReporter);
+  await backend.auth.signIn(customToken);
+
+  const { chat, listThread } = await launchChatClient(userId, device, backend);
+  await chat.waitUntilCurrent();
+
+  return {
+    recordedErrors,
+    listThread,
+    async sendTexts(conversationId: string, bodies: string[]) {
+      for (const body of bodies) {
+        await chat.outbox.enqueueMessage(conversationId, { kind: 'text', body });
+      }
+    },
+    /** Does what a user does with a failed message, and returns the bodies of those messages. */
+    async retryFailedMessages(conversationId: string) {
+      const thread = await listThread(conversationId);
+      const failedMessages = thread.filter(({ sendState }) => sendState === 'failed');
+      for (const message of failedMessages) await chat.outbox.retryMessage(message);
+      return failedMessages.map(({ content }) => content.body);
+    },
+  };
+}
+
+Object.assign(globalThis, { startClient });
