@@ -12,6 +12,7 @@ export async function startChatSearch({ session }: { session: Session }, query: 
   const getResults = () => (search.getState() as { results: SearchResults }).results;
   return {
     ...search,
+    listMessageIds: () => getResults().messages.map(({ message }) => message.id),
     listBodies: () => getResults().messages.map(({ message }) => message.content.body),
     listPeerIds: () => getResults().conversations.map(({ membership }) => membership.peer.userId),
   };

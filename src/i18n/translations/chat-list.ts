@@ -87,7 +87,7 @@ export const chatList = defineTranslations({
     searchPlaceholder: '搜索聊天',
     ownPrefix: '你：',
     noResultsTitle: '没有找到聊天或消息',
-    noResultsMessage: '试试减少关键词。只会搜索这部手机上的消息。',
+    noResultsMessage: '试试减少关键词。只搜索本机上的消息。',
     searchFailedTitle: '无法搜索聊天',
   },
   id: {

@@ -16,9 +16,9 @@ interface PendingSettingsWrite {
 
 export interface ChatSettingsRepository {
   updateSettings: (conversationId: string, settings: Partial<ChatSettings>) => Promise<void>;
-  listUnsentMessages: (conversationId: string) => Promise<Message[]>;
+  listUnsyncedMessages: (conversationId: string) => Promise<Message[]>;
   /** Moves cleared_at to the newest message that this device knows, and deletes the messages. */
-  clearConversation: (conversationId: string) => Promise<void>;
+  clearConversation: (conversationId: string, unsyncedMessages: Message[]) => Promise<void>;
   /** Omits provisional memberships, which the server does not have yet. */
   listPendingWrites: () => Promise<PendingSettingsWrite[]>;
   /** Does nothing if the user has made another change since `write` was listed. */
@@ -34,15 +34,18 @@ export function createChatSettingsRepository(database: ChatDatabase): ChatSettin
     updateSettings: (conversationId, settings) =>
       commitStatements(conversationId, [buildSettingsUpdate(conversationId, settings)]),
 
-    async listUnsentMessages(conversationId) {
+    async listUnsyncedMessages(conversationId) {
       const rows = await database.query<{ message: string }>(sql`
         SELECT ${MESSAGE_JSON} AS message FROM messages
-        WHERE conversation_id = ${conversationId} AND send_state != 'sent'`);
+        WHERE conversation_id = ${conversationId} AND created_at IS NULL`);
       return rows.map(({ message }) => JSON.parse(message) as Message);
     },
 
-    clearConversation: (conversationId) =>
+    clearConversation: (conversationId, unsyncedMessages) =>
       commitStatements(conversationId, [
+        ...unsyncedMessages.map(
+          ({ id }) => sql`INSERT OR IGNORE INTO cleared_unsynced_messages VALUES (${id})`,
+        ),
         sql`UPDATE conversations SET cleared_at = MAX(
             cleared_at,
             IFNULL(membership ->> '$.lastMessage.createdAt', 0),

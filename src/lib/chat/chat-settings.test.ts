@@ -171,6 +171,31 @@ describe('a deleted chat', () => {
     expect(getConversation()).toMatchObject(expected);
   });
 
+  test('does not return with an own message that was sent but had not synced', async () => {
+    const { client, conversationId, deleteChat } = await createFixture();
+    client.connection.stallListeners();
+    await (await openThread(client, conversationId)).sendText('Sent');
+    await deleteChat();
+
+    await client.connection.reconnect();
+    await runPendingWork();
+
+    expect(listChatIds(client)).toEqual([]);
+  });
+
+  test('keeps an unseen peer message that precedes an own unsynced one', async () => {
+    const { client, conversationId, receiveText, deleteChat, listBodies } = await createFixture();
+    client.connection.stallListeners();
+    receiveText('Unseen');
+    await (await openThread(client, conversationId)).sendText('Sent');
+    await deleteChat();
+
+    await client.connection.reconnect();
+    await runPendingWork();
+
+    expect(await listBodies()).toContain('Unseen');
+  });
+
   test('returns with a message that is queued offline', async () => {
     const { client, conversationId, deleteChat, setOnline, getConversation } =
       await createFixture();

@@ -34,10 +34,10 @@ export function startChatSettingsClient(
   return {
     updateSettings: repository.updateSettings,
     async clearConversation(conversationId) {
+      const unsyncedMessages = await repository.listUnsyncedMessages(conversationId);
       // Discarding a message also aborts its upload.
-      const unsentMessages = await repository.listUnsentMessages(conversationId);
-      await Promise.all(unsentMessages.map(outbox.discardMessage));
-      await repository.clearConversation(conversationId);
+      await Promise.all(unsyncedMessages.map(outbox.discardMessage));
+      await repository.clearConversation(conversationId, unsyncedMessages);
     },
   };
 }

@@ -1,3 +1,4 @@
+import { getMemberIds } from '@domain/conversation';
 import { MINUTE_MS } from '@domain/time';
 import { createAttachmentFixture } from '@tests/support/attachment-fixture';
 import { startChatSearch } from '@tests/support/chat-search';
@@ -49,6 +50,21 @@ describe('messages', () => {
     await (await openThread(client, conversationId)).sendText('On my way');
 
     expect((await runSearch(client, 'way')).listBodies()).toEqual(['On my way']);
+  });
+
+  test('finds only the newest entry of a visit', async () => {
+    const { server, client, user, peer, conversationId } = await createChatFixture();
+    for (const version of [1, 2]) {
+      server.chat.commitMessage({
+        id: `entry-${version}`,
+        conversationId,
+        senderId: peer.userId,
+        memberIds: getMemberIds(user.userId, peer.userId),
+        content: { kind: 'visit', body: 'Fix the sink', visitId: 'visit-1', version },
+      });
+    }
+
+    expect((await runSearch(client, 'sink')).listMessageIds()).toEqual(['entry-2']);
   });
 
   test('follows an edit', async () => {

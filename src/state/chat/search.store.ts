@@ -4,6 +4,7 @@ import type { Message } from '@domain/message';
 import { parseSearchTerms } from '@domain/message-search';
 import { foldText } from '@domain/text';
 import { observable, ObservableHint } from '@legendapp/state';
+import { uniqBy } from 'es-toolkit/array';
 import { memoize, once } from 'es-toolkit/function';
 
 import type { ChatClient } from '@/lib/chat/chat-client';
@@ -28,6 +29,7 @@ export interface SearchResults {
   terms: string[];
   conversations: Conversation[];
   messages: MessageMatch[];
+  hasMore: boolean;
 }
 
 export type SearchState =
@@ -71,7 +73,7 @@ export function createChatSearchStore(
   }
 
   async function findResults(terms: string[], maxCount: number): Promise<SearchResults> {
-    if (terms.length === 0) return { terms, conversations: [], messages: [] };
+    if (terms.length === 0) return { terms, conversations: [], messages: [], hasMore: false };
     const excludedPeerIds = blocks.listBlockedUserIds();
     await repository.indexMessages();
     const messages = await repository.findMessages({ terms, excludedPeerIds, maxCount });
@@ -85,10 +87,13 @@ export function createChatSearchStore(
     const conversationsById = new Map(
       conversations.map((conversation) => [conversation.membership.conversationId, conversation]),
     );
+    // Each entry of a visit repeats the job, and only the newest displays it.
+    const distinctMessages = uniqBy(messages, ({ id, content }) => content.visitId ?? id);
     return {
       terms,
+      hasMore: Math.max(names.length, messages.length) === maxCount,
       conversations: names.flatMap((name) => conversationsById.get(name.conversationId) ?? []),
-      messages: messages.flatMap((message) => {
+      messages: distinctMessages.flatMap((message) => {
         const membership = conversationsById.get(message.conversationId)?.membership;
         return membership ? [{ message, membership }] : [];
       }),
@@ -126,9 +131,7 @@ export function createChatSearchStore(
     retrySearch: scheduleSearch,
     loadMore() {
       const state = getState();
-      if (state.status !== 'ready') return;
-      const { conversations, messages } = state.results;
-      if (Math.max(conversations.length, messages.length) < request.maxCount) return;
+      if (state.status !== 'ready' || !state.results.hasMore) return;
       request = { ...request, maxCount: request.maxCount + SEARCH_PAGE_SIZE };
       scheduleSearch();
     },

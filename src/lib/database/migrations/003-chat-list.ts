@@ -16,6 +16,20 @@ export const ADD_CHAT_SETTINGS_AND_SEARCH = `
     WHEN NEW.created_at <= (SELECT cleared_at FROM conversations WHERE id = NEW.conversation_id)
     BEGIN DELETE FROM messages WHERE id = NEW.id; SELECT RAISE(IGNORE); END;
 
+  -- The user's messages that were cleared without a created_at. If the server has one, cleared_at
+  -- advances to it, unless that would also clear an earlier message that arrived in the meantime.
+  CREATE TABLE cleared_unsynced_messages (id TEXT PRIMARY KEY);
+  CREATE TRIGGER advance_cleared_at BEFORE INSERT ON messages
+    WHEN NEW.id IN (SELECT id FROM cleared_unsynced_messages) AND NOT EXISTS (
+      SELECT 1 FROM messages
+      WHERE conversation_id = NEW.conversation_id AND created_at <= NEW.created_at)
+    BEGIN
+      UPDATE conversations
+        SET cleared_at = NEW.created_at, pending_settings = IFNULL(pending_settings, '{}')
+        WHERE id = NEW.conversation_id AND cleared_at < NEW.created_at;
+      SELECT RAISE(IGNORE);
+    END;
+
   -- Attachments that no message refers to, and whose files may still be on the device.
   CREATE TABLE orphaned_files (object_path TEXT NOT NULL);
   CREATE TRIGGER record_orphaned_file_on_delete AFTER DELETE ON messages
