@@ -112,6 +112,7 @@ export function createModelServer(triggerRunQueue: TriggerRuns[]) {
     /** By user id. */
     memberships,
     hiddenMessages,
+    getServerTime,
     listThread,
 
     createMessage: (message: OutgoingMessage, commitDelayMs: number) =>
