@@ -106,7 +106,7 @@ export function createChatSearchStore(
       setState({ status: 'ready', results });
     } catch (error) {
       setState({ status: 'error', errorCode: getErrorCode(error) });
-      throw error;
+      tasks.reportError(error);
     }
   });
 
