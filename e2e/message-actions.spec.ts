@@ -73,7 +73,7 @@ test('voice, reply, edit and delete between two users', async ({ backend, signIn
   });
 });
 
-test('a search result and a quote open a long thread at their message', async ({
+test('search and a quote reach an old message until it is deleted', async ({
   backend,
   signInAs,
 }) => {
@@ -103,4 +103,9 @@ test('a search result and a quote open a long thread at their message', async ({
 
   await getBubble(device, 'Paid').getByRole('button').click();
   await expect(getBubble(device, /^星期六/)).toBeInViewport();
+
+  await selectMessageAction(device, getBubble(device, /^星期六/), 'deleteForMe');
+  await device.getButton('Back').click();
+  await device.page.getByRole('searchbox', { name: 'Search chats' }).fill('deposit');
+  await expect(device.getButton(/deposit/)).toHaveText([/RM 50 deposit/]);
 });

@@ -17,6 +17,9 @@ test('message actions', async ({ backend, signInAs }) => {
     { sender: peer, body: QUESTION, createdAtMs: Date.now() - 1 },
   ];
   await createConversation(backend, { user, peer, messages });
+  await backend.firestore
+    .doc(`users/${user.userId}/quickReplies/reply-1`)
+    .set({ text: 'On my way' });
   await openChat(device, 'Tengku');
 
   await selectMessageAction(device, getBubble(device, 'Wrong chat'), 'deleteForEveryone');

@@ -143,6 +143,15 @@ describe('a new message', () => {
     },
   );
 
+  test('does not notify once the sender has deleted it', async () => {
+    const { context, sendPush, message } = await createFixture();
+    await context.firestore.doc(`messages/${message.id}`).set({ kind: 'deleted' });
+
+    await notifyRecipient(context, message);
+
+    expect(sendPush).not.toHaveBeenCalled();
+  });
+
   test('does not notify once the recipient has blocked the sender', async () => {
     const { context, sendPush, sender, recipient, message } = await createFixture();
     await context.firestore.doc(`users/${recipient.userId}/blockedUsers/${sender.userId}`).set({});

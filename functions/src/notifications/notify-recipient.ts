@@ -1,5 +1,6 @@
 import { membershipSchema } from '@domain/conversation';
 import type { ServerMessage } from '@domain/message';
+import { TOMBSTONE } from '@domain/message-change';
 
 import { getMembershipRef } from '../chat/membership-ref';
 import { hasBlockBetween } from '../shared/blocks';
@@ -15,11 +16,12 @@ export async function notifyRecipient(
   const recipientId = memberIds.find((memberId) => memberId !== senderId);
   if (recipientId === undefined || !shouldNotify(content)) return;
 
-  const [membership, isBlocked] = await Promise.all([
+  const [currentMessage, membership, isBlocked] = await Promise.all([
+    context.firestore.doc(`messages/${id}`).get(),
     getMembershipRef(context.firestore, conversationId, recipientId).get(),
     hasBlockBetween(context.firestore, senderId, recipientId),
   ]);
-  if (!membership.exists || isBlocked) return;
+  if (!membership.exists || isBlocked || currentMessage.get('kind') === TOMBSTONE.kind) return;
   const { peer, business, lastReadAt, clearedAt } = membershipSchema.parse(membership.data());
   if (peer.isDeleted || Math.max(lastReadAt, clearedAt) >= createdAt) return;
 

@@ -41,7 +41,7 @@ export interface ConversationRepository {
   listIds: (filter: ChatFilter, maxCount: number, excludedPeerIds: string[]) => Promise<string[]>;
   /** Omits muted conversations. */
   countUnreadConversations: (excludedPeerIds: string[]) => Promise<number>;
-  /** Counts the messages of all conversations that only this device has. */
+  /** Counts the messages, edits and deletions that only this device has. */
   countUnsentMessages: () => Promise<number>;
   markRead: (conversationId: string) => Promise<void>;
   /** Lists the watermarks that are ahead of the server's. */
@@ -112,7 +112,9 @@ export function createConversationRepository(database: ChatDatabase): Conversati
 
     async countUnsentMessages() {
       const [row] = await database.query<{ count: number }>(
-        sql`SELECT COUNT(*) AS count FROM messages WHERE send_state != 'sent'`,
+        sql`SELECT (SELECT COUNT(*) FROM messages WHERE send_state != 'sent')
+          + (SELECT COUNT(*) FROM message_changes WHERE status = 'pending')
+          + (SELECT COUNT(*) FROM hidden_messages WHERE is_synced = 0) AS count`,
       );
       return row?.count ?? 0;
     },

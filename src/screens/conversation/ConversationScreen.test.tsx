@@ -1,6 +1,7 @@
 import { MAX_MESSAGE_LENGTH } from '@domain/message-content';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createChatFixture } from '@tests/support/fake-client';
+import { pressControl } from '@tests/support/press-control';
 import { advanceTime, layOutLists, renderApp } from '@tests/support/render-app';
 import { createBodies } from '@tests/support/thread';
 import { Linking } from 'react-native';
@@ -194,4 +195,15 @@ test('opens at the message that the route names', async () => {
   await layOutLists();
 
   expect(screen.getByText(/^Message 10$/)).toBeOnTheScreen();
+});
+
+test('appends a quick reply to the draft', async () => {
+  const { client } = await renderConversation();
+  await act(() => client.session.quickReplies.saveReply({ id: 'reply-1', text: 'On my way' }));
+  fireEvent.changeText(getComposer(), 'Hi.');
+
+  await pressControl('Quick replies');
+  await pressControl('On my way');
+
+  expect(getComposer()).toHaveDisplayValue('Hi. On my way');
 });

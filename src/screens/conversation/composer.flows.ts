@@ -15,6 +15,7 @@ interface ComposerFlows {
   /** The number of characters over the limit, or 0. */
   excessLength: number;
   changeText: (text: string) => void;
+  appendText: (addition: string) => void;
   sendText: () => void;
   /** The record button replaces Send, so this ignores the taps that quickly follow a send. */
   requestRecording: () => void;
@@ -33,6 +34,10 @@ export function useComposerFlows(onRecord: () => void): ComposerFlows {
   function changeText(nextText: string): void {
     drafts.writeDraft(conversationId, nextText);
     setText(nextText);
+  }
+
+  function appendText(addition: string): void {
+    changeText(`${drafts.readDraft(conversationId).trimEnd()} ${addition}`.trimStart());
   }
 
   function sendText(): void {
@@ -56,5 +61,5 @@ export function useComposerFlows(onRecord: () => void): ComposerFlows {
   }
 
   const excessLength = Math.max(text.trim().length - MAX_MESSAGE_LENGTH, 0);
-  return { text, excessLength, changeText, sendText, requestRecording };
+  return { text, excessLength, changeText, appendText, sendText, requestRecording };
 }

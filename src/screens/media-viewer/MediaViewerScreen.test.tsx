@@ -48,6 +48,16 @@ test('says that a removed photo is no longer available', async () => {
   expect(screen.getByText('No longer available')).toBeOnTheScreen();
 });
 
+test('stops showing a photo that its sender deletes', async () => {
+  const { client, server, receiveAttachment } = await createAttachmentFixture();
+  const photo = receiveAttachment('image');
+  await renderViewer(client, photo);
+
+  server.chat.deleteMessage(photo.messageId);
+
+  expect(await screen.findByText('This photo or video isn’t in your chats.')).toBeOnTheScreen();
+});
+
 test('explains a link to an unknown message', async () => {
   const { client } = await createAttachmentFixture();
 

@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -15,7 +15,14 @@ import { MediaViewer } from './components/MediaViewer';
 export function MediaViewerScreen(): ReactNode {
   const { t } = useTranslation();
   const { messageId } = useLocalSearchParams<{ messageId: string }>();
-  const request = useRequest(useSession().gallery.loadGallery, messageId);
+  const { loadGallery, subscribeToDeletions } = useSession().gallery;
+  const request = useRequest(loadGallery, messageId);
+
+  useEffect(
+    () =>
+      request.status === 'ready' ? subscribeToDeletions(request.value, request.retry) : undefined,
+    [request, subscribeToDeletions],
+  );
 
   if (request.status === 'loading') return <View style={styles.backdrop} />;
   if (request.status === 'ready') return <MediaViewer gallery={request.value} />;

@@ -5,6 +5,8 @@ import type { MediaKind } from '@domain/media';
 import type { Message } from '@domain/message';
 
 import type { ChatClient } from '@/lib/chat/chat-client';
+import type { TaskScope } from '@/lib/tasks/task-scope';
+import type { Unsubscribe } from '@/platform/subscription';
 
 const GALLERY_KINDS: MediaKind[] = ['image', 'video'];
 
@@ -20,9 +22,11 @@ export interface Gallery {
 export interface GalleryStore {
   /** Loads the stored photos and videos of the conversation that contains `messageId`. */
   loadGallery: (messageId: string) => Promise<Gallery>;
+  /** Calls `listener` when a message of `gallery` is deleted, for the user or for everyone. */
+  subscribeToDeletions: (gallery: Gallery, listener: () => void) => Unsubscribe;
 }
 
-export function createGalleryStore(chatClient: ChatClient): GalleryStore {
+export function createGalleryStore(tasks: TaskScope, chatClient: ChatClient): GalleryStore {
   async function listGalleryMessages(conversationId: string): Promise<GalleryMessage[]> {
     const messages = await chatClient.messages.listMessagesByKind(conversationId, GALLERY_KINDS);
     return messages.flatMap((message) => {
@@ -44,5 +48,18 @@ export function createGalleryStore(chatClient: ChatClient): GalleryStore {
       }
       return { membership: conversation.membership, messages, requestedMessage };
     },
+
+    subscribeToDeletions: (gallery, listener) =>
+      chatClient.subscribe(({ messageIds }) => {
+        const changedIds = gallery.messages
+          .map(({ id }) => id)
+          .filter((id) => messageIds.includes(id));
+        if (changedIds.length === 0) return;
+        tasks.run(async () => {
+          const messages = await chatClient.messages.getMessages(changedIds);
+          const remainingMessages = messages.filter(({ content }) => 'attachment' in content);
+          if (remainingMessages.length < changedIds.length) listener();
+        });
+      }),
   };
 }

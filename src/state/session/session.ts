@@ -112,7 +112,7 @@ export async function createSession(options: SessionOptions): Promise<Session> {
     directory: createDirectoryStore(scope, { blocks, location, deviceStatus }),
     downloads,
     drafts: createDraftsStore(scope),
-    gallery: createGalleryStore(chatClient),
+    gallery: createGalleryStore(tasks, chatClient),
     location,
     photos: createPhotosStore(scope, mediaClient),
     reports: createReportsStore(scope),

@@ -59,3 +59,5 @@ export function createAudioPlayer({ uri }: { uri: string }) {
 export async function setAudioModeAsync(mode: { allowsRecording: boolean }) {
   allowsRecording = mode.allowsRecording;
 }
+
+export const setIsAudioActiveAsync = jest.fn(async () => {});

@@ -67,5 +67,5 @@ const styles = StyleSheet.create((theme) => ({
     paddingRight: 12,
     paddingTop: 14,
   },
-  accessory: { paddingBottom: 2, paddingRight: 4 },
+  accessory: { flexDirection: 'row', paddingBottom: 2, paddingRight: 4 },
 }));

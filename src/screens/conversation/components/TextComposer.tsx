@@ -11,12 +11,14 @@ import { useComposerFlows } from '../composer.flows';
 import { useThread } from '../thread.context';
 import { ComposerField } from './ComposerField';
 import { ComposerLayout } from './ComposerLayout';
+import { QuickReplyButton } from './QuickReplyButton';
 import { ReplyBanner } from './ReplyBanner';
 
 export function TextComposer({ onRecord }: { onRecord: () => void }): ReactNode {
   const { t } = useTranslation();
   const replyToId = useValue(useThread().composer$.replyToId);
-  const { text, excessLength, changeText, sendText, requestRecording } = useComposerFlows(onRecord);
+  const { text, excessLength, changeText, appendText, sendText, requestRecording } =
+    useComposerFlows(onRecord);
   const { pickedFiles, attachmentItems, takePhoto, clearPickedFiles } = useAttachmentPickerFlows();
   const openAttachMenu = useMenu(t('attachments.attach'), [...attachmentItems]);
   return (
@@ -57,13 +59,16 @@ export function TextComposer({ onRecord }: { onRecord: () => void }): ReactNode 
           value={text}
           onChangeText={changeText}
           accessory={
-            text === '' && (
-              <IconButton
-                icon="camera-outline"
-                label={t('attachments.camera')}
-                onPress={takePhoto}
-              />
-            )
+            <>
+              <QuickReplyButton onSelect={appendText} />
+              {text === '' && (
+                <IconButton
+                  icon="camera-outline"
+                  label={t('attachments.camera')}
+                  onPress={takePhoto}
+                />
+              )}
+            </>
           }
         />
       </ComposerLayout>

@@ -9,7 +9,7 @@ import { useEffect, useRef, useState } from 'react';
 import type { PickedFile } from '@/platform/file-picker/file-picker';
 import { useApplication } from '@/state/application/application.context';
 
-import { setAudioMode } from './audio-mode';
+import { activateAudioSession } from './audio-session';
 
 const KEEP_AWAKE_TAG = 'voice-recording';
 const METERING_INTERVAL_MS = 100;
@@ -68,7 +68,7 @@ export function useVoiceRecorder(): VoiceRecorder {
   }, [isActive]);
 
   async function startRecording(): Promise<void> {
-    await setAudioMode('recording');
+    await activateAudioSession('recording');
     // With options, each recording gets a new file.
     await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
     recorder.record();
@@ -100,9 +100,8 @@ export function useVoiceRecorder(): VoiceRecorder {
   }
 
   async function discardRecording(): Promise<void> {
-    const file = stopRecording();
-    setRecording(null);
-    await fileStorage.removeTemporaryFile((await file).uri);
+    const { uri } = await stopRecording().finally(() => setRecording(null));
+    await fileStorage.removeTemporaryFile(uri);
   }
 
   return { recording, startRecording, stopRecording, discardRecording };

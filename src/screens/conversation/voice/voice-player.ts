@@ -1,7 +1,7 @@
 import { type Observable, observable } from '@legendapp/state';
 import { type AudioPlayer, type AudioStatus, createAudioPlayer } from 'expo-audio';
 
-import { setAudioMode } from './audio-mode';
+import { activateAudioSession } from './audio-session';
 
 const STATUS_INTERVAL_MS = 100;
 
@@ -59,7 +59,7 @@ export function createVoicePlayer(onPlaybackError: () => void): VoicePlayer {
     // Each await gives the user, or a call, time to end this playback.
     if (playback !== currentPlayback) return;
     if (uri === null) return releasePlayback();
-    await setAudioMode('playback');
+    await activateAudioSession('playback');
     if (playback !== currentPlayback) return;
 
     const player = createAudioPlayer({ uri }, { updateInterval: STATUS_INTERVAL_MS });

@@ -12,7 +12,7 @@ import { useSession } from '@/state/session/session.context';
 
 import { useDiscardPrompt } from '../discard-prompt.flows';
 import { useThread } from '../thread.context';
-import { setAudioMode } from './audio-mode';
+import { deactivateAudioSession } from './audio-session';
 import { type Recording, useVoiceRecorder } from './useVoiceRecorder';
 import { useVoicePlayer } from './voice-player.context';
 
@@ -35,6 +35,7 @@ export function useVoiceRecordingFlows(): VoiceRecordingFlows {
   const isForeground = useValue(deviceStatus.isForeground$);
   const hasLiveCall = useValue(calls.hasLiveCall);
   const { isActive = false, durationSec = 0 } = recording ?? {};
+  const hasRecording = recording !== null;
 
   const startAction = useAction(async () => {
     if (!(await device.webRtc.requestMicrophonePermission())) {
@@ -52,7 +53,6 @@ export function useVoiceRecordingFlows(): VoiceRecordingFlows {
       else await sendAttachment(await stopRecording(), '');
     }
     await discardRecording();
-    if (!calls.hasLiveCall()) await setAudioMode('playback');
   });
 
   // An interruption closes the microphone, and the user then sends or discards the recording.
@@ -69,7 +69,16 @@ export function useVoiceRecordingFlows(): VoiceRecordingFlows {
     return () => player.isRecording$.set(false);
   }, [player, isActive]);
 
-  useDiscardPrompt(recording !== null, t('voice.discardMessage'));
+  // The cleanup runs after a send or a cancel, and when the user leaves with a recording.
+  useEffect(() => {
+    if (!hasRecording) return;
+    return () => {
+      const isSessionInUse = calls.hasLiveCall() || player.getPlayingMessageId() !== null;
+      if (!isSessionInUse) deactivateAudioSession().catch(device.crashReporter.recordError);
+    };
+  }, [hasRecording, calls, player, device]);
+
+  useDiscardPrompt(hasRecording, t('voice.discardMessage'));
 
   return {
     recording,

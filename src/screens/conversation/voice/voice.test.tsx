@@ -1,7 +1,7 @@
 import { encodeWaveform } from '@domain/waveform';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createAttachmentFixture } from '@tests/support/attachment-fixture';
-import { fakePlayers, fakeRecorder } from '@tests/support/fake-device/audio';
+import { fakePlayers, fakeRecorder, setIsAudioActiveAsync } from '@tests/support/fake-device/audio';
 import { pressControl } from '@tests/support/press-control';
 import { advanceTime, layOutLists, renderApp } from '@tests/support/render-app';
 import { router } from 'expo-router';
@@ -53,6 +53,15 @@ describe('recording', () => {
     await pressControl('Discard recording');
 
     expect([fakeRecorder.isRecording, fileStorage.listUris()]).toEqual([false, []]);
+  });
+
+  test('returns the audio session to other apps afterwards', async () => {
+    await renderConversation();
+
+    await recordVoice();
+    await pressControl('Send');
+
+    expect(setIsAudioActiveAsync).toHaveBeenLastCalledWith(false);
   });
 
   test('does not send an accidental tap', async () => {
