@@ -10,10 +10,14 @@ describe.each(['device', 'server'])('a long thread that is stored on the %s', (l
   async function createLongThreadFixture() {
     const fixture = await createChatFixture();
     const { server, user, conversationId, receiveText } = fixture;
+    // After a restart, the messages sync in one batch.
+    fixture.client.device.connectivity.setOnline(false);
     const messageIds = BODIES.map((body) => {
       server.advanceServerTime(MINUTE_MS);
       return receiveText(body);
     });
+    await fixture.client.restart();
+    fixture.client.device.connectivity.setOnline(true);
     const client = location === 'device' ? fixture.client : await createFakeClient(server, user);
     const thread = await openThread(client, conversationId);
     await waitUntil(() => expect(thread.listBodies()).toContain(BODIES.at(-1)));
