@@ -164,9 +164,17 @@ service cloud.firestore {
           && (attachment.durationSec == null || isInRange(attachment.durationSec, 0, 1000000));
       }
 
+      function isValidLocation(message) {
+        return hasContentFields(message, ['location']) && isText(message.body, 0, 200)
+          && hasExactly(message.location, ['lat', 'lng'])
+          && isInRange(message.location.lat, -90, 90) && isInRange(message.location.lng, -180, 180);
+      }
+
       function isValidContent(message) {
         return message.kind == 'text'
           ? hasContentFields(message, []) && isText(message.body, 1, 4000)
+          : message.kind == 'location'
+          ? isValidLocation(message)
           : hasContentFields(message, ['attachment']) && isText(message.body, 0, 4000)
             && isValidAttachment(message);
       }
@@ -217,6 +225,10 @@ service cloud.firestore {
         && (isValidTombstone(request.resource.data) || isValidEdit(request.resource.data))
         && request.resource.data.updatedAt == request.time
         && canCommunicate(resource.data.memberIds);
+    }
+
+    match /visits/{visitId} {
+      allow read: if isMember(resource.data.memberIds);
     }
 
     match /callLogs/{callId} {

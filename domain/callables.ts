@@ -5,12 +5,14 @@ import { callCallables } from './call';
 import { contactsCallables } from './contacts';
 import { conversationCallables } from './conversation';
 import { directoryCallables } from './directory';
-import { notificationCallables } from './notification';
 import { mediaCallables } from './media';
+import { notificationCallables } from './notification';
 import { providerCallables } from './provider';
+import { reviewCallables } from './review';
 import { safetyCallables } from './safety';
 import { savedProviderCallables } from './saved-providers';
 import { accountCallables } from './user';
+import { visitCallables } from './visit';
 
 /** The contract of every callable function, by its deployed name. */
 export const callables = {
@@ -23,8 +25,10 @@ export const callables = {
   ...notificationCallables,
   ...mediaCallables,
   ...providerCallables,
+  ...reviewCallables,
   ...safetyCallables,
   ...savedProviderCallables,
+  ...visitCallables,
 };
 
 type Callables = typeof callables;

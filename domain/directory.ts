@@ -4,6 +4,7 @@ import { categoryIdSchema } from './category';
 import { coordinatesSchema } from './geo';
 import { MAX_PLACE_QUERY_LENGTH, placeSchema } from './place';
 import { publishableProviderSchema } from './provider';
+import { EMPTY_RATING, ratingSchema } from './review';
 import { userIdSchema } from './schemas';
 
 export const SEARCH_RADII_KM = [1, 5, 10, 25, 50] as const;
@@ -21,6 +22,7 @@ export const SEARCH_DEBOUNCE_MS = 300;
 export const providerListingSchema = publishableProviderSchema.extend({
   id: userIdSchema,
   timeZone: z.string(),
+  rating: ratingSchema.default(EMPTY_RATING),
 });
 export type ProviderListing = z.infer<typeof providerListingSchema>;
 
@@ -35,6 +37,7 @@ export const providerSummarySchema = providerListingSchema.pick({
   photoPaths: true,
   promotions: true,
   timeZone: true,
+  rating: true,
 });
 export type ProviderSummary = z.infer<typeof providerSummarySchema>;
 

@@ -20,6 +20,10 @@ export const errorCodeSchema = z.enum([
   'too-many-attempts',
   'saved-list-full',
   'profile-incomplete',
+  'visit-changed',
+  'visit-closed',
+  'visit-time-invalid',
+  'review-not-allowed',
   'unknown',
 ]);
 export type ErrorCode = z.infer<typeof errorCodeSchema>;

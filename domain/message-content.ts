@@ -2,7 +2,9 @@ import { z } from 'zod';
 
 import { attachmentContentSchema } from './attachment';
 import { callContentSchema } from './call-content';
+import { locationContentSchema } from './location-content';
 import { collapseWhitespace, truncateText } from './text';
+import { visitContentSchema } from './visit-content';
 
 export const MAX_MESSAGE_LENGTH = 4000;
 const MAX_SNIPPET_LENGTH = 120;
@@ -23,6 +25,8 @@ const messageContentSchema = z.discriminatedUnion('kind', [
   deletedContentSchema,
   attachmentContentSchema,
   callContentSchema,
+  locationContentSchema,
+  visitContentSchema,
 ]);
 export type MessageContent = z.infer<typeof messageContentSchema>;
 

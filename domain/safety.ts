@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { abuseReasonSchema } from './abuse-reason';
 import { conversationIdSchema } from './conversation';
+import { reviewIdSchema } from './review';
 import { emptyObjectSchema, userIdSchema } from './schemas';
 
 /** `users/{userId}/blockedUsers/{id}`, where `id` is the user id of the blocked user. */
@@ -23,6 +24,7 @@ export const reportTargetSchema = z.discriminatedUnion('kind', [
     conversationId: conversationIdSchema,
   }),
   z.strictObject({ kind: z.literal('provider'), userId: userIdSchema }),
+  z.strictObject({ kind: z.literal('review'), reviewId: reviewIdSchema }),
 ]);
 export type ReportTarget = z.infer<typeof reportTargetSchema>;
 

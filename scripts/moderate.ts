@@ -1,10 +1,12 @@
 import { parseArgs } from 'node:util';
 
 import { ABUSE_REASONS, abuseReasonSchema } from '@domain/abuse-reason';
+import { reviewIdSchema } from '@domain/review';
 import { initializeApp } from 'firebase-admin/app';
 import { type Firestore, getFirestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
+import { removeReview } from '../functions/src/reviews/remove-review';
 import {
   listReports,
   requestDeletion,
@@ -20,6 +22,7 @@ const USAGE = `Usage: npm run moderate -- --project <project id> <command>
   suspend <account> --reason <${ABUSE_REASONS.join('|')}>
   restore <account>
   delete <account> --confirm
+  remove-review --review <review id>
 
 <account> is a user id, or a phone number with its country code.`;
 
@@ -28,6 +31,7 @@ const commandSchema = z
     z.object({ command: z.literal('reports'), limit: z.coerce.number().int().min(1).default(50) }),
     z.object({ command: z.literal('suspend'), reason: abuseReasonSchema }),
     z.object({ command: z.literal('restore') }),
+    z.object({ command: z.literal('remove-review'), review: reviewIdSchema }),
     z.object({ command: z.literal('delete'), confirm: z.literal(true, 'Deletion is permanent') }),
   ])
   .and(z.object({ project: z.string().min(1), account: z.string() }));
@@ -39,6 +43,7 @@ function parseCommandLine(): z.infer<typeof commandSchema> {
       project: { type: 'string' },
       limit: { type: 'string' },
       reason: { type: 'string' },
+      review: { type: 'string' },
       confirm: { type: 'boolean' },
     },
   });
@@ -63,6 +68,11 @@ async function main(): Promise<void> {
   const options = parseCommandLine();
   const firestore = getFirestore(initializeApp({ projectId: options.project }));
   if (options.command === 'reports') return printReports(firestore, options.limit);
+  if (options.command === 'remove-review') {
+    const isRemoved = await removeReview(firestore, options.review);
+    if (!isRemoved) throw new Error(`No review has the id ${options.review}`);
+    return console.log(`Removed review ${options.review}`);
+  }
 
   const userId = await resolveUserId(firestore, options.account);
   switch (options.command) {

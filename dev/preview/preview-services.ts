@@ -5,21 +5,22 @@ import { readDeviceLocale } from '@/platform/locale/locale.adapter';
 import type { AppServices } from '@/platform/services';
 
 import { DEV_APP_CONFIG } from '../app-config';
-import { callAudio } from './stand-ins/call-audio';
 import { addressBook } from './stand-ins/address-book';
 import { appearance } from './stand-ins/appearance';
+import { callAudio } from './stand-ins/call-audio';
 import { createConnectivity } from './stand-ins/connectivity';
 import { databaseFiles } from './stand-ins/database';
+import { DatePicker } from './stand-ins/date-picker';
 import { filePicker } from './stand-ins/file-picker';
 import { fileStorage } from './stand-ins/file-storage';
 import { fileViewer } from './stand-ins/file-viewer';
-import { DatePicker } from './stand-ins/date-picker';
 import { createFirebaseClient } from './stand-ins/firebase';
 import { imageEncoder } from './stand-ins/image-encoder';
 import { location } from './stand-ins/location';
 import { map } from './stand-ins/map/map';
 import { createNotifications } from './stand-ins/notifications';
 import { storage } from './stand-ins/storage';
+import { TimePicker } from './stand-ins/time-picker';
 import { webRtc } from './stand-ins/webrtc';
 
 export function createPreviewServices(): AppServices {
@@ -35,6 +36,7 @@ export function createPreviewServices(): AppServices {
     fileStorage,
     fileViewer,
     DatePicker,
+    TimePicker,
     firebase: createFirebaseClient(DEV_APP_CONFIG.firebase),
     imageEncoder,
     lifecycle,

@@ -12,11 +12,14 @@ import { AREAS } from './locations';
 import { createVerifiedUpload } from './media-factories';
 import { PEOPLE } from './people';
 import type { ProviderRecord } from './provider-record';
+import { createSampleReviews } from './seed-reviews';
 
 const CITIES = [
   { records: petalingJayaProviders, timeZone: 'Asia/Kuala_Lumpur', phonePrefix: '+601955501' },
   { records: jakartaProviders, timeZone: 'Asia/Jakarta', phonePrefix: '+62813555501' },
 ];
+
+const REVIEW_COUNTS = [6, 3, 1, 0, 2];
 
 /** About 300 m. It separates the providers of one area. */
 const SCATTER_DEGREES = 0.0027;
@@ -35,6 +38,7 @@ export async function seedProviders(context: BackendContext): Promise<void> {
       const photoPaths = await uploadPhotos(context, owner, record.categoryId, sceneIndexes);
       const seed = { ...toProviderSeed(record, index, timeZone), photoPaths };
       await createPublishedProvider(context, owner, seed, timeZone);
+      await createSampleReviews(context, owner.userId, REVIEW_COUNTS[index % REVIEW_COUNTS.length]);
     }
   }
 }

@@ -36,7 +36,7 @@ test('settings', async ({ signInAs, colorScheme }) => {
   await captureScreen(device, 'settings-profile');
   await getButton(t('common.back')).click();
   await captureScreen(device, 'settings-profile-discard');
-  await pressDialogButton(device, t('profile.keepEditing'));
+  await pressDialogButton(device, t('forms.keepEditing'));
   await getButton(t('profile.save')).click();
 
   await page.getByRole('switch', { name: t('settings.notifications') }).click();

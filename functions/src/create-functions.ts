@@ -7,11 +7,13 @@ import { createCallFunctions } from './calls/calls.functions';
 import { createChatFunctions } from './chat/chat.functions';
 import { createContactsFunctions } from './contacts/contacts.functions';
 import { createDirectoryFunctions } from './directory/directory.functions';
-import { createNotificationsFunctions } from './notifications/notifications.functions';
 import { createMediaFunctions } from './media/media.functions';
+import { createNotificationsFunctions } from './notifications/notifications.functions';
 import { createProviderFunctions } from './provider/provider.functions';
+import { createReviewFunctions } from './reviews/reviews.functions';
 import { createSafetyFunctions } from './safety/safety.functions';
 import type { BackendContext, BackendOptions, FunctionGroup } from './shared/context';
+import { createVisitFunctions } from './visits/visits.functions';
 
 /** Defines every function of the backend. The entry initializes the Admin SDK first. */
 export function createFunctions(options: BackendOptions): FunctionGroup {
@@ -34,6 +36,8 @@ export function defineFunctions(context: BackendContext): FunctionGroup {
     ...createNotificationsFunctions(context),
     ...createMediaFunctions(context),
     ...createProviderFunctions(context),
+    ...createReviewFunctions(context),
     ...createSafetyFunctions(context),
+    ...createVisitFunctions(context),
   };
 }

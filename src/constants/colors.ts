@@ -15,6 +15,8 @@ export const lightColors = {
   errorContainer: '#FDEEEE',
   warning: '#7A5200',
   warningContainer: '#FFF3D6',
+  /** For rating stars only. */
+  star: '#C27C00',
   /** Dims the content behind a sheet, or the image behind a control. */
   scrim: 'rgba(0, 0, 0, 0.45)',
   /** For icons and text on a photo or a category gradient. */
@@ -42,6 +44,7 @@ export const darkColors: Record<ColorName, string> = {
   errorContainer: '#351617',
   warning: '#F5C564',
   warningContainer: '#33280D',
+  star: '#F5B83D',
   scrim: 'rgba(0, 0, 0, 0.6)',
 };
 

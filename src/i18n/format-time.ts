@@ -22,6 +22,8 @@ export interface DateFormatter {
   formatTime: (date: Date) => string;
   /** "9 Jan", with the year if it is not the current one. */
   formatDate: (date: Date) => string;
+  /** "Sat 9 Jan". */
+  formatWeekdayDate: (date: Date) => string;
   /** "Today", "Yesterday", "Tuesday" within the last week, and else the date. */
   formatRelativeDay: (date: Date) => string;
   /** The time today, then "Yesterday", "Tue" within the last week, and else the date. */
@@ -56,6 +58,10 @@ export function createDateFormatter(options: DateFormatterOptions): DateFormatte
   return {
     formatTime,
     formatDate,
+    formatWeekdayDate(date) {
+      const weekday = format(date, 'EEE', { locale });
+      return language === 'zh' ? `${formatDate(date)}${weekday}` : `${weekday} ${formatDate(date)}`;
+    },
     formatRelativeDay: (date) => formatRelative(date, t('common.today'), 'EEEE'),
     formatRelativeTime: (date) => formatRelative(date, formatTime(date), 'EEE'),
   };

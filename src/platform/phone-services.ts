@@ -1,14 +1,14 @@
-import { createCallAudio } from './call-audio/call-audio.adapter';
 import { addressBook } from './address-book/address-book.adapter';
 import { appearance } from './appearance/appearance.adapter';
+import { createCallAudio } from './call-audio/call-audio.adapter';
 import { createConnectivity } from './connectivity/connectivity.adapter';
 import { consoleCrashReporter } from './crash-reporter/crash-reporter.adapter';
 import { cryptography } from './cryptography/cryptography.adapter';
 import { createEncryptedDatabaseFiles } from './database/database.adapter';
+import { DatePicker } from './date-picker/date-picker.adapter';
 import { createFilePicker } from './file-picker/file-picker.adapter';
 import { fileStorage } from './file-storage/file-storage.adapter';
 import { fileViewer } from './file-viewer/file-viewer.adapter';
-import { DatePicker } from './date-picker/date-picker.adapter';
 import type { FirebaseConfig } from './firebase/firebase';
 import { createFirebaseClient } from './firebase/firebase.adapter';
 import { imageEncoder } from './image-encoder/image-encoder.adapter';
@@ -20,6 +20,7 @@ import { map } from './map/map.adapter';
 import { notifications } from './notifications/notifications.adapter';
 import type { AppServices, ExternalLinks } from './services';
 import { loadStorageKeys } from './storage-keys/storage-keys.adapter';
+import { TimePicker } from './time-picker/time-picker.adapter';
 import { webRtc } from './webrtc/webrtc.adapter';
 
 export interface PhoneConfig {
@@ -42,6 +43,7 @@ export function createPhoneServices(config: PhoneConfig): AppServices {
     fileStorage,
     fileViewer,
     DatePicker,
+    TimePicker,
     firebase: createFirebaseClient(config.firebase, storage),
     imageEncoder,
     lifecycle,

@@ -29,6 +29,7 @@ export function createListing(fields: Partial<ProviderListing> = {}): ProviderLi
     offerings: [],
     promotions: [],
     timeZone: 'Asia/Kuala_Lumpur',
+    rating: { reviewCount: 0, starSum: 0 },
     ...fields,
   };
 }

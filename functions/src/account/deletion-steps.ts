@@ -2,11 +2,14 @@ import { chunk } from 'es-toolkit';
 import { FieldValue, type Query } from 'firebase-admin/firestore';
 
 import { refreshPeerProfile } from '../chat/refresh-profiles';
+import { replaceWithTombstone } from '../chat/replace-with-tombstone';
 import { removeAuthoredMedia } from '../media/remove-media';
 import { removeUserDeviceTokens } from '../notifications/device-tokens';
 import { deleteProviderProfile } from '../provider/delete-provider-profile';
 import { removeListing } from '../provider/remove-listing';
+import { removeUserReviews } from '../reviews/remove-review';
 import type { BackendContext } from '../shared/context';
+import { closeUserVisits } from '../visits/close-user-visits';
 
 const WRITES_PER_BATCH = 200;
 
@@ -20,6 +23,9 @@ export const DELETION_STEPS: DeletionStep[] = [
   deleteAuthUser,
   anonymizeMemberships,
   anonymizeBlocks,
+  closeUserVisits,
+  removeSharedLocations,
+  removeUserReviews,
   deleteUserSubcollections,
   // These two are last, so that an outage of the object store delays no other step.
   deleteProviderProfile,
@@ -50,6 +56,16 @@ async function anonymizeMemberships({ firestore }: BackendContext, userId: strin
 function anonymizeBlocks({ firestore }: BackendContext, userId: string): Promise<void> {
   const blocks = firestore.collectionGroup('blockedUsers').where('blockedUserId', '==', userId);
   return updateDocuments(blocks, { displayName: '' });
+}
+
+async function removeSharedLocations({ firestore }: BackendContext, userId: string): Promise<void> {
+  const locations = firestore
+    .collection('messages')
+    .where('senderId', '==', userId)
+    .where('kind', '==', 'location');
+  for (const { id } of (await locations.select().get()).docs) {
+    await replaceWithTombstone(firestore, id);
+  }
 }
 
 async function deleteUserSubcollections(

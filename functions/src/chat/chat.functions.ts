@@ -1,7 +1,9 @@
-import { membershipSchema } from '@domain/conversation';
+import { membershipSchema, toBusinessProfile } from '@domain/conversation';
 import { HOUR_MS } from '@domain/time';
+import { isEqual } from 'es-toolkit';
 import { onDocumentUpdated, onDocumentWritten } from 'firebase-functions/v2/firestore';
 
+import { parseListing } from '../directory/listings';
 import { defineCallable } from '../shared/callable';
 import { type BackendContext, type FunctionGroup, getDeployOptions } from '../shared/context';
 import { forwardReceipts } from './forward-receipts';
@@ -49,7 +51,13 @@ export function createChatFunctions(context: BackendContext): FunctionGroup {
 
     refreshBusinessProfileOnListing: onDocumentWritten(
       { ...triggerOptions, document: 'providerListings/{providerId}' },
-      ({ params }) => refreshBusinessProfile(firestore, params.providerId),
+      async ({ data, params }) => {
+        const [before, after] = [data?.before, data?.after].map((snapshot) => {
+          const listing = snapshot && parseListing(snapshot);
+          return listing && toBusinessProfile(listing);
+        });
+        if (!isEqual(before, after)) await refreshBusinessProfile(firestore, params.providerId);
+      },
     ),
   };
 }

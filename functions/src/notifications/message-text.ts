@@ -1,9 +1,13 @@
 import type { Language } from '@domain/language';
 import { createSnippet, type RawContent } from '@domain/message-content';
 
+import { getVisitLabel } from '../visits/visit-labels';
+
+type Label = Record<Language, string>;
+
 interface KindText {
   /** Names the kind. The message's body, such as a caption, follows it. */
-  label?: Record<Language, string>;
+  label?: Label | ((content: RawContent) => Label);
   /** Without this, every message of the kind notifies. */
   shouldNotify?: (content: RawContent) => boolean;
 }
@@ -24,6 +28,8 @@ const TEXT_BY_KIND: Record<string, KindText> = {
     },
     shouldNotify: ({ outcome }) => outcome === 'missed',
   },
+  location: { label: { en: 'Location', ms: 'Lokasi', zh: '位置', id: 'Lokasi' } },
+  visit: { label: getVisitLabel },
 };
 
 export function shouldNotify(content: RawContent): boolean {
@@ -32,6 +38,7 @@ export function shouldNotify(content: RawContent): boolean {
 }
 
 export function describeMessage(content: RawContent, language: Language): string {
-  const label = TEXT_BY_KIND[content.kind]?.label?.[language];
-  return [label, createSnippet(content).body].filter(Boolean).join(' · ');
+  const label = TEXT_BY_KIND[content.kind]?.label;
+  const translations = typeof label === 'function' ? label(content) : label;
+  return [translations?.[language], createSnippet(content).body].filter(Boolean).join(' · ');
 }

@@ -6,6 +6,7 @@ import { FieldValue, type Query, type Transaction } from 'firebase-admin/firesto
 
 import { buildSearchKeys } from '../directory/search-keys';
 import { areVerifiedProviderPhotos } from '../media/provider-photos';
+import { getRatingRef, parseRating } from '../reviews/review-record';
 import { assertAccountActive, parseAccount } from '../shared/accounts';
 import type { Caller } from '../shared/callable';
 import type { BackendContext } from '../shared/context';
@@ -47,12 +48,14 @@ export async function publishProvider(
       throw createIncompleteError(['photoPaths']);
     }
 
+    const rating = parseRating(await transaction.get(getRatingRef(firestore, userId)));
     const listing = { ...provider, ...getPublicCoordinates(provider) };
     const publishedAt = FieldValue.serverTimestamp();
     transaction.update(providerRef, { status: 'published', publishedAt });
     transaction.set(firestore.doc(`providerListings/${userId}`), {
       ...listing,
       timeZone,
+      rating,
       searchKeys: buildSearchKeys(listing, category),
       publishedAt,
     });

@@ -1,7 +1,6 @@
 // The operations of scripts/moderate.ts. They run with the operator's credentials.
 import { type AbuseReason, abuseReasonSchema } from '@domain/abuse-reason';
 import { normalizePhoneNumber } from '@domain/phone';
-import { reportTargetSchema } from '@domain/safety';
 import { timestampSchema, userIdSchema } from '@domain/schemas';
 import { toDate } from '@domain/time';
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
@@ -15,7 +14,8 @@ const abuseReportSchema = z.object({
   createdAt: timestampSchema.transform(toDate),
   reason: abuseReasonSchema,
   reporterId: userIdSchema,
-  target: reportTargetSchema,
+  /** A ReportTarget. It has the reported account's `userId` for every kind. */
+  target: z.looseObject({ kind: z.string(), userId: userIdSchema }),
   excerpts: z.array(z.string()),
 });
 export type AbuseReport = z.infer<typeof abuseReportSchema>;

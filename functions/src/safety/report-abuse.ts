@@ -7,11 +7,18 @@ import { type Firestore, Timestamp } from 'firebase-admin/firestore';
 
 import { getMembershipRef } from '../chat/membership-ref';
 import { getListing } from '../directory/listings';
+import { getReviewRef, parseReview } from '../reviews/review-record';
 import type { Caller } from '../shared/callable';
 import type { BackendContext } from '../shared/context';
 import { computeSha256 } from '../shared/hash';
 
 const REPORT_RETENTION_MS = 90 * DAY_MS;
+
+interface Evidence {
+  /** The account that wrote the excerpts. */
+  userId: string;
+  excerpts: string[];
+}
 
 /** Stores a report with the reported text. Reporting the same text again adds no report. */
 export async function reportAbuse(
@@ -19,17 +26,16 @@ export async function reportAbuse(
   { target, reason }: ParsedCallableInput<'reportAbuse'>,
   { userId: reporterId }: Caller,
 ): Promise<CallableOutput<'reportAbuse'>> {
-  if (target.userId === reporterId) {
+  if ('userId' in target && target.userId === reporterId) {
     throw new AppError('invalid-input', "target.userId is the caller's user id");
   }
-  const excerpts = await listExcerpts(firestore, reporterId, target);
+  const { userId, excerpts } = await collectEvidence(firestore, reporterId, target);
   const nowMs = getNowMs();
-  const targetId = target.kind === 'user' ? target.conversationId : target.userId;
-  const reportId = computeSha256(JSON.stringify([reporterId, targetId, excerpts]));
-  const reportedUser = await firestore.doc(`users/${target.userId}`).get();
+  const reportId = computeSha256(JSON.stringify([reporterId, target, excerpts]));
+  const reportedUser = await firestore.doc(`users/${userId}`).get();
   await firestore.doc(`abuseReports/${reportId}`).set({
     reporterId,
-    target,
+    target: { ...target, userId },
     reason,
     excerpts,
     // With this, an operator can suspend the number even if the account is deleted first.
@@ -41,17 +47,23 @@ export async function reportAbuse(
 }
 
 /** The server copies the text, so that the reporter cannot forge it and the author cannot edit it. */
-function listExcerpts(
+async function collectEvidence(
   firestore: Firestore,
   reporterId: string,
   target: ReportTarget,
-): Promise<string[]> {
-  switch (target.kind) {
-    case 'user':
-      return listMessageExcerpts(firestore, reporterId, target);
-    case 'provider':
-      return listListingExcerpts(firestore, target.userId);
-  }
+): Promise<Evidence> {
+  if (target.kind === 'review') return collectReviewEvidence(firestore, target.reviewId);
+  const excerpts =
+    target.kind === 'user'
+      ? await listMessageExcerpts(firestore, reporterId, target)
+      : await listListingExcerpts(firestore, target.userId);
+  return { userId: target.userId, excerpts };
+}
+
+async function collectReviewEvidence(firestore: Firestore, reviewId: string): Promise<Evidence> {
+  const review = parseReview(await getReviewRef(firestore, reviewId).get());
+  if (review === null) throw new AppError('not-found', `reviewId ${reviewId} does not exist`);
+  return { userId: review.authorId, excerpts: [`[${review.stars} stars] ${review.comment}`] };
 }
 
 async function listMessageExcerpts(

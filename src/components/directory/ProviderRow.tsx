@@ -10,6 +10,7 @@ import { SCREEN_MARGIN } from '@/constants/layout';
 import { useLanguage } from '@/i18n/useLanguage';
 
 import { BusinessTile } from '../avatars/BusinessTile';
+import { RatingLabel } from '../ratings/RatingLabel';
 import { AppText } from '../ui/AppText';
 import { Tag } from '../ui/Tag';
 import { Touchable } from '../ui/Touchable';
@@ -56,11 +57,14 @@ export function ProviderRow({
         <AppText variant="secondary" color="foregroundMuted" numberOfLines={1}>
           {[categoryName, provider.areaLabel].filter(Boolean).join(' · ')}
         </AppText>
-        {promotion && (
-          <View style={styles.line}>
-            <Tag label={promotion.title} tone="promotion" icon="tag-outline" />
-          </View>
-        )}
+        <View style={styles.highlights}>
+          <RatingLabel rating={provider.rating} />
+          {promotion && (
+            <View style={styles.promotion}>
+              <Tag label={promotion.title} tone="promotion" icon="tag-outline" />
+            </View>
+          )}
+        </View>
       </View>
     </Touchable>
   );
@@ -77,4 +81,6 @@ const styles = StyleSheet.create({
   details: { flex: 1, gap: 3 },
   line: { alignItems: 'baseline', flexDirection: 'row', gap: 8 },
   name: { flex: 1 },
+  highlights: { alignItems: 'center', flexDirection: 'row', gap: 8 },
+  promotion: { flexShrink: 1 },
 });

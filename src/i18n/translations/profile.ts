@@ -8,10 +8,6 @@ export const profile = defineTranslations({
     nameRequired: 'Enter your name.',
     editTitle: 'Edit profile',
     save: 'Save',
-    discardTitle: 'Discard the new name?',
-    discardMessage: 'You haven’t saved it yet.',
-    discard: 'Discard',
-    keepEditing: 'Keep editing',
   },
   ms: {
     setupTitle: 'Sediakan profil anda',
@@ -20,10 +16,6 @@ export const profile = defineTranslations({
     nameRequired: 'Masukkan nama anda.',
     editTitle: 'Edit profil',
     save: 'Simpan',
-    discardTitle: 'Buang nama baharu?',
-    discardMessage: 'Anda belum menyimpannya.',
-    discard: 'Buang',
-    keepEditing: 'Teruskan mengedit',
   },
   zh: {
     setupTitle: '设置个人资料',
@@ -32,10 +24,6 @@ export const profile = defineTranslations({
     nameRequired: '请输入你的名字。',
     editTitle: '编辑个人资料',
     save: '保存',
-    discardTitle: '放弃新名字？',
-    discardMessage: '新名字尚未保存。',
-    discard: '放弃',
-    keepEditing: '继续编辑',
   },
   id: {
     setupTitle: 'Siapkan profil Anda',
@@ -44,9 +32,5 @@ export const profile = defineTranslations({
     nameRequired: 'Masukkan nama Anda.',
     editTitle: 'Edit profil',
     save: 'Simpan',
-    discardTitle: 'Buang nama baru?',
-    discardMessage: 'Anda belum menyimpannya.',
-    discard: 'Buang',
-    keepEditing: 'Lanjut mengedit',
   },
 });

@@ -23,6 +23,8 @@ export const safety = defineTranslations({
       'Their last {{messageCount}} messages in this chat go to Dekat for review. We won’t tell them who reported.',
     providerReportMessage:
       'This profile goes to Dekat for review. We won’t tell the owner who reported it.',
+    reviewReportMessage:
+      'Dekat will check this review and remove it if it breaks our terms. We won’t tell its author who reported it.',
     sendReport: 'Send report',
     reportSent: 'Report sent. Thank you.',
     chatMenu: 'Chat options',
@@ -59,6 +61,8 @@ export const safety = defineTranslations({
       '{{messageCount}} mesej terakhir mereka dalam sembang ini akan dihantar kepada Dekat untuk disemak. Kami tidak akan memberitahu siapa yang melapor.',
     providerReportMessage:
       'Profil ini akan dihantar kepada Dekat untuk disemak. Kami tidak akan memberitahu pemiliknya siapa yang melapor.',
+    reviewReportMessage:
+      'Dekat akan menyemak ulasan ini dan membuangnya jika melanggar terma kami. Kami tidak akan memberitahu penulisnya siapa yang melapor.',
     sendReport: 'Hantar laporan',
     reportSent: 'Laporan dihantar. Terima kasih.',
     chatMenu: 'Pilihan sembang',
@@ -96,6 +100,7 @@ export const safety = defineTranslations({
     userReportMessage:
       '对方在此聊天中的最近 {{messageCount}} 条消息将提交给 Dekat 审核。我们不会透露举报人。',
     providerReportMessage: '此商家资料将提交给 Dekat 审核。我们不会透露举报人。',
+    reviewReportMessage: 'Dekat 将审核此评价，如违反条款则会删除。我们不会透露举报人。',
     sendReport: '提交举报',
     reportSent: '举报已提交，谢谢。',
     chatMenu: '聊天选项',
@@ -132,6 +137,8 @@ export const safety = defineTranslations({
       '{{messageCount}} pesan terakhir mereka di chat ini dikirim ke Dekat untuk ditinjau. Kami tidak akan memberi tahu siapa yang melapor.',
     providerReportMessage:
       'Profil ini dikirim ke Dekat untuk ditinjau. Kami tidak akan memberi tahu pemiliknya siapa yang melapor.',
+    reviewReportMessage:
+      'Dekat akan meninjau ulasan ini dan menghapusnya jika melanggar ketentuan. Kami tidak akan memberi tahu penulisnya siapa yang melapor.',
     sendReport: 'Kirim laporan',
     reportSent: 'Laporan terkirim. Terima kasih.',
     chatMenu: 'Opsi chat',

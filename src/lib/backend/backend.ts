@@ -12,6 +12,7 @@ import { type CategoriesApi, createCategoriesApi } from '../directory/categories
 import { createQuickRepliesApi, type QuickRepliesApi } from '../quick-replies/quick-replies.api';
 import { type BlocksApi, createBlocksApi } from '../safety/blocks.api';
 import { createSavedApi, type SavedApi } from '../saved/saved.api';
+import { createVisitsApi, type VisitsApi } from '../visits/visits.api';
 import { type CallFunction, createCallFunction } from './callable.api';
 
 /** Every operation that the app performs on Firebase. Expected failures reject with AppError. */
@@ -28,6 +29,7 @@ export interface Backend {
   chat: ChatApi;
   quickReplies: QuickRepliesApi;
   saved: SavedApi;
+  visits: VisitsApi;
 }
 
 export function createBackend(
@@ -49,5 +51,6 @@ export function createBackend(
     chat: createChatApi(firestore, crashReporter),
     quickReplies: createQuickRepliesApi(firestore, crashReporter),
     saved: createSavedApi(firestore),
+    visits: createVisitsApi(firestore, crashReporter),
   };
 }

@@ -14,9 +14,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/feedback/Notice';
 import { TextField } from '@/components/ui/TextField';
+import { DateField } from '@/screens/shared/DateField';
 import { useSession } from '@/state/session/session.context';
 
-import { DateField } from './components/DateField';
 import { DraftItemLayout } from './components/DraftItemLayout';
 import { useDraftItemFlows } from './draft-item.flows';
 import { PROMOTION_STATUS_STYLES } from './promotion-status';

@@ -39,10 +39,12 @@ export function DeleteAccountScreen(): ReactNode {
             iconColor="error"
             text={t('account.removedMedia')}
           />
+          <InfoRow icon="star-outline" iconColor="error" text={t('account.removedReviews')} />
           <InfoRow icon="message-text-outline" iconColor="error" text={t('account.removedChats')} />
         </View>
         <View style={styles.section}>
           <SectionLabel role="heading">{t('account.afterwardsTitle')}</SectionLabel>
+          <InfoRow icon="calendar-remove-outline" text={t('account.afterwardsVisits')} />
           <InfoRow icon="forum-outline" text={t('account.afterwardsMessages')} />
           <InfoRow
             icon="cellphone"

@@ -3,20 +3,24 @@ import { type MessageContent, parseMessageContent, type RawContent } from '@doma
 import { callMessageKind } from './CallMessage';
 import { deletedMessageKind } from './DeletedMessage';
 import { documentMessageKind } from './DocumentMessage';
+import { locationMessageKind } from './LocationMessage';
 import { imageMessageKind, videoMessageKind } from './media-messages';
 import type { MessageKind } from './message-kind';
 import { textMessageKind } from './TextMessage';
 import { unsupportedMessageKind } from './UnsupportedMessage';
 import { voiceMessageKind } from './VoiceMessage';
+import { visitMessageKind } from './VisitMessage';
 
 const MESSAGE_KINDS: { [Content in MessageContent as Content['kind']]: MessageKind<Content> } = {
   call: callMessageKind,
   deleted: deletedMessageKind,
   document: documentMessageKind,
   image: imageMessageKind,
+  location: locationMessageKind,
   text: textMessageKind,
   video: videoMessageKind,
   voice: voiceMessageKind,
+  visit: visitMessageKind,
 };
 
 /** Parses `rawContent`, and returns it with the definition that can display it. */

@@ -1,4 +1,5 @@
 import { getPublicCoordinates, publishableProviderSchema } from '@domain/provider';
+import { EMPTY_RATING } from '@domain/review';
 import { useValue } from '@legendapp/state/react';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -10,6 +11,7 @@ import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { Button } from '@/components/ui/Button';
 import { FILL_STYLE } from '@/constants/layout';
+import { useRequest } from '@/screens/shared/useRequest';
 import { useApplication } from '@/state/application/application.context';
 import { useSession } from '@/state/session/session.context';
 
@@ -19,7 +21,10 @@ import { ProviderProfile } from './components/ProviderProfile';
 export function ProviderPreviewScreen(): ReactNode {
   const { t } = useTranslation();
   const { timeZone } = useApplication().device.locale;
-  const { userId, business } = useSession();
+  const { userId, business, reviews } = useSession();
+  // A draft has no totals. If the request fails, the preview shows the business as new.
+  useRequest(reviews.loadReviews, userId);
+  const rating = useValue(() => reviews.getReviews(userId)?.rating) ?? EMPTY_RATING;
   const provider = publishableProviderSchema.safeParse(useValue(business.getDraft)).data;
   const editAction = {
     label: t('provider.continueEditing'),
@@ -41,7 +46,7 @@ export function ProviderPreviewScreen(): ReactNode {
   }
   return (
     <ProviderProfile
-      provider={{ ...provider, ...getPublicCoordinates(provider), id: userId, timeZone }}
+      provider={{ ...provider, ...getPublicCoordinates(provider), id: userId, timeZone, rating }}
       notice={<Notice icon="eye-outline" tone="warning" message={t('provider.previewNotice')} />}
       buttons={<Button {...editAction} variant="secondary" style={FILL_STYLE} />}
     />

@@ -1,10 +1,10 @@
 import type { ProviderSummary } from '@domain/directory';
-import type { Coordinates } from '@domain/geo';
+import type { Rating } from '@domain/review';
 import { useValue } from '@legendapp/state/react';
 import * as Linking from 'expo-linking';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, Share } from 'react-native';
+import { Share } from 'react-native';
 
 import { navigateBack } from '@/components/layout/navigate-back';
 import { playHaptic } from '@/components/ui/haptics';
@@ -42,17 +42,12 @@ export function useShareAction({ id, name, areaLabel }: ProviderSummary): Action
   });
 }
 
-export function useDirectionsAction({ lat, lng }: Coordinates): Action {
-  const { t } = useTranslation();
-  const { toasts } = useApplication();
-  // A geo URI lets an Android user choose among the installed navigation apps.
-  const url =
-    Platform.OS === 'android'
-      ? `geo:${lat},${lng}?q=${lat},${lng}`
-      : `https://maps.apple.com/?daddr=${lat},${lng}`;
-  return useAction(() =>
-    Linking.openURL(url).catch(() => toasts.showToast(t('provider.noMapsApp'))),
-  );
+/** Returns the listing's totals, or those of reviews that have loaded since the profile opened. */
+export function useProviderRating({ id, rating }: ProviderSummary): Rating {
+  const { reviews } = useSession();
+  const page = useValue(() => reviews.getReviews(id));
+  const [earlierPage] = useState(page);
+  return page && page !== earlierPage ? page.rating : rating;
 }
 
 /** Returns a function that opens the menu. */

@@ -95,7 +95,7 @@ describe('Edit profile', () => {
     await editName('Aisyah Rahman');
     await pressControl('Back');
 
-    expect(screen.getByText('Discard the new name?')).toBeOnTheScreen();
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
 });
 

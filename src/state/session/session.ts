@@ -32,9 +32,11 @@ import {
   createQuickRepliesStore,
   type QuickRepliesStore,
 } from '../quick-replies/quick-replies.store';
+import { createReviewsStore, type ReviewsStore } from '../reviews/reviews.store';
 import { type BlocksStore, createBlocksStore } from '../safety/blocks.store';
 import { createReportsStore, type ReportsStore } from '../safety/reports.store';
 import { createSavedStore, type SavedStore } from '../saved/saved.store';
+import { createVisitsStore, type VisitsStore } from '../visits/visits.store';
 
 export interface SignedInUser {
   userId: string;
@@ -61,7 +63,9 @@ export interface Session {
   reports: ReportsStore;
   places: PlacesStore;
   quickReplies: QuickRepliesStore;
+  reviews: ReviewsStore;
   saved: SavedStore;
+  visits: VisitsStore;
   createThread: (conversationId: string) => ThreadStore;
   createChatSearch: () => ChatSearchStore;
   /** Stops all background work and closes the database. */
@@ -99,6 +103,7 @@ export async function createSession(options: SessionOptions): Promise<Session> {
   const downloads = createDownloadsStore(scope, mediaClient, deviceStatus);
   const location = createLocationStore(scope, deviceStatus);
   startOrphanedFileRemoval(scope, { chatClient, mediaClient, downloads });
+  const directory = createDirectoryStore(scope, { blocks, location, deviceStatus });
 
   return {
     userId,
@@ -109,7 +114,7 @@ export async function createSession(options: SessionOptions): Promise<Session> {
     categories: createCategoriesStore(scope),
     chats,
     contacts,
-    directory: createDirectoryStore(scope, { blocks, location, deviceStatus }),
+    directory,
     downloads,
     drafts: createDraftsStore(scope),
     gallery: createGalleryStore(tasks, chatClient),
@@ -118,7 +123,9 @@ export async function createSession(options: SessionOptions): Promise<Session> {
     reports: createReportsStore(scope),
     places: createPlacesStore(scope),
     quickReplies: createQuickRepliesStore(scope),
+    reviews: createReviewsStore(scope, directory),
     saved: createSavedStore(scope, deviceStatus),
+    visits: createVisitsStore(scope, chatClient),
     createThread: (conversationId) => createThreadStore(scope, chatClient, conversationId),
     createChatSearch: () => createChatSearchStore(scope, { chatClient, contacts, blocks }),
     async close() {

@@ -1,13 +1,13 @@
 import { createHash, randomUUID } from 'node:crypto';
 
 import { PETALING_JAYA } from '../../../dev/seed/locations';
-import { createFakeCallAudio } from './call-audio';
 import { createFakeAddressBook } from './address-book';
 import { createFakeAppearance } from './appearance';
+import { createFakeCallAudio } from './call-audio';
 import { createFakeDatabaseFiles } from './database-files';
 import { createFakeMap } from './map';
-import { createFakeNotifications } from './notifications';
 import { createFakeMediaServices } from './media';
+import { createFakeNotifications } from './notifications';
 import { createSwitch } from './switch';
 import { createFakeWebRtc } from './webrtc';
 
@@ -49,6 +49,7 @@ export function createFakeDevice() {
     ...createFakeMediaServices(),
     /** A host element name. A screen test finds the element and fires its "change" event. */
     DatePicker: 'DatePicker',
+    TimePicker: 'TimePicker',
     lifecycle: {
       isForeground: foreground.getValue,
       setForeground: foreground.setValue,

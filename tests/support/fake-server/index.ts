@@ -4,15 +4,16 @@ import { AppError } from '@domain/errors';
 import type { Backend } from '@/lib/backend/backend';
 
 import { createFakeBlocksService } from './blocks';
-import { createFakeCallService } from './calls';
 import { createFakeBusinessService } from './business';
+import { createFakeCallService } from './calls';
 import { createFakeChatService } from './chat';
 import type { FakeConnection } from './connection';
 import { createFakeContactsCallables } from './contacts';
 import { createFakeServerCore } from './core';
-import { createFakeNotificationService } from './notifications';
 import { createFakeMediaService } from './media';
 import { createFakeQuickRepliesService } from './quick-replies';
+import { createFakeNotificationService } from './notifications';
+import { createFakeVisitService } from './visits';
 
 export type FakeServer = ReturnType<typeof createFakeServer>;
 
@@ -27,6 +28,7 @@ export function createFakeServer() {
   const media = createFakeMediaService();
   const quickReplies = createFakeQuickRepliesService();
   const calls = createFakeCallService(core, chat);
+  const visits = createFakeVisitService(core, chat);
 
   /** Handlers of `(input, userId)` by callable name. A callable without one is "unavailable". */
   const callables: Record<string, (input: never, userId: string) => unknown> = {
@@ -35,6 +37,7 @@ export function createFakeServer() {
     ...media.callables,
     ...calls.callables,
     ...business.callables,
+    ...visits.callables,
     openConversation: ({ peerId }, userId) => ({
       conversationId: chat.openConversation(userId, peerId),
     }),
@@ -81,19 +84,9 @@ export function createFakeServer() {
       chat: chat.createApi(connection),
       quickReplies: quickReplies.createApi(connection),
       saved: business.createSavedApi(connection),
+      visits: visits.createApi(connection),
     };
   }
 
-  return {
-    ...core,
-    blocks,
-    business,
-    callables,
-    calls,
-    chat,
-    notifications,
-    media,
-    quickReplies,
-    createBackend,
-  };
+  return { ...core, blocks, business, callables, calls, chat, notifications, media, quickReplies, visits, createBackend };
 }

@@ -7,13 +7,13 @@ import { useTranslation } from 'react-i18next';
 import { type LayoutChangeEvent, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
+import { FormScrollView } from '@/components/layout/FormScrollView';
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';
 import type { PhotoUpload } from '@/screens/shared/usePhotoUpload';
 import { useSession } from '@/state/session/session.context';
 
 import { CategoryField } from './CategoryField';
-import { FormScrollView } from './FormScrollView';
 import { LocationField } from './LocationField';
 import { OfferingsField } from './OfferingsField';
 import { PhotosField } from './PhotosField';

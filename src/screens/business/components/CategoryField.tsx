@@ -4,13 +4,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getCategoryIcon } from '@/components/avatars/CategoryGradient';
+import { PickerField } from '@/components/ui/PickerField';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useAction } from '@/screens/shared/useAction';
 import { useCategoryPath } from '@/screens/shared/useCategoryPath';
 import { useApplication } from '@/state/application/application.context';
 import { useSession } from '@/state/session/session.context';
-
-import { PickerField } from './PickerField';
 
 export function CategoryField({ isInvalid }: { isInvalid: boolean }): ReactNode {
   const { t } = useTranslation();

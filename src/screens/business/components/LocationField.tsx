@@ -3,9 +3,8 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PickerField } from '@/components/ui/PickerField';
 import { useSession } from '@/state/session/session.context';
-
-import { PickerField } from './PickerField';
 
 export function LocationField({ isInvalid }: { isInvalid: boolean }): ReactNode {
   const { t } = useTranslation();

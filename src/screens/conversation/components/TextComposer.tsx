@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/IconButton';
+import { useArrangementMenuItems } from '@/screens/shared/useArrangementMenuItems';
 import { useMenu } from '@/screens/shared/useMenu';
 
 import { useAttachmentPickerFlows } from '../attachment-picker.flows';
@@ -20,7 +21,12 @@ export function TextComposer({ onRecord }: { onRecord: () => void }): ReactNode 
   const { text, excessLength, changeText, appendText, sendText, requestRecording } =
     useComposerFlows(onRecord);
   const { pickedFiles, attachmentItems, takePhoto, clearPickedFiles } = useAttachmentPickerFlows();
-  const openAttachMenu = useMenu(t('attachments.attach'), [...attachmentItems]);
+  const membership = useValue(useThread().getConversation)?.membership;
+  const arrangementItems = useArrangementMenuItems(membership);
+  const openAttachMenu = useMenu(t('attachments.attach'), [
+    ...attachmentItems,
+    ...arrangementItems,
+  ]);
   return (
     <>
       <ComposerLayout

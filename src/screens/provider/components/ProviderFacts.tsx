@@ -1,6 +1,8 @@
 import type { ProviderListing } from '@domain/directory';
 import { computeDistanceKm, formatDistance } from '@domain/geo';
+import { formatAverageStars } from '@domain/review';
 import { useValue } from '@legendapp/state/react';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +10,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { Touchable } from '@/components/ui/Touchable';
 import { RADII } from '@/constants/layout';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useSession } from '@/state/session/session.context';
@@ -31,6 +34,7 @@ export function ProviderFacts({ provider }: { provider: ProviderListing }): Reac
             label={place ? t('provider.fromPlace', { place }) : t('provider.fromYou')}
           />
         )}
+        <RatingStatistic provider={provider} />
         <Statistic
           value={t('directory.radius', { radiusKm: provider.radiusKm })}
           label={t('provider.serviceArea')}
@@ -56,6 +60,31 @@ function Statistic({ value, label }: { value: string; label: string }): ReactNod
         {label}
       </AppText>
     </View>
+  );
+}
+
+function RatingStatistic({ provider: { id, rating } }: { provider: ProviderListing }): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const count = rating.reviewCount;
+  if (count === 0) return <Statistic value={t('reviews.new')} label={t('reviews.none')} />;
+
+  const average = formatAverageStars(rating, language);
+  return (
+    <Touchable
+      aria-label={t('reviews.ratingLabel', { average, count })}
+      hitSlop={8}
+      onPress={() => router.navigate(`/reviews/${id}`)}
+      style={styles.statistic}
+    >
+      <View style={styles.average}>
+        <Icon name="star" size={18} color="star" />
+        <AppText weight="semibold">{average}</AppText>
+      </View>
+      <AppText variant="caption" color="foregroundMuted" isCentered>
+        {t('reviews.count', { count })}
+      </AppText>
+    </Touchable>
   );
 }
 
@@ -103,6 +132,7 @@ const styles = StyleSheet.create((theme) => ({
     padding: 10,
   },
   statistic: { alignItems: 'center', flex: 1 },
+  average: { alignItems: 'center', flexDirection: 'row', gap: 3 },
   facts: { gap: 6 },
   fact: { flexDirection: 'row', gap: 8 },
   factText: { flex: 1 },

@@ -11,11 +11,13 @@ import { AppText } from '@/components/ui/AppText';
 import { createCorners, RADII, SCREEN_MARGIN } from '@/constants/layout';
 import { useCategoryPath } from '@/screens/shared/useCategoryPath';
 
+import { useProviderRating } from '../provider.flows';
 import { OfferingList } from './OfferingList';
 import { PhotoGallery } from './PhotoGallery';
 import { PromotionCard } from './PromotionCard';
 import { COVER_HEIGHT, ProviderCover } from './ProviderCover';
 import { ProviderFacts } from './ProviderFacts';
+import { ProviderReviews } from './ProviderReviews';
 import { ProviderToolbar, TOOLBAR_HEIGHT, type ToolbarAction } from './ProviderToolbar';
 
 const COVER_OVERLAP = 44;
@@ -36,6 +38,7 @@ interface ProviderProfileProps {
 export function ProviderProfile(props: ProviderProfileProps): ReactNode {
   const { provider, toolbarActions = [], notice, chips, buttons } = props;
   const categoryPath = useCategoryPath(provider.categoryId);
+  const rating = useProviderRating(provider);
   const [isCollapsed, setIsCollapsed] = useState(false);
   const [openPhotoIndex, setOpenPhotoIndex] = useState<number | null>(null);
   const promotions = filterActivePromotions(provider.promotions, provider.timeZone, new Date());
@@ -60,7 +63,7 @@ export function ProviderProfile(props: ProviderProfileProps): ReactNode {
             </AppText>
           </View>
           {notice}
-          <ProviderFacts provider={provider} />
+          <ProviderFacts provider={{ ...provider, rating }} />
           {chips && <View style={styles.chips}>{chips}</View>}
           {promotions.map((promotion) => (
             <PromotionCard key={promotion.id} promotion={promotion} />
@@ -70,6 +73,7 @@ export function ProviderProfile(props: ProviderProfileProps): ReactNode {
           )}
           <OfferingList kind="service" offerings={provider.offerings} />
           <OfferingList kind="product" offerings={provider.offerings} />
+          {rating.reviewCount > 0 && <ProviderReviews providerId={provider.id} />}
         </View>
       </ScrollView>
       <ActionBar>{buttons}</ActionBar>

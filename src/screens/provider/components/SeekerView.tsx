@@ -8,16 +8,12 @@ import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { FILL_STYLE } from '@/constants/layout';
 import type { ConversationTarget } from '@/lib/chat/provisional-membership';
+import { useDirectionsAction } from '@/screens/shared/useDirectionsAction';
 import { useOpenConversation } from '@/screens/shared/useOpenConversation';
 import { useStartCall } from '@/screens/shared/useStartCall';
 import { useSession } from '@/state/session/session.context';
 
-import {
-  useBookmark,
-  useDirectionsAction,
-  useProviderMenu,
-  useShareAction,
-} from '../provider.flows';
+import { useBookmark, useProviderMenu, useShareAction } from '../provider.flows';
 import { ProviderProfile } from './ProviderProfile';
 
 export function SeekerView({ provider }: { provider: ProviderListing }): ReactNode {

@@ -3,12 +3,11 @@ import { type ReactNode, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useUnistyles } from 'react-native-unistyles';
 
+import { PickerField } from '@/components/ui/PickerField';
 import { useLanguage } from '@/i18n/useLanguage';
 import type { DatePickerProps } from '@/platform/date-picker/date-picker';
 import { useDateFormatter } from '@/screens/shared/useDateFormatter';
 import { useApplication } from '@/state/application/application.context';
-
-import { PickerField } from './PickerField';
 
 type DateFieldProps = Pick<DatePickerProps, 'label' | 'date' | 'minimumDate' | 'onChange'>;
 

@@ -2,12 +2,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { AppText } from '@/components/ui/AppText';
-import { FieldError } from '@/components/ui/FieldError';
-import { Icon, type IconName } from '@/components/ui/Icon';
-import { SectionLabel } from '@/components/ui/SectionLabel';
-import { Touchable } from '@/components/ui/Touchable';
 import { RADII } from '@/constants/layout';
+
+import { AppText } from './AppText';
+import { FieldError } from './FieldError';
+import { Icon, type IconName } from './Icon';
+import { SectionLabel } from './SectionLabel';
+import { Touchable } from './Touchable';
 
 interface PickerFieldProps {
   label: string;

@@ -1,0 +1,70 @@
+import type { CallableOutput, ParsedCallableInput } from '@domain/callables';
+import { AppError } from '@domain/errors';
+import { type Review, REVIEW_PAGE_SIZE } from '@domain/review';
+import { FieldPath, type Firestore, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
+
+import { getListing } from '../directory/listings';
+import { getAccount } from '../shared/accounts';
+import { hasBlockBetween } from '../shared/blocks';
+import type { Caller } from '../shared/callable';
+import type { BackendContext } from '../shared/context';
+import { getRatingRef, parseRating, reviewRecordSchema } from './review-record';
+
+/** Lists reviews for the provider, and for any user who can see the provider's listing. */
+export async function listReviews(
+  { firestore }: BackendContext,
+  { providerId, cursor }: ParsedCallableInput<'listReviews'>,
+  { userId }: Caller,
+): Promise<CallableOutput<'listReviews'>> {
+  if (userId !== providerId) await assertListingVisible(firestore, providerId, userId);
+
+  const orderedReviews = firestore
+    .collection('reviews')
+    .where('providerId', '==', providerId)
+    .orderBy('updatedAtMs', 'desc')
+    .orderBy(FieldPath.documentId(), 'desc');
+  const remainingReviews = cursor
+    ? orderedReviews.startAfter(cursor.updatedAtMs, cursor.id)
+    : orderedReviews;
+  const [{ docs }, rating] = await Promise.all([
+    // The extra document shows whether there is a next page.
+    remainingReviews.limit(REVIEW_PAGE_SIZE + 1).get(),
+    getRatingRef(firestore, providerId).get(),
+  ]);
+  const reviews = await Promise.all(
+    docs.slice(0, REVIEW_PAGE_SIZE).map((document) => toReview(firestore, document, userId)),
+  );
+  const lastReview = docs.length > REVIEW_PAGE_SIZE ? reviews.at(-1) : undefined;
+  return {
+    rating: parseRating(rating),
+    reviews,
+    nextCursor: lastReview ? { id: lastReview.id, updatedAtMs: lastReview.updatedAtMs } : null,
+  };
+}
+
+async function assertListingVisible(
+  firestore: Firestore,
+  providerId: string,
+  userId: string,
+): Promise<void> {
+  const [listing, isBlocked] = await Promise.all([
+    getListing(firestore, providerId),
+    hasBlockBetween(firestore, userId, providerId),
+  ]);
+  if (listing === null || isBlocked) {
+    throw new AppError('not-found', `providerId ${providerId} has no listing`);
+  }
+}
+
+async function toReview(
+  firestore: Firestore,
+  document: QueryDocumentSnapshot,
+  userId: string,
+): Promise<Review> {
+  const { authorId, stars, comment, reply, isEdited, updatedAtMs } = reviewRecordSchema.parse(
+    document.data(),
+  );
+  const authorName = (await getAccount(firestore, authorId))?.displayName ?? '';
+  const isOwn = authorId === userId;
+  return { id: document.id, authorName, isOwn, stars, comment, reply, isEdited, updatedAtMs };
+}

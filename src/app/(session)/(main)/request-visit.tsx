@@ -1,0 +1,1 @@
+export { RequestVisitScreen as default } from '@/screens/visits/RequestVisitScreen';

@@ -1,0 +1,1 @@
+export { ReviewReplyScreen as default } from '@/screens/reviews/ReviewReplyScreen';

@@ -1,0 +1,1 @@
+export { WriteReviewScreen as default } from '@/screens/reviews/WriteReviewScreen';

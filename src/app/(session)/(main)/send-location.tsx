@@ -1,0 +1,1 @@
+export { SendLocationScreen as default } from '@/screens/send-location/SendLocationScreen';

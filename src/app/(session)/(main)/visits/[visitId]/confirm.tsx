@@ -1,0 +1,1 @@
+export { ConfirmVisitScreen as default } from '@/screens/visits/ConfirmVisitScreen';

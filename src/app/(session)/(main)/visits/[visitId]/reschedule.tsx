@@ -1,0 +1,1 @@
+export { RescheduleVisitScreen as default } from '@/screens/visits/RescheduleVisitScreen';

@@ -1,0 +1,48 @@
+import { defineTranslations } from '../define-translations';
+
+export const location = defineTranslations({
+  en: {
+    title: 'Location',
+    sendTitle: 'Send location',
+    moveMap: 'Move the map to adjust the pin.',
+    noPosition: 'Can’t find you. Move the map to set the pin.',
+    noteLabel: 'Unit or landmark (optional)',
+    notePlaceholder: 'B-12-3, opposite the surau',
+    sendPosition: 'Send my current location',
+    sendPin: 'Send this pin',
+    openInMaps: 'Open in maps',
+  },
+  ms: {
+    title: 'Lokasi',
+    sendTitle: 'Hantar lokasi',
+    moveMap: 'Gerakkan peta untuk melaraskan pin.',
+    noPosition: 'Lokasi anda tidak ditemui. Gerakkan peta untuk meletakkan pin.',
+    noteLabel: 'Unit atau mercu tanda (pilihan)',
+    notePlaceholder: 'B-12-3, depan surau',
+    sendPosition: 'Hantar lokasi semasa saya',
+    sendPin: 'Hantar pin ini',
+    openInMaps: 'Buka dalam peta',
+  },
+  zh: {
+    title: '位置',
+    sendTitle: '发送位置',
+    moveMap: '移动地图以调整图钉位置。',
+    noPosition: '无法获取你的位置，请移动地图放置图钉。',
+    noteLabel: '门牌或地标（选填）',
+    notePlaceholder: 'B-12-3，便利店对面',
+    sendPosition: '发送我的当前位置',
+    sendPin: '发送此位置',
+    openInMaps: '在地图中打开',
+  },
+  id: {
+    title: 'Lokasi',
+    sendTitle: 'Kirim lokasi',
+    moveMap: 'Geser peta untuk mengatur pin.',
+    noPosition: 'Lokasi Anda tidak ditemukan. Geser peta untuk memasang pin.',
+    noteLabel: 'Unit atau patokan (opsional)',
+    notePlaceholder: 'Blok B No. 12, depan masjid',
+    sendPosition: 'Kirim lokasi saya saat ini',
+    sendPin: 'Kirim pin ini',
+    openInMaps: 'Buka di peta',
+  },
+});

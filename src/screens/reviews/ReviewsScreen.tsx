@@ -1,0 +1,90 @@
+import type { ReviewPage } from '@domain/review';
+import { useValue } from '@legendapp/state/react';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyView } from '@/components/feedback/EmptyView';
+import { ErrorView } from '@/components/feedback/ErrorView';
+import { ListSkeleton } from '@/components/feedback/Skeleton';
+import { Screen } from '@/components/layout/Screen';
+import { StackHeader } from '@/components/layout/StackHeader';
+import { AppList } from '@/components/ui/AppList';
+import { Button } from '@/components/ui/Button';
+import { RADII, SCREEN_MARGIN } from '@/constants/layout';
+import { useAction } from '@/screens/shared/useAction';
+import { useRequest } from '@/screens/shared/useRequest';
+import { useSession } from '@/state/session/session.context';
+
+import { RatingSummary } from './components/RatingSummary';
+import { REVIEW_AVATAR_SIZE } from './components/ReviewItem';
+import { ReviewRow } from './components/ReviewRow';
+
+const LIST_CONTENT_STYLE = { paddingBottom: SCREEN_MARGIN, paddingHorizontal: SCREEN_MARGIN };
+
+export function ReviewsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { providerId } = useLocalSearchParams<{ providerId: string }>();
+  const { reviews } = useSession();
+  const request = useRequest(reviews.loadReviews, providerId);
+  const page = useValue(() => reviews.getReviews(providerId));
+
+  function renderContent(): ReactNode {
+    if (page?.reviews.length) return <ReviewList providerId={providerId} page={page} />;
+    if (request.status === 'loading') {
+      return (
+        <ListSkeleton rowCount={6} avatarSize={REVIEW_AVATAR_SIZE} avatarRadius={RADII.pill} />
+      );
+    }
+    if (request.status === 'error') {
+      return (
+        <ErrorView
+          title={t('reviews.loadFailedTitle')}
+          errorCode={request.errorCode}
+          onRetry={request.retry}
+        />
+      );
+    }
+    return (
+      <EmptyView icon="star-outline" title={t('reviews.none')} message={t('reviews.source')} />
+    );
+  }
+
+  return (
+    <Screen>
+      <StackHeader title={t('reviews.title')} />
+      {renderContent()}
+    </Screen>
+  );
+}
+
+function ReviewList({ providerId, page }: { providerId: string; page: ReviewPage }): ReactNode {
+  const { t } = useTranslation();
+  const { reviews } = useSession();
+  const refreshAction = useAction(() => reviews.loadReviews(providerId));
+  const loadMoreAction = useAction(() => reviews.loadMoreReviews(providerId));
+  return (
+    <AppList
+      data={page.reviews}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <ReviewRow providerId={providerId} review={item} />}
+      ListHeaderComponent={<RatingSummary rating={page.rating} />}
+      ListFooterComponent={
+        page.nextCursor && (
+          <Button
+            label={t('reviews.showMore')}
+            variant="text"
+            isBusy={loadMoreAction.isRunning}
+            onPress={loadMoreAction.run}
+          />
+        )
+      }
+      contentContainerStyle={LIST_CONTENT_STYLE}
+      estimatedItemSize={120}
+      recycleItems={false}
+      refreshing={refreshAction.isRunning}
+      onRefresh={refreshAction.run}
+      onEndReached={() => loadMoreAction.run()}
+    />
+  );
+}

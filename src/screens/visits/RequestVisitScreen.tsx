@@ -1,0 +1,108 @@
+import { isEnquiry, type Membership } from '@domain/conversation';
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ActionBar } from '@/components/layout/ActionBar';
+import { FormScrollView } from '@/components/layout/FormScrollView';
+import { Screen } from '@/components/layout/Screen';
+import { Button } from '@/components/ui/Button';
+import { PickerField } from '@/components/ui/PickerField';
+import { TextField } from '@/components/ui/TextField';
+import { FILL_STYLE } from '@/constants/layout';
+import { RecipientHeader } from '@/screens/shared/RecipientHeader';
+import { RequestFallback } from '@/screens/shared/RequestFallback';
+import { useRequest } from '@/screens/shared/useRequest';
+import { useSession } from '@/state/session/session.context';
+
+import { PinStep } from './components/PinStep';
+import { PriceField } from './components/PriceField';
+import { ScheduleFields } from './components/ScheduleFields';
+import { VisitsOfflineBanner } from './components/VisitsOfflineBanner';
+import { useRequestVisitFlows } from './request-visit.flows';
+
+export function RequestVisitScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { conversationId } = useLocalSearchParams<{ conversationId: string }>();
+  const request = useRequest(useSession().visits.fetchMembership, conversationId);
+  return (
+    <Screen>
+      {request.status === 'ready' ? (
+        <RequestVisitForm membership={request.value} />
+      ) : (
+        <RequestFallback request={request} errorTitle={t('chat.notFoundTitle')} />
+      )}
+    </Screen>
+  );
+}
+
+function RequestVisitForm({ membership }: { membership: Membership }): ReactNode {
+  const { t } = useTranslation();
+  const [isSettingPin, setIsSettingPin] = useState(false);
+  const { form, errors, editForm, sendAction } = useRequestVisitFlows(membership, !isSettingPin);
+
+  if (isSettingPin) {
+    return (
+      <PinStep
+        initialPoint={form.point}
+        onClose={(point) => {
+          editForm({ point });
+          setIsSettingPin(false);
+        }}
+      />
+    );
+  }
+
+  return (
+    <>
+      <RecipientHeader title={t('visits.requestVisit')} membership={membership} />
+      <VisitsOfflineBanner />
+      <FormScrollView>
+        <TextField
+          label={t('visits.jobLabel')}
+          placeholder={t('visits.jobPlaceholder')}
+          enterKeyHint="done"
+          value={form.job}
+          error={errors.job}
+          onChangeText={(job) => editForm({ job })}
+        />
+        <TextField
+          label={t('visits.addressLabel')}
+          placeholder={t('visits.addressPlaceholder')}
+          autoCapitalize="words"
+          autoComplete="street-address"
+          multiline
+          value={form.address}
+          error={errors.address}
+          onChangeText={(address) => editForm({ address })}
+        />
+        <PickerField
+          label={t('visits.pinLabel')}
+          icon={form.point ? 'map-marker-check-outline' : 'map-marker-plus-outline'}
+          value={form.point ? t('visits.pinAdded') : ''}
+          placeholder={t('visits.addPin')}
+          onPress={() => setIsSettingPin(true)}
+        />
+        <ScheduleFields
+          schedule={form.schedule}
+          error={errors.schedule}
+          onChange={(schedule) => editForm({ schedule })}
+        />
+        {isEnquiry(membership) && (
+          <PriceField
+            priceText={form.priceText}
+            onChange={(priceText) => editForm({ priceText })}
+          />
+        )}
+      </FormScrollView>
+      <ActionBar>
+        <Button
+          label={t('visits.sendRequest')}
+          isBusy={sendAction.isRunning}
+          onPress={sendAction.run}
+          style={FILL_STYLE}
+        />
+      </ActionBar>
+    </>
+  );
+}

@@ -1,0 +1,79 @@
+import { priceTextSchema, type Visit } from '@domain/visit';
+import { isSchedulable } from '@domain/visit-state';
+import { isEqual } from 'es-toolkit/predicate';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FormScrollView } from '@/components/layout/FormScrollView';
+import { useNowMs } from '@/hooks/useNowMs';
+import { useAction } from '@/screens/shared/useAction';
+import { useDiscardPrompt } from '@/screens/shared/useDiscardPrompt';
+import { useSession } from '@/state/session/session.context';
+
+import { ChangeActionBar } from './components/ChangeActionBar';
+import { PriceField } from './components/PriceField';
+import { ScheduleFields } from './components/ScheduleFields';
+import { VisitLayout } from './components/VisitLayout';
+import { VisitSummary } from './components/VisitSummary';
+import { createDefaultSchedule, toSchedule, toTimeWindow } from './schedule';
+
+export function RescheduleVisitScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <VisitLayout
+      title={t('visits.reschedule')}
+      renderContent={(visit) => <RescheduleForm latestVisit={visit} />}
+    />
+  );
+}
+
+function RescheduleForm({ latestVisit }: { latestVisit: Visit }): ReactNode {
+  const { t } = useTranslation();
+  const { userId, visits } = useSession();
+  const nowMs = useNowMs();
+  const [visit, setVisit] = useState(latestVisit);
+  const [initialSchedule] = useState(() =>
+    isSchedulable(visit.timeWindow, nowMs)
+      ? toSchedule(visit.timeWindow)
+      : createDefaultSchedule(nowMs),
+  );
+  const [schedule, setSchedule] = useState(initialSchedule);
+  const [priceText, setPriceText] = useState(visit.priceText);
+  const isProvider = userId === visit.providerId;
+  const timeWindow = toTimeWindow(schedule);
+  const isTimeValid = isSchedulable(timeWindow, nowMs);
+  const isNewTime = !isEqual(timeWindow, visit.timeWindow);
+  const closeScreen = useDiscardPrompt(
+    !isEqual(schedule, initialSchedule) || (isProvider && priceText !== visit.priceText),
+  );
+
+  const proposeAction = useAction(async () => {
+    await visits.changeVisit(visit, {
+      action: 'reschedule',
+      timeWindow,
+      priceText: isProvider ? priceText : null,
+    });
+    closeScreen();
+  });
+
+  return (
+    <>
+      <FormScrollView>
+        <VisitSummary visit={visit} />
+        <ScheduleFields
+          schedule={schedule}
+          error={isTimeValid ? null : t('errors.visit-time-invalid')}
+          onChange={setSchedule}
+        />
+        {isProvider && <PriceField priceText={priceText} onChange={setPriceText} />}
+      </FormScrollView>
+      <ChangeActionBar
+        label={t('visits.sendProposal')}
+        action={proposeAction}
+        isValid={isNewTime && isTimeValid && priceTextSchema.safeParse(priceText).success}
+        isOutdated={latestVisit.version !== visit.version && latestVisit.changedBy !== userId}
+        onShowLatest={() => setVisit(latestVisit)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import type { Visit } from '@domain/visit';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { RADII } from '@/constants/layout';
+
+import { VisitFacts } from './VisitFacts';
+
+export function VisitSummary({ visit }: { visit: Visit }): ReactNode {
+  return (
+    <View style={styles.summary}>
+      <VisitFacts visit={visit} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  summary: {
+    backgroundColor: theme.colors.surface,
+    borderRadius: RADII.card,
+    gap: 12,
+    padding: 16,
+  },
+}));

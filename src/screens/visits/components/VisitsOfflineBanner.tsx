@@ -1,0 +1,13 @@
+import { useValue } from '@legendapp/state/react';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '@/components/feedback/Banner';
+import { useApplication } from '@/state/application/application.context';
+
+export function VisitsOfflineBanner(): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useValue(useApplication().deviceStatus.isOnline$);
+  if (isOnline) return null;
+  return <Banner icon="cloud-off-outline" tone="warning" message={t('visits.offline')} />;
+}

@@ -1,0 +1,178 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { pressControl } from '@tests/support/press-control';
+import { advanceTime, layOutLists, renderApp } from '@tests/support/render-app';
+import { createLocalTimeWindow, createVisitFixture } from '@tests/support/visit-fixture';
+
+import { PETALING_JAYA } from '../../../dev/seed/locations';
+
+function enterText(label: string, text: string) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+describe('the request form', () => {
+  async function renderForm(earlierVisitFields?: object) {
+    const fixture = await createVisitFixture('customer');
+    if (earlierVisitFields) fixture.createRequest(earlierVisitFields);
+    await renderApp(fixture.client, `/conversation/${fixture.conversationId}`);
+    await pressControl('Attach');
+    await pressControl('Request a visit');
+    await screen.findByLabelText('Job');
+    return fixture;
+  }
+
+  function fillForm() {
+    enterText('Job', ' Fix the  sink ');
+    enterText('Address', 'B-12-3');
+  }
+
+  test('names the missing fields', async () => {
+    await renderForm();
+
+    await pressControl('Send request');
+
+    expect(screen.getByText('Describe the job.')).toBeOnTheScreen();
+    expect(screen.getByText('Enter the address.')).toBeOnTheScreen();
+  });
+
+  test('sends the selected time and pin', async () => {
+    const { server } = await renderForm();
+    fillForm();
+    await pressControl(/^From, /);
+    fireEvent(screen.UNSAFE_getByType('TimePicker'), 'change', '15:00');
+    await pressControl(/^Map pin/);
+    await pressControl('Use this pin');
+
+    await pressControl('Send request');
+
+    expect(server.visits.documents.listDocuments()).toMatchObject([
+      { job: 'Fix the sink', timeWindow: createLocalTimeWindow(1, 15), point: PETALING_JAYA },
+    ]);
+  });
+
+  test('creates one visit when the user repeats a request whose response was lost', async () => {
+    const { server, client } = await renderForm();
+    fillForm();
+    client.connection.injectFaults('requestVisit', 'response-lost');
+
+    await pressControl('Send request');
+    await pressControl('Send request');
+
+    expect(client.connection.listRequests('requestVisit')).toHaveLength(2);
+    expect(server.visits.documents.listDocuments()).toHaveLength(1);
+  });
+
+  test('returns from the map to the form on Back', async () => {
+    await renderForm();
+    fillForm();
+    await pressControl(/^Map pin/);
+
+    await pressControl('Back');
+
+    expect(screen.getByDisplayValue('B-12-3')).toBeOnTheScreen();
+    expect(screen.queryByText('Discard your changes?')).toBeNull();
+  });
+
+  test('asks before it discards text', async () => {
+    await renderForm();
+    fillForm();
+
+    await pressControl('Back');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test("starts with the address of the user's last visit", async () => {
+    await renderForm({ address: '8 Jalan Bangsar' });
+
+    expect(screen.getByDisplayValue('8 Jalan Bangsar')).toBeOnTheScreen();
+  });
+
+  test("drops the last visit's pin when the address changes", async () => {
+    await renderForm({ point: PETALING_JAYA });
+
+    enterText('Address', '8 Jalan Bangsar');
+
+    expect(screen.getByText('Add a pin for directions')).toBeOnTheScreen();
+  });
+});
+
+test('the thread has one card for a visit that has changed', async () => {
+  const { client, conversationId, providerId, createRequest, applyServerChange } =
+    await createVisitFixture('customer');
+  applyServerChange(createRequest(), { action: 'confirm' }, providerId);
+
+  await renderApp(client, `/conversation/${conversationId}`);
+  await layOutLists();
+
+  expect(screen.getAllByRole('button', { name: 'View details' })).toHaveLength(1);
+  expect(screen.getByText('Confirmed')).toBeOnTheScreen();
+});
+
+describe('a proposal that arrives while the provider is confirming', () => {
+  async function renderOutdatedForm() {
+    const fixture = await createVisitFixture('provider');
+    const visit = fixture.createRequest();
+    await renderApp(fixture.client, `/visits/${visit.id}/confirm`);
+    await screen.findByText(/10:00–12:00/);
+    const proposal = { action: 'reschedule', timeWindow: createLocalTimeWindow(2, 15) } as const;
+    fixture.applyServerChange(visit, proposal, fixture.customerId);
+    await advanceTime();
+  }
+
+  test('disables the confirmation', async () => {
+    await renderOutdatedForm();
+
+    expect(screen.getByRole('button', { name: 'Confirm visit' })).toBeDisabled();
+  });
+
+  test('can be confirmed once the provider has asked to see it', async () => {
+    await renderOutdatedForm();
+
+    await pressControl('Show the latest');
+
+    expect(screen.getByText(/15:00–17:00/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Confirm visit' })).toBeEnabled();
+  });
+});
+
+test.each([
+  ['provider', 'Decline visit', 'Declined'],
+  ['customer', 'Cancel visit', 'Cancelled'],
+] as const)('the %s ends a request with "%s"', async (role, label, expectedStatus) => {
+  const { client, createRequest } = await createVisitFixture(role);
+  await renderApp(client, `/visits/${createRequest().id}`);
+
+  await pressControl(label);
+  await pressControl(label);
+
+  expect(screen.getByText(expectedStatus)).toBeOnTheScreen();
+});
+
+describe('the Visits list', () => {
+  async function renderList() {
+    const { client, createRequest } = await createVisitFixture('provider');
+    for (const dayOffset of [3, -2, 1, -1]) {
+      createRequest({ job: `Day ${dayOffset}`, timeWindow: createLocalTimeWindow(dayOffset) });
+    }
+    await renderApp(client, '/visits');
+  }
+
+  async function listJobs() {
+    await layOutLists();
+    return screen.getAllByText(/^Day /).map(({ props }) => props.children);
+  }
+
+  test('shows upcoming visits, soonest first', async () => {
+    await renderList();
+
+    expect(await listJobs()).toEqual(['Day 1', 'Day 3']);
+  });
+
+  test('shows past visits, latest first', async () => {
+    await renderList();
+
+    await pressControl('Past', 'radio');
+
+    expect(await listJobs()).toEqual(['Day -1', 'Day -2']);
+  });
+});
