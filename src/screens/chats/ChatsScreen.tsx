@@ -1,10 +1,12 @@
 import { useValue } from '@legendapp/state/react';
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Screen } from '@/components/layout/Screen';
 import { TabHeader } from '@/components/layout/TabHeader';
+import { IconButton } from '@/components/ui/IconButton';
 import { SearchField } from '@/components/ui/SearchField';
 import { SCREEN_MARGIN } from '@/constants/layout';
 import { OfflineBanner } from '@/screens/shared/OfflineBanner';
@@ -22,7 +24,17 @@ export function ChatsScreen(): ReactNode {
   const hasNoChats = useValue(useSession().chats.hasNoChats);
   return (
     <Screen edges={['top']}>
-      <TabHeader title={t('common.chatsTab')} />
+      <TabHeader
+        title={t('common.chatsTab')}
+        actions={
+          <IconButton
+            icon="calendar-clock-outline"
+            label={t('visits.title')}
+            variant="filled"
+            onPress={() => router.navigate('/visits')}
+          />
+        }
+      />
       <OfflineBanner />
       {hasNoChats ? <NoChatsView /> : <ChatBrowser />}
     </Screen>

@@ -4,13 +4,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionBar } from '@/components/layout/ActionBar';
+import { FormScrollView } from '@/components/layout/FormScrollView';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { TextField } from '@/components/ui/TextField';
 import { FILL_STYLE } from '@/constants/layout';
-import { FormScrollView } from '@/screens/business/components/FormScrollView';
 
 import { useQuickReplyEditorFlows } from './quick-reply-editor.flows';
 

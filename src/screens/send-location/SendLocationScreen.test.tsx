@@ -8,14 +8,18 @@ import { PETALING_JAYA } from '../../../dev/seed/locations';
 
 const PIN = { lat: 3.2, lng: 101.7 };
 
-async function renderScreen({ isPermitted = true } = {}) {
-  const { server, client, conversationId } = await createChatFixture();
-  client.device.location.requestPermission = async () => isPermitted;
+const DENIED_SERVICE = { requestPermission: async () => false };
+
+async function renderScreen(locationService = {}) {
+  const fixture = await createChatFixture();
+  const { server, client, conversationId } = fixture;
+  Object.assign(client.device.location, locationService);
   await renderApp(client, `/conversation/${conversationId}`);
   await pressControl('Attach');
   await pressControl('Location');
   await screen.findByText('Send location');
   return {
+    ...fixture,
     movePin: () => act(() => client.device.map.moveCamera({ center: PIN, zoom: 15 })),
     listContents: () => server.chat.listThread(conversationId).map(({ content }) => content),
   };
@@ -31,7 +35,7 @@ test('sends the current position with a note', async () => {
 });
 
 test('sends a pin when the location permission is denied', async () => {
-  const { movePin, listContents } = await renderScreen({ isPermitted: false });
+  const { movePin, listContents } = await renderScreen(DENIED_SERVICE);
   movePin();
 
   await pressControl('Send this pin');
@@ -39,8 +43,30 @@ test('sends a pin when the location permission is denied', async () => {
   expect(listContents()).toEqual([{ kind: 'location', body: '', location: PIN }]);
 });
 
+test('does not present the last known position as the current one', async () => {
+  await renderScreen({
+    getCurrentPosition: () => Promise.reject(new Error('No position')),
+    getLastKnownPosition: async () => ({ ...PIN }),
+  });
+
+  expect(await screen.findByText(/^Can’t find you/)).toBeOnTheScreen();
+  expect(screen.queryByText('Send my current location')).toBeNull();
+});
+
+test("sends the location as the thread's pending reply", async () => {
+  const { client, conversationId, receiveText, listContents } = await renderScreen();
+  const replyToId = receiveText('Where are you?');
+  await act(async () =>
+    client.session.getThread(conversationId).composer$.replyToId.set(replyToId),
+  );
+
+  await pressControl('Send my current location');
+
+  expect(listContents().at(-1)).toMatchObject({ kind: 'location', replyToId });
+});
+
 test('cannot send before there is a point', async () => {
-  await renderScreen({ isPermitted: false });
+  await renderScreen(DENIED_SERVICE);
 
   expect(screen.getByRole('button', { name: 'Send this pin' })).toBeDisabled();
 });

@@ -37,7 +37,7 @@ export function SendLocationScreen(): ReactNode {
 
 function LocationForm({ membership }: { membership: Membership }): ReactNode {
   const { t } = useTranslation();
-  const { createThread } = useSession();
+  const { getThread } = useSession();
   const selection = usePointSelection(null);
   const { point } = selection;
   const [note, setNote] = useState('');
@@ -46,7 +46,7 @@ function LocationForm({ membership }: { membership: Membership }): ReactNode {
 
   const sendAction = useAction(async () => {
     if (point === null || !parsedNote.success) return;
-    await createThread(membership.conversationId).sendMessage({
+    await getThread(membership.conversationId).sendMessage({
       kind: 'location',
       body: parsedNote.data,
       location: { lat: point.lat, lng: point.lng },

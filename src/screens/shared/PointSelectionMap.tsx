@@ -11,10 +11,10 @@ import type { PointSelection } from './usePointSelection';
 /** A MapPointPicker under a line that says how to use it. It fills its parent. */
 export function PointSelectionMap({ selection }: { selection: PointSelection }): ReactNode {
   const { t } = useTranslation();
-  const { point, isLocating, selectPoint } = selection;
+  const { point, isLocating, isStalePosition, selectPoint } = selection;
   return (
     <>
-      {point === null && !isLocating ? (
+      {(point === null || isStalePosition) && !isLocating ? (
         <Banner icon="crosshairs-off" tone="warning" message={t('location.noPosition')} />
       ) : (
         <Banner icon="gesture-swipe" tone="neutral" message={t('location.moveMap')} />

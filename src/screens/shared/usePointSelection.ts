@@ -11,6 +11,8 @@ export interface PointSelection {
   isCurrentPosition: boolean;
   /** True while `point` is missing or outdated because the device is still finding its position. */
   isLocating: boolean;
+  /** True if `point` is the last known position, because the device found no current one. */
+  isStalePosition: boolean;
   selectPoint: (point: Coordinates) => void;
 }
 
@@ -20,7 +22,9 @@ export function usePointSelection(initialPoint: Coordinates | null): PointSelect
   const position = useValue(location.state$.position);
   const status = useValue(location.state$.status);
   const [selectedPoint, selectPoint] = useState(initialPoint);
+  const isPositionStale = useValue(location.isPositionStale$);
   const point = selectedPoint ?? position;
+  const isDevicePosition = point !== null && isEqual(point, position);
 
   useEffect(() => {
     if (initialPoint === null) void location.refreshPosition();
@@ -28,7 +32,8 @@ export function usePointSelection(initialPoint: Coordinates | null): PointSelect
 
   return {
     point,
-    isCurrentPosition: point !== null && isEqual(point, position),
+    isCurrentPosition: isDevicePosition && !isPositionStale,
+    isStalePosition: isDevicePosition && isPositionStale,
     isLocating: selectedPoint === null && (status === 'idle' || status === 'locating'),
     selectPoint,
   };

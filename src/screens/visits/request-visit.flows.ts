@@ -49,7 +49,7 @@ export function useRequestVisitFlows(
 
   const [initialForm] = useState(createInitialForm);
   const [form, setForm] = useState(initialForm);
-  const [visitId, setVisitId] = useState(device.cryptography.createUuid);
+  const [visitId] = useState(device.cryptography.createUuid);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const closeScreen = useDiscardPrompt(isFormVisible && !isEqual(form, initialForm));
   const timeWindow = toTimeWindow(form.schedule);
@@ -60,8 +60,6 @@ export function useRequestVisitFlows(
     // The last visit's pin would give wrong directions to a new address.
     const isPinOutdated = edits.address !== undefined && form.point === initialForm.point;
     setForm({ ...form, point: isPinOutdated ? null : form.point, ...edits });
-    // An earlier attempt may have reached the server, which would ignore these edits as a repeat.
-    setVisitId(device.cryptography.createUuid());
   }
 
   function getTextError(field: 'job' | 'address'): string | null {
@@ -78,6 +76,9 @@ export function useRequestVisitFlows(
     }
     const { conversationId } = membership;
     await visits.requestVisit({ visitId, conversationId, details: parsedDetails.data });
+    // If the response to an earlier attempt was lost, the server has kept that attempt's details.
+    const storedDetails = visitDetailsSchema.safeParse(visits.getVisit(visitId)).data;
+    if (!isEqual(storedDetails, parsedDetails.data)) toasts.showToast(t('visits.alreadySent'));
     closeScreen();
   });
 

@@ -61,6 +61,18 @@ describe('the request form', () => {
     expect(server.visits.documents.listDocuments()).toHaveLength(1);
   });
 
+  test('says that an edit came too late when the first response was lost', async () => {
+    const { client } = await renderForm();
+    fillForm();
+    client.connection.injectFaults('requestVisit', 'response-lost');
+    await pressControl('Send request');
+    enterText('Address', 'B-12-4');
+
+    await pressControl('Send request');
+
+    expect(screen.getByText(/already sent/)).toBeOnTheScreen();
+  });
+
   test('returns from the map to the form on Back', async () => {
     await renderForm();
     fillForm();
@@ -154,7 +166,8 @@ describe('the Visits list', () => {
     for (const dayOffset of [3, -2, 1, -1]) {
       createRequest({ job: `Day ${dayOffset}`, timeWindow: createLocalTimeWindow(dayOffset) });
     }
-    await renderApp(client, '/visits');
+    await renderApp(client);
+    await pressControl('Visits');
   }
 
   async function listJobs() {

@@ -23,6 +23,8 @@ export interface LocationState {
 
 export interface LocationStore {
   state$: Observable<LocationState>;
+  /** True if the last measurement failed, so that the position may be hours old. */
+  isPositionStale$: Observable<boolean>;
   /** Requests the permission if necessary, and updates the position. Never rejects. */
   refreshPosition: () => Promise<void>;
   /** Updates the position only if that needs no prompt. */
@@ -35,6 +37,7 @@ export function createLocationStore(
 ): LocationStore {
   const { location } = device;
   const state$ = observable<LocationState>({ status: 'idle', position: null });
+  const isPositionStale$ = observable(false);
   let latestRefresh = Promise.resolve();
   let refreshedAtMs = 0;
 
@@ -42,9 +45,11 @@ export function createLocationStore(
     if (canPrompt && !(await location.requestPermission())) {
       return { status: 'denied', position: null };
     }
-    const position = await pTimeout(location.getCurrentPosition({ canPrompt }), {
+    const measuredPosition = await pTimeout(location.getCurrentPosition({ canPrompt }), {
       milliseconds: POSITION_TIMEOUT_MS,
-    }).catch(() => location.getLastKnownPosition());
+    }).catch(() => null);
+    isPositionStale$.set(measuredPosition === null);
+    const position = measuredPosition ?? (await location.getLastKnownPosition());
 
     const previous = state$.position.peek();
     const minMovementKm = canPrompt ? MIN_REQUESTED_MOVEMENT_KM : MIN_AUTOMATIC_MOVEMENT_KM;
@@ -87,6 +92,7 @@ export function createLocationStore(
 
   return {
     state$,
+    isPositionStale$,
     refreshPosition: () => startRefresh({ canPrompt: true }),
     refreshPositionIfPermitted,
   };

@@ -17,7 +17,8 @@ import { type CallsStore, createCallsStore } from '../calls/calls.store';
 import { type ChatsStore, createChatsStore } from '../chat/chats.store';
 import { createDraftsStore, type DraftsStore } from '../chat/drafts.store';
 import { type ChatSearchStore, createChatSearchStore } from '../chat/search.store';
-import { createThreadStore, type ThreadStore } from '../chat/thread.store';
+import { createThreadStore } from '../chat/thread.store';
+import { createThreadRegistry, type ThreadRegistry } from '../chat/thread-registry';
 import { type ContactsStore, createContactsStore } from '../contacts/contacts.store';
 import { type CategoriesStore, createCategoriesStore } from '../directory/categories.store';
 import { createDirectoryStore, type DirectoryStore } from '../directory/directory.store';
@@ -45,7 +46,7 @@ export interface SignedInUser {
 }
 
 /** Everything that belongs to one signed-in user. */
-export interface Session {
+export interface Session extends ThreadRegistry {
   userId: string;
   account: AccountStore;
   blocks: BlocksStore;
@@ -66,7 +67,6 @@ export interface Session {
   reviews: ReviewsStore;
   saved: SavedStore;
   visits: VisitsStore;
-  createThread: (conversationId: string) => ThreadStore;
   createChatSearch: () => ChatSearchStore;
   /** Stops all background work and closes the database. */
   close: () => Promise<void>;
@@ -126,7 +126,7 @@ export async function createSession(options: SessionOptions): Promise<Session> {
     reviews: createReviewsStore(scope, directory),
     saved: createSavedStore(scope, deviceStatus),
     visits: createVisitsStore(scope, chatClient),
-    createThread: (conversationId) => createThreadStore(scope, chatClient, conversationId),
+    ...createThreadRegistry((id) => createThreadStore(scope, chatClient, id)),
     createChatSearch: () => createChatSearchStore(scope, { chatClient, contacts, blocks }),
     async close() {
       tasks.dispose();

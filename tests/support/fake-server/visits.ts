@@ -32,6 +32,8 @@ export function createFakeVisitService(
 
   const callables = {
     requestVisit({ visitId, conversationId, details }, userId: string) {
+      const storedVisit = documents.getDocument(visitId);
+      if (storedVisit) return storedVisit;
       const { peer, providerId } = chat.memberships.getDocument(
         getMembershipId(conversationId, userId),
       )!;
