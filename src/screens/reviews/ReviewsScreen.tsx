@@ -3,6 +3,8 @@ import { useValue } from '@legendapp/state/react';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { EmptyView } from '@/components/feedback/EmptyView';
 import { ErrorView } from '@/components/feedback/ErrorView';
@@ -19,8 +21,6 @@ import { useSession } from '@/state/session/session.context';
 import { RatingSummary } from './components/RatingSummary';
 import { REVIEW_AVATAR_SIZE } from './components/ReviewItem';
 import { ReviewRow } from './components/ReviewRow';
-
-const LIST_CONTENT_STYLE = { paddingBottom: SCREEN_MARGIN, paddingHorizontal: SCREEN_MARGIN };
 
 export function ReviewsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -67,8 +67,16 @@ function ReviewList({ providerId, page }: { providerId: string; page: ReviewPage
     <AppList
       data={page.reviews}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <ReviewRow providerId={providerId} review={item} />}
-      ListHeaderComponent={<RatingSummary rating={page.rating} />}
+      renderItem={({ item }) => (
+        <View style={styles.margins}>
+          <ReviewRow providerId={providerId} review={item} />
+        </View>
+      )}
+      ListHeaderComponent={
+        <View style={styles.margins}>
+          <RatingSummary rating={page.rating} />
+        </View>
+      }
       ListFooterComponent={
         page.nextCursor && (
           <Button
@@ -79,7 +87,6 @@ function ReviewList({ providerId, page }: { providerId: string; page: ReviewPage
           />
         )
       }
-      contentContainerStyle={LIST_CONTENT_STYLE}
       estimatedItemSize={120}
       recycleItems={false}
       refreshing={refreshAction.isRunning}
@@ -88,3 +95,5 @@ function ReviewList({ providerId, page }: { providerId: string; page: ReviewPage
     />
   );
 }
+
+const styles = StyleSheet.create({ margins: { paddingHorizontal: SCREEN_MARGIN } });

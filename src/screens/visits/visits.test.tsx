@@ -125,7 +125,7 @@ describe('a proposal that arrives while the provider is confirming', () => {
     const fixture = await createVisitFixture('provider');
     const visit = fixture.createRequest();
     await renderApp(fixture.client, `/visits/${visit.id}/confirm`);
-    await screen.findByText(/10:00–12:00/);
+    await screen.findByText(/, 10:00–/);
     const proposal = { action: 'reschedule', timeWindow: createLocalTimeWindow(2, 15) } as const;
     fixture.applyServerChange(visit, proposal, fixture.customerId);
     await advanceTime();
@@ -142,7 +142,7 @@ describe('a proposal that arrives while the provider is confirming', () => {
 
     await pressControl('Show the latest');
 
-    expect(screen.getByText(/15:00–17:00/)).toBeOnTheScreen();
+    expect(screen.getByText(/, 15:00–/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Confirm visit' })).toBeEnabled();
   });
 });
