@@ -1,12 +1,12 @@
-import type { TaskQueue } from '../gateways/task-queue.gateway';
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { Expression } from 'firebase-functions/params';
 import type { GlobalOptions } from 'firebase-functions/v2';
 
-import type { PushSender } from '../gateways/push.gateway';
 import type { ObjectStore } from '../gateways/object-store.gateway';
+import type { PushSender } from '../gateways/push.gateway';
 import type { SmsGateway } from '../gateways/sms.gateway';
+import type { TaskQueue } from '../gateways/task-queue.gateway';
 import type { TurnGateway } from '../gateways/turn.gateway';
 
 export interface Gateways {

@@ -1,0 +1,136 @@
+import { randomUUID } from 'node:crypto';
+
+import type { CallableName } from '@domain/callables';
+import { serializedErrorSchema } from '@domain/errors';
+import { DAY_MS, HOUR_MS } from '@domain/time';
+import { once } from 'es-toolkit';
+import { Timestamp } from 'firebase-admin/firestore';
+
+import { createProviderDraft } from '../../dev/seed/factories';
+import { getVerificationRef, hashCode } from '../../functions/src/auth/verification-record';
+import { defineFunctions } from '../../functions/src/create-functions';
+import { loadCategories } from '../../functions/src/directory/load-categories';
+import { computeSha256 } from '../../functions/src/shared/hash';
+import {
+  type CallableRequest,
+  createValidRequest,
+  FIELD_VALUES,
+  NOW_MS,
+  PHONES,
+  STORED_ID,
+} from './callable-requests';
+import { createHandlerContext } from './handler-context';
+
+/** The deployed endpoints, running in this process on an empty emulator project. */
+export function createEmptyFixture(context = createHandlerContext()) {
+  context.setClock(NOW_MS);
+  Object.assign(context.gateways, {
+    sms: { send: async () => {} },
+    taskQueue: { enqueueTask: async () => {} },
+    objectStore: {
+      ...context.gateways.objectStore,
+      getMetadata: async () => ({ mime: FIELD_VALUES.mime, sizeBytes: FIELD_VALUES.sizeBytes }),
+      remove: async () => {},
+    },
+  });
+  const endpoints = defineFunctions(context);
+  const rootPath = `projects/${context.auth.app.options.projectId}/databases/(default)/documents`;
+
+  // The Admin SDK has no query over all collections.
+  async function postToFirestore(method: string, body: object) {
+    const url = `http://${process.env.FIRESTORE_EMULATOR_HOST}/v1/${rootPath}:${method}`;
+    const headers = { authorization: 'Bearer owner' };
+    const response = await fetch(url, { method: 'POST', headers, body: JSON.stringify(body) });
+    if (!response.ok) throw new Error(`${method} failed: ${await response.text()}`);
+    return JSON.parse(await response.text());
+  }
+
+  return {
+    context,
+
+    /** Sends the valid request with `changes`. Rejects if a client would receive "internal". */
+    async sendRequest(name: CallableName, changes: Partial<CallableRequest> = {}) {
+      const { userId, input } = { ...createValidRequest(name), ...changes };
+      const auth = userId === null ? undefined : { uid: userId };
+      try {
+        return { output: await endpoints[name].run({ data: input, auth, rawRequest: new Map() }) };
+      } catch (error) {
+        const errorCode = serializedErrorSchema.safeParse(error.details).data?.code;
+        if (errorCode === undefined) throw error;
+        return { errorCode };
+      }
+    },
+
+    /** Returns the fields of every document except the rate limit counters, by path. */
+    async exportDocuments() {
+      const structuredQuery = { from: [{ allDescendants: true }] };
+      const entries = (await postToFirestore('runQuery', { structuredQuery }))
+        .flatMap(({ document }) => document ?? [])
+        .map(({ name, fields }) => [name.slice(rootPath.length + 1), fields]);
+      return Object.fromEntries(entries.filter(([path]) => !path.startsWith('rateLimits/')));
+    },
+
+    importDocuments: (entries: [path: string, fields: object][]) =>
+      postToFirestore('commit', {
+        writes: entries.map(([path, fields]) => ({
+          update: { name: `${rootPath}/${path}`, fields },
+        })),
+      }),
+  };
+}
+
+const createSeedDocuments = once(async () => {
+  const { context, sendRequest, exportDocuments } = createEmptyFixture();
+
+  async function runCallable(name: CallableName, userId: string, fields = {}) {
+    const input = { ...createValidRequest(name).input, ...fields };
+    const { errorCode } = await sendRequest(name, { userId, input });
+    if (errorCode) throw new Error(`${name} failed with errorCode ${errorCode}`);
+  }
+
+  await loadCategories(context.firestore);
+  for (const [userId, phone] of Object.entries(PHONES)) {
+    await context.firestore.doc(`users/${userId}`).set({
+      phone,
+      phoneHash: computeSha256(phone),
+      displayName: userId,
+      photoPath: null,
+      language: 'en',
+      notificationsEnabled: true,
+      status: 'active',
+      createdAt: Timestamp.fromMillis(NOW_MS),
+    });
+  }
+  await createProviderDraft(context, { userId: 'provider', account: { displayName: 'Hafiz' } });
+  await runCallable('publishProvider', 'provider');
+  await runCallable('openConversation', 'customer', { providerId: 'provider' });
+  await runCallable('startCall', 'provider', { callId: STORED_ID, peerId: 'customer' });
+  await runCallable('createUpload', 'customer', { attachmentId: STORED_ID });
+
+  const { phone, code } = FIELD_VALUES;
+  await runCallable('requestCode', 'customer', { phone });
+  await getVerificationRef(context, phone).update({ codeHash: hashCode(context, phone, code) });
+
+  // A review requires a confirmed visit that has started.
+  const visitId = randomUUID();
+  const timeWindow = { startMs: NOW_MS - HOUR_MS, endMs: NOW_MS };
+  const details = { ...FIELD_VALUES.details, timeWindow };
+  context.setClock(NOW_MS - DAY_MS);
+  await runCallable('requestVisit', 'customer', { visitId, details });
+  await runCallable('changeVisit', 'provider', { visitId, change: { action: 'confirm' } });
+  context.setClock(NOW_MS);
+  await runCallable('saveReview', 'customer', { content: { stars: 5, comment: '' } });
+  await runCallable('requestVisit', 'customer', { visitId: STORED_ID });
+
+  return Object.entries(await exportDocuments()).filter(
+    ([path]) => !path.startsWith('categories/') || path === 'categories/plumbing',
+  );
+});
+
+/** A customer and a provider who have an enquiry, a ringing call, an upload, visits and a review. */
+export async function createCallableFixture() {
+  const fixture = createEmptyFixture();
+  const seedDocuments = await createSeedDocuments();
+  await fixture.importDocuments(seedDocuments);
+  return { ...fixture, initialDocuments: Object.fromEntries(seedDocuments) };
+}
