@@ -94,4 +94,9 @@ test('chat filters, actions, search and quick replies', async ({ backend, signIn
   await getButton(t('profile.save')).click();
   await expect(page.getByText(t('errors.unavailable'))).toBeVisible();
   await captureScreen(device, 'quick-replies-editor');
+
+  await page.goto('/');
+  await openChat(device, 'Dewi Putri');
+  await getButton(t('quickReplies.title')).click();
+  await captureScreen(device, 'quick-replies-picker');
 });

@@ -22,6 +22,7 @@ export function useQuickReplyPicker(onSelect: (text: string) => void): () => voi
   return useMenu(t('quickReplies.title'), [
     ...replies.map(({ id, text }) => ({
       value: id,
+      icon: 'lightning-bolt-outline' as const,
       label: createLabel(text),
       onSelect: () => onSelect(text),
     })),
