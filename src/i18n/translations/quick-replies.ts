@@ -18,9 +18,6 @@ export const quickReplies = defineTranslations({
     delete: 'Delete',
     deleteTitle: 'Delete this quick reply?',
     deleteMessage: 'Messages you’ve already sent won’t change.',
-    discardTitle: 'Discard your changes?',
-    discardMessage: 'This reply hasn’t been saved.',
-    discard: 'Discard',
   },
   ms: {
     title: 'Balasan pantas',
@@ -39,9 +36,6 @@ export const quickReplies = defineTranslations({
     delete: 'Padam',
     deleteTitle: 'Padam balasan pantas ini?',
     deleteMessage: 'Mesej yang telah dihantar tidak akan berubah.',
-    discardTitle: 'Buang perubahan anda?',
-    discardMessage: 'Balasan ini belum disimpan.',
-    discard: 'Buang',
   },
   zh: {
     title: '快捷回复',
@@ -60,9 +54,6 @@ export const quickReplies = defineTranslations({
     delete: '删除',
     deleteTitle: '删除这条快捷回复？',
     deleteMessage: '已发送的消息不受影响。',
-    discardTitle: '放弃修改？',
-    discardMessage: '这条回复尚未保存。',
-    discard: '放弃',
   },
   id: {
     title: 'Balasan cepat',
@@ -81,8 +72,5 @@ export const quickReplies = defineTranslations({
     delete: 'Hapus',
     deleteTitle: 'Hapus balasan cepat ini?',
     deleteMessage: 'Pesan yang sudah terkirim tidak akan berubah.',
-    discardTitle: 'Buang perubahan Anda?',
-    discardMessage: 'Balasan ini belum disimpan.',
-    discard: 'Buang',
   },
 });

@@ -1,12 +1,10 @@
 import { MAX_QUICK_REPLY_LENGTH, quickReplySchema } from '@domain/quick-reply';
-import { useNavigation } from 'expo-router';
-import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { navigateBack } from '@/components/layout/navigate-back';
 import { playHaptic } from '@/components/ui/haptics';
 import { useAction } from '@/screens/shared/useAction';
+import { useDiscardPrompt } from '@/screens/shared/useDiscardPrompt';
 import { useApplication } from '@/state/application/application.context';
 import { useSession } from '@/state/session/session.context';
 
@@ -23,7 +21,6 @@ interface QuickReplyEditorFlows {
 /** Edits the reply with `replyId`, or a new one if there is none. */
 export function useQuickReplyEditorFlows(replyId: string): QuickReplyEditorFlows {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { dialogs } = useApplication();
   const { quickReplies } = useSession();
   const [savedText] = useState(
@@ -31,19 +28,19 @@ export function useQuickReplyEditorFlows(replyId: string): QuickReplyEditorFlows
   );
   const [text, setText] = useState(savedText);
   const [hasSubmitted, setHasSubmitted] = useState(false);
-  const [isFinished, setIsFinished] = useState(false);
+  const closeScreen = useDiscardPrompt(text.trim() !== savedText);
   const validation = quickReplySchema.safeParse({ id: replyId, text });
 
   const saveAction = useAction(async () => {
     setHasSubmitted(true);
     if (!validation.success) return playHaptic('error');
     await quickReplies.saveReply(validation.data);
-    setIsFinished(true);
+    closeScreen();
   }, 'inline');
 
   const deleteAction = useAction(async () => {
     await quickReplies.deleteReply(replyId);
-    setIsFinished(true);
+    closeScreen();
   });
 
   const confirmDeletion = useAction(async () => {
@@ -55,25 +52,6 @@ export function useQuickReplyEditorFlows(replyId: string): QuickReplyEditorFlows
     });
     if (isConfirmed) deleteAction.run();
   }).run;
-
-  const confirmDiscard = useAction(async (leaveAction: NavigationAction) => {
-    const isConfirmed = await dialogs.confirm({
-      title: t('quickReplies.discardTitle'),
-      message: t('quickReplies.discardMessage'),
-      confirmLabel: t('quickReplies.discard'),
-      isDestructive: true,
-    });
-    if (isConfirmed) navigation.dispatch(leaveAction);
-  }).run;
-
-  usePreventRemove(!isFinished && text.trim() !== savedText, ({ data }) =>
-    confirmDiscard(data.action),
-  );
-
-  // The screen closes after the render in which usePreventRemove stops blocking it.
-  useEffect(() => {
-    if (isFinished) navigateBack();
-  }, [isFinished]);
 
   function getErrorMessage(): string | null {
     const issue = validation.error?.issues[0];
