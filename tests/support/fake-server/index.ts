@@ -88,5 +88,17 @@ export function createFakeServer() {
     };
   }
 
-  return { ...core, blocks, business, callables, calls, chat, notifications, media, quickReplies, visits, createBackend };
+  return {
+    ...core,
+    blocks,
+    business,
+    callables,
+    calls,
+    chat,
+    notifications,
+    media,
+    quickReplies,
+    visits,
+    createBackend,
+  };
 }
