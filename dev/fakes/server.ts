@@ -5,8 +5,8 @@ import cors from 'cors';
 import express from 'express';
 
 import { LOOPBACK_HOST, PORTS } from '../endpoints';
-import { createPushRouter } from './push/push.router';
 import { createObjectStoreRouter } from './object-store/object-store.router';
+import { createPushRouter } from './push/push.router';
 import { createSmsRouter } from './sms/sms.router';
 
 export interface FakesOptions {

@@ -1,11 +1,11 @@
-import { createCloudTaskQueue } from './gateways/task-queue.gateway';
 import { initializeApp } from 'firebase-admin/app';
 import { defineSecret, defineString } from 'firebase-functions/params';
 
 import { createFunctions } from './create-functions';
-import { createWebhookPushSender } from './gateways/push.gateway';
 import { createS3ObjectStore } from './gateways/object-store.gateway';
+import { createWebhookPushSender } from './gateways/push.gateway';
 import { createWebhookSmsGateway } from './gateways/sms.gateway';
+import { createCloudTaskQueue } from './gateways/task-queue.gateway';
 import { createTurnRestGateway } from './gateways/turn.gateway';
 import { readParameter } from './shared/parameters';
 

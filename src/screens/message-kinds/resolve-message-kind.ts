@@ -8,8 +8,8 @@ import { imageMessageKind, videoMessageKind } from './media-messages';
 import type { MessageKind } from './message-kind';
 import { textMessageKind } from './TextMessage';
 import { unsupportedMessageKind } from './UnsupportedMessage';
-import { voiceMessageKind } from './VoiceMessage';
 import { visitMessageKind } from './VisitMessage';
+import { voiceMessageKind } from './VoiceMessage';
 
 const MESSAGE_KINDS: { [Content in MessageContent as Content['kind']]: MessageKind<Content> } = {
   call: callMessageKind,

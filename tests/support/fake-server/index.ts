@@ -11,8 +11,8 @@ import type { FakeConnection } from './connection';
 import { createFakeContactsCallables } from './contacts';
 import { createFakeServerCore } from './core';
 import { createFakeMediaService } from './media';
-import { createFakeQuickRepliesService } from './quick-replies';
 import { createFakeNotificationService } from './notifications';
+import { createFakeQuickRepliesService } from './quick-replies';
 import { createFakeVisitService } from './visits';
 
 export type FakeServer = ReturnType<typeof createFakeServer>;
