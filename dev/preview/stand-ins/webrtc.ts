@@ -1,19 +1,32 @@
-import type { WebRtc } from '@/platform/webrtc/webrtc';
+import type { Microphone, WebRtc } from '@/platform/webrtc/webrtc';
 
 import { readPreviewSetting } from './preview-settings';
+
+async function openMicrophone(peerConnection: RTCPeerConnection): Promise<Microphone> {
+  const tracks = (await navigator.mediaDevices.getUserMedia({ audio: true })).getTracks();
+  const microphone: Microphone = {
+    setMuted(isMuted) {
+      for (const track of tracks) track.enabled = !isMuted;
+    },
+    release: () => tracks.forEach((track) => track.stop()),
+  };
+  microphone.setMuted(true);
+  // replaceTrack() never settles if the connection closes first, so it is not awaited.
+  if (peerConnection.connectionState !== 'closed') {
+    void peerConnection.getSenders()[0]?.replaceTrack(tracks[0] ?? null);
+  }
+  return microphone;
+}
 
 /** The browser's own WebRTC. Its permission prompt appears when the microphone opens. */
 export const webRtc: WebRtc = {
   requestMicrophonePermission: async () =>
     readPreviewSetting<string>('microphone', 'granted') !== 'denied',
 
-  async openAudioConnection(configuration, { onCandidate, onStateChange }) {
+  createAudioConnection(configuration, { onCandidate, onStateChange }) {
     const peerConnection = new RTCPeerConnection(configuration);
-    const stream = await navigator.mediaDevices.getUserMedia({ audio: true });
-    const tracks = stream.getTracks();
     const player = Object.assign(new Audio(), { autoplay: true });
 
-    tracks.forEach((track) => peerConnection.addTrack(track, stream));
     peerConnection.ontrack = ({ track }) => {
       player.srcObject = new MediaStream([track]);
     };
@@ -23,12 +36,9 @@ export const webRtc: WebRtc = {
     peerConnection.onconnectionstatechange = () => onStateChange(peerConnection.connectionState);
     return {
       peerConnection,
-      setMuted(isMuted) {
-        for (const track of tracks) track.enabled = !isMuted;
-      },
+      openMicrophone: () => openMicrophone(peerConnection),
       close() {
         peerConnection.close();
-        tracks.forEach((track) => track.stop());
         player.srcObject = null;
       },
     };

@@ -87,9 +87,7 @@ test.each(['request-lost', 'response-lost'] as const)(
 
 test('ends an answered call whose audio never connects', async () => {
   const { callee, listEntries } = await createRingingFixture();
-  const { openAudioConnection } = callee.device.webRtc;
-  callee.device.webRtc.openAudioConnection = (configuration) =>
-    openAudioConnection(configuration, { onCandidate: noop, onStateChange: noop });
+  callee.device.webRtc.connections[0]!.peerConnection.addIceCandidate = async () => undefined;
 
   callee.calls.acceptCall();
   await advanceTime(CONNECT_TIMEOUT_MS);

@@ -1,7 +1,7 @@
 import { type CallLog, type EndReason, RECONNECT_TIMEOUT_MS, RING_TIMEOUT_MS } from '@domain/call';
 import { AppError, getErrorCode } from '@domain/errors';
 import { SECOND_MS } from '@domain/time';
-import { noop, once } from 'es-toolkit';
+import { noop, once } from 'es-toolkit/function';
 
 import { startListener } from '../backend/listener';
 import type { SessionScope } from '../session/session-scope';
@@ -55,6 +55,10 @@ export function startCallSession(
   let transport: CallTransport | null = null;
   let phaseTimer: ReturnType<typeof setTimeout> | undefined;
   let startRequestCompletion: Promise<unknown> = Promise.resolve();
+  let resolveAcceptance = noop;
+  const acceptance = new Promise<void>((resolve) => {
+    resolveAcceptance = resolve;
+  });
 
   const getChannel = once(() => openSignalingChannel(scope, call.id, peer.userId));
   const getIceConfiguration = once(() =>
@@ -95,6 +99,7 @@ export function startCallSession(
   }
 
   function failCall(error: unknown): void {
+    if (tasks.isDisposed()) return;
     if (!(error instanceof AppError)) tasks.reportError(error);
     leaveCall('connection-lost', { reason: 'failed', errorCode: getErrorCode(error) });
   }
@@ -125,26 +130,28 @@ export function startCallSession(
     }
   }
 
-  /** The callee listens while ringing, so the offer is on the device before the user accepts. */
-  function startListeners(): void {
+  /** The callee runs this while ringing, so its answer is ready before the user accepts. */
+  function startSignaling(): void {
     getChannel();
     startListener<CallLog>(tasks, {
       prepare: () => (observer) => backend.calls.subscribeToCall(call.id, observer),
       handleValue: handleCallLog,
     });
+    runStep(openTransport);
   }
 
-  async function connectAudio(): Promise<void> {
+  async function openTransport(): Promise<void> {
     const iceConfiguration = await getIceConfiguration();
     if (tasks.isDisposed()) return;
-    transport = await openCallTransport(scope, {
+    transport = openCallTransport(scope, {
       role: call.role,
       channel: getChannel(),
       iceConfiguration,
+      acceptance,
       onConnectionChange: handleConnectionChange,
       onError: failCall,
     });
-    if (!tasks.isDisposed()) transport.setMuted(call.isMuted);
+    transport.setMuted(call.isMuted);
   }
 
   async function placeCall(): Promise<void> {
@@ -157,21 +164,20 @@ export function startCallSession(
 
     if (callId === call.id) {
       updateCall({ phase: 'ringing' });
-      runStep(connectAudio);
     } else {
       // Both users called at once, and the peer's call reached the server first.
       endRequests.untrackCall(call.id);
       updateCall({ id: callId, role: 'callee' });
       answerCall();
     }
-    startListeners();
+    startSignaling();
   }
 
   /** Audio connects in parallel with the request, so that a slow function does not delay it. */
   function answerCall(): void {
     endRequests.trackCall(call.id);
+    resolveAcceptance();
     updateCall({ phase: 'connecting' });
-    runStep(connectAudio);
     runStep(async () => {
       const input = { callId: call.id, answerId: device.cryptography.createUuid() };
       const { endReason } = await retryRequest(tasks, () =>
@@ -185,7 +191,7 @@ export function startCallSession(
   tasks.onDispose(() => clearTimeout(phaseTimer));
   restartPhaseTimer();
   if (call.role === 'caller') runStep(placeCall);
-  else startListeners();
+  else startSignaling();
   runStep(getIceConfiguration);
 
   return {

@@ -1,16 +1,19 @@
 import type { IceConfiguration } from '@domain/call';
+import { once } from 'es-toolkit/function';
 
-import type { ConnectionState } from '@/platform/webrtc/webrtc';
+import type { ConnectionState, Microphone } from '@/platform/webrtc/webrtc';
 
 import type { SessionScope } from '../session/session-scope';
 import type { CallRole } from './call';
-import { type Negotiation, startNegotiation } from './negotiation';
+import { startNegotiation } from './negotiation';
 import type { SignalingChannel } from './signaling-channel';
 
 interface CallTransportOptions {
   role: CallRole;
   channel: SignalingChannel;
   iceConfiguration: IceConfiguration;
+  /** Resolves when the callee accepts on this device. */
+  acceptance: Promise<void>;
   /** Can be called again with an unchanged value. */
   onConnectionChange: (isConnected: boolean) => void;
   onError: (error: unknown) => void;
@@ -21,17 +24,25 @@ export interface CallTransport {
 }
 
 /**
- * Opens the microphone, connects it to the peer and restarts ICE after a network drop. Disposing
- * `scope.tasks` releases the microphone, even if it is still opening.
+ * Connects to the peer and restarts ICE after a network drop. The microphone opens while the offer
+ * or the answer is in transit. Disposing `scope.tasks` releases it, even if it is still opening.
  */
-export async function openCallTransport(
+export function openCallTransport(
   { backend, device, tasks }: SessionScope,
   options: CallTransportOptions,
-): Promise<CallTransport> {
-  const { channel, iceConfiguration, onConnectionChange } = options;
+): CallTransport {
+  const { channel, iceConfiguration, onConnectionChange, onError } = options;
   const { connectivity, webRtc } = device;
   let connectionState: ConnectionState = 'new';
-  let negotiation: Negotiation | null = null;
+  let microphone: Microphone | null = null;
+  let isMuted = false;
+
+  async function openMicrophone(): Promise<void> {
+    if (tasks.isDisposed()) return;
+    microphone = await connection.openMicrophone();
+    microphone.setMuted(isMuted);
+    tasks.onDispose(microphone.release);
+  }
 
   function handleStateChange(state: ConnectionState): void {
     connectionState = state;
@@ -39,24 +50,32 @@ export async function openCallTransport(
     if (connectivity.isOnline() && (state === 'disconnected' || state === 'failed')) {
       // A change from Wi-Fi to mobile data also breaks the socket that carries the signaling.
       tasks.run(backend.reconnect);
-      negotiation?.restartIce();
+      negotiation.restartIce();
     }
   }
 
   // The system reports an outage several seconds before ICE detects it.
   function handleConnectivityChange(isOnline: boolean): void {
     onConnectionChange(isOnline && connectionState === 'connected');
-    if (isOnline) negotiation?.restartIce();
+    if (isOnline) negotiation.restartIce();
   }
 
-  const connection = await webRtc.openAudioConnection(iceConfiguration, {
+  const connection = webRtc.createAudioConnection(iceConfiguration, {
     onCandidate: (candidate) =>
       channel.sendSignal({ type: 'candidate', payload: JSON.stringify(candidate) }),
     onStateChange: handleStateChange,
   });
   tasks.onDispose(connection.close);
+  const negotiation = startNegotiation(connection.peerConnection, {
+    ...options,
+    onLocalDescription: once(() => void openMicrophone().catch(onError)),
+  });
   tasks.onDispose(connectivity.subscribe(handleConnectivityChange));
-  if (!tasks.isDisposed()) negotiation = startNegotiation(connection.peerConnection, options);
 
-  return { setMuted: connection.setMuted };
+  return {
+    setMuted(nextIsMuted) {
+      isMuted = nextIsMuted;
+      microphone?.setMuted(isMuted);
+    },
+  };
 }

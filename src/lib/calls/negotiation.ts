@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { noop } from 'es-toolkit';
+import { noop } from 'es-toolkit/function';
 
 import type { PeerConnection, SessionDescription } from '@/platform/webrtc/webrtc';
 
@@ -9,6 +9,10 @@ import type { Signal, SignalingChannel } from './signaling-channel';
 interface NegotiationOptions {
   role: CallRole;
   channel: SignalingChannel;
+  /** Until it resolves, the callee only prepares its answer, which sends no packet. */
+  acceptance: Promise<void>;
+  /** Runs as each offer or answer is sent. The audio transceiver exists by then. */
+  onLocalDescription: () => void;
   onError: (error: unknown) => void;
 }
 
@@ -19,9 +23,10 @@ export interface Negotiation {
 /** Exchanges descriptions and candidates. Only the caller makes offers, so none can collide. */
 export function startNegotiation(
   peerConnection: PeerConnection,
-  { role, channel, onError }: NegotiationOptions,
+  { role, channel, acceptance, onLocalDescription, onError }: NegotiationOptions,
 ): Negotiation {
   const mutex = new Mutex();
+  let hasLocalDescription = false;
   let isAwaitingAnswer = false;
   let isRestartPending = false;
 
@@ -32,6 +37,8 @@ export function startNegotiation(
   // Setting the description starts the gathering of candidates, which must be sent after it.
   async function publishDescription({ type, sdp }: SessionDescription): Promise<void> {
     channel.sendSignal({ type, payload: sdp });
+    hasLocalDescription = true;
+    onLocalDescription();
     await peerConnection.setLocalDescription({ type, sdp });
   }
 
@@ -39,6 +46,21 @@ export function startNegotiation(
     isAwaitingAnswer = true;
     const { sdp = '' } = await peerConnection.createOffer(options);
     await publishDescription({ type: 'offer', sdp });
+  }
+
+  async function sendInitialOffer(): Promise<void> {
+    peerConnection.addTransceiver('audio', { direction: 'sendrecv' });
+    await sendOffer({ iceRestart: false });
+  }
+
+  async function answerOffer(offerSdp: string): Promise<void> {
+    await peerConnection.setRemoteDescription({ type: 'offer', sdp: offerSdp });
+    // A transceiver that an offer creates is "recvonly", because it has no track yet.
+    for (const transceiver of peerConnection.getTransceivers()) transceiver.direction = 'sendrecv';
+    const { sdp = '' } = await peerConnection.createAnswer();
+    // The mutex stays locked, so the caller's candidates are not applied before acceptance either.
+    await acceptance;
+    await publishDescription({ type: 'answer', sdp });
   }
 
   /** Waits for the answer to an earlier offer, which would otherwise be taken for this one's. */
@@ -52,9 +74,7 @@ export function startNegotiation(
       // A candidate from before an ICE restart is rejected, and the others can still connect.
       await peerConnection.addIceCandidate(JSON.parse(payload) as object).catch(noop);
     } else if (type === 'offer' && role === 'callee') {
-      await peerConnection.setRemoteDescription({ type, sdp: payload });
-      const { sdp = '' } = await peerConnection.createAnswer();
-      await publishDescription({ type: 'answer', sdp });
+      await answerOffer(payload);
     } else if (type === 'answer' && isAwaitingAnswer) {
       await peerConnection.setRemoteDescription({ type, sdp: payload });
       isAwaitingAnswer = false;
@@ -64,11 +84,12 @@ export function startNegotiation(
     }
   }
 
-  if (role === 'caller') enqueueOperation(() => sendOffer({ iceRestart: false }));
+  if (role === 'caller') enqueueOperation(sendInitialOffer);
   channel.setListener((signal) => enqueueOperation(() => applySignal(signal)));
 
   return {
     restartIce() {
+      if (!hasLocalDescription) return;
       if (role === 'caller') enqueueOperation(sendRestartOffer);
       else channel.sendSignal({ type: 'restart-request', payload: '' });
     },

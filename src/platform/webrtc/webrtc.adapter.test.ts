@@ -13,12 +13,16 @@ const CONFIGURATION = { iceServers: [], iceTransportPolicy: 'relay' as const };
 function createFixture() {
   const track = { enabled: true, stop: jest.fn() };
   const stream = { getTracks: () => [track], release: jest.fn() };
-  const nativeConnection = { connectionState: 'new', addTrack: jest.fn(), close: jest.fn() };
+  const sender = {
+    track: null,
+    replaceTrack: async (nextTrack) => void (sender.track = nextTrack),
+  };
+  const nativeConnection = { connectionState: 'new', getSenders: () => [sender], close: jest.fn() };
   const observer = { onCandidate: jest.fn(), onStateChange: jest.fn() };
   jest.mocked(mediaDevices.getUserMedia).mockResolvedValue(stream);
   jest.mocked(RTCPeerConnection).mockImplementation(() => nativeConnection);
-  const openConnection = () => webRtc.openAudioConnection(CONFIGURATION, observer);
-  return { track, stream, nativeConnection, observer, openConnection };
+  const openConnection = () => webRtc.createAudioConnection(CONFIGURATION, observer);
+  return { track, stream, sender, nativeConnection, observer, openConnection };
 }
 
 test.each([true, false])('resolves to the permission result %s', async (isGranted) => {
@@ -28,18 +32,18 @@ test.each([true, false])('resolves to the permission result %s', async (isGrante
 });
 
 test('sends the microphone, and no camera, through the configured servers', async () => {
-  const { track, stream, nativeConnection, openConnection } = createFixture();
+  const { track, sender, openConnection } = createFixture();
 
-  await openConnection();
+  await openConnection().openMicrophone();
 
   expect(mediaDevices.getUserMedia).toHaveBeenLastCalledWith({ audio: true });
   expect(RTCPeerConnection).toHaveBeenLastCalledWith(CONFIGURATION);
-  expect(nativeConnection.addTrack).toHaveBeenCalledWith(track, stream);
+  expect(sender.track).toBe(track);
 });
 
-test('reports each candidate but not the end of gathering', async () => {
+test('reports each candidate but not the end of gathering', () => {
   const { nativeConnection, observer, openConnection } = createFixture();
-  await openConnection();
+  openConnection();
 
   nativeConnection.onicecandidate({ candidate: { sdpMid: '0' } });
   nativeConnection.onicecandidate({ candidate: null });
@@ -47,9 +51,9 @@ test('reports each candidate but not the end of gathering', async () => {
   expect(observer.onCandidate.mock.calls).toEqual([[{ sdpMid: '0' }]]);
 });
 
-test('reports the connection state', async () => {
+test('reports the connection state', () => {
   const { nativeConnection, observer, openConnection } = createFixture();
-  await openConnection();
+  openConnection();
 
   nativeConnection.connectionState = 'disconnected';
   nativeConnection.onconnectionstatechange();
@@ -57,29 +61,42 @@ test('reports the connection state', async () => {
   expect(observer.onStateChange).toHaveBeenCalledWith('disconnected');
 });
 
-test('mutes by disabling the track', async () => {
+test('opens the microphone muted', async () => {
   const { track, openConnection } = createFixture();
 
-  (await openConnection()).setMuted(true);
+  await openConnection().openMicrophone();
 
   expect(track.enabled).toBe(false);
 });
 
-test('releases the microphone when it closes', async () => {
-  const { stream, nativeConnection, openConnection } = createFixture();
+test('unmutes by enabling the track', async () => {
+  const { track, openConnection } = createFixture();
 
-  (await openConnection()).close();
+  (await openConnection().openMicrophone()).setMuted(false);
 
-  expect(nativeConnection.close).toHaveBeenCalled();
+  expect(track.enabled).toBe(true);
+});
+
+test('releases the native audio source', async () => {
+  const { stream, openConnection } = createFixture();
+
+  (await openConnection().openMicrophone()).release();
+
   expect(stream.release).toHaveBeenCalled();
 });
 
-test('releases the microphone if the connection cannot be created', async () => {
-  const { stream, openConnection } = createFixture();
-  jest.mocked(RTCPeerConnection).mockImplementation(() => {
-    throw new Error('Failed to initialize PeerConnection');
-  });
+test('closes the native connection', () => {
+  const { nativeConnection, openConnection } = createFixture();
 
-  await expect(openConnection()).rejects.toThrow('Failed to initialize');
+  openConnection().close();
+
+  expect(nativeConnection.close).toHaveBeenCalled();
+});
+
+test('releases the microphone if the sender does not accept the track', async () => {
+  const { stream, sender, openConnection } = createFixture();
+  sender.replaceTrack = async () => undefined;
+
+  await expect(openConnection().openMicrophone()).rejects.toThrow('No sender');
   expect(stream.release).toHaveBeenCalled();
 });

@@ -1,6 +1,29 @@
 import { mediaDevices, permissions, RTCPeerConnection } from 'react-native-webrtc';
 
-import type { WebRtc } from './webrtc';
+import type { Microphone, WebRtc } from './webrtc';
+
+async function openMicrophone(peerConnection: RTCPeerConnection): Promise<Microphone> {
+  const stream = await mediaDevices.getUserMedia({ audio: true });
+  const tracks = stream.getTracks();
+  const microphone: Microphone = {
+    setMuted(isMuted) {
+      for (const track of tracks) track.enabled = !isMuted;
+    },
+    release() {
+      tracks.forEach((track) => track.stop());
+      // stop() only disables a track. release() frees the native audio source.
+      stream.release();
+    },
+  };
+  microphone.setMuted(true);
+
+  // On a failure, this library's replaceTrack() resolves and leaves sender.track unchanged.
+  const [sender] = peerConnection.getSenders();
+  await sender?.replaceTrack(tracks[0] ?? null);
+  if (sender?.track) return microphone;
+  microphone.release();
+  throw new Error('No sender of peerConnection accepted the microphone track');
+}
 
 export const webRtc: WebRtc = {
   async requestMicrophonePermission() {
@@ -8,36 +31,16 @@ export const webRtc: WebRtc = {
   },
 
   // react-native-webrtc plays a received audio track without a view.
-  async openAudioConnection(configuration, { onCandidate, onStateChange }) {
-    const stream = await mediaDevices.getUserMedia({ audio: true });
-    const tracks = stream.getTracks();
-
-    function releaseMicrophone(): void {
-      tracks.forEach((track) => track.stop());
-      // stop() only disables a track. release() frees the native audio source.
-      stream.release();
-    }
-
-    try {
-      const peerConnection = new RTCPeerConnection(configuration);
-      tracks.forEach((track) => peerConnection.addTrack(track, stream));
-      peerConnection.onicecandidate = ({ candidate }: { candidate: object | null }) => {
-        if (candidate) onCandidate(candidate);
-      };
-      peerConnection.onconnectionstatechange = () => onStateChange(peerConnection.connectionState);
-      return {
-        peerConnection,
-        setMuted(isMuted) {
-          for (const track of tracks) track.enabled = !isMuted;
-        },
-        close() {
-          peerConnection.close();
-          releaseMicrophone();
-        },
-      };
-    } catch (error) {
-      releaseMicrophone();
-      throw error;
-    }
+  createAudioConnection(configuration, { onCandidate, onStateChange }) {
+    const peerConnection = new RTCPeerConnection(configuration);
+    peerConnection.onicecandidate = ({ candidate }: { candidate: object | null }) => {
+      if (candidate) onCandidate(candidate);
+    };
+    peerConnection.onconnectionstatechange = () => onStateChange(peerConnection.connectionState);
+    return {
+      peerConnection,
+      openMicrophone: () => openMicrophone(peerConnection),
+      close: () => peerConnection.close(),
+    };
   },
 };

@@ -10,6 +10,8 @@ export interface SessionDescription {
 
 /** The part of the W3C RTCPeerConnection that negotiation uses. */
 export interface PeerConnection {
+  addTransceiver: (kind: 'audio', options: { direction: 'sendrecv' }) => unknown;
+  getTransceivers: () => { direction: string }[];
   createOffer: (options: { iceRestart: boolean }) => Promise<{ sdp?: string }>;
   createAnswer: () => Promise<{ sdp?: string }>;
   setLocalDescription: (description: SessionDescription) => Promise<void>;
@@ -23,20 +25,28 @@ export interface AudioConnectionObserver {
   onStateChange: (state: ConnectionState) => void;
 }
 
-/** A peer connection that sends the microphone and plays the audio that it receives. */
+export interface Microphone {
+  setMuted: (isMuted: boolean) => void;
+  release: () => void;
+}
+
+/** A peer connection that plays the audio that it receives. */
 export interface AudioConnection {
   peerConnection: PeerConnection;
-  setMuted: (isMuted: boolean) => void;
-  /** Also releases the microphone. */
+  /**
+   * Attaches the microphone, muted, to the transceiver that `peerConnection` must already have.
+   * Leaves the microphone released if it rejects.
+   */
+  openMicrophone: () => Promise<Microphone>;
   close: () => void;
 }
 
 export interface WebRtc {
   /** Shows the system prompt if the system still allows one. Resolves to true if granted. */
   requestMicrophonePermission: () => Promise<boolean>;
-  /** Leaves the microphone released if it rejects. */
-  openAudioConnection: (
+  /** The connection sends no packet until it has a local description. */
+  createAudioConnection: (
     configuration: IceConfiguration,
     observer: AudioConnectionObserver,
-  ) => Promise<AudioConnection>;
+  ) => AudioConnection;
 }

@@ -42,6 +42,24 @@ describe('while ringing', () => {
     expect(callee.client.connection.listRequests('createSignalingMessage')).toEqual([]);
   });
 
+  test('the callee applies the offer, but no local description or candidate', async () => {
+    const { callee } = await createRingingFixture();
+
+    expect(callee.device.webRtc.connections).toMatchObject([
+      { generations: { remote: 1, local: 0, candidate: 0 } },
+    ]);
+  });
+
+  test('the callee requests no ICE restart after an outage', async () => {
+    const { callee } = await createRingingFixture();
+
+    callee.device.connectivity.setOnline(false);
+    callee.device.connectivity.setOnline(true);
+    await advanceTime();
+
+    expect(callee.client.connection.listRequests('createSignalingMessage')).toEqual([]);
+  });
+
   test.each([
     { role: 'callee', reason: 'declined', outcome: 'declined' },
     { role: 'caller', reason: 'cancelled', outcome: 'missed' },
@@ -164,6 +182,14 @@ describe('in an answered call', () => {
     expect(callee.device.callAudio.listRunningEffects()).toEqual(['voiceSession']);
   });
 
+  test.each(['caller', 'callee'])('the %s sends its microphone', async (role) => {
+    const fixture = await createActiveFixture();
+
+    expect(fixture[role].device.webRtc.connections).toMatchObject([
+      { isMicrophoneOpen: true, isMuted: false, transceiver: { direction: 'sendrecv' } },
+    ]);
+  });
+
   test('the callee’s other device stops ringing', async () => {
     const { secondDevice } = await createActiveFixture();
 
@@ -246,23 +272,23 @@ describe('the microphone and the audio session are released', () => {
     await endCall(fixture);
     await advanceTime(10_000);
 
-    expect(webRtc.connections).toMatchObject([{ isClosed: true }]);
+    expect(webRtc.connections).toMatchObject([{ isClosed: true, isMicrophoneOpen: false }]);
     expect(callAudio.listRunningEffects()).toEqual([]);
   });
 
   test('if the call ends while the microphone is opening', async () => {
     const { callee } = await createRingingFixture();
-    const { webRtc } = callee.device;
-    const { openAudioConnection } = webRtc;
-    webRtc.openAudioConnection = (configuration, observer) => {
+    const connection = callee.device.webRtc.connections[0]!;
+    const { openMicrophone } = connection;
+    connection.openMicrophone = () => {
       callee.calls.endCall();
-      return openAudioConnection(configuration, observer);
+      return openMicrophone();
     };
 
     callee.calls.acceptCall();
     await advanceTime();
 
-    expect(webRtc.connections).toMatchObject([{ isClosed: true }]);
+    expect(connection).toMatchObject({ isClosed: true, isMicrophoneOpen: false });
   });
 
   test('on both sides if negotiation fails', async () => {

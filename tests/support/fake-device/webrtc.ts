@@ -8,6 +8,7 @@ import type { AudioConnectionObserver, ConnectionState } from '@/platform/webrtc
  */
 function createFakeAudioConnection({ onCandidate, onStateChange }: AudioConnectionObserver) {
   const generations = { local: 0, remote: 0, candidate: 0, dropped: 0 };
+  const transceiver = { direction: 'recvonly' };
   let state: ConnectionState = 'new';
 
   function setState(nextState: ConnectionState) {
@@ -22,9 +23,14 @@ function createFakeAudioConnection({ onCandidate, onStateChange }: AudioConnecti
   }
 
   const connection = {
-    isMuted: false,
+    generations,
+    transceiver,
+    isMicrophoneOpen: false,
+    isMuted: true,
     isClosed: false,
     peerConnection: {
+      addTransceiver: (_kind, options) => Object.assign(transceiver, options),
+      getTransceivers: () => [transceiver],
       createOffer: async ({ iceRestart }) => ({
         sdp: String(iceRestart ? generations.local + 1 : 1),
       }),
@@ -41,7 +47,13 @@ function createFakeAudioConnection({ onCandidate, onStateChange }: AudioConnecti
         updateGenerations({ candidate: generation });
       },
     },
-    setMuted: (isMuted: boolean) => void (connection.isMuted = isMuted),
+    async openMicrophone() {
+      connection.isMicrophoneOpen = true;
+      return {
+        setMuted: (isMuted: boolean) => void (connection.isMuted = isMuted),
+        release: () => void (connection.isMicrophoneOpen = false),
+      };
+    },
     close: () => void (connection.isClosed = true),
     /** Breaks the route that the current ICE generation uses. */
     dropRoute() {
@@ -57,9 +69,9 @@ export function createFakeWebRtc() {
   const webRtc = {
     connections,
     hasMicrophonePermission: true,
-    isMicrophoneOpen: () => connections.some(({ isClosed }) => !isClosed),
+    isMicrophoneOpen: () => connections.some(({ isMicrophoneOpen }) => isMicrophoneOpen),
     requestMicrophonePermission: async () => webRtc.hasMicrophonePermission,
-    async openAudioConnection(_configuration: IceConfiguration, observer: AudioConnectionObserver) {
+    createAudioConnection(_configuration: IceConfiguration, observer: AudioConnectionObserver) {
       const connection = createFakeAudioConnection(observer);
       connections.push(connection);
       return connection;

@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, {
+  cancelAnimation,
   useAnimatedStyle,
   useSharedValue,
   withRepeat,
@@ -30,8 +31,10 @@ export function AvatarHalo({ avatarSize, isPulsing, children }: AvatarHaloProps)
   const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
 
   useEffect(() => {
-    const pulse = withRepeat(withTiming(PULSE_SCALE, { duration: PULSE_DURATION_MS }), -1, true);
-    scale.set(isPulsing ? pulse : withTiming(1));
+    if (!isPulsing) return undefined;
+    scale.set(1);
+    scale.set(withRepeat(withTiming(PULSE_SCALE, { duration: PULSE_DURATION_MS }), -1, true));
+    return () => cancelAnimation(scale);
   }, [scale, isPulsing]);
 
   return (

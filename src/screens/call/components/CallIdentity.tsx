@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from '@/components/ui/AppText';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import type { Call } from '@/lib/calls/call';
+import type { Call, CallPhase } from '@/lib/calls/call';
 import { ConversationAvatar } from '@/screens/shared/ConversationAvatar';
 import { useConversationTitle } from '@/screens/shared/useConversationTitle';
 
@@ -16,6 +16,7 @@ import { describeCallPhase, formatCallTimer, useCallStatus } from '../useCallSta
 import { AvatarHalo } from './AvatarHalo';
 
 const COMPACT_WINDOW_HEIGHT = 700;
+const UNANSWERED_PHASES: CallPhase[] = ['calling', 'ringing', 'incoming'];
 
 function getDetailText(t: TFunction, { ending, durationSeconds, membership }: Call): string | null {
   if (ending?.reason === 'failed') return t(`errors.${ending.errorCode}`);
@@ -34,7 +35,7 @@ export function CallIdentity({ call }: { call: Call }): ReactNode {
 
   return (
     <>
-      <AvatarHalo avatarSize={avatarSize} isPulsing={phase !== 'active' && phase !== 'ended'}>
+      <AvatarHalo avatarSize={avatarSize} isPulsing={UNANSWERED_PHASES.includes(phase)}>
         <ConversationAvatar membership={membership} size={avatarSize} />
       </AvatarHalo>
       <AppText
