@@ -1,5 +1,6 @@
 import type { EpochMicros } from '@domain/time';
 import { observable, when } from '@legendapp/state';
+import { clamp } from 'es-toolkit/math';
 
 import type { Unsubscribe } from '@/platform/subscription';
 
@@ -41,12 +42,15 @@ interface CollectionSync {
 
 /** Copies the user's documents to SQLite as they change, resuming from a stored `updatedAt`. */
 export function startCollectionSync<Document extends { updatedAt: EpochMicros }>(
-  { userId, database, device, tasks }: SessionScope,
+  { userId, backend, database, device, tasks }: SessionScope,
   { cursorName, getInitialCursor, subscribe, store }: CollectionSyncOptions<Document>,
 ): CollectionSync {
   const cursors = createCursorRepository(database);
   const isCurrent$ = observable(false);
-  let nextCursor = 0;
+  /** The latest of the starting cursor and the `updatedAt` of each stored document. */
+  let syncedUntil = 0;
+  /** A server time from before the listener started. */
+  let serverTime = 0;
 
   // The application reconnects on each resume, which produces a new server-consistent snapshot.
   tasks.onDispose(device.connectivity.subscribe(() => isCurrent$.set(false)));
@@ -57,15 +61,19 @@ export function startCollectionSync<Document extends { updatedAt: EpochMicros }>
       async prepare() {
         const storedCursor = await cursors.getCursor(cursorName);
         if (storedCursor !== null) resolveInitialSync();
-        nextCursor = storedCursor ?? (await getInitialCursor?.()) ?? 0;
-        const updatedAfter = Math.max(nextCursor - SYNC_OVERLAP_MICROS, 0);
+        syncedUntil = storedCursor ?? (await getInitialCursor?.()) ?? 0;
+        serverTime = await backend.auth.getTokenIssueTime();
+        const updatedAfter = Math.max(syncedUntil - SYNC_OVERLAP_MICROS, 0);
         return (observer) => subscribe(userId, updatedAfter, observer);
       },
       async handleValue({ documents, isServerConsistent }) {
         if (documents.length > 0) await store(documents);
-        for (const { updatedAt } of documents) nextCursor = Math.max(nextCursor, updatedAt);
+        for (const { updatedAt } of documents) syncedUntil = Math.max(syncedUntil, updatedAt);
         if (!isServerConsistent) return;
-        await cursors.advanceCursor(cursorName, nextCursor);
+        // This snapshot is later than serverTime, so that is a valid cursor too. One overlap past
+        // the newest document is far enough for the next launch to read no document again.
+        const cursor = clamp(serverTime, syncedUntil, syncedUntil + SYNC_OVERLAP_MICROS);
+        await cursors.advanceCursor(cursorName, cursor);
         resolveInitialSync();
         isCurrent$.set(true);
       },

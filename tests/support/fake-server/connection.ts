@@ -21,6 +21,8 @@ export function createFakeConnection(connectivity: Connectivity) {
   return {
     /** The user that Firebase Auth has stored on this device. */
     userId: null as string | null,
+    /** The server time at which that user's ID token was issued. */
+    tokenIssuedAt: 0,
     /** Lists the inputs of the requests named `name` that reached the server. */
     listRequests: (name: string) =>
       requests.filter((request) => request.name === name).map(({ input }) => input),

@@ -1,5 +1,6 @@
 import { BUNDLED_CATEGORIES } from '@domain/category';
 import { AppError } from '@domain/errors';
+import { HOUR_MS } from '@domain/time';
 
 import type { Backend } from '@/lib/backend/backend';
 
@@ -14,6 +15,7 @@ import { createFakeMediaService } from './media';
 import { createFakeNotificationService } from './notifications';
 import { createFakeQuickRepliesService } from './quick-replies';
 import { createFakeVisitService } from './visits';
+import { createFakeNotificationService } from './notifications';
 
 export type FakeServer = ReturnType<typeof createFakeServer>;
 
@@ -66,6 +68,12 @@ export function createFakeServer() {
         signIn: (customToken) =>
           sendRequest('signIn', customToken, () => void (connection.userId = customToken)),
         signOut: async () => void (connection.userId = null),
+        async getTokenIssueTime() {
+          const serverTime = core.getServerTime();
+          const isExpired = serverTime - connection.tokenIssuedAt >= HOUR_MS * 1_000;
+          if (isExpired) connection.tokenIssuedAt = serverTime;
+          return connection.tokenIssuedAt;
+        },
         subscribeToUserId: (listener) =>
           openListener(
             () => listener(connection.userId),
