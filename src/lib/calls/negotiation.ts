@@ -35,17 +35,18 @@ export function startNegotiation(
   }
 
   // Setting the description starts the gathering of candidates, which must be sent after it.
-  async function publishDescription({ type, sdp }: SessionDescription): Promise<void> {
+  // The connection runs operations in call order, so later ones need not wait for this one.
+  function publishDescription({ type, sdp }: SessionDescription): void {
     channel.sendSignal({ type, payload: sdp });
     hasLocalDescription = true;
     onLocalDescription();
-    await peerConnection.setLocalDescription({ type, sdp });
+    peerConnection.setLocalDescription({ type, sdp }).catch(onError);
   }
 
   async function sendOffer(options: { iceRestart: boolean }): Promise<void> {
     isAwaitingAnswer = true;
     const { sdp = '' } = await peerConnection.createOffer(options);
-    await publishDescription({ type: 'offer', sdp });
+    publishDescription({ type: 'offer', sdp });
   }
 
   async function sendInitialOffer(): Promise<void> {
@@ -60,7 +61,7 @@ export function startNegotiation(
     const { sdp = '' } = await peerConnection.createAnswer();
     // The mutex stays locked, so the caller's candidates are not applied before acceptance either.
     await acceptance;
-    await publishDescription({ type: 'answer', sdp });
+    publishDescription({ type: 'answer', sdp });
   }
 
   /** Waits for the answer to an earlier offer, which would otherwise be taken for this one's. */
@@ -72,7 +73,7 @@ export function startNegotiation(
   async function applySignal({ type, payload }: Signal): Promise<void> {
     if (type === 'candidate') {
       // A candidate from before an ICE restart is rejected, and the others can still connect.
-      await peerConnection.addIceCandidate(JSON.parse(payload) as object).catch(noop);
+      peerConnection.addIceCandidate(JSON.parse(payload) as object).catch(noop);
     } else if (type === 'offer' && role === 'callee') {
       await answerOffer(payload);
     } else if (type === 'answer' && isAwaitingAnswer) {

@@ -2,7 +2,7 @@ import { useValue } from '@legendapp/state/react';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,8 +23,10 @@ export function CallScreen(): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const call = useValue(useSession().calls.getCall);
-  useLeaveWithoutCall(call !== null);
+  const currentCall = useValue(useSession().calls.getCall);
+  // A deferred render can be interrupted, so it does not delay the signaling that follows Accept.
+  const call = useDeferredValue(currentCall);
+  useLeaveWithoutCall(currentCall !== null);
 
   return (
     <LinearGradient colors={CALL_COLORS.gradient} style={FILL_STYLE}>

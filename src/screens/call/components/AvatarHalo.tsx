@@ -1,19 +1,18 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import Animated, {
-  cancelAnimation,
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { type CSSAnimationProperties, useReducedMotion } from 'react-native-reanimated';
 
 import { CALL_COLORS } from '../call-colors';
 
 const OUTER_RING_SCALE = 1.68;
 const INNER_RING_SCALE = 1.34;
-const PULSE_SCALE = 1.1;
-const PULSE_DURATION_MS = 900;
+const PULSE_ANIMATION: CSSAnimationProperties = {
+  animationName: { from: { transform: [{ scale: 1 }] }, to: { transform: [{ scale: 1.1 }] } },
+  animationDirection: 'alternate',
+  animationDuration: '900ms',
+  animationIterationCount: 'infinite',
+  animationTimingFunction: 'ease-in-out',
+};
 
 interface AvatarHaloProps {
   avatarSize: number;
@@ -25,24 +24,22 @@ function createCircleStyle(diameter: number): ViewStyle {
   return { borderRadius: diameter / 2, height: diameter, width: diameter };
 }
 
-/** Two rings around an avatar. Reanimated skips the pulse under the reduced-motion setting. */
+/** Two rings around an avatar. They do not pulse under the reduced-motion setting. */
 export function AvatarHalo({ avatarSize, isPulsing, children }: AvatarHaloProps): ReactNode {
-  const scale = useSharedValue(1);
-  const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
-
-  useEffect(() => {
-    if (!isPulsing) return undefined;
-    scale.set(1);
-    scale.set(withRepeat(withTiming(PULSE_SCALE, { duration: PULSE_DURATION_MS }), -1, true));
-    return () => cancelAnimation(scale);
-  }, [scale, isPulsing]);
+  const isMotionReduced = useReducedMotion();
+  const animationPlayState = isPulsing && !isMotionReduced ? 'running' : 'paused';
 
   return (
     <View style={[styles.halo, createCircleStyle(avatarSize * OUTER_RING_SCALE)]}>
       {[OUTER_RING_SCALE, INNER_RING_SCALE].map((ringScale) => (
         <Animated.View
           key={ringScale}
-          style={[styles.ring, createCircleStyle(avatarSize * ringScale), pulseStyle]}
+          style={[
+            styles.ring,
+            createCircleStyle(avatarSize * ringScale),
+            PULSE_ANIMATION,
+            { animationPlayState },
+          ]}
         />
       ))}
       {children}
