@@ -1,5 +1,4 @@
 import { useValue } from '@legendapp/state/react';
-import { useFonts } from 'expo-font';
 import { Stack, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -8,7 +7,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useUnistyles } from 'react-native-unistyles';
 
-import { ICON_FONT } from '@/components/ui/Icon';
 import { FILL_STYLE } from '@/constants/layout';
 import { useApplication } from '@/state/application/application.context';
 
@@ -19,8 +17,7 @@ import { createNavigationTheme } from './navigation-theme';
 export function RootLayout(): ReactNode {
   const { theme } = useUnistyles();
   const authStatus = useValue(useApplication().auth.status$);
-  const [isIconFontLoaded, iconFontError] = useFonts(ICON_FONT);
-  const isReady = authStatus !== 'restoring' && (isIconFontLoaded || iconFontError !== null);
+  const isReady = authStatus !== 'restoring';
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();
