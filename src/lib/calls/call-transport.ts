@@ -31,7 +31,7 @@ export function openCallTransport(
   { backend, device, tasks }: SessionScope,
   options: CallTransportOptions,
 ): CallTransport {
-  const { channel, iceConfiguration, onConnectionChange, onError } = options;
+  const { channel, iceConfiguration, onConnectionChange } = options;
   const { connectivity, webRtc } = device;
   let connectionState: ConnectionState = 'new';
   let microphone: Microphone | null = null;
@@ -68,7 +68,7 @@ export function openCallTransport(
   tasks.onDispose(connection.close);
   const negotiation = startNegotiation(connection.peerConnection, {
     ...options,
-    onLocalDescription: once(() => void openMicrophone().catch(onError)),
+    ensureMicrophone: once(openMicrophone),
   });
   tasks.onDispose(connectivity.subscribe(handleConnectivityChange));
 

@@ -12,7 +12,7 @@ interface NegotiationOptions {
   /** Until it resolves, the callee only prepares its answer, which sends no packet. */
   acceptance: Promise<void>;
   /** Runs as each offer or answer is sent. The audio transceiver exists by then. */
-  onLocalDescription: () => void;
+  ensureMicrophone: () => Promise<void>;
   onError: (error: unknown) => void;
 }
 
@@ -23,7 +23,7 @@ export interface Negotiation {
 /** Exchanges descriptions and candidates. Only the caller makes offers, so none can collide. */
 export function startNegotiation(
   peerConnection: PeerConnection,
-  { role, channel, acceptance, onLocalDescription, onError }: NegotiationOptions,
+  { role, channel, acceptance, ensureMicrophone, onError }: NegotiationOptions,
 ): Negotiation {
   const mutex = new Mutex();
   let hasLocalDescription = false;
@@ -35,18 +35,19 @@ export function startNegotiation(
   }
 
   // Setting the description starts the gathering of candidates, which must be sent after it.
-  // The connection runs operations in call order, so later ones need not wait for this one.
-  function publishDescription({ type, sdp }: SessionDescription): void {
+  async function publishDescription({ type, sdp }: SessionDescription): Promise<void> {
     channel.sendSignal({ type, payload: sdp });
     hasLocalDescription = true;
-    onLocalDescription();
+    // The microphone takes much longer to open once the description has started playback.
+    await ensureMicrophone();
+    // The connection runs operations in call order, so later ones need not wait for this one.
     peerConnection.setLocalDescription({ type, sdp }).catch(onError);
   }
 
   async function sendOffer(options: { iceRestart: boolean }): Promise<void> {
     isAwaitingAnswer = true;
     const { sdp = '' } = await peerConnection.createOffer(options);
-    publishDescription({ type: 'offer', sdp });
+    await publishDescription({ type: 'offer', sdp });
   }
 
   async function sendInitialOffer(): Promise<void> {
@@ -61,7 +62,7 @@ export function startNegotiation(
     const { sdp = '' } = await peerConnection.createAnswer();
     // The mutex stays locked, so the caller's candidates are not applied before acceptance either.
     await acceptance;
-    publishDescription({ type: 'answer', sdp });
+    await publishDescription({ type: 'answer', sdp });
   }
 
   /** Waits for the answer to an earlier offer, which would otherwise be taken for this one's. */

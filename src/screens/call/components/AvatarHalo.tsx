@@ -6,13 +6,13 @@ import { CALL_COLORS } from '../call-colors';
 
 const OUTER_RING_SCALE = 1.68;
 const INNER_RING_SCALE = 1.34;
-const PULSE_ANIMATION: CSSAnimationProperties = {
+const PULSE_ANIMATION = {
   animationName: { from: { transform: [{ scale: 1 }] }, to: { transform: [{ scale: 1.1 }] } },
   animationDirection: 'alternate',
   animationDuration: '900ms',
   animationIterationCount: 'infinite',
   animationTimingFunction: 'ease-in-out',
-};
+} satisfies CSSAnimationProperties;
 
 interface AvatarHaloProps {
   avatarSize: number;
