@@ -10,7 +10,7 @@ export const categorySchema = z.object({
   /** Null for a top-level category. */
   parentId: categoryIdSchema.nullable(),
   sortOrder: z.number().int(),
-  /** A Material Community Icons glyph name. */
+  /** A Material Design Icons name. An app that lacks the icon draws a storefront. */
   icon: z.string(),
   hue: z.number().min(0).max(360),
   names: z.object({

@@ -16,6 +16,7 @@ import { createFakeNotificationService } from './notifications';
 import { createFakeQuickRepliesService } from './quick-replies';
 import { createFakeVisitService } from './visits';
 import { createFakeNotificationService } from './notifications';
+import { createFakeQuickRepliesService } from './quick-replies';
 
 export type FakeServer = ReturnType<typeof createFakeServer>;
 
