@@ -38,7 +38,7 @@ export function startNegotiation(
   async function publishDescription({ type, sdp }: SessionDescription): Promise<void> {
     channel.sendSignal({ type, payload: sdp });
     hasLocalDescription = true;
-    // The microphone takes much longer to open once the description has started playback.
+    // The description starts playback, which would compete with the opening of the microphone.
     await ensureMicrophone();
     // The connection runs operations in call order, so later ones need not wait for this one.
     peerConnection.setLocalDescription({ type, sdp }).catch(onError);
