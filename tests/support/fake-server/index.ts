@@ -15,8 +15,6 @@ import { createFakeMediaService } from './media';
 import { createFakeNotificationService } from './notifications';
 import { createFakeQuickRepliesService } from './quick-replies';
 import { createFakeVisitService } from './visits';
-import { createFakeNotificationService } from './notifications';
-import { createFakeQuickRepliesService } from './quick-replies';
 
 export type FakeServer = ReturnType<typeof createFakeServer>;
 
