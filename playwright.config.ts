@@ -12,6 +12,9 @@ export const PREVIEW_SERVER_ARGUMENTS = [
   `--port=${PORTS.preview}`,
 ];
 
+// The emulator runs triggers one at a time, so a test can wait behind another test's long thread.
+const STEP_TIMEOUT_MS = 90_000;
+
 export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'e2e', testIgnore: ['interop/**', 'screenshots/**'] },
@@ -33,12 +36,12 @@ export default defineConfig({
   ],
   fullyParallel: true,
   workers: 2,
-  timeout: 120_000,
-  expect: { timeout: 20_000 },
+  timeout: 300_000,
+  expect: { timeout: STEP_TIMEOUT_MS },
   reporter: 'list',
   use: {
     baseURL: PREVIEW_URL,
-    actionTimeout: 20_000,
+    actionTimeout: STEP_TIMEOUT_MS,
     viewport: { width: 390, height: 844 },
     timezoneId: 'Asia/Kuala_Lumpur',
     launchOptions: {

@@ -5,7 +5,7 @@ const POLL_INTERVAL_MS = 5;
 /** Repeats `assertion` until it passes, and rethrows its last failure after the timeout. */
 export async function waitUntil<Result>(
   assertion: () => Result | Promise<Result>,
-  timeoutMs = 30_000,
+  timeoutMs = 60_000,
 ) {
   const deadline = process.uptime() + timeoutMs / 1_000;
   for (;;) {
