@@ -10,6 +10,7 @@ import { DEV_APP_CONFIG } from '../../dev/app-config';
 import { LOOPBACK_HOST, PORTS } from '../../dev/endpoints';
 
 interface ClientOptions {
+  projectId: string;
   userId: string;
   customToken: string;
   firestorePort: number;
@@ -18,7 +19,7 @@ interface ClientOptions {
 const subscribeToNothing = () => () => {};
 
 /** Runs the app's chat client and the Firebase SDK in a page, without screens. */
-async function startClient({ userId, customToken, firestorePort }: ClientOptions) {
+async function startClient({ projectId, userId, customToken, firestorePort }: ClientOptions) {
   const recordedErrors: string[] = [];
   const device = {
     // The device is never told of an outage, so each cut connection costs a send attempt.
@@ -29,29 +30,33 @@ async function startClient({ userId, customToken, firestorePort }: ClientOptions
     databaseFiles: createFakeDatabaseFiles(),
   };
 
-  const app = initializeApp(DEV_APP_CONFIG.firebase);
+  const app = initializeApp({ ...DEV_APP_CONFIG.firebase, projectId });
   const firebase = { auth: initializeAuth(app), firestore: getFirestore(app) };
   connectAuthEmulator(firebase.auth, `http://${LOOPBACK_HOST}:${PORTS.auth}`);
   connectFirestoreEmulator(firebase.firestore, LOOPBACK_HOST, firestorePort);
   const backend = createBackend(firebase, device.crashReporter);
   await backend.auth.signIn(customToken);
 
-  const { chat, listThread } = await launchChatClient(userId, device, backend);
-  await chat.waitUntilCurrent();
+  let client = await launchChatClient(userId, device, backend);
+  await client.chat.waitUntilCurrent();
 
   return {
     recordedErrors,
-    listThread,
+    listThread: (conversationId: string) => client.listThread(conversationId),
+    async restart() {
+      await client.stop();
+      client = await launchChatClient(userId, device, backend);
+    },
     async sendTexts(conversationId: string, bodies: string[]) {
       for (const body of bodies) {
-        await chat.outbox.enqueueMessage(conversationId, { kind: 'text', body });
+        await client.chat.outbox.enqueueMessage(conversationId, { kind: 'text', body });
       }
     },
     /** Does what a user does with a failed message, and returns the bodies of those messages. */
     async retryFailedMessages(conversationId: string) {
-      const thread = await listThread(conversationId);
+      const thread = await client.listThread(conversationId);
       const failedMessages = thread.filter(({ sendState }) => sendState === 'failed');
-      for (const message of failedMessages) await chat.outbox.retryMessage(message);
+      for (const message of failedMessages) await client.chat.outbox.retryMessage(message);
       return failedMessages.map(({ content }) => content.body);
     },
   };

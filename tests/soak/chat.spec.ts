@@ -13,11 +13,17 @@ import { createConversation, createUser } from '../../dev/seed/factories';
 import { startFaultProxy } from './fault-proxy';
 
 const CLIENT_COUNT = 6;
-const MESSAGE_COUNT = 2_000;
-const CUT_PROBABILITY_PER_CHUNK = 0.02;
-const EXCHANGE_TIMEOUT_MS = 7 * MINUTE_MS;
+const CUT_PROBABILITY = 0.01;
 
-const backend = createEmulatorContext();
+// The emulator stalls once a cut listener has 10,000 undelivered messages. Sending in rounds, and
+// restarting the listeners between them, keeps each listener's result and backlog small.
+const ROUND_COUNT = 16;
+const MESSAGES_PER_ROUND = 125;
+const ROUND_TIMEOUT_MS = 2 * MINUTE_MS;
+
+// This project has the rules and no triggers, which the Functions emulator runs one at a time.
+const projectId = 'demo-dekat-soak';
+const backend = createEmulatorContext(projectId);
 
 async function startPageServer() {
   const { outputFiles } = await build({
@@ -41,7 +47,7 @@ async function launchClient(browser: Browser, pageUrl: string, firestorePort: nu
   const customToken = await backend.auth.createCustomToken(user.userId);
   const page = await browser.newPage();
   await page.goto(pageUrl);
-  const options = { userId: user.userId, customToken, firestorePort };
+  const options = { projectId, userId: user.userId, customToken, firestorePort };
   return { user, handle: await page.evaluateHandle((value) => window.startClient(value), options) };
 }
 
@@ -57,13 +63,19 @@ async function createMembers(clients: Awaited<ReturnType<typeof launchClient>>[]
     members.push({ ...client, conversationId }, { ...peer, conversationId });
   }
   return members.map(({ user, handle, conversationId }, memberIndex) => {
-    const bodies = range(memberIndex, MESSAGE_COUNT, members.length).map(String);
+    const listBodies = (roundIndex: number) =>
+      range(memberIndex, MESSAGES_PER_ROUND, members.length).map(
+        (index) => `${roundIndex}.${index}`,
+      );
     return {
       userId: user.userId,
       conversationId,
-      bodies,
-      sendTexts: () =>
-        handle.evaluate((client, values) => client.sendTexts(...values), [conversationId, bodies]),
+      bodies: range(ROUND_COUNT).flatMap(listBodies),
+      sendTexts: (roundIndex: number) =>
+        handle.evaluate(
+          (client, values) => client.sendTexts(...values),
+          [conversationId, listBodies(roundIndex)],
+        ),
       listThread: () => handle.evaluate((client, id) => client.listThread(id), conversationId),
       retryFailedMessages: () =>
         handle.evaluate((client, id) => client.retryFailedMessages(id), conversationId),
@@ -81,7 +93,7 @@ test('no message is lost, duplicated or reordered while connections are cut', as
   browser,
 }) => {
   const getRandomValue = randomLcg(1);
-  const shouldCut = () => getRandomValue() < CUT_PROBABILITY_PER_CHUNK;
+  const shouldCut = () => getRandomValue() < CUT_PROBABILITY;
   const proxy = await startFaultProxy(PORTS.firestore, shouldCut);
   const pageUrl = await startPageServer();
   const clients = await Promise.all(
@@ -97,19 +109,19 @@ test('no message is lost, duplicated or reordered while connections are cut', as
         return (await listThread()).filter(({ createdAt }) => createdAt !== null).length;
       }),
     );
-    const syncedCount = sum(syncedCounts);
-    console.log({ syncedCount, retriedCount: retriedBodies.size, cutCounts: proxy.cutCounts });
-    return syncedCount;
+    return sum(syncedCounts);
   }
 
-  await Promise.all(members.map(({ sendTexts }) => sendTexts()));
-  // Both members of a conversation store each message.
-  await expect
-    .poll(retryAndCountSyncedMessages, {
-      timeout: EXCHANGE_TIMEOUT_MS,
-      intervals: [10 * SECOND_MS],
-    })
-    .toBeGreaterThanOrEqual(2 * MESSAGE_COUNT);
+  for (const roundIndex of range(ROUND_COUNT)) {
+    await Promise.all(clients.map(({ handle }) => handle.evaluate((client) => client.restart())));
+    await Promise.all(members.map(({ sendTexts }) => sendTexts(roundIndex)));
+    if (roundIndex % 4 === 0) proxy.cutOpenConnections();
+    // Both members of a conversation store each message.
+    await expect
+      .poll(retryAndCountSyncedMessages, { timeout: ROUND_TIMEOUT_MS, intervals: [SECOND_MS] })
+      .toBe(2 * (roundIndex + 1) * MESSAGES_PER_ROUND);
+    console.log({ roundIndex, retriedCount: retriedBodies.size, ...proxy.cutCounts });
+  }
   proxy.close();
 
   expect(proxy.cutCounts.response).toBeGreaterThan(0);

@@ -6,7 +6,7 @@ import baseConfig from '../../playwright.config';
 
 export default defineConfig({
   outputDir: '../../test-results/soak',
-  timeout: 8 * MINUTE_MS,
+  timeout: 15 * MINUTE_MS,
   reporter: 'list',
   use: {
     launchOptions: {
