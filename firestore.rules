@@ -249,11 +249,10 @@ service cloud.firestore {
         }
 
         allow read: if isMember(getCall().memberIds);
-        allow create: if isUser(request.resource.data.senderId)
+        allow create: if isActiveOwner(request.resource.data.senderId)
           && isValidSignalingMessage(request.resource.data)
           && isMember(getCall().memberIds)
-          && getCall().state in ['ringing', 'active']
-          && canCommunicate(getCall().memberIds);
+          && getCall().state in ['ringing', 'active'];
       }
     }
 
