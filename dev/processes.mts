@@ -12,6 +12,11 @@ export interface ProcessGroup {
   stopProcesses: () => Promise<void>;
 }
 
+/** The Functions SDK logs a line for every callable request, which would hide the sign-in codes. */
+function* omitDebugLines(line: unknown): Generator<unknown, void> {
+  if (!String(line).includes('"severity":"DEBUG"')) yield line;
+}
+
 function createProcessGroup(): ProcessGroup {
   const controller = new AbortController();
   const exits: Promise<void>[] = [];
@@ -31,7 +36,7 @@ function createProcessGroup(): ProcessGroup {
       env: { npm_config_offline: 'true' },
       preferLocal: true,
       reject: false,
-      stdio: ['ignore', 'inherit', 'inherit'],
+      stdio: ['ignore', [omitDebugLines, 'inherit'], 'inherit'],
     });
     if (controller.signal.aborted) return;
     console.error(result.shortMessage ?? `${command} exited unexpectedly`);

@@ -10,6 +10,7 @@ import { DEV_HOST, LOOPBACK_HOST, PORTS } from './endpoints';
 import { createEmulatorContext } from './functions/emulator-context';
 import { forwardPorts } from './lan-forwarding';
 import { runWithProcessGroup } from './processes.mjs';
+import { restoreSignIns } from './restore-sign-ins';
 import { TEST_LOGINS } from './seed/people';
 import { seedEmulators } from './seed/seed';
 
@@ -56,7 +57,9 @@ await runWithProcessGroup(async (group) => {
     emulatorArguments: [`--import=${DATA_DIRECTORY}/emulators`, '--export-on-exit'],
     printLine: console.log,
   });
-  await seedEmulators(createEmulatorContext());
+  const context = createEmulatorContext();
+  await restoreSignIns(context.auth);
+  await seedEmulators(context);
   await waitOn({ resources: [`tcp:localhost:${PORTS.preview}`] });
   printInstructions();
   await once(group.signal, 'abort');
