@@ -63,10 +63,10 @@ test('messages queued before an offline restart arrive once and in order', async
 });
 
 test.describe('a long thread', () => {
-  async function openLongThread(backend, signInAs) {
+  async function openLongThread(backend, signInAs, messageCount) {
     const user = await createUser(backend, { displayName: 'Aisyah' });
     const peer = await createUser(backend, { displayName: 'Wei Ling' });
-    const messages = createBodies(70).map((body, index) => ({
+    const messages = createBodies(messageCount).map((body, index) => ({
       sender: peer,
       body: `${body}.`,
       createdAtMs: Date.parse('2026-03-02T09:00:00+08:00') + index * MINUTE_MS,
@@ -74,20 +74,23 @@ test.describe('a long thread', () => {
     await createConversation(backend, { user, peer, messages });
     const device = await signInAs(user);
     await openChat(device, 'Wei Ling');
-    await expect(getBubble(device, 'Message 69.')).toBeInViewport();
-    await getBubble(device, 'Message 69.').hover();
+    await expect(getBubble(device, `Message ${messageCount}.`)).toBeInViewport();
+    await getBubble(device, `Message ${messageCount}.`).hover();
     return device;
   }
 
   test('loads an older page without moving the visible messages', async ({ backend, signInAs }) => {
-    const device = await openLongThread(backend, signInAs);
+    // Opening the thread loads one or two pages, so a third is always left to load.
+    const device = await openLongThread(backend, signInAs, 125);
     const loadButton = device.getButton('Load earlier messages');
     await device.setOnline(false);
     await expect(async () => {
       await device.page.mouse.wheel(0, -3_000);
       await expect(loadButton).toBeInViewport({ ratio: 1, timeout: 500 });
     }).toPass();
-    const getOffset = async () => (await getBubble(device, 'Message 25.').boundingBox())?.y;
+    const bubbleTexts = await listTextsTopToBottom(device.page.getByRole('article'));
+    const [anchorText] = bubbleTexts[4].match(/Message \d+\./);
+    const getOffset = async () => (await getBubble(device, anchorText).boundingBox())?.y;
     const offsetBefore = await getOffset();
 
     await device.setOnline(true);
@@ -97,7 +100,7 @@ test.describe('a long thread', () => {
   });
 
   test('jumps to the latest message', async ({ backend, signInAs }) => {
-    const device = await openLongThread(backend, signInAs);
+    const device = await openLongThread(backend, signInAs, 70);
     await device.page.mouse.wheel(0, -900);
 
     await device.getButton('Jump to latest').click();

@@ -16,11 +16,8 @@ const PROVIDERS = [
   { name: 'Bambang Works', categoryId: 'plumbing', areaLabel: 'SS 2', distanceKm: 9.5 },
 ];
 
-/** The first triggers start the emulator's worker processes, which is slow on a busy computer. */
-const TRIGGER_TIMEOUT_MS = 90_000;
-
 /** PROVIDERS are north of this point. The tests that share them change nothing. */
-const SHARED_LOCATION = createRandomCenter();
+let sharedLocation;
 
 /** Publishes a provider, and waits until the trigger has created its place. */
 async function publishProvider(backend, provider) {
@@ -30,9 +27,7 @@ async function publishProvider(backend, provider) {
     provider,
   );
   const placeRef = backend.firestore.doc(`places/${getPlaceId(provider)}`);
-  await expect
-    .poll(async () => (await placeRef.get()).exists, { timeout: TRIGGER_TIMEOUT_MS })
-    .toBe(true);
+  await expect.poll(async () => (await placeRef.get()).exists).toBe(true);
 }
 
 function expectRows(device, patterns: RegExp[]) {
@@ -42,8 +37,10 @@ function expectRows(device, patterns: RegExp[]) {
 }
 
 test.beforeAll(async ({ backend }) => {
+  // A worker can run this hook more than once, so each run publishes at its own location.
+  sharedLocation = createRandomCenter();
   for (const { distanceKm, ...fields } of PROVIDERS) {
-    await publishProvider(backend, { ...fields, ...offsetNorth(SHARED_LOCATION, distanceKm) });
+    await publishProvider(backend, { ...fields, ...offsetNorth(sharedLocation, distanceKm) });
   }
 });
 
@@ -51,7 +48,7 @@ test('lists providers nearest first, and narrows them by words in another langua
   backend,
   signInAs,
 }) => {
-  const device = await signInAs('Aisyah', { settings: { location: SHARED_LOCATION } });
+  const device = await signInAs('Aisyah', { settings: { location: sharedLocation } });
   await device.openTab('Directory');
   await expectRows(device, [/Hafiz Works0\.8 km/, /Kek Works1\.0 km/, /Roslan Works3\.9 km/]);
 
@@ -61,7 +58,7 @@ test('lists providers nearest first, and narrows them by words in another langua
 });
 
 test('applies the filter sheet and remembers it after a restart', async ({ backend, signInAs }) => {
-  const device = await signInAs('Aisyah', { settings: { location: SHARED_LOCATION } });
+  const device = await signInAs('Aisyah', { settings: { location: sharedLocation } });
   const getOption = (name: string) => device.page.getByRole('dialog').getByRole('radio', { name });
   await device.openTab('Directory');
 
@@ -94,7 +91,7 @@ test('searches around a chosen place when location is denied', async ({ backend,
 });
 
 test('opens a profile from a cluster, its pin and its card', async ({ backend, signInAs }) => {
-  const device = await signInAs('Aisyah', { settings: { location: SHARED_LOCATION } });
+  const device = await signInAs('Aisyah', { settings: { location: sharedLocation } });
   await device.openTab('Directory');
   await device.getButton('Show map').click();
 
@@ -106,7 +103,7 @@ test('opens a profile from a cluster, its pin and its card', async ({ backend, s
 });
 
 test('"Search this area" finds providers around the moved map', async ({ backend, signInAs }) => {
-  const device = await signInAs('Aisyah', { settings: { location: SHARED_LOCATION } });
+  const device = await signInAs('Aisyah', { settings: { location: sharedLocation } });
   await device.openTab('Directory');
   await device.getButton('Show map').click();
   await expect(device.getButton('Roslan Works')).toBeVisible();
