@@ -36,6 +36,8 @@ export default defineConfig({
   ],
   fullyParallel: true,
   workers: 2,
+  // The report lists a test that needed its retry as flaky.
+  retries: process.env.CI ? 1 : 0,
   timeout: 300_000,
   expect: { timeout: STEP_TIMEOUT_MS },
   reporter: 'list',
