@@ -6,6 +6,7 @@ export async function dragMap({ page, t }: Device, deltaX: number, deltaY: numbe
   const [startX, startY] = [box.x + box.width / 2, box.y + box.height / 2];
   await page.mouse.move(startX, startY);
   await page.mouse.down();
-  await page.mouse.move(startX + deltaX, startY + deltaY, { steps: 4 });
+  // With several steps, a pause between two of them would report a camera in mid-drag as idle.
+  await page.mouse.move(startX + deltaX, startY + deltaY);
   await page.mouse.up();
 }
