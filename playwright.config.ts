@@ -22,22 +22,19 @@ export default defineConfig({
     { name: 'seed', testDir: 'e2e/screenshots', testMatch: 'seed.setup.ts' },
     ...(
       [
-        { name: 'light', width: 390, height: 844, colorScheme: 'light', language: 'en' },
-        { name: 'dark', width: 390, height: 844, colorScheme: 'dark', language: 'en' },
-        { name: 'malay', width: 320, height: 640, colorScheme: 'light', language: 'ms' },
-        { name: 'chinese', width: 320, height: 640, colorScheme: 'light', language: 'zh' },
+        { name: 'english', width: 390, height: 844, language: 'en' },
+        { name: 'malay', width: 320, height: 640, language: 'ms' },
+        { name: 'chinese', width: 320, height: 640, language: 'zh' },
       ] as const
-    ).map(({ name, width, height, ...options }) => ({
+    ).map(({ name, width, height, language }) => ({
       name: `screenshots-${name}`,
       testDir: 'e2e/screenshots',
       dependencies: ['seed'],
-      use: { viewport: { width, height }, ...options },
+      use: { viewport: { width, height }, language },
     })),
   ],
   fullyParallel: true,
   workers: 2,
-  // The report lists a test that needed its retry as flaky.
-  retries: process.env.CI ? 1 : 0,
   timeout: 300_000,
   expect: { timeout: STEP_TIMEOUT_MS },
   reporter: 'list',

@@ -1,15 +1,43 @@
-import { test } from '@playwright/test';
+import { expect, type Page, test } from '@playwright/test';
 
+import { findSeriousViolations } from '../support/accessibility';
 import type { Device } from '../support/device';
+import { scaleText } from './text-scale';
 
-const ANIMATION_SETTLE_MS = 500;
+const ANIMATION_SETTLE_MS = 400;
+const RESTYLE_SETTLE_MS = 200;
+const LARGE_TEXT_SCALE = 2;
 
-/** Writes screenshots/<name>.<variant>.png. */
-export async function captureScreen({ page }: Device, name: string) {
-  const variant = test.info().project.name.replace('screenshots-', '');
-  await page.waitForTimeout(ANIMATION_SETTLE_MS);
+async function saveScreenshot(page: Page, name: string, variant: string) {
   await page.screenshot({
     path: `screenshots/${name}.${variant}.png`,
     style: '[aria-label="Incoming SMS"] { display: none !important }',
   });
+}
+
+async function captureTheme(page: Page, name: string, theme: string) {
+  await saveScreenshot(page, name, theme);
+  expect.soft(await findSeriousViolations(page), `${name}.${theme}`).toEqual([]);
+}
+
+/**
+ * Writes screenshots/<name>.<variant>.png. The English project writes the light, dark and
+ * large-text variants, and runs axe in both themes.
+ */
+export async function captureScreen({ page }: Device, name: string) {
+  const project = test.info().project.name.replace('screenshots-', '');
+  await page.waitForTimeout(ANIMATION_SETTLE_MS);
+  if (project !== 'english') return saveScreenshot(page, name, project);
+
+  await captureTheme(page, name, 'light');
+
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await page.waitForTimeout(RESTYLE_SETTLE_MS);
+  await captureTheme(page, name, 'dark');
+  await page.emulateMedia({ colorScheme: 'light' });
+
+  const restoreTextScale = await scaleText(page, LARGE_TEXT_SCALE);
+  await page.waitForTimeout(RESTYLE_SETTLE_MS);
+  await saveScreenshot(page, name, 'large-text');
+  await restoreTextScale();
 }
