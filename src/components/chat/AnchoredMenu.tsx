@@ -37,7 +37,7 @@ export function AnchoredMenu({
   }, [anchorRef]);
 
   return (
-    <ModalLayer onRequestClose={onClose}>
+    <ModalLayer label={label} onRequestClose={onClose}>
       <Backdrop onPress={onClose} />
       <View pointerEvents="box-none" style={styles.column(anchor, insets.top, insets.bottom)}>
         <View pointerEvents="none" style={styles.spacer((anchor?.y ?? 0) - insets.top)} />

@@ -29,7 +29,7 @@ export function ChoiceSheet<Value extends string>({
 }: ChoiceSheetProps<Value>): ReactNode {
   const dismissSheet = (): void => onClose(null);
   return (
-    <ModalLayer onRequestClose={dismissSheet}>
+    <ModalLayer label={title} onRequestClose={dismissSheet}>
       <Sheet title={title} onDismiss={dismissSheet}>
         <ScrollView contentContainerStyle={styles.choices}>
           {choices.map(({ value, ...rowProps }) => (

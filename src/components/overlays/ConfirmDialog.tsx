@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { createCorners, RADII } from '@/constants/layout';
+import { createCorners, RADII, SCREEN_MARGIN } from '@/constants/layout';
 
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -32,7 +32,7 @@ export function ConfirmDialog({
   const { t } = useTranslation();
   const cancelDialog = (): void => onClose(false);
   return (
-    <ModalLayer onRequestClose={cancelDialog}>
+    <ModalLayer label={title} onRequestClose={cancelDialog}>
       <FadeInView>
         <View style={styles.container}>
           <Backdrop onPress={cancelDialog} />
@@ -43,7 +43,7 @@ export function ConfirmDialog({
             onAccessibilityEscape={cancelDialog}
             style={styles.dialog}
           >
-            <ScrollView bounces={false} contentContainerStyle={styles.text}>
+            <ScrollView bounces={false} persistentScrollbar contentContainerStyle={styles.text}>
               <AppText role="heading" variant="heading">
                 {title}
               </AppText>
@@ -73,7 +73,7 @@ const styles = StyleSheet.create((theme) => ({
     alignItems: 'center',
     flex: 1,
     justifyContent: 'center',
-    paddingHorizontal: 24,
+    paddingHorizontal: SCREEN_MARGIN,
     paddingVertical: 64,
   },
   dialog: {

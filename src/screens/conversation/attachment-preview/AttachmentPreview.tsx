@@ -39,15 +39,10 @@ export function AttachmentPreview({ pickedFiles, onClose }: AttachmentPreviewPro
   // A modal layer would also cover a screen that opens later, such as an incoming call.
   if (currentFile === undefined || !isFocused) return null;
   return (
-    <ModalLayer onRequestClose={requestClose}>
+    <ModalLayer label={t('attachments.preview')} onRequestClose={requestClose}>
       <FadeInView>
         <Screen>
-          <View
-            role="dialog"
-            aria-modal
-            aria-label={t('attachments.preview')}
-            style={styles.dialog}
-          >
+          <View aria-modal onAccessibilityEscape={requestClose} style={styles.dialog}>
             <View style={styles.header}>
               <IconButton icon="close" label={t('common.close')} onPress={requestClose} />
               <AppText role="heading" variant="heading" numberOfLines={1} style={styles.title}>
