@@ -10,6 +10,12 @@ export const RADII = { field: 14, card: 20, sheet: 28, pill: 999 } as const;
 /** For third-party components, which cannot take a Unistyles style. */
 export const FILL_STYLE = { flex: 1 } as const;
 
+/**
+ * For a child of a wrapping row. It fills its line, and moves to the next line if its content does
+ * not fit. `flexShrink` would prevent that: Yoga gives the only flexible child a basis of 0.
+ */
+export const WRAPPING_FILL_STYLE = { flexGrow: 1, maxWidth: '100%' } as const;
+
 export const FLOATING_SHADOW = '0 4px 16px rgba(0, 0, 0, 0.18)';
 
 interface Corners {

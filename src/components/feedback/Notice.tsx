@@ -29,6 +29,7 @@ export function Notice({ icon, message, tone }: NoticeProps): ReactNode {
 
 const styles = StyleSheet.create((theme) => ({
   notice: (container: ColorName) => ({
+    alignItems: 'center',
     backgroundColor: theme.colors[container],
     borderRadius: RADII.field,
     flexDirection: 'row',

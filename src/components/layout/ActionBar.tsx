@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { SCREEN_MARGIN } from '@/constants/layout';
 
-/** The row of buttons at the bottom of a screen. */
+/** The bar at the bottom of a screen. It holds one button with FILL_STYLE, or a ButtonPair. */
 export function ActionBar({ children }: { children: ReactNode }): ReactNode {
   return <View style={styles.bar}>{children}</View>;
 }

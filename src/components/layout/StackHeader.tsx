@@ -25,7 +25,7 @@ export function StackHeader({ title, children, actions, hasBorder }: StackHeader
         {title === undefined ? (
           children
         ) : (
-          <AppText role="heading" variant="heading" numberOfLines={1}>
+          <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
             {title}
           </AppText>
         )}
@@ -45,4 +45,5 @@ const styles = StyleSheet.create((theme) => ({
   },
   border: { borderBottomColor: theme.colors.border, borderBottomWidth: 1 },
   content: { flex: 1 },
+  title: { paddingVertical: 4 },
 }));

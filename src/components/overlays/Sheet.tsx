@@ -78,7 +78,7 @@ export function Sheet({ title, action, children, onDismiss }: SheetProps): React
               <View collapsable={false}>
                 <View style={styles.handle} />
                 <View style={styles.titleRow}>
-                  <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
+                  <AppText role="heading" variant="heading" numberOfLines={3} style={styles.title}>
                     {title}
                   </AppText>
                   {action}
@@ -121,5 +121,5 @@ const styles = StyleSheet.create((theme) => ({
     minHeight: 52,
     paddingLeft: SCREEN_MARGIN,
   },
-  title: { flex: 1, paddingRight: SCREEN_MARGIN },
+  title: { flex: 1, paddingRight: SCREEN_MARGIN, paddingVertical: 8 },
 }));

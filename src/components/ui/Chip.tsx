@@ -69,7 +69,8 @@ export function Chip({
 }
 
 const styles = StyleSheet.create((theme) => ({
-  touchTarget: { justifyContent: 'center', maxWidth: '100%', minHeight: MIN_TOUCH_SIZE },
+  // The padding extends the touch target to 44 points and separates the lines of a wrapping row.
+  touchTarget: { justifyContent: 'center', maxWidth: '100%', paddingVertical: 4 },
   chip: {
     alignItems: 'center',
     backgroundColor: theme.colors.background,
@@ -78,8 +79,11 @@ const styles = StyleSheet.create((theme) => ({
     borderWidth: 1,
     flexDirection: 'row',
     gap: 6,
+    justifyContent: 'center',
     minHeight: 36,
+    minWidth: MIN_TOUCH_SIZE,
     paddingHorizontal: 14,
+    paddingVertical: 2,
   },
   selected: {
     backgroundColor: theme.colors.accentContainer,

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { type ColorName, type Tone, TONES } from '@/constants/colors';
 import { RADII } from '@/constants/layout';
+import { TEXT_VARIANTS } from '@/constants/typography';
 
 import { AppText } from './AppText';
 
@@ -17,13 +18,19 @@ interface CountBadgeProps {
   count: number;
   label: string;
   tone?: Tone;
+  maxTextScale?: number;
 }
 
-export function CountBadge({ count, label, tone = 'brand' }: CountBadgeProps): ReactNode {
+export function CountBadge({
+  count,
+  label,
+  tone = 'brand',
+  maxTextScale = TEXT_VARIANTS.caption.maxScale,
+}: CountBadgeProps): ReactNode {
   const { content, container } = TONES[tone];
   return (
     <View accessible role="img" aria-label={label} style={styles.badge(container)}>
-      <AppText variant="caption" weight="bold" color={content}>
+      <AppText variant="caption" weight="bold" color={content} maxFontSizeMultiplier={maxTextScale}>
         {formatBadgeCount(count)}
       </AppText>
     </View>
@@ -38,6 +45,6 @@ const styles = StyleSheet.create((theme) => ({
     justifyContent: 'center',
     minHeight: 22,
     minWidth: 22,
-    paddingHorizontal: 6,
+    paddingHorizontal: 7,
   }),
 }));

@@ -20,6 +20,6 @@ export function FieldError({ message }: { message: string }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 6 },
+  row: { alignItems: 'center', flexDirection: 'row', gap: 6 },
   message: { flex: 1 },
 });

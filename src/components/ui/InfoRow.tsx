@@ -23,4 +23,7 @@ export function InfoRow({ icon, iconColor = 'foregroundMuted', text }: InfoRowPr
   );
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: 12 }, text: { flex: 1 } });
+const styles = StyleSheet.create({
+  row: { alignItems: 'center', flexDirection: 'row', gap: 12 },
+  text: { flex: 1 },
+});

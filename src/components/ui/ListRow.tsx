@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { type AccessibilityProps, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { RADII } from '@/constants/layout';
+import { RADII, WRAPPING_FILL_STYLE } from '@/constants/layout';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -15,6 +15,7 @@ export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-ch
   icon?: IconName;
   /** Content before the label that is not an icon, such as an avatar. */
   leading?: ReactNode;
+  /** Appears after the label, or below it if the two do not fit on one line. */
   value?: string;
   trailing?: ReactNode;
   hasChevron?: boolean;
@@ -51,20 +52,22 @@ export function ListRow({
     >
       {icon ? <Icon name={icon} color={color} /> : leading}
       <View style={styles.text}>
-        <AppText color={color} weight={isSelected ? 'semibold' : 'regular'}>
-          {label}
-        </AppText>
-        {description !== undefined && (
+        <View style={WRAPPING_FILL_STYLE}>
+          <AppText color={color} weight={isSelected ? 'semibold' : 'regular'}>
+            {label}
+          </AppText>
+          {description !== undefined && (
+            <AppText variant="secondary" color="foregroundMuted">
+              {description}
+            </AppText>
+          )}
+        </View>
+        {value !== undefined && (
           <AppText variant="secondary" color="foregroundMuted">
-            {description}
+            {value}
           </AppText>
         )}
       </View>
-      {value !== undefined && (
-        <AppText variant="secondary" color="foregroundMuted">
-          {value}
-        </AppText>
-      )}
       {trailing}
       {isSelected && <Icon name="check-circle" color="accent" />}
       {hasChevron && <Icon name="chevron-right" size={22} color="foregroundMuted" />}
@@ -86,6 +89,6 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: 16,
     paddingVertical: 8,
   },
-  text: { flex: 1 },
+  text: { alignItems: 'center', columnGap: 12, flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
   group: { backgroundColor: theme.colors.surface, borderRadius: RADII.card },
 }));

@@ -34,7 +34,8 @@ export function PickerField({
     <View style={styles.field}>
       <SectionLabel>{label}</SectionLabel>
       <Touchable
-        aria-label={`${label}, ${text}`}
+        aria-label={text ? `${label}, ${text}` : label}
+        accessibilityHint={error ?? undefined}
         onPress={() => onPress()}
         style={[styles.control, !!error && styles.invalid]}
       >

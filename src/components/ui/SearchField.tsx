@@ -26,6 +26,8 @@ export function SearchField({ style, ...inputProps }: SearchFieldProps): ReactNo
         aria-label={inputProps.placeholder}
         autoCorrect={false}
         enterKeyHint="search"
+        // Android otherwise wraps a placeholder that is wider than the field.
+        numberOfLines={1}
         {...inputProps}
         style={styles.input}
       />

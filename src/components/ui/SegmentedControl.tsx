@@ -10,6 +10,9 @@ import { Touchable } from './Touchable';
 
 const TRACK_PADDING = 4;
 
+/** The largest text scale at which each word fits its segment in a 320-point window. */
+const MAX_TEXT_SCALE = 1.6;
+
 interface SegmentedControlProps<Value extends string | number> {
   label: string;
   options: { value: Value; label: string }[];
@@ -44,6 +47,7 @@ export function SegmentedControl<Value extends string | number>({
               weight={isSelected ? 'bold' : 'medium'}
               color={isSelected ? 'accent' : 'foreground'}
               isCentered
+              maxFontSizeMultiplier={MAX_TEXT_SCALE}
             >
               {option.label}
             </AppText>
@@ -66,6 +70,7 @@ const styles = StyleSheet.create((theme) => ({
     flex: 1,
     justifyContent: 'center',
     minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: 4,
   },
   selected: {
     backgroundColor: theme.colors.background,

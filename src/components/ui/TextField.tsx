@@ -31,6 +31,7 @@ export function TextField({
       <SectionLabel>{label}</SectionLabel>
       <AppTextInput
         aria-label={label}
+        accessibilityHint={error ?? hint}
         {...inputProps}
         style={[styles.input, inputProps.multiline && styles.multiline, !!error && styles.invalid]}
       />

@@ -28,6 +28,7 @@ const styles = StyleSheet.create({
   touchTarget: {
     alignItems: 'center',
     justifyContent: 'center',
+    maxWidth: '100%',
     minHeight: MIN_TOUCH_SIZE,
     minWidth: MIN_TOUCH_SIZE,
   },

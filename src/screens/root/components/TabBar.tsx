@@ -19,6 +19,9 @@ const TABS = [
   { routeName: 'settings', labelKey: 'common.settingsTab', icon: 'cog' },
 ] as const;
 
+/** The largest text scale at which four labels fit a 320-point window. */
+const MAX_TEXT_SCALE = 1.3;
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const unreadCount = useValue(useSession().chats.state$.unreadConversationCount);
@@ -47,7 +50,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               weight={isSelected ? 'semibold' : 'regular'}
               color={color}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={MAX_TEXT_SCALE}
             >
               {t(labelKey)}
             </AppText>
@@ -55,6 +58,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
               <View style={styles.badge}>
                 <CountBadge
                   count={unreadCount}
+                  maxTextScale={MAX_TEXT_SCALE}
                   label={t('chat.unreadChats', { count: unreadCount })}
                 />
               </View>
