@@ -18,7 +18,7 @@ const TOKEN_KEY = 'fakePushToken';
 
 type PushDelivery = Omit<
   NotificationService,
-  'getPermission' | 'requestPermission' | 'configureChannels'
+  'getPermission' | 'requestPermission' | 'configureChannels' | 'disableChannels'
 >;
 
 /** The notification that PushBanner shows. */

@@ -19,5 +19,6 @@ export function createNotifications(): NotificationService {
     getPermission: readPermission,
     requestPermission: readPermission,
     configureChannels: async () => undefined,
+    disableChannels: async () => undefined,
   };
 }

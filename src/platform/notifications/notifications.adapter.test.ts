@@ -1,14 +1,17 @@
+import { readFileSync } from 'node:fs';
+
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
-import { notifications } from './notifications.adapter';
+import { FALLBACK_CHANNEL_ID, notifications } from './notifications.adapter';
 
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6, MAX: 7 },
+  AndroidImportance: { NONE: 2, HIGH: 6, MAX: 7 },
   AndroidAudioUsage: { NOTIFICATION_RINGTONE: 6 },
   addNotificationResponseReceivedListener: jest.fn(),
   addPushTokenListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
+  deleteNotificationChannelAsync: jest.fn(),
   dismissNotificationAsync: jest.fn(),
   getDevicePushTokenAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
@@ -68,6 +71,30 @@ test('creates a channel per category, on Android only', async () => {
   expect(mockedModule.setNotificationChannelAsync.mock.calls).toMatchObject(
     Platform.OS === 'android' ? androidChannels : [],
   );
+});
+
+test('disableChannels deletes the channel of each category, on Android only', async () => {
+  await notifications.disableChannels('After sign-out');
+
+  expect(mockedModule.deleteNotificationChannelAsync.mock.calls).toEqual(
+    Platform.OS === 'android' ? [['message'], ['incoming-call']] : [],
+  );
+});
+
+test('disableChannels blocks the fallback channel, on Android only', async () => {
+  await notifications.disableChannels('After sign-out');
+
+  const channel = { name: 'After sign-out', importance: Notifications.AndroidImportance.NONE };
+  expect(mockedModule.setNotificationChannelAsync.mock.calls).toEqual(
+    Platform.OS === 'android' ? [[FALLBACK_CHANNEL_ID, channel]] : [],
+  );
+});
+
+test('the installed expo-notifications falls back to FALLBACK_CHANNEL_ID', () => {
+  const sourcePath =
+    'node_modules/expo-notifications/android/src/main/java/expo/modules/notifications/notifications/presentation/builders/BaseNotificationBuilder.kt';
+
+  expect(readFileSync(sourcePath, 'utf8')).toContain(`"${FALLBACK_CHANNEL_ID}"`);
 });
 
 test.each([true, false])('applies the foreground filter result %s', async (isShown) => {

@@ -1,10 +1,17 @@
-import { type NotificationData, notificationDataSchema } from '@domain/notification';
+import {
+  NOTIFICATION_CATEGORIES,
+  type NotificationData,
+  notificationDataSchema,
+} from '@domain/notification';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import type { NotificationPermission, NotificationService } from './notifications';
 
 const RING_VIBRATION_PATTERN_MS = [0, 1000, 800, 1000, 800, 1000, 800, 1000];
+
+/** expo-notifications posts a notification to this channel if its own channel does not exist. */
+export const FALLBACK_CHANNEL_ID = 'expo_notifications_fallback_notification_channel';
 
 function toPermission({
   granted,
@@ -36,6 +43,18 @@ export const notifications: NotificationService = {
       vibrationPattern: RING_VIBRATION_PATTERN_MS,
       showBadge: false,
     });
+  },
+
+  // An app cannot raise a channel's importance again, but Android restores a deleted channel.
+  async disableChannels(fallbackName) {
+    if (Platform.OS !== 'android') return;
+    await Notifications.setNotificationChannelAsync(FALLBACK_CHANNEL_ID, {
+      name: fallbackName,
+      importance: Notifications.AndroidImportance.NONE,
+    });
+    for (const channelId of NOTIFICATION_CATEGORIES) {
+      await Notifications.deleteNotificationChannelAsync(channelId);
+    }
   },
 
   async getToken() {

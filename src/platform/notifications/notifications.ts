@@ -13,6 +13,11 @@ export interface NotificationService {
   requestPermission: () => Promise<NotificationPermission>;
   /** Creates or renames the Android channels. `names` are translated. */
   configureChannels: (names: Record<NotificationCategory, string>) => Promise<void>;
+  /**
+   * Makes Android discard every notification until the next `configureChannels`. Needs no network.
+   * `fallbackName` is the translated name of the disabled channel in the system settings.
+   */
+  disableChannels: (fallbackName: string) => Promise<void>;
   /** May never settle while the push service is unreachable. */
   getToken: () => Promise<DeviceToken>;
   /** Stops deliveries to the current token. Android needs the network for this; iOS does not. */

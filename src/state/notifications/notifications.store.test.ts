@@ -188,6 +188,33 @@ test('sign-out dismisses the delivered notifications', async () => {
   expect(service.delivered).toEqual([]);
 });
 
+test('an offline sign-out disables the channels', async () => {
+  const { client, service } = await createFixture();
+  client.device.connectivity.setOnline(false);
+
+  await client.application.auth.signOut();
+
+  expect(service.channelNames).toEqual({});
+});
+
+test('a launch without a user leaves the channels disabled', async () => {
+  const { client, service } = await createFixture();
+  await client.application.auth.signOut();
+
+  await client.restart();
+
+  await waitUntil(() => expect(service.channelNames).toEqual({}));
+});
+
+test('the next sign-in restores the channels', async () => {
+  const { client, service, peer } = await createFixture();
+  await client.application.auth.signOut();
+
+  await client.signIn(peer);
+
+  expect(Object.keys(service.channelNames)).toEqual(['message', 'incoming-call']);
+});
+
 test('renames the channels when the language changes', async () => {
   const { client, service } = await createFixture();
 

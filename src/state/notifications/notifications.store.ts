@@ -4,6 +4,7 @@ import { type Observable, observable, observe } from '@legendapp/state';
 import type { Backend } from '@/lib/backend/backend';
 import { createTokenSync } from '@/lib/notifications/token-sync';
 import type { TaskScope } from '@/lib/tasks/task-scope';
+import { createWorker } from '@/lib/tasks/worker';
 import type { NotificationPermission } from '@/platform/notifications/notifications';
 import type { DeviceServices } from '@/platform/services';
 import type { Unsubscribe } from '@/platform/subscription';
@@ -60,14 +61,18 @@ export function createNotificationsStore(
     if (session.account.getAccount().notificationsEnabled) tasks.run(requestPermission);
   }
 
-  function configureChannels(): void {
-    const t = preferences.i18n.getFixedT(preferences.getLanguage());
-    tasks.run(() =>
-      notifications.configureChannels({
-        message: t('notifications.messageChannel'),
-        'incoming-call': t('notifications.incomingCallChannel'),
-      }),
-    );
+  /** After an offline sign-out the server still has the token, so pushes can keep arriving. */
+  async function syncChannels(): Promise<void> {
+    const authStatus = auth.status$.peek();
+    if (authStatus === 'restoring') return;
+    const t = preferences.i18n.getFixedT(language$.peek());
+    if (authStatus === 'signed-out') {
+      return notifications.disableChannels(t('notifications.signedOutChannel'));
+    }
+    return notifications.configureChannels({
+      message: t('notifications.messageChannel'),
+      'incoming-call': t('notifications.incomingCallChannel'),
+    });
   }
 
   function dismissAllWhenSignedOut(): void {
@@ -84,6 +89,9 @@ export function createNotificationsStore(
   function isForSignedInUser({ userId }: NotificationData): boolean {
     return userId === auth.getSession()?.userId;
   }
+
+  const language$ = observable(preferences.getLanguage);
+  const scheduleChannelSync = createWorker(tasks, syncChannels);
 
   const recipientId$ = observable(() => {
     const session = auth.getSession();
@@ -109,7 +117,8 @@ export function createNotificationsStore(
       data.category !== 'incoming-call' &&
       data.conversationId !== openConversationId,
   );
-  tasks.onDispose(observe(configureChannels));
+  tasks.onDispose(language$.onChange(scheduleChannelSync, { initial: true }));
+  tasks.onDispose(auth.status$.onChange(scheduleChannelSync));
   tasks.onDispose(observe(promptAfterContactsExplainer));
   tasks.onDispose(observe(dismissAllWhenSignedOut));
   tasks.onDispose(observe(syncTokenAfterLaunch));

@@ -40,6 +40,7 @@ export function createFakeNotifications() {
       return fake.permission;
     },
     configureChannels: async (names: Record<string, string>) => void (fake.channelNames = names),
+    disableChannels: async () => void (fake.channelNames = {}),
     async getToken() {
       fake.isTokenRevoked = false;
       return { token: fake.token, platform: 'ios' as const };
