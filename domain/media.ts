@@ -12,6 +12,8 @@ export const MAX_THUMBNAIL_SIZE_BYTES = 512 * KILOBYTE;
 export const MAX_PATHS_PER_REQUEST = 50;
 export const MIN_VOICE_DURATION_SEC = 0.5;
 export const MAX_VOICE_DURATION_SEC = 600;
+/** A store checks the expiry when a request starts, so a slow transfer may take longer. */
+export const UPLOAD_URL_TTL_SECONDS = 600;
 
 export const mediaKindSchema = z.enum(['image', 'video', 'document', 'voice']);
 export type MediaKind = z.infer<typeof mediaKindSchema>;

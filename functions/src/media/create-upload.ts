@@ -1,6 +1,6 @@
 import type { CallableOutput, ParsedCallableInput } from '@domain/callables';
 import { AppError } from '@domain/errors';
-import { getObjectPath, MEGABYTE, type SignedUrls } from '@domain/media';
+import { getObjectPath, MEGABYTE, type SignedUrls, UPLOAD_URL_TTL_SECONDS } from '@domain/media';
 import { DAY_MS } from '@domain/time';
 import { isEqual } from 'es-toolkit';
 import { type Firestore, Timestamp } from 'firebase-admin/firestore';
@@ -20,8 +20,6 @@ import {
 export const UPLOAD_BYTES_PER_ACCOUNT: RateLimit = { limit: 2048 * MEGABYTE, windowMs: DAY_MS };
 /** An upload that nothing refers to after this time is abandoned. */
 export const UNREFERENCED_UPLOAD_TTL_MS = 14 * DAY_MS;
-// A store checks the expiry when a request starts, so a slow transfer may take longer.
-const UPLOAD_URL_TTL_SECONDS = 600;
 
 /** Records an upload and signs its URLs. A repeated request resumes the same upload. */
 export async function createUpload(

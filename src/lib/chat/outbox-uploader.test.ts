@@ -98,6 +98,19 @@ test('does not transfer a file again after a lost acknowledgement', async () => 
   expect(listServerBodies()).toEqual(['File']);
 });
 
+test('retries a transfer whose URL expired while it waited', async () => {
+  const { thread, fileStorage, sendFile } = await createFixture();
+  jest.spyOn(fileStorage, 'uploadFile').mockImplementationOnce(async () => {
+    jest.setSystemTime(Date.now() + HOUR_MS);
+    throw new AppError('permission-denied', 'Upload failed with status 403');
+  });
+
+  await sendFile();
+  await runRetries();
+
+  expect(thread.listStatuses()).toEqual(['sent']);
+});
+
 test('gives status "failed" if the store refuses the transfer', async () => {
   const { thread, fileStorage, sendFile } = await createFixture();
   const refusal = new AppError('permission-denied', 'Upload failed with status 413');

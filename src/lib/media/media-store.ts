@@ -1,5 +1,12 @@
 import { AppError } from '@domain/errors';
-import { getAttachmentId, IMAGE_MIME, type MediaVariant, type UploadRequest } from '@domain/media';
+import {
+  getAttachmentId,
+  IMAGE_MIME,
+  type MediaVariant,
+  UPLOAD_URL_TTL_SECONDS,
+  type UploadRequest,
+} from '@domain/media';
+import { SECOND_MS } from '@domain/time';
 import { noop } from 'es-toolkit/function';
 
 import type { TransferOptions } from '@/platform/file-storage/file-storage';
@@ -41,13 +48,14 @@ export function createMediaStore(scope: SessionScope, localMedia: LocalMedia): M
     uri: string,
     url: string,
     mime: string,
-    options: TransferOptions,
+    { urlExpiresAtMs, ...options }: TransferOptions & { urlExpiresAtMs: number },
   ): Promise<void> {
     if (options.signal.aborted) throw new AppError('unavailable', 'The upload was aborted');
     try {
       await fileStorage.uploadFile(uri, url, mime, options);
     } catch (error) {
-      if (error instanceof AppError) {
+      // The URL can expire while the app is suspended, or while iOS waits for a network.
+      if (error instanceof AppError && Date.now() < urlExpiresAtMs) {
         // The store refused a URL that the functions signed, so one of them is misconfigured.
         tasks.reportError(error);
         throw error;
@@ -65,6 +73,7 @@ export function createMediaStore(scope: SessionScope, localMedia: LocalMedia): M
         throw new AppError('file-unreadable', `${objectPath} has no local file`);
       }
 
+      const urlExpiresAtMs = Date.now() + UPLOAD_URL_TTL_SECONDS * SECOND_MS;
       const { uploadUrls } = await backend.callFunction('createUpload', {
         ...declaration,
         attachmentId: getAttachmentId(objectPath),
@@ -73,12 +82,13 @@ export function createMediaStore(scope: SessionScope, localMedia: LocalMedia): M
       });
       if (uploadUrls.original === undefined) return;
       if (thumbnailUri !== null && uploadUrls.thumbnail !== undefined) {
-        const options = { signal, onProgress: noop };
+        const options = { signal, onProgress: noop, urlExpiresAtMs };
         await transferFile(thumbnailUri, uploadUrls.thumbnail, IMAGE_MIME, options);
       }
       await transferFile(originalUri, uploadUrls.original, declaration.mime, {
         signal,
         onProgress,
+        urlExpiresAtMs,
       });
       await backend.callFunction('completeUpload', { objectPath });
     },
