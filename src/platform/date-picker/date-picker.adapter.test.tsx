@@ -1,11 +1,14 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { render } from '@testing-library/react-native';
+import { getNativePickerProps } from '@tests/support/fake-device/date-time-picker';
 import { Platform } from 'react-native';
 
 import { darkTheme } from '@/constants/theme';
 
 import { DatePicker } from './date-picker.adapter';
 
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('@react-native-community/datetimepicker', () =>
+  jest.requireActual('@tests/support/fake-device/date-time-picker'),
+);
 
 function renderPicker() {
   const handlers = { onChange: jest.fn(), onClose: jest.fn() };
@@ -19,11 +22,11 @@ function renderPicker() {
       {...handlers}
     />,
   );
-  return { ...handlers, nativePicker: screen.UNSAFE_getByType('DateTimePicker') };
+  return { ...handlers, nativeProps: getNativePickerProps() };
 }
 
 test('passes calendar dates to the native picker as local midnight', () => {
-  expect(renderPicker().nativePicker.props).toMatchObject({
+  expect(renderPicker().nativeProps).toMatchObject({
     mode: 'date',
     value: new Date(2027, 0, 31),
     minimumDate: new Date(2027, 0, 10),
@@ -31,17 +34,17 @@ test('passes calendar dates to the native picker as local midnight', () => {
 });
 
 test.each([0, 23])('reports the local calendar date of a selection at hour %i', (hour) => {
-  const { nativePicker, onChange } = renderPicker();
+  const { nativeProps, onChange } = renderPicker();
 
-  fireEvent(nativePicker, 'valueChange', {}, new Date(2027, 1, 14, hour));
+  nativeProps.onValueChange({}, new Date(2027, 1, 14, hour));
 
   expect(onChange).toHaveBeenCalledWith('2027-02-14');
 });
 
 test('closes after a selection only on Android, where it is a dialog', () => {
-  const { nativePicker, onClose } = renderPicker();
+  const { nativeProps, onClose } = renderPicker();
 
-  fireEvent(nativePicker, 'valueChange', {}, new Date(2027, 1, 14));
+  nativeProps.onValueChange({}, new Date(2027, 1, 14));
 
   expect(onClose).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
 });

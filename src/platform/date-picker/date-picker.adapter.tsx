@@ -4,6 +4,7 @@ import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 
+import { AndroidPickerDialog } from './android-picker-dialog.adapter';
 import type { DatePickerProps } from './date-picker';
 
 /** A dialog on Android, and an inline calendar on iOS. */
@@ -19,15 +20,7 @@ export function DatePicker(props: DatePickerProps): ReactNode {
 
   if (Platform.OS === 'android') {
     return (
-      <DateTimePicker
-        mode="date"
-        {...dateProps}
-        onValueChange={(_event, selectedDate) => {
-          onClose();
-          reportDate(selectedDate);
-        }}
-        onDismiss={onClose}
-      />
+      <AndroidPickerDialog mode="date" {...dateProps} onSelect={reportDate} onClose={onClose} />
     );
   }
   return (

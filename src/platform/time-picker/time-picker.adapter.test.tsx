@@ -1,36 +1,39 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { render } from '@testing-library/react-native';
+import { getNativePickerProps } from '@tests/support/fake-device/date-time-picker';
 import { Platform } from 'react-native';
 
 import { darkTheme } from '@/constants/theme';
 
 import { TimePicker } from './time-picker.adapter';
 
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('@react-native-community/datetimepicker', () =>
+  jest.requireActual('@tests/support/fake-device/date-time-picker'),
+);
 
 function renderPicker() {
   const handlers = { onChange: jest.fn(), onClose: jest.fn() };
   render(<TimePicker label="From" time="14:30" uses24HourClock theme={darkTheme} {...handlers} />);
-  return { ...handlers, nativePicker: screen.UNSAFE_getByType('DateTimePicker') };
+  return { ...handlers, nativeProps: getNativePickerProps() };
 }
 
 test('passes the time to the native picker as local time', () => {
-  const { mode, value } = renderPicker().nativePicker.props;
+  const { mode, value } = renderPicker().nativeProps;
 
   expect([mode, value.getHours(), value.getMinutes()]).toEqual(['time', 14, 30]);
 });
 
 test('reports a selection as HH:mm', () => {
-  const { nativePicker, onChange } = renderPicker();
+  const { nativeProps, onChange } = renderPicker();
 
-  fireEvent(nativePicker, 'valueChange', {}, new Date(2027, 1, 14, 9, 5));
+  nativeProps.onValueChange({}, new Date(2027, 1, 14, 9, 5));
 
   expect(onChange).toHaveBeenCalledWith('09:05');
 });
 
 test('closes after a selection only on Android, where it is a dialog', () => {
-  const { nativePicker, onClose } = renderPicker();
+  const { nativeProps, onClose } = renderPicker();
 
-  fireEvent(nativePicker, 'valueChange', {}, new Date(2027, 1, 14, 9, 5));
+  nativeProps.onValueChange({}, new Date(2027, 1, 14, 9, 5));
 
   expect(onClose).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
 });

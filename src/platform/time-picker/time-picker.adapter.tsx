@@ -4,6 +4,7 @@ import { parseISO } from 'date-fns/parseISO';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 
+import { AndroidPickerDialog } from '../date-picker/android-picker-dialog.adapter';
 import type { TimePickerProps } from './time-picker';
 
 /** The native picker takes a Date and ignores its day. */
@@ -17,15 +18,12 @@ export function TimePicker(props: TimePickerProps): ReactNode {
 
   if (Platform.OS === 'android') {
     return (
-      <DateTimePicker
+      <AndroidPickerDialog
         mode="time"
         value={value}
         is24Hour={uses24HourClock}
-        onValueChange={(_event, selectedDate) => {
-          onClose();
-          reportTime(selectedDate);
-        }}
-        onDismiss={onClose}
+        onSelect={reportTime}
+        onClose={onClose}
       />
     );
   }
