@@ -15,6 +15,8 @@ jest.mock('react-native-incall-manager', () => ({
   startRingback: jest.fn(),
   stopRingback: jest.fn(),
   setForceSpeakerphoneOn: jest.fn(),
+  startProximitySensor: jest.fn(),
+  stopProximitySensor: jest.fn(),
 }));
 
 const NOTIFICATION = { title: 'Ongoing call', body: 'Tap to return to the call' };
@@ -64,6 +66,17 @@ test('returns from the speaker to the default route, which may be a headset', ()
   callAudio.setSpeakerOn(false);
 
   expect(jest.mocked(InCallManager.setForceSpeakerphoneOn).mock.calls).toEqual([[true], [null]]);
+});
+
+test.each([
+  [true, 'stopProximitySensor'],
+  [false, 'startProximitySensor'],
+] as const)('on iOS, setSpeakerOn(%s) calls %s', (isSpeakerOn, sensorMethod) => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+
+  callAudio.setSpeakerOn(isSpeakerOn);
+
+  expect(InCallManager[sensorMethod]).toHaveBeenCalledTimes(1);
 });
 
 test('starts no foreground service on iOS', () => {

@@ -73,6 +73,10 @@ export function createCallAudio(crashReporter: CrashReporter): CallAudio {
       // false would force the earpiece even with a headset. null, which the library documents but
       // omits from its types, selects the default route.
       InCallManager.setForceSpeakerphoneOn((isSpeakerOn ? true : null) as boolean);
+      // On iOS the sensor would also turn the screen off while audio plays through the speaker.
+      if (Platform.OS !== 'ios') return;
+      if (isSpeakerOn) InCallManager.stopProximitySensor();
+      else InCallManager.startProximitySensor();
     },
   };
 }

@@ -39,6 +39,10 @@ test.each([
   expect(await fileStorage.findFile(directory)).toContain(systemDirectory.uri);
 });
 
+test('reports size 0 for a missing file', async () => {
+  expect(await fileStorage.getSize(new File(Paths.cache, 'missing').uri)).toBe(0);
+});
+
 test('removes a directory with its subdirectories', async () => {
   const directory = { area: 'persistent', path: 'user/message/original' };
   await fileStorage.copyFile(createFile().uri, directory, 'a.pdf');

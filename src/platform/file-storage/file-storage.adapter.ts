@@ -47,7 +47,8 @@ export const fileStorage: FileStorage = {
     return directory.exists ? (directory.list()[0]?.uri ?? null) : null;
   },
 
-  getSize: async (uri) => new File(uri).size,
+  // The native getter returns null for an unreadable file, although its type is number.
+  getSize: async (uri) => new File(uri).size ?? 0,
 
   async copyFile(sourceUri, directory, fileName) {
     await writeAtomically(directory, fileName, (file) => new File(sourceUri).copy(file));

@@ -57,6 +57,12 @@ test.each([true, false])('styles the map for isDark=%s', (isDark) => {
   });
 });
 
+test("uses the app's color scheme instead of the system's", () => {
+  renderMap({ isDark: false });
+
+  expect(getMap()).toHaveProp('userInterfaceStyle', 'light');
+});
+
 test("converts the circle's radius to metres", () => {
   renderMap({ circle: { center: CAMERA.center, radiusKm: 5 } });
 

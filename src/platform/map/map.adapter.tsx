@@ -109,6 +109,7 @@ function GoogleMapView({
         style={FILL_STYLE}
         initialCamera={toNativeCamera(initialCamera)}
         customMapStyle={createGoogleMapStyle(colors)}
+        userInterfaceStyle={isDark ? 'dark' : 'light'}
         minZoomLevel={MIN_MAP_ZOOM}
         maxZoomLevel={MAX_MAP_ZOOM}
         moveOnMarkerPress={false}

@@ -31,13 +31,23 @@ test.each([true, false])('resolves to the permission result %s', async (isGrante
   expect(await webRtc.requestMicrophonePermission()).toBe(isGranted);
 });
 
-test('sends the microphone, and no camera, through the configured servers', async () => {
+test('passes the ICE configuration to the native connection', () => {
+  createFixture().openConnection();
+
+  expect(RTCPeerConnection).toHaveBeenLastCalledWith(CONFIGURATION);
+});
+
+test('captures audio and no video', async () => {
+  await createFixture().openConnection().openMicrophone();
+
+  expect(mediaDevices.getUserMedia).toHaveBeenLastCalledWith({ audio: true });
+});
+
+test('attaches the microphone track to the sender', async () => {
   const { track, sender, openConnection } = createFixture();
 
   await openConnection().openMicrophone();
 
-  expect(mediaDevices.getUserMedia).toHaveBeenLastCalledWith({ audio: true });
-  expect(RTCPeerConnection).toHaveBeenLastCalledWith(CONFIGURATION);
   expect(sender.track).toBe(track);
 });
 
