@@ -36,12 +36,25 @@ export function getPromotionStatus(
   return today > endsOn ? 'expired' : 'active';
 }
 
+function isSupportedTimeZone(timeZone: string): boolean {
+  try {
+    getCalendarDate(new Date(0), timeZone);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/**
+ * Hermes on iOS rejects aliases that the server accepts, such as "Asia/Saigon". `promotions` are
+ * then returned as they are, since the server has already filtered them.
+ */
 export function filterActivePromotions(
   promotions: Promotion[],
   timeZone: string,
   now: Date,
 ): Promotion[] {
-  if (promotions.length === 0) return promotions;
+  if (promotions.length === 0 || !isSupportedTimeZone(timeZone)) return promotions;
   const today = getCalendarDate(now, timeZone);
   return promotions.filter((promotion) => getPromotionStatus(promotion, today) === 'active');
 }
@@ -49,11 +62,4 @@ export function filterActivePromotions(
 export const timeZoneSchema = z
   .string()
   .max(64)
-  .refine((timeZone) => {
-    try {
-      getCalendarDate(new Date(0), timeZone);
-      return true;
-    } catch {
-      return false;
-    }
-  }, 'timeZone must be an IANA time zone name');
+  .refine(isSupportedTimeZone, 'timeZone must be an IANA time zone name');
