@@ -34,8 +34,8 @@ export const callLogSchema = z.object({
   callerId: userIdSchema,
   calleeId: userIdSchema,
   /**
-   * A copy from the callee's membership, which a first call can overtake. It is null after the
-   * call, so that a log holds no name or photo.
+   * A copy from the callee's membership, because the call log can sync before the membership. It
+   * is null after the call, so that a log holds no name or photo.
    */
   caller: membershipSchema.pick({ peer: true, business: true }).nullable(),
   state: callStateSchema,
@@ -88,6 +88,8 @@ export const callCallables = {
       reason: endReasonSchema,
       /** The talk time that the device measured. The request may arrive long after the call. */
       durationSeconds: z.number().int().nonnegative().nullable().default(null),
+      /** The `answerId` of this device's `answerCall`, if it sent one. */
+      answerId: z.uuid().nullable().default(null),
     }),
     output: emptyObjectSchema,
   },

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { type EndReason, RING_TIMEOUT_MS } from '@domain/call';
+import { callCallables, type EndReason, RING_TIMEOUT_MS } from '@domain/call';
 
 import { createUser } from '../../dev/seed/factories';
 import { answerCall } from '../../functions/src/calls/answer-call';
@@ -43,8 +43,12 @@ async function createRingingFixture() {
     call,
     answerAs: (user: Caller = callee, answerId: string = randomUUID()) =>
       answerCall(context, { callId: call.id, answerId }, user),
-    endAs: (user: Caller, reason: EndReason, durationSeconds: number | null = null) =>
-      endCall(context, { callId: call.id, reason, durationSeconds }, user),
+    endAs: (user: Caller, reason: EndReason, fields = {}) =>
+      endCall(
+        context,
+        callCallables.endCall.input.parse({ callId: call.id, reason, ...fields }),
+        user,
+      ),
     fetchCall: async () => parseCall(await getCallRef(context.firestore, call.id).get()),
   };
 }
@@ -176,11 +180,32 @@ describe('endCall', () => {
     await answerAs();
     context.advanceClock(135_000);
 
-    await Promise.all([endAs(caller, 'hang-up', 134), endAs(callee, 'hang-up', 134)]);
+    await Promise.all(
+      [caller, callee].map((user) => endAs(user, 'hang-up', { durationSeconds: 134 })),
+    );
 
     expect(await listEntries()).toMatchObject([
       { kind: 'call', senderId: caller.userId, outcome: 'ended', durationSeconds: 134 },
     ]);
+  });
+
+  test('from the device that answered ends the call', async () => {
+    const { callee, answerAs, endAs, fetchCall } = await createRingingFixture();
+    const answerId = randomUUID();
+    await answerAs(callee, answerId);
+
+    await endAs(callee, 'connection-lost', { answerId });
+
+    expect(await fetchCall()).toMatchObject({ state: 'ended' });
+  });
+
+  test('from a device whose answer came second leaves the call active', async () => {
+    const { callee, answerAs, endAs, fetchCall } = await createRingingFixture();
+    await answerAs();
+
+    await endAs(callee, 'connection-lost', { answerId: randomUUID() });
+
+    expect(await fetchCall()).toMatchObject({ state: 'active' });
   });
 
   test('removes the caller’s name and photo from the log', async () => {

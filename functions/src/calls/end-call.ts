@@ -7,12 +7,16 @@ import { applyCallEvent, getCallRef, parseOwnCall } from './call-logs';
 /** Checks no block, because a party must be able to leave a call with a user that they blocked. */
 export async function endCall(
   context: BackendContext,
-  { callId, reason, durationSeconds }: ParsedCallableInput<'endCall'>,
+  { callId, reason, durationSeconds, answerId }: ParsedCallableInput<'endCall'>,
   { userId }: Caller,
 ): Promise<CallableOutput<'endCall'>> {
   const { firestore } = context;
   await firestore.runTransaction(async (transaction) => {
-    const call = parseOwnCall(await transaction.get(getCallRef(firestore, callId)), userId);
+    const snapshot = await transaction.get(getCallRef(firestore, callId));
+    const call = parseOwnCall(snapshot, userId);
+    const isAnsweredElsewhere =
+      call.state === 'active' && answerId !== null && answerId !== snapshot.get('answerId');
+    if (isAnsweredElsewhere) return;
     applyCallEvent(context, transaction, call, { type: 'end', userId, reason, durationSeconds });
   });
   return {};
