@@ -29,6 +29,7 @@ export default defineConfig({
     ).map(({ name, width, height, language }) => ({
       name: `screenshots-${name}`,
       testDir: 'e2e/screenshots',
+      testIgnore: language === 'zh' ? [] : ['journey-family.spec.ts'],
       dependencies: ['seed'],
       use: { viewport: { width, height }, language },
     })),

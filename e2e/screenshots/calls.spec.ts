@@ -22,6 +22,7 @@ test('answered call', async ({ backend, signInAs }) => {
   const [caller, callee] = await Promise.all([signInAs('Aisyah Rahman'), signInAs('Wei Ling')]);
   const { t, page } = caller;
   await openSharedThread(backend, caller, callee);
+  await captureWithText(caller, t('chat.emptyThreadTitle'), 'conversation-empty');
 
   await placeCall(callee, caller);
   await captureScreen(caller, 'call-incoming');
@@ -31,6 +32,7 @@ test('answered call', async ({ backend, signInAs }) => {
 
   await placeCall(caller, callee);
   await callee.getButton(t('calls.decline')).click();
+  await captureWithText(caller, t('calls.callAgain'), 'call-declined');
   await caller.getButton(t('common.close')).click();
 
   await placeCall(caller, callee);

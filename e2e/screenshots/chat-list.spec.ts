@@ -3,6 +3,7 @@ import { HOUR_MS } from '@domain/time';
 import { createConversation, createPublishedProvider, createUser } from '../../dev/seed/factories';
 import { getChatRow, openChat } from '../support/chat';
 import { expect, test } from '../support/fixtures';
+import { suspendSearches } from '../support/search-fault';
 import { captureScreen } from './capture';
 
 const LONGEST_NAME = 'Tengku Nur Aisyah Humaira binti Abdullah';
@@ -55,6 +56,15 @@ test('chat filters, actions, search and quick replies', async ({ backend, signIn
   await captureScreen(device, 'chat-list-all');
 
   const searchField = page.getByRole('searchbox', { name: t('chatList.searchPlaceholder') });
+  const { failSearches, restoreSearches } = await suspendSearches(page);
+  await searchField.fill('sin');
+  await captureScreen(device, 'chat-list-search-loading');
+  await failSearches();
+  await expect(page.getByText(t('chatList.searchFailedTitle'))).toBeVisible();
+  await captureScreen(device, 'chat-list-search-error');
+  await restoreSearches();
+  await getButton(t('common.tryAgain')).click();
+
   for (const [name, query, expectedText] of [
     ['search', 'sin', 'bathroom sink'],
     ['search-chinese', '星期', t('chat.messages')],

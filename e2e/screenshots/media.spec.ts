@@ -72,7 +72,6 @@ test('sending attachments', async ({ backend, signInAs }) => {
   const { page, t, getButton } = device;
 
   await getButton(t('attachments.attach')).click();
-  await captureScreen(device, 'attachments-menu');
   const oversizePath = await createPaddedCopy(VIDEO_PATH, 150 * MEGABYTE);
   await chooseFiles(device, t('attachments.photosAndVideos'), [
     oversizePath,
@@ -83,6 +82,9 @@ test('sending attachments', async ({ backend, signInAs }) => {
   await captureScreen(device, 'attachments-oversize');
 
   await getButton(t('media.acknowledge')).click();
+  await page.getByRole('radio').last().click();
+  await captureScreen(device, 'attachments-preview-video');
+  await page.getByRole('radio').first().click();
   await getPreview(device).getByRole('textbox').fill('The shop is next to the park');
   await captureScreen(device, 'attachments-preview');
 
@@ -127,13 +129,15 @@ test('receiving attachments', async ({ backend, signInAs }) => {
   await getButton(t('common.close')).click();
 
   await page.route(OBJECT_URL_PATTERN, (route) => route.abort());
-  await receiveAttachment('image', 'After the repair');
+  await receiveAttachment('image', 'After the repair. '.repeat(14).trim());
   await getBubble(device, 'After the repair').getByRole('button').click();
   await getButton(new RegExp(`^${t('attachments.download')}`)).waitFor();
   await captureScreen(device, 'media-viewer-offline');
 
   await removeAuthoredMedia(backend, peer.userId);
   await getButton(new RegExp(`^${t('attachments.download')}`)).click();
+  await expect(page.getByRole('dialog').getByText(t('attachments.unavailable'))).toBeVisible();
+  await captureScreen(device, 'media-viewer-removed');
   await getButton(t('common.close')).click();
   await getBubble(device, 'PDF').getByRole('button').click();
   await expect(getBubble(device, t('attachments.unavailable'))).toHaveCount(2);

@@ -25,6 +25,11 @@ test('message actions', async ({ backend, signInAs }) => {
   await selectMessageAction(device, getBubble(device, 'Wrong chat'), 'deleteForEveryone');
   await recordVoice(device);
   await captureScreen(device, 'voice-recording');
+  await device.getButton(t('voice.stop')).click();
+  await device.getButton(t('voice.playDraft')).waitFor();
+  await page.reload();
+  await device.getButton(t('voice.playDraft')).waitFor();
+  await captureScreen(device, 'voice-draft');
   await device.getButton(t('chat.send')).click();
   await expect(device.getButton(t('voice.play'))).toBeVisible();
   await page.getByRole('slider').click();
