@@ -29,7 +29,8 @@ export async function layOutLists() {
   const layout = { x: 0, y: 0, width: 390, height: 700 };
   for (const list of lists)
     fireEvent(list.findByType(ScrollView), 'layout', { nativeEvent: { layout } });
-  await advanceTime(100);
+  // A list aborts its initial scroll with a warning if its rows have no layout after 8 frames.
+  await advanceTime();
 
   const rowLayout = { ...layout, height: 60 };
   const isRow = ({ type, props }) =>

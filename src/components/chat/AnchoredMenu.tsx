@@ -45,13 +45,15 @@ export function AnchoredMenu({
           {preview}
         </View>
         <View
-          role="menu"
+          role="dialog"
           aria-modal
           aria-label={label}
           onAccessibilityEscape={onClose}
           style={styles.menu(alignment)}
         >
-          <ScrollView alwaysBounceVertical={false}>{children}</ScrollView>
+          <ScrollView role="menu" alwaysBounceVertical={false}>
+            {children}
+          </ScrollView>
         </View>
       </View>
     </ModalLayer>

@@ -34,16 +34,22 @@ export function WaveformSlider({
   const [draggedSec, setDraggedSec] = useState<number | null>(null);
   const toSeconds = (x: number): number => clamp(x / width, 0, 1) * durationSec;
 
+  // onEnd also runs for a gesture that the system cancels.
+  function handleGestureEnd({ x }: { x: number }, isComplete: boolean): void {
+    if (isComplete) onSeek(toSeconds(x));
+  }
+
   const dragGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetX([-DRAG_OFFSET, DRAG_OFFSET])
+    .failOffsetY([-DRAG_OFFSET, DRAG_OFFSET])
     .onUpdate(({ x }) => setDraggedSec(toSeconds(x)))
-    .onEnd(({ x }) => onSeek(toSeconds(x)))
+    .onEnd(handleGestureEnd)
     .onFinalize(() => setDraggedSec(null));
   const tapGesture = Gesture.Tap()
     .runOnJS(true)
     .maxDuration(MAX_TAP_DURATION_MS)
-    .onEnd(({ x }) => onSeek(toSeconds(x)));
+    .onEnd(handleGestureEnd);
 
   function handleAccessibilityAction({ nativeEvent }: AccessibilityActionEvent): void {
     const direction = nativeEvent.actionName === 'increment' ? 1 : -1;

@@ -2,6 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -39,19 +40,29 @@ export function MediaPager<Item>(props: MediaPagerProps<Item>): ReactNode {
   const galleryRef = useRef<GalleryRefType>(null);
   const [index, setIndex] = useState(initialIndex);
   const [areBarsVisible, setAreBarsVisible] = useState(true);
+  const isClosing = useSharedValue(false);
 
   function handleIndexChange(nextIndex: number): void {
     setIndex(nextIndex);
     onIndexChange?.(nextIndex);
   }
 
+  // The gallery reports a released drag again on each frame of its return animation.
   function handleVerticalPull({ translateY, released }: VerticalPullOptions): void {
     'worklet';
-    if (released && Math.abs(translateY) > CLOSE_DRAG_DISTANCE) scheduleOnRN(onClose);
+    if (!released || isClosing.get() || Math.abs(translateY) <= CLOSE_DRAG_DISTANCE) return;
+    isClosing.set(true);
+    scheduleOnRN(onClose);
   }
 
   return (
-    <View aria-modal onAccessibilityEscape={onClose} style={styles.pager}>
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={t('media.viewer')}
+      onAccessibilityEscape={onClose}
+      style={styles.pager}
+    >
       <StatusBar style="light" />
       <View style={styles.pages}>
         <Gallery

@@ -3,6 +3,7 @@ import { defineTranslations } from '../define-translations';
 export const media = defineTranslations({
   en: {
     photo: 'Photo',
+    viewer: 'Media viewer',
     profilePhoto: 'Profile photo',
     addPhoto: 'Add photo',
     addPhotos: 'Add photos',
@@ -28,6 +29,7 @@ export const media = defineTranslations({
   },
   ms: {
     photo: 'Foto',
+    viewer: 'Pemapar media',
     profilePhoto: 'Foto profil',
     addPhoto: 'Tambah foto',
     addPhotos: 'Tambah foto',
@@ -52,6 +54,7 @@ export const media = defineTranslations({
   },
   zh: {
     photo: '照片',
+    viewer: '媒体查看器',
     profilePhoto: '头像',
     addPhoto: '添加照片',
     addPhotos: '添加照片',
@@ -75,6 +78,7 @@ export const media = defineTranslations({
   },
   id: {
     photo: 'Foto',
+    viewer: 'Penampil media',
     profilePhoto: 'Foto profil',
     addPhoto: 'Tambah foto',
     addPhotos: 'Tambah foto',

@@ -20,10 +20,10 @@ export function CallHost({ children }: { children: ReactNode }): ReactNode {
     if (callId !== undefined) openCallScreen();
   }, [callId]);
 
-  // Removing the app from Android's Recents unmounts the screens, but the process can live on.
+  // Removing the app from Android's Recents unmounts the screens, but the process can keep running.
   useEffect(() => () => calls.endCall(), [calls]);
 
-  // The bar counts as part of the top inset, so screens clear it and keep their keyboard offsets.
+  // The bar counts as part of the top inset, so screens start below it with correct keyboard offsets.
   const top = isBarVisible ? insets.top + CALL_BAR_HEIGHT : insets.top;
   return (
     <>

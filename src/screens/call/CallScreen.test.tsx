@@ -1,13 +1,9 @@
 import { getConversationId } from '@domain/conversation';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createCallFixture } from '@tests/support/call-fixture';
+import { pressControl } from '@tests/support/press-control';
 import { advanceTime, layOutLists, renderApp } from '@tests/support/render-app';
 import { Linking } from 'react-native';
-
-async function pressControl(name: string | RegExp, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await advanceTime();
-}
 
 /** Renders the app of Wei Ling, whom Aisyah calls. */
 async function renderIncomingCall() {
@@ -60,6 +56,13 @@ test('Speaker routes the audio to the speaker', async () => {
   await pressControl('Speaker', 'switch');
 
   expect(callee.device.callAudio.isSpeakerOn).toBe(true);
+});
+
+test('Speaker is checked after a press', async () => {
+  await renderActiveCall();
+
+  await pressControl('Speaker', 'switch');
+
   expect(screen.getByRole('switch', { name: 'Speaker' })).toBeChecked();
 });
 
@@ -73,11 +76,19 @@ test('a minimized call continues and reopens from its bar', async () => {
   expect(screen.getByRole('timer')).toBeOnTheScreen();
 });
 
-test('the screen shows why the call ended and then closes', async () => {
+test('the screen shows the end reason', async () => {
   const { caller } = await renderActiveCall();
 
   await act(async () => caller.calls.endCall());
+
   expect(await screen.findByText('Call ended')).toBeOnTheScreen();
+});
+
+test('the screen closes two seconds after the call ends', async () => {
+  const { caller } = await renderActiveCall();
+  await act(async () => caller.calls.endCall());
+  await screen.findByText('Call ended');
+
   await advanceTime(2_000);
 
   expect(screen.getByRole('heading', { name: 'Chats' })).toBeOnTheScreen();
@@ -101,7 +112,16 @@ test('a tap on a missed call’s entry calls back', async () => {
   expect(caller.getPhase()).toBe('incoming');
 });
 
-test('the caller’s entry has no delivery ticks', async () => {
+test('the entry of a blocked caller is disabled', async () => {
+  const { server, caller, callee } = await renderMissedCall('callee');
+
+  server.blocks.createBlock(callee.user.userId, { id: caller.user.userId, displayName: 'Aisyah' });
+  await advanceTime();
+
+  expect(screen.getByRole('button', { name: /Missed call/ })).toBeDisabled();
+});
+
+test('the caller’s entry has no delivery status', async () => {
   await renderMissedCall('caller');
 
   expect(await screen.findByRole('button', { name: /No answer/ })).toBeOnTheScreen();
@@ -109,24 +129,42 @@ test('the caller’s entry has no delivery ticks', async () => {
 });
 
 describe('without the microphone permission', () => {
-  test('calling shows the explainer and starts no call', async () => {
+  async function attemptCall() {
     const { callee } = await renderMissedCall('callee');
     callee.device.webRtc.hasMicrophonePermission = false;
-
     await pressControl(/Tap to call back/);
+    return callee;
+  }
 
-    expect(await screen.findByText('Allow the microphone')).toBeOnTheScreen();
-    expect(callee.client.connection.listRequests('startCall')).toEqual([]);
-  });
-
-  test('accepting leads to Settings and does not answer', async () => {
+  async function attemptAnswer() {
     const { callee } = await renderIncomingCall();
     callee.device.webRtc.hasMicrophonePermission = false;
-
     await pressControl('Accept');
     await pressControl('Open Settings');
+    return callee;
+  }
+
+  test('calling shows the explainer', async () => {
+    await attemptCall();
+
+    expect(await screen.findByText('Allow the microphone')).toBeOnTheScreen();
+  });
+
+  test('calling starts no call', async () => {
+    const { client } = await attemptCall();
+
+    expect(client.connection.listRequests('startCall')).toEqual([]);
+  });
+
+  test('accepting leads to Settings', async () => {
+    await attemptAnswer();
 
     expect(Linking.openSettings).toHaveBeenCalled();
+  });
+
+  test('accepting does not answer', async () => {
+    const callee = await attemptAnswer();
+
     expect(callee.getPhase()).toBe('incoming');
   });
 });

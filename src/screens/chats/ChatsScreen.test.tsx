@@ -1,5 +1,5 @@
 import { getMembershipId } from '@domain/conversation';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createChatFixture } from '@tests/support/fake-client';
 import { pressControl } from '@tests/support/press-control';
 import { advanceTime, layOutLists, renderApp } from '@tests/support/render-app';
@@ -65,21 +65,42 @@ describe('the Conversation menu', () => {
     expect(server.chat.memberships.getDocument(membershipId).isMuted).toBe(true);
   });
 
-  test('deletes the chat with its draft, and returns to Chats', async () => {
-    const { client, conversationId } = await renderChats();
-    client.session.drafts.writeDraft(conversationId, 'Draft');
+  async function deleteChat() {
     await pressControl(/Wei Ling/);
     await pressControl('Chat options');
     await pressControl('Delete chat');
-
     await pressControl('Delete chat');
+  }
+
+  test('returns to Chats after it deletes the chat', async () => {
+    await renderChats();
+
+    await deleteChat();
 
     expect(screen).toHavePathname('/');
+  });
+
+  test('deletes the draft with the chat', async () => {
+    const { client, conversationId } = await renderChats();
+    client.session.drafts.writeDraft(conversationId, 'Draft');
+
+    await deleteChat();
+
     expect(client.session.drafts.readDraft(conversationId)).toBe('');
   });
 });
 
-test('an empty filter leads back to all chats', async () => {
+test('a row with no unread message shows its voice draft', async () => {
+  const { client, conversationId } = await renderChats();
+  const file = client.device.filePicker.createFile({ kind: 'voice', fileName: 'voice.m4a' });
+  await act(async () => client.session.getThread(conversationId).markRead());
+
+  await act(() => client.session.voiceDrafts.saveDraft(conversationId, file));
+
+  expect(screen.getByText('Draft: Voice message')).toBeOnTheScreen();
+});
+
+test('an empty filter offers to show all chats', async () => {
   await renderChats();
   await pressControl('Enquiries', 'radio');
 
@@ -110,7 +131,7 @@ describe('search', () => {
     );
   });
 
-  test('says when nothing matches', async () => {
+  test('shows an empty state when nothing matches', async () => {
     await renderChats();
 
     await enterQuery('roof');

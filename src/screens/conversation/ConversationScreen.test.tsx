@@ -15,12 +15,12 @@ async function renderConversation() {
 const getComposer = () => screen.getByLabelText('Message');
 const getSendButton = () => screen.getByRole('button', { name: 'Send' });
 
-test('five quick taps on Send make one message', async () => {
+test('five quick taps on Send create one message', async () => {
   const { listServerBodies } = await renderConversation();
   fireEvent.changeText(getComposer(), 'Hi');
   const sendButton = getSendButton();
 
-  // One act() holds back the render between the taps, as a busy JavaScript thread does.
+  // One act() defers the render between the taps, as a busy JavaScript thread does.
   act(() => {
     for (let index = 0; index < 5; index += 1) fireEvent.press(sendButton);
   });
@@ -29,17 +29,33 @@ test('five quick taps on Send make one message', async () => {
   expect(listServerBodies()).toEqual(['Hi']);
 });
 
-test('refuses a 4,001-character paste and keeps the text', async () => {
-  const { listServerBodies } = await renderConversation();
+describe('a 4,001-character text', () => {
   const text = 'a'.repeat(MAX_MESSAGE_LENGTH + 1);
 
-  fireEvent.changeText(getComposer(), text);
-  fireEvent.press(getSendButton());
-  await advanceTime();
+  async function submitText() {
+    const fixture = await renderConversation();
+    fireEvent.changeText(getComposer(), text);
+    await pressControl('Send');
+    return fixture;
+  }
 
-  expect(screen.getByRole('alert')).toHaveTextContent(/up to 4000 characters. Remove 1 /);
-  expect(getComposer()).toHaveDisplayValue(text);
-  expect(listServerBodies()).toEqual([]);
+  test('is not sent', async () => {
+    const { listServerBodies } = await submitText();
+
+    expect(listServerBodies()).toEqual([]);
+  });
+
+  test('shows the excess length', async () => {
+    await submitText();
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/up to 4000 characters. Remove 1 /);
+  });
+
+  test('stays in the composer', async () => {
+    await submitText();
+
+    expect(getComposer()).toHaveDisplayValue(text);
+  });
 });
 
 test('restores the text when the message cannot be stored', async () => {
@@ -113,7 +129,7 @@ test('opens a tapped link', async () => {
   expect(openUrl).toHaveBeenCalledWith('https://example.com/menu');
 });
 
-describe('a thread that opens before sync has caught up', () => {
+describe('a thread that opens before sync completes', () => {
   async function createSuspendedFixture() {
     const fixture = await createChatFixture();
     fixture.client.device.lifecycle.setForeground(false);

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import type { Choice } from '@/components/overlays/ChoiceSheet';
 import type { PickedFile } from '@/platform/file-picker/file-picker';
@@ -48,6 +49,8 @@ export function useAttachmentPickerFlows(): AttachmentPickerFlows {
   }
 
   const pickAction = useAction(async (source: AttachmentSource) => {
+    // Otherwise the composer keeps the focus, and receives what is typed over the preview.
+    Keyboard.dismiss();
     setPickedFiles(await pickFiles(source));
   });
 

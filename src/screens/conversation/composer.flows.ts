@@ -1,4 +1,3 @@
-import { MAX_MESSAGE_LENGTH } from '@domain/message-content';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +5,7 @@ import { playHaptic } from '@/components/ui/haptics';
 import { useApplication } from '@/state/application/application.context';
 import { useSession } from '@/state/session/session.context';
 
+import { getExcessLength } from './message-length';
 import { useThread } from './thread.context';
 
 const REPEATED_TAP_INTERVAL_MS = 600;
@@ -43,7 +43,7 @@ export function useComposerFlows(onRecord: () => void): ComposerFlows {
   function sendText(): void {
     // Unlike `text`, the stored draft is cleared synchronously, so a repeated tap finds it empty.
     const body = drafts.readDraft(conversationId).trim();
-    if (body === '' || body.length > MAX_MESSAGE_LENGTH) return;
+    if (body === '' || getExcessLength(body) > 0) return;
     lastTapAtMsRef.current = Date.now();
     changeText('');
     playHaptic('impact');
@@ -60,6 +60,6 @@ export function useComposerFlows(onRecord: () => void): ComposerFlows {
     else onRecord();
   }
 
-  const excessLength = Math.max(text.trim().length - MAX_MESSAGE_LENGTH, 0);
+  const excessLength = getExcessLength(text);
   return { text, excessLength, changeText, appendText, sendText, requestRecording };
 }

@@ -5,6 +5,7 @@ import { compact } from 'es-toolkit/array';
 import * as Clipboard from 'expo-clipboard';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 
 import { useAction } from '@/screens/shared/useAction';
 import type { MenuItem } from '@/screens/shared/useMenu';
@@ -12,6 +13,9 @@ import { useApplication } from '@/state/application/application.context';
 import { useSession } from '@/state/session/session.context';
 
 import { useThread } from './thread.context';
+
+/** From this API level, Android 13, the system itself confirms a copy. */
+const CLIPBOARD_OVERLAY_API_LEVEL = 33;
 
 /** Returns false if the peer is deleted or blocked. The rules then deny every write of a message. */
 export function useCanWriteMessages(): boolean {
@@ -28,6 +32,7 @@ export function useCopyText(): (text: string) => void {
   const { toasts } = useApplication();
   return useAction(async (text: string) => {
     await Clipboard.setStringAsync(text);
+    if (Platform.OS === 'android' && Platform.Version >= CLIPBOARD_OVERLAY_API_LEVEL) return;
     toasts.showToast(t('messageActions.copied'));
   }).run;
 }

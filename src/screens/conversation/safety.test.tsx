@@ -85,7 +85,7 @@ describe('the unknown sender notice', () => {
 });
 
 describe('blocking', () => {
-  test('closes the composer and removes the call button', async () => {
+  test('replaces the composer with a notice', async () => {
     await renderThread();
 
     await pressControl('Block');
@@ -93,6 +93,14 @@ describe('blocking', () => {
 
     expect(screen.getByText(/You blocked this person/)).toBeOnTheScreen();
     expect(screen.queryByLabelText('Message')).toBeNull();
+  });
+
+  test('removes the call button', async () => {
+    await renderThread();
+
+    await pressControl('Block');
+    await pressControl('Block');
+
     expect(screen.queryByRole('button', { name: 'Call' })).toBeNull();
   });
 
@@ -127,7 +135,7 @@ describe('blocking', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/Can’t reach Dekat/);
   });
 
-  test('unblocking opens the composer again', async () => {
+  test('unblocking restores the composer', async () => {
     const { server, user, peer } = await renderThread();
     server.blocks.createBlock(user.userId, { id: peer.userId, displayName: 'Wei Ling' });
     await advanceTime();

@@ -2,7 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createAttachmentFixture } from '@tests/support/attachment-fixture';
 import { advanceTime, renderApp } from '@tests/support/render-app';
 import { waitUntil } from '@tests/support/wait-until';
+import { router } from 'expo-router';
 import { VideoView } from 'expo-video';
+import { Gallery } from 'react-native-zoom-toolkit';
 
 /** Waits until the message has synced, and opens it. */
 async function renderViewer(client, { messageId }) {
@@ -16,7 +18,7 @@ async function pressButton(name: string | RegExp) {
   await advanceTime(100);
 }
 
-test('opens at the requested item and leaves out documents', async () => {
+test('shows the position of the requested item among the photos and videos', async () => {
   const { client, receiveAttachment } = await createAttachmentFixture();
   const attachments = ['video', 'document', 'image', 'image'].map((kind) =>
     receiveAttachment(kind),
@@ -38,7 +40,7 @@ test('shares the downloaded photo', async () => {
   ]);
 });
 
-test('says that a removed photo is no longer available', async () => {
+test('reports that a removed photo is no longer available', async () => {
   const { client, server, receiveAttachment } = await createAttachmentFixture();
   const photo = receiveAttachment('image');
   server.media.verifiedPaths.clear();
@@ -66,6 +68,22 @@ test('explains a link to an unknown message', async () => {
   expect(screen.getByText('This photo or video isn’t in your chats.')).toBeOnTheScreen();
 });
 
+test('a released drag closes only the viewer, although each frame reports it', async () => {
+  const { client, conversationId, receiveAttachment } = await createAttachmentFixture();
+  const { messageId } = receiveAttachment('image');
+  await renderApp(client, `/conversation/${conversationId}`);
+  await act(async () => router.navigate(`/media/${messageId}`));
+  await advanceTime();
+  const { onVerticalPull } = screen.UNSAFE_getByType(Gallery).props;
+
+  await act(async () => {
+    for (const translateY of [300, 200]) onVerticalPull({ translateY, released: true });
+  });
+  await advanceTime();
+
+  expect(screen).toHavePathname(`/conversation/${conversationId}`);
+});
+
 test('mounts no video during a call', async () => {
   const { client, receiveAttachment } = await createAttachmentFixture();
   jest.spyOn(client.session.calls, 'hasLiveCall').mockReturnValue(true);
@@ -89,6 +107,12 @@ describe('a downloaded video', () => {
     await pressButton('Pause');
 
     expect(getPlayer().playing).toBe(false);
+  });
+
+  test('is released when another screen covers the viewer', async () => {
+    await act(async () => router.navigate('/help'));
+
+    expect(screen.UNSAFE_queryByType(VideoView)).toBeNull();
   });
 
   test('seeks to the position of the slider', () => {

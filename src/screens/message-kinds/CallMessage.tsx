@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
+import { useCanWriteMessages } from '@/screens/conversation/message-menu.flows';
 import { useThread } from '@/screens/conversation/thread.context';
 import { useStartCall } from '@/screens/shared/useStartCall';
 
@@ -23,7 +24,7 @@ function summarizeCall(
   if (outcome === 'ended') return { text: t('calls.voiceCall'), icon: directionIcon };
   if (outcome === 'declined') return { text: t('calls.declined'), icon: 'phone-hangup' };
   return isOwn
-    ? { text: t('calls.missedCall'), icon: directionIcon }
+    ? { text: t('calls.missedOutgoingCall'), icon: directionIcon }
     : { text: t('calls.missedCall'), icon: 'phone-missed', iconColor: 'error' };
 }
 
@@ -35,17 +36,20 @@ function formatTalkTime(t: TFunction, seconds: number): string {
   return t('calls.hours', { hours: Math.floor(minutes / 60), minutes: minutes % 60 });
 }
 
-function getDetailText(t: TFunction, content: CallContent, isOwn: boolean): string | null {
-  if (content.outcome === 'missed') return isOwn ? t('calls.no-answer') : t('calls.tapToCallBack');
+function getDetailText(t: TFunction, content: CallContent, canCallBack: boolean): string | null {
+  if (content.outcome === 'missed') {
+    return t(canCallBack ? 'calls.tapToCallBack' : 'calls.no-answer');
+  }
   return content.durationSeconds === null ? null : formatTalkTime(t, content.durationSeconds);
 }
 
 function CallBody({ content, isOwn, footer }: MessageBodyProps<CallContent>): ReactNode {
   const { t } = useTranslation();
   const thread = useThread();
+  const canCall = useCanWriteMessages();
   const startCall = useStartCall();
   const { text, icon, iconColor = 'accent' } = summarizeCall(content, { t, isOwn });
-  const detailText = getDetailText(t, content, isOwn);
+  const detailText = getDetailText(t, content, canCall && !isOwn);
 
   function callPeer(): void {
     const conversation = thread.getConversation();
@@ -53,7 +57,12 @@ function CallBody({ content, isOwn, footer }: MessageBodyProps<CallContent>): Re
   }
 
   return (
-    <Touchable accessibilityHint={t('calls.callAgain')} onPress={callPeer} style={styles.entry}>
+    <Touchable
+      accessibilityHint={t('calls.callAgain')}
+      disabled={!canCall}
+      onPress={callPeer}
+      style={styles.entry}
+    >
       <View style={styles.iconCircle(iconColor === 'error')}>
         <Icon name={icon} size={20} color={iconColor} />
       </View>

@@ -12,10 +12,8 @@ import { TransferControl } from '@/components/media/TransferControl';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { formatDuration } from '@/i18n/format-time';
+import { useVoicePlayback } from '@/screens/conversation/voice/useVoicePlayback';
 import { useVoicePlayer } from '@/screens/conversation/voice/voice-player.context';
-import { useAction } from '@/screens/shared/useAction';
-import { useApplication } from '@/state/application/application.context';
-import { useSession } from '@/state/session/session.context';
 
 import { useAttachmentTransfer } from './attachments/useAttachmentTransfer';
 import { useAttachmentWidth } from './attachments/useAttachmentWidth';
@@ -27,22 +25,15 @@ function VoiceBody({
   footer,
 }: MessageBodyProps<AttachmentContent>): ReactNode {
   const { t } = useTranslation();
-  const { toasts } = useApplication();
-  const { calls } = useSession();
-  const player = useVoicePlayer();
   const width = useAttachmentWidth();
   const { state, transfer, loadFile } = useAttachmentTransfer(message, attachment);
-  const isPlaying = useValue(() => player.getPlayingMessageId() === message.id);
-  const positionSec = useValue(() => player.getPositionSec(message.id));
-  const isRecording = useValue(player.isRecording$);
+  const { isPlaying, positionSec, togglePlayback, seekPlayback } = useVoicePlayback(
+    message.id,
+    loadFile,
+  );
+  const isRecording = useValue(useVoicePlayer().isRecording$);
   const durationSec = attachment.durationSec ?? 0;
   const isMissing = state.status === 'missing';
-
-  const seekAction = useAction((targetSec: number) => player.seekMessage(message.id, targetSec));
-  const playAction = useAction(async () => {
-    if (calls.hasLiveCall()) toasts.showToast(t('voice.unavailableDuringCall'));
-    else await player.playMessage(message.id, loadFile);
-  });
 
   // After a failure, Play repeats the download and shows the error.
   const preloadFile = useEffectEvent(() => void loadFile().catch(noop));
@@ -58,7 +49,7 @@ function VoiceBody({
           label={t(isPlaying ? 'voice.pause' : 'voice.play')}
           variant="brand"
           isDisabled={isRecording || isMissing}
-          onPress={isPlaying ? player.pausePlayback : playAction.run}
+          onPress={togglePlayback}
         />
       )}
       <View style={styles.track}>
@@ -66,7 +57,7 @@ function VoiceBody({
           levels={decodeWaveform(attachment.waveform ?? '')}
           positionSec={positionSec}
           durationSec={durationSec}
-          onSeek={seekAction.run}
+          onSeek={seekPlayback}
         />
         <View style={styles.details}>
           <AppText variant="caption" color="foregroundMuted">

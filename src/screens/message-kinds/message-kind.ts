@@ -22,7 +22,7 @@ export interface MessageSummary {
 
 /** All that the app needs to display one kind of message. */
 export interface MessageKind<Content> {
-  /** True for an entry that the server writes, for which delivery ticks have no meaning. */
+  /** True for an entry that the server writes, for which a delivery status has no meaning. */
   isStatusHidden?: boolean;
   /** The inside of the bubble, including its padding. */
   Body: (props: MessageBodyProps<Content>) => ReactNode;

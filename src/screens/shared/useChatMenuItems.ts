@@ -15,7 +15,7 @@ export function useChatMenuItems(
 ): MenuItem[] {
   const { t } = useTranslation();
   const { dialogs, notifications } = useApplication();
-  const { chats, drafts } = useSession();
+  const { chats, drafts, voiceDrafts } = useSession();
   const name = useConversationTitle(membership);
   const { conversationId, isMuted } = membership;
   const isPinned = membership.pinnedAt > 0;
@@ -34,6 +34,7 @@ export function useChatMenuItems(
     await chats.deleteChat(conversationId);
     drafts.writeDraft(conversationId, '');
     drafts.publishDraft(conversationId);
+    await voiceDrafts.removeDraft(conversationId);
     notifications.dismissConversation(conversationId);
     onDeleted?.();
   }).run;

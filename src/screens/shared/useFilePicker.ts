@@ -2,17 +2,19 @@ import { toDisplayFileName } from '@domain/file-name';
 import { isAllowedSize, MEDIA_KINDS } from '@domain/media';
 import { partition } from 'es-toolkit/array';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import { formatFileSize } from '@/i18n/format-file-size';
 import type { FilePicker, PickedFile } from '@/platform/file-picker/file-picker';
 import { useApplication } from '@/state/application/application.context';
+
+import { useSystemSettingsDialog } from './useSystemSettingsDialog';
 
 /** The system pickers, with dialogs for a denied camera and for files outside the size limits. */
 export function useFilePicker(): Omit<FilePicker, 'requestCameraPermission'> {
   const { t } = useTranslation();
   const { device, dialogs } = useApplication();
   const { filePicker, fileStorage } = device;
+  const showSettingsDialog = useSystemSettingsDialog();
 
   function describeRejection({ kind, fileName, sizeBytes }: PickedFile): string {
     const name = toDisplayFileName(fileName);
@@ -36,15 +38,6 @@ export function useFilePicker(): Omit<FilePicker, 'requestCameraPermission'> {
     return acceptedFiles;
   }
 
-  async function explainCameraPermission(): Promise<void> {
-    const shouldOpenSettings = await dialogs.confirm({
-      title: t('media.cameraDeniedTitle'),
-      message: t('media.cameraDeniedMessage'),
-      confirmLabel: t('common.openSettings'),
-    });
-    if (shouldOpenSettings) await Linking.openSettings();
-  }
-
   return {
     async pickFromGallery(options) {
       // Android's fallback picker ignores the selection limit.
@@ -54,7 +47,7 @@ export function useFilePicker(): Omit<FilePicker, 'requestCameraPermission'> {
       if (await filePicker.requestCameraPermission()) {
         return filterBySize(await filePicker.captureWithCamera(options));
       }
-      await explainCameraPermission();
+      await showSettingsDialog(t('media.cameraDeniedTitle'), t('media.cameraDeniedMessage'));
       return [];
     },
     pickDocuments: async () => filterBySize(await filePicker.pickDocuments()),

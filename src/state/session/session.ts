@@ -19,6 +19,7 @@ import { createDraftsStore, type DraftsStore } from '../chat/drafts.store';
 import { type ChatSearchStore, createChatSearchStore } from '../chat/search.store';
 import { createThreadStore } from '../chat/thread.store';
 import { createThreadRegistry, type ThreadRegistry } from '../chat/thread-registry';
+import { createVoiceDraftsStore, type VoiceDraftsStore } from '../chat/voice-drafts.store';
 import { type ContactsStore, createContactsStore } from '../contacts/contacts.store';
 import { type CategoriesStore, createCategoriesStore } from '../directory/categories.store';
 import { createDirectoryStore, type DirectoryStore } from '../directory/directory.store';
@@ -67,6 +68,7 @@ export interface Session extends ThreadRegistry {
   reviews: ReviewsStore;
   saved: SavedStore;
   visits: VisitsStore;
+  voiceDrafts: VoiceDraftsStore;
   createChatSearch: () => ChatSearchStore;
   /** Stops all background work and closes the database. */
   close: () => Promise<void>;
@@ -126,6 +128,7 @@ export async function createSession(options: SessionOptions): Promise<Session> {
     reviews: createReviewsStore(scope, directory),
     saved: createSavedStore(scope, deviceStatus),
     visits: createVisitsStore(scope, chatClient),
+    voiceDrafts: createVoiceDraftsStore(scope),
     ...createThreadRegistry((id) => createThreadStore(scope, chatClient, id)),
     createChatSearch: () => createChatSearchStore(scope, { chatClient, contacts, blocks }),
     async close() {

@@ -6,6 +6,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from '@/components/ui/AppText';
+import { SHORT_WINDOW_HEIGHT } from '@/constants/layout';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { Call, CallPhase } from '@/lib/calls/call';
 import { ConversationAvatar } from '@/screens/shared/ConversationAvatar';
@@ -13,9 +14,8 @@ import { useConversationTitle } from '@/screens/shared/useConversationTitle';
 
 import { CALL_COLORS } from '../call-colors';
 import { describeCallPhase, formatCallTimer, useCallStatus } from '../useCallStatus';
-import { AvatarHalo } from './AvatarHalo';
+import { AvatarRings } from './AvatarRings';
 
-const COMPACT_WINDOW_HEIGHT = 700;
 const UNANSWERED_PHASES: CallPhase[] = ['calling', 'ringing', 'incoming'];
 
 function getDetailText(t: TFunction, { ending, durationSeconds, membership }: Call): string | null {
@@ -30,14 +30,14 @@ export function CallIdentity({ call }: { call: Call }): ReactNode {
   const title = useConversationTitle(membership);
   const status = useCallStatus(call);
   const detailText = getDetailText(t, call);
-  const avatarSize = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT ? 96 : 128;
+  const avatarSize = useWindowDimensions().height <= SHORT_WINDOW_HEIGHT ? 96 : 128;
   useAnnouncement(`${title}, ${describeCallPhase(t, call)}`);
 
   return (
     <>
-      <AvatarHalo avatarSize={avatarSize} isPulsing={UNANSWERED_PHASES.includes(phase)}>
+      <AvatarRings avatarSize={avatarSize} isPulsing={UNANSWERED_PHASES.includes(phase)}>
         <ConversationAvatar membership={membership} size={avatarSize} />
-      </AvatarHalo>
+      </AvatarRings>
       <AppText
         role="heading"
         variant="title"

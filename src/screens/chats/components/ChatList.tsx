@@ -10,6 +10,7 @@ import { AppList } from '@/components/ui/AppList';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { createBrandCorners, FLOATING_SHADOW, RADII, SCREEN_MARGIN } from '@/constants/layout';
+import { useApplication } from '@/state/application/application.context';
 import { useSession } from '@/state/session/session.context';
 
 import { CHAT_AVATAR_SIZE, ChatRow } from './ChatRow';
@@ -30,9 +31,7 @@ export function ChatList(): ReactNode {
   const filter = useValue(chats.state$.filter);
   const hasSynced = useValue(chats.state$.hasSynced);
 
-  if (conversationIds.length === 0 && !hasSynced) {
-    return <ListSkeleton rowCount={7} avatarSize={CHAT_AVATAR_SIZE} avatarRadius={RADII.pill} />;
-  }
+  if (conversationIds.length === 0 && !hasSynced) return <FirstSyncView />;
   if (conversationIds.length === 0 && filter !== 'all') {
     return (
       <EmptyView
@@ -64,6 +63,22 @@ export function ChatList(): ReactNode {
         <Icon name="message-plus-outline" size={26} color="onBrand" />
       </Touchable>
     </>
+  );
+}
+
+function FirstSyncView(): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useValue(useApplication().deviceStatus.isOnline$);
+  if (isOnline) {
+    return <ListSkeleton rowCount={7} avatarSize={CHAT_AVATAR_SIZE} avatarRadius={RADII.pill} />;
+  }
+  return (
+    <EmptyView
+      icon="cloud-off-outline"
+      tone="warning"
+      title={t('chatList.unsyncedTitle')}
+      message={t('chatList.unsyncedMessage')}
+    />
   );
 }
 

@@ -1,6 +1,3 @@
-import { isEnquiry } from '@domain/conversation';
-import { splitByMatches } from '@domain/message-search';
-import { toDate } from '@domain/time';
 import { useValue } from '@legendapp/state/react';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
@@ -8,22 +5,19 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { HighlightedText } from '@/components/chat/HighlightedText';
-import { AppText } from '@/components/ui/AppText';
 import { playHaptic } from '@/components/ui/haptics';
-import { Tag } from '@/components/ui/Tag';
 import { Touchable } from '@/components/ui/Touchable';
 import { SCREEN_MARGIN } from '@/constants/layout';
 import type { Conversation } from '@/lib/chat/conversation.repository';
 import { ConversationAvatar } from '@/screens/shared/ConversationAvatar';
 import { useChatMenuItems } from '@/screens/shared/useChatMenuItems';
 import { useConversationTitle } from '@/screens/shared/useConversationTitle';
-import { useDateFormatter } from '@/screens/shared/useDateFormatter';
 import { useMenu } from '@/screens/shared/useMenu';
 import { useSession } from '@/state/session/session.context';
 
 import { ChatIndicators } from './ChatIndicators';
 import { ChatSnippet } from './ChatSnippet';
+import { ChatTitleLine } from './ChatTitleLine';
 
 export const CHAT_AVATAR_SIZE = 52;
 
@@ -45,13 +39,8 @@ interface ChatRowContentProps {
 
 export function ChatRowContent({ conversation, searchTerms }: ChatRowContentProps): ReactNode {
   const { t } = useTranslation();
-  const { formatRelativeTime } = useDateFormatter();
   const { membership, lastMessage, unreadCount } = conversation;
   const title = useConversationTitle(membership);
-  const titleSegments = searchTerms
-    ? splitByMatches(title, searchTerms)
-    : [{ text: title, isMatch: false }];
-  const hasUnread = unreadCount > 0;
   const openMenu = useMenu(title, useChatMenuItems(conversation));
 
   function openChat(): void {
@@ -74,25 +63,12 @@ export function ChatRowContent({ conversation, searchTerms }: ChatRowContentProp
     >
       <ConversationAvatar membership={membership} size={CHAT_AVATAR_SIZE} />
       <View style={styles.details}>
-        <View style={styles.line}>
-          <HighlightedText
-            segments={titleSegments}
-            weight="semibold"
-            numberOfLines={1}
-            style={styles.title}
-          />
-          {isEnquiry(membership) && <Tag label={t('chat.enquiry')} />}
-          {lastMessage && (
-            <AppText
-              variant="caption"
-              weight={hasUnread ? 'semibold' : 'regular'}
-              color={hasUnread ? 'accent' : 'foregroundMuted'}
-              style={styles.time}
-            >
-              {formatRelativeTime(toDate(lastMessage.displayedAt))}
-            </AppText>
-          )}
-        </View>
+        <ChatTitleLine
+          membership={membership}
+          displayedAt={lastMessage?.displayedAt}
+          hasUnread={unreadCount > 0}
+          searchTerms={searchTerms}
+        />
         <View style={styles.line}>
           <ChatSnippet conversation={conversation} />
           <ChatIndicators conversation={conversation} />
@@ -112,6 +88,4 @@ const styles = StyleSheet.create({
   },
   details: { flex: 1, gap: 2 },
   line: { alignItems: 'center', flexDirection: 'row', gap: 8, minHeight: 22 },
-  title: { flexShrink: 1 },
-  time: { flexShrink: 0, marginLeft: 'auto' },
 });

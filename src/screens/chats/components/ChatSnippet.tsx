@@ -16,9 +16,13 @@ import { useSession } from '@/state/session/session.context';
 /** The second line of a Chats row: the draft if nothing is unread, or else the last message. */
 export function ChatSnippet({ conversation }: { conversation: Conversation }): ReactNode {
   const { t } = useTranslation();
-  const { userId, drafts } = useSession();
+  const { userId, drafts, voiceDrafts } = useSession();
   const { membership, lastMessage, unreadCount } = conversation;
-  const draft = useValue(() => drafts.getPublishedDraft(membership.conversationId));
+  const textDraft = useValue(() => drafts.getPublishedDraft(membership.conversationId));
+  const hasVoiceDraft = useValue(
+    () => voiceDrafts.getDraft(membership.conversationId) !== undefined,
+  );
+  const draft = hasVoiceDraft ? t('voice.message') : textDraft;
 
   if (draft !== '' && unreadCount === 0) {
     return (

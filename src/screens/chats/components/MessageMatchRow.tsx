@@ -1,6 +1,4 @@
-import { isEnquiry } from '@domain/conversation';
 import { createExcerpt, getSearchableText } from '@domain/message-search';
-import { toDate } from '@domain/time';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,17 +6,14 @@ import { Keyboard, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { HighlightedText } from '@/components/chat/HighlightedText';
-import { AppText } from '@/components/ui/AppText';
-import { Tag } from '@/components/ui/Tag';
 import { Touchable } from '@/components/ui/Touchable';
 import { SCREEN_MARGIN } from '@/constants/layout';
 import { ConversationAvatar } from '@/screens/shared/ConversationAvatar';
-import { useConversationTitle } from '@/screens/shared/useConversationTitle';
-import { useDateFormatter } from '@/screens/shared/useDateFormatter';
 import type { MessageMatch } from '@/state/chat/search.store';
 import { useSession } from '@/state/session/session.context';
 
 import { CHAT_AVATAR_SIZE } from './ChatRow';
+import { ChatTitleLine } from './ChatTitleLine';
 
 interface MessageMatchRowProps {
   match: MessageMatch;
@@ -28,9 +23,7 @@ interface MessageMatchRowProps {
 export function MessageMatchRow({ match, searchTerms }: MessageMatchRowProps): ReactNode {
   const { t } = useTranslation();
   const { userId } = useSession();
-  const { formatRelativeTime } = useDateFormatter();
   const { message, membership } = match;
-  const title = useConversationTitle(membership);
   const senderPrefix = message.senderId === userId ? t('chatList.ownPrefix') : '';
   const segments = [
     { text: senderPrefix, isMatch: false },
@@ -46,15 +39,7 @@ export function MessageMatchRow({ match, searchTerms }: MessageMatchRowProps): R
     <Touchable onPress={openMessage} style={styles.row}>
       <ConversationAvatar membership={membership} size={CHAT_AVATAR_SIZE} />
       <View style={styles.details}>
-        <View style={styles.line}>
-          <AppText weight="semibold" numberOfLines={1} style={styles.title}>
-            {title}
-          </AppText>
-          {isEnquiry(membership) && <Tag label={t('chat.enquiry')} />}
-          <AppText variant="caption" color="foregroundMuted" style={styles.time}>
-            {formatRelativeTime(toDate(message.displayedAt))}
-          </AppText>
-        </View>
+        <ChatTitleLine membership={membership} displayedAt={message.displayedAt} />
         <HighlightedText
           segments={segments}
           variant="secondary"
@@ -69,7 +54,4 @@ export function MessageMatchRow({ match, searchTerms }: MessageMatchRowProps): R
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 12 },
   details: { flex: 1, gap: 2, justifyContent: 'center' },
-  line: { alignItems: 'center', flexDirection: 'row', gap: 8 },
-  title: { flexShrink: 1 },
-  time: { flexShrink: 0, marginLeft: 'auto' },
 });

@@ -1,4 +1,3 @@
-import { MAX_MESSAGE_LENGTH } from '@domain/message-content';
 import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,8 +13,10 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Spinner } from '@/components/ui/Spinner';
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
 import type { PickedFile } from '@/platform/file-picker/file-picker';
+import type { Action } from '@/screens/shared/useAction';
 
 import { ComposerField } from '../components/ComposerField';
+import { ComposerLayout } from '../components/ComposerLayout';
 import { useAttachmentPreviewFlows } from './attachment-preview.flows';
 import { PickedFileStrip } from './PickedFileStrip';
 import { PickedFileView } from './PickedFileView';
@@ -31,10 +32,6 @@ export function AttachmentPreview({ pickedFiles, onClose }: AttachmentPreviewPro
   const isFocused = useIsFocused();
   const flows = useAttachmentPreviewFlows(pickedFiles, onClose);
   const { files, currentFile, excessLength, sendAction, requestClose } = flows;
-  const errorMessage =
-    excessLength > 0
-      ? t('chat.messageTooLong', { limit: MAX_MESSAGE_LENGTH, excessLength })
-      : sendAction.errorMessage;
 
   // A modal layer would also cover a screen that opens later, such as an incoming call.
   if (currentFile === undefined || !isFocused) return null;
@@ -65,39 +62,53 @@ export function AttachmentPreview({ pickedFiles, onClose }: AttachmentPreviewPro
                 onSelect={flows.selectFile}
               />
             )}
-            <View style={styles.composer}>
-              {files.some(({ kind }) => kind === 'video') && (
-                <AppText variant="caption" color="foregroundMuted" isCentered>
-                  {t('attachments.videoLocationNotice')}
-                </AppText>
-              )}
-              {errorMessage !== null && <FieldError message={errorMessage} />}
-              <View style={styles.controls}>
-                <ComposerField
-                  label={t('attachments.caption')}
-                  value={flows.caption}
-                  isReadOnly={sendAction.isRunning}
-                  onChangeText={flows.changeCaption}
-                />
-                <View style={styles.sendControl}>
-                  {sendAction.isRunning ? (
-                    <Spinner />
-                  ) : (
-                    <IconButton
-                      icon="arrow-up"
-                      label={t('chat.send')}
-                      variant="brand"
-                      isDisabled={excessLength > 0}
-                      onPress={sendAction.run}
-                    />
+            <ComposerLayout
+              banner={
+                <>
+                  {files.some(({ kind }) => kind === 'video') && (
+                    <AppText variant="caption" color="foregroundMuted" isCentered>
+                      {t('attachments.videoLocationNotice')}
+                    </AppText>
                   )}
-                </View>
-              </View>
-            </View>
+                  {sendAction.errorMessage !== null && (
+                    <FieldError message={sendAction.errorMessage} />
+                  )}
+                </>
+              }
+              excessLength={excessLength}
+              trailingButton={<SendControl action={sendAction} isDisabled={excessLength > 0} />}
+            >
+              <ComposerField
+                label={t('attachments.caption')}
+                value={flows.caption}
+                isReadOnly={sendAction.isRunning}
+                onChangeText={flows.changeCaption}
+              />
+            </ComposerLayout>
           </View>
         </Screen>
       </FadeInView>
     </ModalLayer>
+  );
+}
+
+function SendControl({ action, isDisabled }: { action: Action; isDisabled: boolean }): ReactNode {
+  const { t } = useTranslation();
+  if (action.isRunning) {
+    return (
+      <View style={styles.spinner}>
+        <Spinner />
+      </View>
+    );
+  }
+  return (
+    <IconButton
+      icon="arrow-up"
+      label={t('chat.send')}
+      variant="brand"
+      isDisabled={isDisabled}
+      onPress={action.run}
+    />
   );
 }
 
@@ -111,12 +122,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 6,
   },
   title: { flex: 1 },
-  composer: { gap: 8, paddingHorizontal: 12, paddingVertical: 8 },
-  controls: { alignItems: 'flex-end', flexDirection: 'row', gap: 8 },
-  sendControl: {
-    height: MIN_TOUCH_SIZE,
-    justifyContent: 'center',
-    marginBottom: 2,
-    width: MIN_TOUCH_SIZE,
-  },
+  spinner: { height: MIN_TOUCH_SIZE, justifyContent: 'center', width: MIN_TOUCH_SIZE },
 });

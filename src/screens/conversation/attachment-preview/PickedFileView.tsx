@@ -16,7 +16,7 @@ import type { PickedFile } from '@/platform/file-picker/file-picker';
 import { useCanPlayVideo } from '@/screens/shared/useCanPlayVideo';
 
 const MEDIA_STYLE = { height: '100%', width: '100%' } as const;
-const EMBLEM_SIZE = 104;
+const ICON_TILE_SIZE = 104;
 
 function PickedVideo({ uri }: { uri: string }): ReactNode {
   const { t } = useTranslation();
@@ -45,7 +45,7 @@ function PickedDocument({ file: { fileName, sizeBytes } }: { file: PickedFile })
   const { t } = useTranslation();
   return (
     <View style={styles.document}>
-      <View style={styles.emblem}>
+      <View style={styles.iconTile}>
         <Icon name={getFileIcon(fileName)} size={52} color="accent" />
       </View>
       <AppText variant="heading" numberOfLines={3} isCentered>
@@ -89,14 +89,14 @@ const styles = StyleSheet.create((theme) => ({
     overflow: 'hidden',
   },
   document: { gap: 4, padding: SCREEN_MARGIN },
-  emblem: {
-    ...createBrandCorners(EMBLEM_SIZE * 0.75),
+  iconTile: {
+    ...createBrandCorners(ICON_TILE_SIZE * 0.75),
     alignItems: 'center',
     alignSelf: 'center',
     backgroundColor: theme.colors.accentContainer,
-    height: EMBLEM_SIZE,
+    height: ICON_TILE_SIZE,
     justifyContent: 'center',
     marginBottom: 12,
-    width: EMBLEM_SIZE,
+    width: ICON_TILE_SIZE,
   },
 }));

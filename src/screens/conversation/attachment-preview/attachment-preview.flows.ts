@@ -1,4 +1,3 @@
-import { MAX_MESSAGE_LENGTH } from '@domain/message-content';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +6,7 @@ import type { PickedFile } from '@/platform/file-picker/file-picker';
 import { type Action, useAction } from '@/screens/shared/useAction';
 import { useApplication } from '@/state/application/application.context';
 
+import { getExcessLength } from '../message-length';
 import { useThread } from '../thread.context';
 
 interface AttachmentPreviewFlows {
@@ -21,10 +21,6 @@ interface AttachmentPreviewFlows {
   removeCurrentFile: () => void;
   sendAction: Action;
   requestClose: () => void;
-}
-
-function getExcessLength(caption: string): number {
-  return Math.max(caption.trim().length - MAX_MESSAGE_LENGTH, 0);
 }
 
 export function useAttachmentPreviewFlows(

@@ -1,5 +1,4 @@
 import type { Message } from '@domain/message';
-import { MAX_MESSAGE_LENGTH } from '@domain/message-content';
 import { collapseWhitespace } from '@domain/text';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,8 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { QuoteLayout } from '@/components/chat/QuoteLayout';
 import { IconButton } from '@/components/ui/IconButton';
 import { useAction } from '@/screens/shared/useAction';
+import { useDiscardPrompt } from '@/screens/shared/useDiscardPrompt';
 
-import { useDiscardPrompt } from '../discard-prompt.flows';
+import { getExcessLength } from '../message-length';
 import { useThread } from '../thread.context';
 import { ComposerField } from './ComposerField';
 import { ComposerBanner, ComposerLayout } from './ComposerLayout';
@@ -20,7 +20,7 @@ export function MessageEditor({ message }: { message: Message }): ReactNode {
   const { kind, body: originalBody } = message.content;
   const [text, setText] = useState(originalBody);
   const body = text.trim();
-  const excessLength = Math.max(body.length - MAX_MESSAGE_LENGTH, 0);
+  const excessLength = getExcessLength(text);
   const closeEditor = (): void => composer$.editedMessageId.set(undefined);
 
   const saveAction = useAction(async () => {
@@ -28,7 +28,7 @@ export function MessageEditor({ message }: { message: Message }): ReactNode {
     closeEditor();
   });
 
-  useDiscardPrompt(body !== originalBody, t('messageActions.discardEditMessage'));
+  useDiscardPrompt(body !== originalBody);
 
   return (
     <ComposerLayout

@@ -1,4 +1,3 @@
-import { WAVEFORM_BAR_COUNT } from '@domain/waveform';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,74 +7,49 @@ import { Waveform } from '@/components/chat/Waveform';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { RADII } from '@/constants/layout';
 import { formatDuration } from '@/i18n/format-time';
 
-import { ComposerLayout } from '../components/ComposerLayout';
-import { ReplyBanner } from '../components/ReplyBanner';
 import type { Recording } from './useVoiceRecorder';
+import type { RecordingOutcome } from './voice-recording.flows';
+import { VoiceComposerLayout } from './VoiceComposerLayout';
 
-const SILENT_LEVELS = Array<number>(WAVEFORM_BAR_COUNT).fill(0);
+const METER_BAR_COUNT = 20;
+const SILENT_LEVELS = Array<number>(METER_BAR_COUNT).fill(0);
 
 interface RecordingBarProps {
   recording: Recording;
-  onCancel: () => void;
-  onSend: () => void;
+  onFinish: (outcome: RecordingOutcome) => void;
 }
 
-export function RecordingBar({ recording, onCancel, onSend }: RecordingBarProps): ReactNode {
+export function RecordingBar({ recording, onFinish }: RecordingBarProps): ReactNode {
   const { t } = useTranslation();
-  const { isActive, durationSec, levels } = recording;
+  const { status, durationSec, levels } = recording;
+  const isActive = status === 'active';
+  const statusText = t(isActive ? 'voice.recording' : 'voice.recordingStopped');
+  const durationText = formatDuration(durationSec);
   return (
-    <ComposerLayout
-      banner={<ReplyBanner />}
-      leadingButton={
-        <IconButton
-          icon="delete-outline"
-          label={t('voice.cancel')}
-          variant="filled"
-          onPress={onCancel}
-        />
-      }
-      trailingButton={
-        <IconButton icon="arrow-up" label={t('chat.send')} variant="brand" onPress={onSend} />
-      }
-    >
+    <VoiceComposerLayout onDiscard={() => onFinish('discard')} onSend={() => onFinish('send')}>
       <View
         accessible
         role="timer"
-        aria-label={t(isActive ? 'voice.recording' : 'voice.recordingStopped')}
-        aria-valuetext={formatDuration(durationSec)}
+        aria-label={`${statusText}, ${durationText}`}
         style={styles.meter}
       >
-        <Icon
-          name={isActive ? 'record' : 'stop'}
-          size={20}
-          color={isActive ? 'error' : 'foregroundMuted'}
-        />
-        <AppText weight="semibold" style={styles.duration}>
-          {formatDuration(durationSec)}
+        <Icon name="record" size={20} color={isActive ? 'error' : 'foregroundMuted'} />
+        <AppText weight="semibold" maxFontSizeMultiplier={1.4} style={styles.duration}>
+          {durationText}
         </AppText>
         <Waveform
-          levels={[...SILENT_LEVELS, ...levels].slice(-WAVEFORM_BAR_COUNT)}
+          levels={[...SILENT_LEVELS, ...levels].slice(-METER_BAR_COUNT)}
           progress={isActive ? 1 : 0}
         />
       </View>
-    </ComposerLayout>
+      <IconButton icon="stop" label={t('voice.stop')} onPress={() => onFinish('save')} />
+    </VoiceComposerLayout>
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
-  meter: {
-    alignItems: 'center',
-    backgroundColor: theme.colors.surface,
-    borderRadius: RADII.pill,
-    flex: 1,
-    flexDirection: 'row',
-    gap: 4,
-    minHeight: 48,
-    paddingLeft: 10,
-    paddingRight: 16,
-  },
-  duration: { fontVariant: ['tabular-nums'], minWidth: 40 },
-}));
+const styles = StyleSheet.create({
+  meter: { alignItems: 'center', flex: 1, flexDirection: 'row', gap: 4, paddingLeft: 8 },
+  duration: { fontVariant: ['tabular-nums'], minWidth: 36 },
+});

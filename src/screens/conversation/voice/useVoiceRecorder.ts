@@ -2,7 +2,12 @@ import { MEDIA_KINDS } from '@domain/media';
 import { SECOND_MS } from '@domain/time';
 import { encodeWaveform, toLevel } from '@domain/waveform';
 import { noop } from 'es-toolkit/function';
-import { type RecordingOptions, RecordingPresets, useAudioRecorder } from 'expo-audio';
+import {
+  type RecorderState,
+  type RecordingOptions,
+  RecordingPresets,
+  useAudioRecorder,
+} from 'expo-audio';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect, useRef, useState } from 'react';
 
@@ -22,8 +27,8 @@ const RECORDING_OPTIONS: RecordingOptions = {
 };
 
 export interface Recording {
-  /** False once the microphone is closed. The recording can still be sent. */
-  isActive: boolean;
+  /** iOS pauses the recorder for a phone call, an alarm or Siri. */
+  status: 'active' | 'paused-by-system' | 'stopped';
   durationSec: number;
   levels: number[];
 }
@@ -34,8 +39,18 @@ interface VoiceRecorder {
   startRecording: () => Promise<void>;
   /** Closes the microphone. A repeated call resolves to the same file. */
   stopRecording: () => Promise<PickedFile>;
-  /** Stops the recording and removes its file. */
-  discardRecording: () => Promise<void>;
+  /** Stops the recording and removes its temporary file. */
+  clearRecording: () => Promise<void>;
+}
+
+function applyRecorderState(recording: Recording, state: RecorderState): Recording {
+  if (recording.status !== 'active') return recording;
+  if (!state.isRecording) return { ...recording, status: 'paused-by-system' };
+  return {
+    ...recording,
+    durationSec: state.durationMillis / SECOND_MS,
+    levels: [...recording.levels, toLevel(state.metering)],
+  };
 }
 
 /** Unmounting releases the native recorder, which closes the microphone. */
@@ -44,18 +59,13 @@ export function useVoiceRecorder(): VoiceRecorder {
   const recorder = useAudioRecorder(RECORDING_OPTIONS);
   const [recording, setRecording] = useState<Recording | null>(null);
   const fileRef = useRef<Promise<PickedFile> | null>(null);
-  const isActive = recording?.isActive ?? false;
+  const isActive = recording?.status === 'active';
 
   useEffect(() => {
     if (!isActive) return;
     const timer = setInterval(() => {
-      const { isRecording, durationMillis, metering } = recorder.getStatus();
-      if (!isRecording) return;
-      const durationSec = durationMillis / SECOND_MS;
-      setRecording(
-        (current) =>
-          current && { ...current, durationSec, levels: [...current.levels, toLevel(metering)] },
-      );
+      const state = recorder.getStatus();
+      setRecording((current) => current && applyRecorderState(current, state));
     }, METERING_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [isActive, recorder]);
@@ -73,14 +83,14 @@ export function useVoiceRecorder(): VoiceRecorder {
     await recorder.prepareToRecordAsync(RECORDING_OPTIONS);
     recorder.record();
     fileRef.current = null;
-    setRecording({ isActive: true, durationSec: 0, levels: [] });
+    setRecording({ status: 'active', durationSec: 0, levels: [] });
   }
 
   async function finalizeFile(): Promise<PickedFile> {
-    setRecording((current) => current && { ...current, isActive: false });
+    setRecording((current) => current && { ...current, status: 'stopped' });
     await recorder.stop();
     const { uri } = recorder;
-    if (uri === null || recording === null) throw new Error('The recorder has no file');
+    if (!uri || recording === null) throw new Error('stopRecording requires a started recording');
     return {
       kind: 'voice',
       uri,
@@ -99,10 +109,10 @@ export function useVoiceRecorder(): VoiceRecorder {
     return fileRef.current;
   }
 
-  async function discardRecording(): Promise<void> {
+  async function clearRecording(): Promise<void> {
     const { uri } = await stopRecording().finally(() => setRecording(null));
     await fileStorage.removeTemporaryFile(uri);
   }
 
-  return { recording, startRecording, stopRecording, discardRecording };
+  return { recording, startRecording, stopRecording, clearRecording };
 }

@@ -7,7 +7,7 @@ import { useApplication } from '@/state/application/application.context';
 import { useSession } from '@/state/session/session.context';
 
 import { useThread } from '../thread.context';
-import { createVoicePlayer, type VoicePlayer } from './voice-player';
+import { createVoicePlayer, DRAFT_MESSAGE_ID, type VoicePlayer } from './voice-player';
 
 const VoicePlayerContext = createContext<VoicePlayer | null>(null);
 
@@ -24,7 +24,7 @@ export function VoicePlayerProvider({ children }: { children: ReactNode }): Reac
   const isVisible = useIsFocused() && isForeground;
   const isMessageRemoved = useValue(() => {
     const messageId = player.getPlayingMessageId();
-    if (messageId === null) return false;
+    if (messageId === null || messageId === DRAFT_MESSAGE_ID) return false;
     return (
       !state$.messageIds.get().includes(messageId) ||
       getMessage(messageId)?.content.kind !== 'voice'

@@ -4,6 +4,10 @@ import { type AudioPlayer, type AudioStatus, createAudioPlayer } from 'expo-audi
 import { activateAudioSession } from './audio-session';
 
 const STATUS_INTERVAL_MS = 100;
+const END_TOLERANCE_SEC = 0.1;
+
+/** The player's id for the voice draft, which has no message yet. */
+export const DRAFT_MESSAGE_ID = 'draft';
 
 /** Plays the voice messages of one conversation, one at a time, and keeps the position of each. */
 export interface VoicePlayer {
@@ -14,6 +18,8 @@ export interface VoicePlayer {
   /** `loadFile` resolves to the local URI, or to null if the user cancels its download. */
   playMessage: (messageId: string, loadFile: () => Promise<string | null>) => Promise<void>;
   seekMessage: (messageId: string, positionSec: number) => Promise<void>;
+  /** Ends the message's playback, and returns its position to the start. */
+  resetMessage: (messageId: string) => void;
   /** Also deactivates the audio session on iOS, so that other apps resume their audio. */
   pausePlayback: () => void;
   /** Pauses and leaves the audio session active, for the call or the recording that follows. */
@@ -24,6 +30,11 @@ interface Playback {
   messageId: string;
   player?: AudioPlayer;
   hasStarted?: boolean;
+}
+
+/** On iOS, the default tolerances are unlimited. */
+function seekExactly(player: AudioPlayer, positionSec: number): Promise<void> {
+  return player.seekTo(positionSec, 0, 0);
 }
 
 export function createVoicePlayer(onPlaybackError: () => void): VoicePlayer {
@@ -41,17 +52,24 @@ export function createVoicePlayer(onPlaybackError: () => void): VoicePlayer {
     player?.release();
   }
 
+  function pausePlayback(): void {
+    currentPlayback?.player?.pause();
+    releasePlayback();
+  }
+
   function handleStatus(playback: Playback, status: AudioStatus): void {
     if (playback !== currentPlayback) return;
-    const { playing, isBuffering, didJustFinish, currentTime, error } = status;
+    const { playing, isBuffering, didJustFinish, currentTime, duration, error } = status;
     if (playing) {
       playback.hasStarted = true;
       positions$.set(playback.messageId, currentTime);
     }
-    if (didJustFinish) positions$.set(playback.messageId, 0);
     if (error) onPlaybackError();
-    // The system pauses the player for a phone call, or when a headset disconnects.
+    // The system pauses the player for a phone call, and iOS also when a headset disconnects.
     const isPausedBySystem = playback.hasStarted && !playing && !isBuffering;
+    // iOS can report the pause at the end of the file before it reports didJustFinish.
+    const isPausedAtEnd = isPausedBySystem && duration - currentTime < END_TOLERANCE_SEC;
+    if (didJustFinish || isPausedAtEnd) positions$.set(playback.messageId, 0);
     if (didJustFinish || error || isPausedBySystem) releasePlayback();
   }
 
@@ -66,7 +84,7 @@ export function createVoicePlayer(onPlaybackError: () => void): VoicePlayer {
     playback.player = player;
     player.addListener('playbackStatusUpdate', (status) => handleStatus(playback, status));
     const positionSec = getPositionSec(playback.messageId);
-    if (positionSec > 0) await player.seekTo(positionSec);
+    if (positionSec > 0) await seekExactly(player, positionSec);
     if (playback === currentPlayback) player.play();
   }
 
@@ -94,14 +112,15 @@ export function createVoicePlayer(onPlaybackError: () => void): VoicePlayer {
       if (currentPlayback?.messageId !== messageId) return;
       // A player reports that it is not playing while it seeks.
       currentPlayback.hasStarted = false;
-      await currentPlayback.player?.seekTo(positionSec);
+      if (currentPlayback.player) await seekExactly(currentPlayback.player, positionSec);
     },
 
-    pausePlayback() {
-      currentPlayback?.player?.pause();
-      releasePlayback();
+    resetMessage(messageId) {
+      if (currentPlayback?.messageId === messageId) pausePlayback();
+      positions$.set(messageId, 0);
     },
 
+    pausePlayback,
     interruptPlayback: releasePlayback,
   };
 }

@@ -1,6 +1,7 @@
 import { MAX_VOICE_DURATION_SEC, MIN_VOICE_DURATION_SEC } from '@domain/media';
 import { useValue } from '@legendapp/state/react';
-import { useIsFocused } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -10,36 +11,38 @@ import { useSystemSettingsDialog } from '@/screens/shared/useSystemSettingsDialo
 import { useApplication } from '@/state/application/application.context';
 import { useSession } from '@/state/session/session.context';
 
-import { useDiscardPrompt } from '../discard-prompt.flows';
 import { useThread } from '../thread.context';
 import { deactivateAudioSession } from './audio-session';
 import { type Recording, useVoiceRecorder } from './useVoiceRecorder';
 import { useVoicePlayer } from './voice-player.context';
 
+/** "save" keeps the recording as the conversation's voice draft. */
+export type RecordingOutcome = 'send' | 'save' | 'discard';
+
 interface VoiceRecordingFlows {
   recording: Recording | null;
   startRecording: () => void;
-  cancelRecording: () => void;
-  sendRecording: () => void;
+  finishRecording: (outcome: RecordingOutcome) => void;
 }
 
 export function useVoiceRecordingFlows(): VoiceRecordingFlows {
   const { t } = useTranslation();
   const { device, deviceStatus, toasts } = useApplication();
-  const { calls } = useSession();
-  const { sendAttachment } = useThread();
+  const { calls, voiceDrafts } = useSession();
+  const { conversationId, sendAttachment } = useThread();
+  const navigation = useNavigation();
   const player = useVoicePlayer();
   const showSettingsDialog = useSystemSettingsDialog();
-  const { recording, startRecording, stopRecording, discardRecording } = useVoiceRecorder();
+  const { recording, startRecording, stopRecording, clearRecording } = useVoiceRecorder();
   const isFocused = useIsFocused();
   const isForeground = useValue(deviceStatus.isForeground$);
   const hasLiveCall = useValue(calls.hasLiveCall);
-  const { isActive = false, durationSec = 0 } = recording ?? {};
+  const { status, durationSec = 0 } = recording ?? {};
   const hasRecording = recording !== null;
 
   const startAction = useAction(async () => {
     if (!(await device.webRtc.requestMicrophonePermission())) {
-      return showSettingsDialog(t('voice.microphoneTitle'), t('voice.microphoneMessage'));
+      return showSettingsDialog(t('calls.microphoneTitle'), t('voice.microphoneMessage'));
     }
     if (calls.hasLiveCall()) return toasts.showToast(t('voice.unavailableDuringCall'));
     player.interruptPlayback();
@@ -47,43 +50,42 @@ export function useVoiceRecordingFlows(): VoiceRecordingFlows {
     await startRecording();
   });
 
-  const finishAction = useAction(async (outcome: 'send' | 'cancel') => {
-    if (outcome === 'send') {
-      if (durationSec < MIN_VOICE_DURATION_SEC) toasts.showToast(t('voice.tooShort'));
-      else await sendAttachment(await stopRecording(), '');
-    }
-    await discardRecording();
+  async function applyOutcome(outcome: RecordingOutcome): Promise<void> {
+    if (outcome === 'discard') return;
+    if (durationSec < MIN_VOICE_DURATION_SEC) return toasts.showToast(t('voice.tooShort'));
+    const file = await stopRecording();
+    if (outcome === 'send') await sendAttachment(file, '');
+    else await voiceDrafts.saveDraft(conversationId, file);
+  }
+
+  // After a failure the stopped recording stays in the composer, so that the user can try again.
+  const finishAction = useAction(async (outcome: RecordingOutcome, onFinished?: () => void) => {
+    await applyOutcome(outcome);
+    await clearRecording();
+    onFinished?.();
   });
 
-  // An interruption closes the microphone, and the user then sends or discards the recording.
-  const stopAction = useAction(stopRecording);
-  const closeMicrophone = useEffectEvent(() => stopAction.run());
-  const mustStop =
-    hasLiveCall || !isFocused || !isForeground || durationSec >= MAX_VOICE_DURATION_SEC;
+  const canContinue =
+    !hasLiveCall && isFocused && isForeground && durationSec < MAX_VOICE_DURATION_SEC;
+  const isInterrupted = status === 'paused-by-system' || (status === 'active' && !canContinue);
+  const saveDraft = useEffectEvent(() => finishAction.run('save'));
   useEffect(() => {
-    if (isActive && mustStop) closeMicrophone();
-  }, [isActive, mustStop]);
+    if (isInterrupted) saveDraft();
+  }, [isInterrupted]);
 
-  useEffect(() => {
-    player.isRecording$.set(isActive);
-    return () => player.isRecording$.set(false);
-  }, [player, isActive]);
+  // Unmounting releases the recorder, so the screen closes only after the draft is saved.
+  usePreventRemove(hasRecording, ({ data }) =>
+    finishAction.run('save', () => navigation.dispatch(data.action)),
+  );
 
-  // The cleanup runs after a send or a cancel, and when the user leaves with a recording.
   useEffect(() => {
     if (!hasRecording) return;
+    player.isRecording$.set(true);
     return () => {
-      const isSessionInUse = calls.hasLiveCall() || player.getPlayingMessageId() !== null;
-      if (!isSessionInUse) deactivateAudioSession().catch(device.crashReporter.recordError);
+      player.isRecording$.set(false);
+      if (!calls.hasLiveCall()) deactivateAudioSession().catch(device.crashReporter.recordError);
     };
   }, [hasRecording, calls, player, device]);
 
-  useDiscardPrompt(hasRecording, t('voice.discardMessage'));
-
-  return {
-    recording,
-    startRecording: startAction.run,
-    cancelRecording: () => finishAction.run('cancel'),
-    sendRecording: () => finishAction.run('send'),
-  };
+  return { recording, startRecording: startAction.run, finishRecording: finishAction.run };
 }

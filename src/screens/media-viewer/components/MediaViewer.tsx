@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useVideoPlayer } from 'expo-video';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,8 +27,9 @@ export function MediaViewer({ gallery }: { gallery: Gallery }): ReactNode {
   const { kind, body, attachment } = message.content;
   const file = useAttachmentFile(attachment);
   const canPlayVideo = useCanPlayVideo();
-  const videoUri =
-    kind === 'video' && canPlayVideo && file.state.status === 'local' ? file.state.uri : null;
+  // A screen that a notification opens covers the viewer without unmounting it.
+  const hasPlayer = useIsFocused() && kind === 'video' && canPlayVideo;
+  const videoUri = hasPlayer && file.state.status === 'local' ? file.state.uri : null;
   // Only the current page has a player, so a swipe stops playback and releases the decoder.
   const player = useVideoPlayer(videoUri, (newPlayer) => {
     newPlayer.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SECONDS;

@@ -27,6 +27,8 @@ export function VideoPage({ attachment, player }: VideoPageProps): ReactNode {
           player={player}
           contentFit="contain"
           nativeControls={false}
+          // iOS would show a Live Text button on a paused frame, below the pager's gestures.
+          allowsVideoFrameAnalysis={false}
           // Android's default SurfaceView does not follow the pager's transforms.
           surfaceType="textureView"
           style={{ height, width }}

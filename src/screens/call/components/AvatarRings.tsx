@@ -14,7 +14,7 @@ const PULSE_ANIMATION = {
   animationTimingFunction: 'ease-in-out',
 } satisfies CSSAnimationProperties;
 
-interface AvatarHaloProps {
+interface AvatarRingsProps {
   avatarSize: number;
   isPulsing: boolean;
   children: ReactNode;
@@ -25,12 +25,12 @@ function createCircleStyle(diameter: number): ViewStyle {
 }
 
 /** Two rings around an avatar. They do not pulse under the reduced-motion setting. */
-export function AvatarHalo({ avatarSize, isPulsing, children }: AvatarHaloProps): ReactNode {
+export function AvatarRings({ avatarSize, isPulsing, children }: AvatarRingsProps): ReactNode {
   const isMotionReduced = useReducedMotion();
   const animationPlayState = isPulsing && !isMotionReduced ? 'running' : 'paused';
 
   return (
-    <View style={[styles.halo, createCircleStyle(avatarSize * OUTER_RING_SCALE)]}>
+    <View style={[styles.container, createCircleStyle(avatarSize * OUTER_RING_SCALE)]}>
       {[OUTER_RING_SCALE, INNER_RING_SCALE].map((ringScale) => (
         <Animated.View
           key={ringScale}
@@ -48,6 +48,6 @@ export function AvatarHalo({ avatarSize, isPulsing, children }: AvatarHaloProps)
 }
 
 const styles = StyleSheet.create({
-  halo: { alignItems: 'center', justifyContent: 'center', marginTop: 12 },
-  ring: { backgroundColor: CALL_COLORS.halo, position: 'absolute' },
+  container: { alignItems: 'center', justifyContent: 'center', marginTop: 12 },
+  ring: { backgroundColor: CALL_COLORS.ring, position: 'absolute' },
 });

@@ -1,0 +1,63 @@
+import { isEnquiry, type Membership } from '@domain/conversation';
+import { splitByMatches } from '@domain/message-search';
+import { type EpochMicros, toDate } from '@domain/time';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+
+import { HighlightedText } from '@/components/chat/HighlightedText';
+import { AppText } from '@/components/ui/AppText';
+import { Tag } from '@/components/ui/Tag';
+import { useConversationTitle } from '@/screens/shared/useConversationTitle';
+import { useDateFormatter } from '@/screens/shared/useDateFormatter';
+
+interface ChatTitleLineProps {
+  membership: Membership;
+  displayedAt: EpochMicros | undefined;
+  hasUnread?: boolean;
+  /** The folded words to highlight in the title. */
+  searchTerms?: string[];
+}
+
+/** The first line of a row in the Chats list or in its search results. */
+export function ChatTitleLine({
+  membership,
+  displayedAt,
+  hasUnread = false,
+  searchTerms,
+}: ChatTitleLineProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatRelativeTime } = useDateFormatter();
+  const title = useConversationTitle(membership);
+  const segments = searchTerms
+    ? splitByMatches(title, searchTerms)
+    : [{ text: title, isMatch: false }];
+  return (
+    <View style={styles.line}>
+      <HighlightedText
+        segments={segments}
+        weight="semibold"
+        numberOfLines={1}
+        style={styles.title}
+      />
+      {isEnquiry(membership) && <Tag label={t('chat.enquiry')} />}
+      {displayedAt !== undefined && (
+        <AppText
+          variant="caption"
+          weight={hasUnread ? 'semibold' : 'regular'}
+          color={hasUnread ? 'accent' : 'foregroundMuted'}
+          style={styles.time}
+        >
+          {formatRelativeTime(toDate(displayedAt))}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { alignItems: 'center', flexDirection: 'row', gap: 8 },
+  title: { flexShrink: 1 },
+  time: { flexShrink: 0, marginLeft: 'auto' },
+});
