@@ -1,4 +1,5 @@
-import { type ReactNode, type RefObject, useLayoutEffect, useState } from 'react';
+import { useIsFocused } from 'expo-router';
+import { type ReactNode, type RefObject, useEffect, useLayoutEffect, useState } from 'react';
 import { type LayoutRectangle, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
@@ -30,11 +31,17 @@ export function AnchoredMenu({
   onClose,
 }: AnchoredMenuProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const [anchor, setAnchor] = useState<LayoutRectangle | null>(null);
 
   useLayoutEffect(() => {
     anchorRef.current?.measureInWindow((x, y, width, height) => setAnchor({ x, y, width, height }));
   }, [anchorRef]);
+
+  // The modal layer would cover a screen that opens later, such as an incoming call.
+  useEffect(() => {
+    if (!isFocused) onClose();
+  }, [isFocused, onClose]);
 
   return (
     <ModalLayer label={label} onRequestClose={onClose}>
@@ -45,15 +52,13 @@ export function AnchoredMenu({
           {preview}
         </View>
         <View
-          role="dialog"
-          aria-modal
+          role="menu"
+          accessibilityViewIsModal
           aria-label={label}
           onAccessibilityEscape={onClose}
           style={styles.menu(alignment)}
         >
-          <ScrollView role="menu" alwaysBounceVertical={false}>
-            {children}
-          </ScrollView>
+          <ScrollView alwaysBounceVertical={false}>{children}</ScrollView>
         </View>
       </View>
     </ModalLayer>

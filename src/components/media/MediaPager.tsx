@@ -56,13 +56,7 @@ export function MediaPager<Item>(props: MediaPagerProps<Item>): ReactNode {
   }
 
   return (
-    <View
-      role="dialog"
-      aria-modal
-      aria-label={t('media.viewer')}
-      onAccessibilityEscape={onClose}
-      style={styles.pager}
-    >
+    <View accessibilityViewIsModal onAccessibilityEscape={onClose} style={styles.pager}>
       <StatusBar style="light" />
       <View style={styles.pages}>
         <Gallery

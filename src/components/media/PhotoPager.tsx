@@ -28,7 +28,7 @@ export function PhotoPager({
   // A modal layer would also cover a screen that opens later, such as an incoming call.
   if (!isFocused) return null;
   return (
-    <ModalLayer label={title} onRequestClose={onClose}>
+    <ModalLayer label={title ?? t('media.photo')} onRequestClose={onClose}>
       <MediaPager
         items={photoPaths}
         initialIndex={initialIndex}

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { type ColorName, type Tone, TONES } from '@/constants/colors';
 import { createBrandCorners } from '@/constants/layout';
+import { TEXT_VARIANTS } from '@/constants/typography';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -12,9 +13,15 @@ interface TagProps {
   label: string;
   tone?: Tone;
   icon?: IconName;
+  maxTextScale?: number;
 }
 
-export function Tag({ label, tone = 'neutral', icon }: TagProps): ReactNode {
+export function Tag({
+  label,
+  tone = 'neutral',
+  icon,
+  maxTextScale = TEXT_VARIANTS.caption.maxScale,
+}: TagProps): ReactNode {
   const { content, container } = TONES[tone];
   return (
     <View style={styles.tag(container)}>
@@ -23,6 +30,7 @@ export function Tag({ label, tone = 'neutral', icon }: TagProps): ReactNode {
         variant="caption"
         weight="semibold"
         color={content}
+        maxFontSizeMultiplier={maxTextScale}
         numberOfLines={1}
         style={styles.label}
       >

@@ -3,7 +3,6 @@ import { defineTranslations } from '../define-translations';
 export const media = defineTranslations({
   en: {
     photo: 'Photo',
-    viewer: 'Media viewer',
     profilePhoto: 'Profile photo',
     addPhoto: 'Add photo',
     addPhotos: 'Add photos',
@@ -29,7 +28,6 @@ export const media = defineTranslations({
   },
   ms: {
     photo: 'Foto',
-    viewer: 'Pemapar media',
     profilePhoto: 'Foto profil',
     addPhoto: 'Tambah foto',
     addPhotos: 'Tambah foto',
@@ -54,7 +52,6 @@ export const media = defineTranslations({
   },
   zh: {
     photo: '照片',
-    viewer: '媒体查看器',
     profilePhoto: '头像',
     addPhoto: '添加照片',
     addPhotos: '添加照片',
@@ -78,7 +75,6 @@ export const media = defineTranslations({
   },
   id: {
     photo: 'Foto',
-    viewer: 'Penampil media',
     profilePhoto: 'Foto profil',
     addPhoto: 'Tambah foto',
     addPhotos: 'Tambah foto',

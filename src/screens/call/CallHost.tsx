@@ -3,6 +3,7 @@ import { usePathname } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useApplication } from '@/state/application/application.context';
 import { useSession } from '@/state/session/session.context';
 
 import { CALL_BAR_HEIGHT, CallBar } from './components/CallBar';
@@ -11,14 +12,18 @@ import { CALL_PATH, openCallScreen } from './open-call-screen';
 /** Opens the Call screen for each new call, and shows the call as a bar over any other screen. */
 export function CallHost({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
+  const { dialogs } = useApplication();
   const { calls } = useSession();
   const call = useValue(calls.getCall);
   const isBarVisible = usePathname() !== CALL_PATH && call !== null;
   const callId = call?.id;
 
   useEffect(() => {
-    if (callId !== undefined) openCallScreen();
-  }, [callId]);
+    if (callId === undefined) return;
+    // A dialog is above every screen, so it would cover the call's controls.
+    dialogs.dismissDialogs();
+    openCallScreen();
+  }, [callId, dialogs]);
 
   // Removing the app from Android's Recents unmounts the screens, but the process can keep running.
   useEffect(() => () => calls.endCall(), [calls]);

@@ -8,7 +8,7 @@ import { useSession } from '@/state/session/session.context';
 import { type Action, useAction } from './useAction';
 import { useMicrophonePermission } from './useMicrophonePermission';
 
-/** Calls a ConversationTarget, or the peer of a Membership, and opens the Call screen. */
+/** Calls a ConversationTarget, or the peer of a Membership. CallHost then opens the Call screen. */
 export function useStartCall(): Action<[target: CallTarget]> {
   const { t } = useTranslation();
   const { toasts } = useApplication();

@@ -17,6 +17,8 @@ export interface DialogStore {
   choose: <Value extends string>(
     request: Omit<ChoiceSheetProps<Value>, 'onClose'>,
   ) => Promise<Value | null>;
+  /** Closes every dialog as if the user had dismissed it. */
+  dismissDialogs: () => void;
 }
 
 export function createDialogStore(): DialogStore {
@@ -44,5 +46,11 @@ export function createDialogStore(): DialogStore {
     getTopDialog: () => stack$.get().dialogs.at(-1),
     confirm: (request) => openDialog('confirm', request),
     choose: (request) => openDialog('choice', request),
+    dismissDialogs() {
+      for (const dialog of stack$.peek().dialogs) {
+        if (dialog.kind === 'confirm') dialog.props.onClose(false);
+        else dialog.props.onClose(null);
+      }
+    },
   };
 }

@@ -12,6 +12,9 @@ import { Tag } from '@/components/ui/Tag';
 import { useConversationTitle } from '@/screens/shared/useConversationTitle';
 import { useDateFormatter } from '@/screens/shared/useDateFormatter';
 
+/** At a larger text scale, the tag and the time would leave no width for the name. */
+const MAX_DETAIL_SCALE = 1.3;
+
 interface ChatTitleLineProps {
   membership: Membership;
   displayedAt: EpochMicros | undefined;
@@ -41,12 +44,13 @@ export function ChatTitleLine({
         numberOfLines={1}
         style={styles.title}
       />
-      {isEnquiry(membership) && <Tag label={t('chat.enquiry')} />}
+      {isEnquiry(membership) && <Tag label={t('chat.enquiry')} maxTextScale={MAX_DETAIL_SCALE} />}
       {displayedAt !== undefined && (
         <AppText
           variant="caption"
           weight={hasUnread ? 'semibold' : 'regular'}
           color={hasUnread ? 'accent' : 'foregroundMuted'}
+          maxFontSizeMultiplier={MAX_DETAIL_SCALE}
           style={styles.time}
         >
           {formatRelativeTime(toDate(displayedAt))}

@@ -39,7 +39,7 @@ export function AttachmentPreview({ pickedFiles, onClose }: AttachmentPreviewPro
     <ModalLayer label={t('attachments.preview')} onRequestClose={requestClose}>
       <FadeInView>
         <Screen>
-          <View aria-modal onAccessibilityEscape={requestClose} style={styles.dialog}>
+          <View accessibilityViewIsModal onAccessibilityEscape={requestClose} style={styles.dialog}>
             <View style={styles.header}>
               <IconButton icon="close" label={t('common.close')} onPress={requestClose} />
               <AppText role="heading" variant="heading" numberOfLines={1} style={styles.title}>
