@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -8,6 +8,13 @@ import { createCorners, RADII, SCREEN_MARGIN, SHORT_WINDOW_HEIGHT } from '@/cons
 import { AppText } from '../ui/AppText';
 import { Button, type ButtonProps } from '../ui/Button';
 import { Icon, type IconName } from '../ui/Icon';
+
+const TILE_SIZE = 108;
+const COMPACT_TILE_SIZE = 64;
+const RING_PADDING = 28;
+
+/** The height that the full-size illustration needs, with the spacing above and below it. */
+const ILLUSTRATION_HEIGHT = TILE_SIZE + 2 * RING_PADDING + 2 * SCREEN_MARGIN;
 
 type Action = Pick<ButtonProps, 'label' | 'onPress' | 'isBusy'>;
 
@@ -30,28 +37,42 @@ export function EmptyView({
   secondaryAction,
 }: EmptyViewProps): ReactNode {
   const { content, container } = TONES[tone];
-  const isCompact = useWindowDimensions().height <= SHORT_WINDOW_HEIGHT;
-  const emblemSize = isCompact ? 64 : 108;
+  const { height: windowHeight } = useWindowDimensions();
+  const [viewportHeight, setViewportHeight] = useState(windowHeight);
+  const [bodyHeight, setBodyHeight] = useState(0);
+  // Large text or the keyboard can leave too little height in a window of any size.
+  const isCompact =
+    windowHeight <= SHORT_WINDOW_HEIGHT || viewportHeight - bodyHeight < ILLUSTRATION_HEIGHT;
+  const tileSize = isCompact ? COMPACT_TILE_SIZE : TILE_SIZE;
   return (
-    <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+    <ScrollView
+      contentContainerStyle={styles.content}
+      keyboardShouldPersistTaps="handled"
+      onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+    >
       <View style={!isCompact && styles.ring}>
-        <View style={styles.emblem(container, emblemSize)}>
-          <Icon name={icon} size={emblemSize / 2} color={content} />
+        <View style={styles.tile(container, tileSize)}>
+          <Icon name={icon} size={tileSize / 2} color={content} />
         </View>
       </View>
-      <View style={styles.text}>
-        <AppText role="heading" variant="heading" isCentered>
-          {title}
-        </AppText>
-        {message !== undefined && (
-          <AppText variant="secondary" color="foregroundMuted" isCentered>
-            {message}
+      <View
+        onLayout={({ nativeEvent }) => setBodyHeight(nativeEvent.layout.height)}
+        style={styles.body}
+      >
+        <View style={styles.text}>
+          <AppText role="heading" variant="heading" isCentered>
+            {title}
           </AppText>
-        )}
-      </View>
-      <View style={styles.actions}>
-        {primaryAction && <Button {...primaryAction} />}
-        {secondaryAction && <Button {...secondaryAction} variant="text" />}
+          {message !== undefined && (
+            <AppText variant="secondary" color="foregroundMuted" isCentered>
+              {message}
+            </AppText>
+          )}
+        </View>
+        <View style={styles.actions}>
+          {primaryAction && <Button {...primaryAction} />}
+          {secondaryAction && <Button {...secondaryAction} variant="text" />}
+        </View>
       </View>
     </ScrollView>
   );
@@ -70,9 +91,9 @@ const styles = StyleSheet.create((theme) => ({
     borderRadius: RADII.pill,
     borderStyle: 'dashed',
     borderWidth: 1,
-    padding: 28,
+    padding: RING_PADDING,
   },
-  emblem: (container: ColorName, size: number) => ({
+  tile: (container: ColorName, size: number) => ({
     ...createCorners(size / 2, size / 2, size / 8, size / 2),
     alignItems: 'center',
     backgroundColor: theme.colors[container],
@@ -80,6 +101,7 @@ const styles = StyleSheet.create((theme) => ({
     justifyContent: 'center',
     width: size,
   }),
-  text: { gap: 8, maxWidth: 300 },
-  actions: { gap: 4, maxWidth: '100%', minWidth: 220 },
+  body: { gap: 20, maxWidth: 340, width: '100%' },
+  text: { gap: 8 },
+  actions: { alignSelf: 'center', gap: 4, maxWidth: '100%', minWidth: 220 },
 }));

@@ -7,7 +7,7 @@ import {
 import { FILL_STYLE, SCREEN_MARGIN } from '@/constants/layout';
 
 /** The action bar sits on the keyboard, and a field's counter or error is below its caret. */
-const CARET_CLEARANCE = 124;
+const CARET_BOTTOM_OFFSET = 124;
 
 const CONTENT_STYLE = { gap: 16, padding: SCREEN_MARGIN, paddingTop: 4 };
 
@@ -21,7 +21,7 @@ export function FormScrollView({ ref, children }: FormScrollViewProps): ReactNod
   return (
     <KeyboardAwareScrollView
       ref={ref}
-      bottomOffset={CARET_CLEARANCE}
+      bottomOffset={CARET_BOTTOM_OFFSET}
       keyboardShouldPersistTaps="handled"
       style={FILL_STYLE}
       contentContainerStyle={CONTENT_STYLE}

@@ -11,7 +11,7 @@ import { AppText } from '../ui/AppText';
 import { FadeInView } from './FadeInView';
 
 /** Keeps the toast above a tab bar, an action bar or the composer. */
-const BOTTOM_CLEARANCE = 88;
+const BOTTOM_OFFSET = 96;
 
 export function Toast({ message }: { message: string }): ReactNode {
   const insets = useSafeAreaInsets();
@@ -39,7 +39,7 @@ const styles = StyleSheet.create((theme) => ({
     alignItems: 'center',
     flex: 1,
     justifyContent: 'flex-end',
-    paddingBottom: bottomInset + BOTTOM_CLEARANCE,
+    paddingBottom: bottomInset + BOTTOM_OFFSET,
     paddingHorizontal: SCREEN_MARGIN,
   }),
   toast: {

@@ -58,7 +58,7 @@ export function Chip({
           {label}
         </AppText>
         {suffix !== undefined && (
-          <AppText variant="secondary" weight="medium" color={color}>
+          <AppText variant="secondary" weight="medium" color={color} style={styles.suffix}>
             {suffix}
           </AppText>
         )}
@@ -90,4 +90,5 @@ const styles = StyleSheet.create((theme) => ({
     borderColor: theme.colors.accentContainer,
   },
   label: { flexShrink: 1 },
+  suffix: { flexShrink: 0 },
 }));

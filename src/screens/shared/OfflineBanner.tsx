@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/feedback/Banner';
 import { useApplication } from '@/state/application/application.context';
 
-export function OfflineBanner(): ReactNode {
+/** Appears while the device is offline. The default `message` is about unsent messages. */
+export function OfflineBanner({ message }: { message?: string }): ReactNode {
   const { t } = useTranslation();
   const isOnline = useValue(useApplication().deviceStatus.isOnline$);
   if (isOnline) return null;
-  return <Banner icon="cloud-off-outline" tone="warning" message={t('chat.offline')} />;
+  return <Banner icon="cloud-off-outline" tone="warning" message={message ?? t('chat.offline')} />;
 }
