@@ -31,3 +31,32 @@ export async function createCallFixture() {
     listEntries: () => server.chat.messages.listDocuments().map(({ content }) => content),
   };
 }
+
+export const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
+
+/** Adds a second device of the callee, and turns on fake timers. */
+export async function createIdleFixture() {
+  jest.useRealTimers();
+  const fixture = await createCallFixture();
+  const secondDevice = await createCallParty(fixture.server, fixture.callee.user);
+  jest.useFakeTimers();
+  return {
+    ...fixture,
+    secondDevice,
+    listPhases: () => [fixture.caller.getPhase(), fixture.callee.getPhase()],
+  };
+}
+
+export async function createRingingFixture() {
+  const fixture = await createIdleFixture();
+  fixture.caller.calls.startCall(fixture.callee.target);
+  await advanceTime();
+  return fixture;
+}
+
+export async function createActiveFixture() {
+  const fixture = await createRingingFixture();
+  fixture.callee.calls.acceptCall();
+  await advanceTime();
+  return fixture;
+}

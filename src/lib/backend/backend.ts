@@ -13,7 +13,7 @@ import { createQuickRepliesApi, type QuickRepliesApi } from '../quick-replies/qu
 import { type BlocksApi, createBlocksApi } from '../safety/blocks.api';
 import { createSavedApi, type SavedApi } from '../saved/saved.api';
 import { createVisitsApi, type VisitsApi } from '../visits/visits.api';
-import { type CallFunction, createCallFunction } from './callable.api';
+import { type CallFunction, createCallableClient } from './callable.api';
 
 /** Every operation that the app performs on Firebase. Expected failures reject with AppError. */
 export interface Backend {
@@ -37,7 +37,7 @@ export function createBackend(
   crashReporter: CrashReporter,
 ): Backend {
   return {
-    callFunction: createCallFunction(functions),
+    callFunction: createCallableClient(functions),
     async reconnect() {
       // The SDK runs these in call order. Queueing both at once lets no read run between them.
       await Promise.all([disableNetwork(firestore), enableNetwork(firestore)]);

@@ -10,7 +10,7 @@ export type CallFunction = <Name extends CallableName>(
   input: CallableInput<Name>,
 ) => Promise<CallableOutput<Name>>;
 
-export function createCallFunction(functions: Functions): CallFunction {
+export function createCallableClient(functions: Functions): CallFunction {
   return async <Name extends CallableName>(name: Name, input: CallableInput<Name>) => {
     const callable = httpsCallable<CallableInput<Name>, CallableOutput<Name>>(functions, name, {
       timeout: CALLABLE_TIMEOUT_MS,

@@ -15,7 +15,7 @@ export type Subscribe<Value> = (observer: Observer<Value>) => Unsubscribe;
 
 interface ListenerOptions<Value> {
   /** Runs before each start, so that it can read the latest stored cursor. */
-  prepare: () => Subscribe<Value> | Promise<Subscribe<Value>>;
+  createSubscriber: () => Subscribe<Value> | Promise<Subscribe<Value>>;
   /** Runs for one value at a time, in order. After a failure, it skips the later values. */
   handleValue: (value: Value) => void | Promise<void>;
 }
@@ -31,7 +31,7 @@ export function startListener<Value>(tasks: TaskScope, options: ListenerOptions<
     while (!tasks.isDisposed()) {
       const startedAtMs = Date.now();
       try {
-        const subscribe = await options.prepare();
+        const subscribe = await options.createSubscriber();
         if (!tasks.isDisposed()) await consumeValues(tasks, subscribe, options.handleValue);
       } catch (error) {
         if (getErrorCode(error) !== 'unavailable') tasks.reportError(error);

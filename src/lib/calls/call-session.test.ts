@@ -1,28 +1,15 @@
 import { RECONNECT_TIMEOUT_MS } from '@domain/call';
-import { type CallParty, createCallFixture } from '@tests/support/call-fixture';
+import {
+  advanceTime,
+  type CallParty,
+  createActiveFixture,
+  createRingingFixture,
+} from '@tests/support/call-fixture';
 import { noop } from 'es-toolkit';
 
 import { CONNECT_TIMEOUT_MS } from './call-session';
 
-const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
 const dropRoute = ({ device }: CallParty) => device.webRtc.connections.at(-1)!.dropRoute();
-
-async function createRingingFixture() {
-  const fixture = await createCallFixture();
-  jest.useFakeTimers();
-  fixture.caller.calls.startCall(fixture.callee.target);
-  await advanceTime();
-  return { ...fixture, listPhases: () => [fixture.caller.getPhase(), fixture.callee.getPhase()] };
-}
-
-async function createActiveFixture() {
-  const fixture = await createRingingFixture();
-  fixture.callee.calls.acceptCall();
-  await advanceTime();
-  return fixture;
-}
-
-afterEach(() => jest.useRealTimers());
 
 describe.each(['caller', 'callee'] as const)('when the network of the %s drops', (role) => {
   async function createOutageFixture() {
@@ -97,7 +84,7 @@ test('ends an answered call whose audio never connects', async () => {
 });
 
 test.each(['caller', 'callee'] as const)(
-  'a hang-up by the %s that overtakes a slow answerCall is logged as answered',
+  'a hang-up by the %s that commits before a slow answerCall is logged as answered',
   async (role) => {
     const fixture = await createRingingFixture();
     fixture.server.callables.answerCall = () => new Promise(noop);

@@ -1,11 +1,11 @@
 import { type CallLog, type EndReason, RECONNECT_TIMEOUT_MS, RING_TIMEOUT_MS } from '@domain/call';
-import { AppError, getErrorCode } from '@domain/errors';
+import { getErrorCode } from '@domain/errors';
 import { SECOND_MS } from '@domain/time';
 import { noop, once } from 'es-toolkit/function';
 
 import { startListener } from '../backend/listener';
 import type { SessionScope } from '../session/session-scope';
-import { createTaskScope } from '../tasks/task-scope';
+import { createChildScope } from '../tasks/task-scope';
 import type { Call, CallEnding, CallPhase } from './call';
 import { type CallTransport, openCallTransport } from './call-transport';
 import type { EndRequestQueue } from './end-request-queue';
@@ -49,19 +49,21 @@ export function startCallSession(
 ): CallSession {
   const { backend, device } = userScope;
   const { peer, providerId } = initialCall.membership;
-  const tasks = createTaskScope(device.crashReporter);
+  const tasks = createChildScope(userScope.tasks);
   const scope = { ...userScope, tasks };
   let call = initialCall;
   let transport: CallTransport | null = null;
   let phaseTimer: ReturnType<typeof setTimeout> | undefined;
-  let startRequestCompletion: Promise<unknown> = Promise.resolve();
+  /** Resolves after any startCall request, to false if the server cannot have the call. */
+  let mayExistOnServer = Promise.resolve(call.role === 'callee');
+  let answerId: string | null = null;
   let resolveAcceptance = noop;
   const acceptance = new Promise<void>((resolve) => {
     resolveAcceptance = resolve;
   });
 
-  const getChannel = once(() => openSignalingChannel(scope, call.id, peer.userId));
-  const getIceConfiguration = once(() =>
+  const ensureSignalingChannel = once(() => openSignalingChannel(scope, call.id, peer.userId));
+  const ensureIceConfiguration = once(() =>
     retryRequest(tasks, () => backend.callFunction('getIceServers', {})),
   );
 
@@ -93,14 +95,13 @@ export function startCallSession(
   function leaveCall(reason: EndReason, ending: CallEnding = { reason }): void {
     if (tasks.isDisposed()) return;
     markEnded(ending);
-    const request = { callId: call.id, reason, durationSeconds: call.durationSeconds };
-    // An endCall that overtook its startCall would leave the call ringing.
-    endRequests.enqueueRequest(request, startRequestCompletion);
+    const request = { callId: call.id, reason, durationSeconds: call.durationSeconds, answerId };
+    endRequests.enqueueRequest(request, mayExistOnServer);
   }
 
   function failCall(error: unknown): void {
     if (tasks.isDisposed()) return;
-    if (!(error instanceof AppError)) tasks.reportError(error);
+    tasks.reportUnexpectedError(error);
     leaveCall('connection-lost', { reason: 'failed', errorCode: getErrorCode(error) });
   }
 
@@ -109,7 +110,7 @@ export function startCallSession(
   }
 
   function handleServerEnd(reason: EndReason | 'answered-elsewhere'): void {
-    endRequests.untrackCall(call.id);
+    endRequests.removeRequest(call.id);
     markEnded({ reason });
   }
 
@@ -132,20 +133,20 @@ export function startCallSession(
 
   /** The callee runs this while ringing, so its answer is ready before the user accepts. */
   function startSignaling(): void {
-    getChannel();
+    ensureSignalingChannel();
     startListener<CallLog>(tasks, {
-      prepare: () => (observer) => backend.calls.subscribeToCall(call.id, observer),
+      createSubscriber: () => (observer) => backend.calls.subscribeToCall(call.id, observer),
       handleValue: handleCallLog,
     });
     runStep(openTransport);
   }
 
   async function openTransport(): Promise<void> {
-    const iceConfiguration = await getIceConfiguration();
+    const iceConfiguration = await ensureIceConfiguration();
     if (tasks.isDisposed()) return;
     transport = openCallTransport(scope, {
       role: call.role,
-      channel: getChannel(),
+      channel: ensureSignalingChannel(),
       iceConfiguration,
       acceptance,
       onConnectionChange: handleConnectionChange,
@@ -155,10 +156,17 @@ export function startCallSession(
   }
 
   async function placeCall(): Promise<void> {
-    endRequests.trackCall(call.id);
+    // startCall would close the previous call as abandoned, without its talk time.
+    await endRequests.flushRequests();
+    if (tasks.isDisposed()) return;
+
+    endRequests.storeFallbackRequest({ callId: call.id });
     const input = { callId: call.id, peerId: peer.userId, providerId };
     const startRequest = backend.callFunction('startCall', input);
-    startRequestCompletion = startRequest.catch(noop);
+    mayExistOnServer = startRequest.then(
+      () => true,
+      (error) => getErrorCode(error) === 'unavailable',
+    );
     const { callId } = await startRequest;
     if (tasks.isDisposed()) return;
 
@@ -166,7 +174,7 @@ export function startCallSession(
       updateCall({ phase: 'ringing' });
     } else {
       // Both users called at once, and the peer's call reached the server first.
-      endRequests.untrackCall(call.id);
+      endRequests.removeRequest(call.id);
       updateCall({ id: callId, role: 'callee' });
       answerCall();
     }
@@ -175,11 +183,12 @@ export function startCallSession(
 
   /** Audio connects in parallel with the request, so that a slow function does not delay it. */
   function answerCall(): void {
-    endRequests.trackCall(call.id);
+    answerId = device.cryptography.createUuid();
+    const input = { callId: call.id, answerId };
+    endRequests.storeFallbackRequest(input);
     resolveAcceptance();
     updateCall({ phase: 'connecting' });
     runStep(async () => {
-      const input = { callId: call.id, answerId: device.cryptography.createUuid() };
       const { endReason } = await retryRequest(tasks, () =>
         backend.callFunction('answerCall', input),
       );
@@ -187,12 +196,12 @@ export function startCallSession(
     });
   }
 
-  tasks.onDispose(userScope.tasks.onDispose(tasks.dispose));
   tasks.onDispose(() => clearTimeout(phaseTimer));
   restartPhaseTimer();
   if (call.role === 'caller') runStep(placeCall);
   else startSignaling();
-  runStep(getIceConfiguration);
+  // The caller fetches the configuration in parallel with startCall.
+  runStep(ensureIceConfiguration);
 
   return {
     acceptCall() {

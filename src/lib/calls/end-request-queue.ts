@@ -1,83 +1,89 @@
+import { RING_TIMEOUT_MS } from '@domain/call';
 import type { CallableInput } from '@domain/callables';
 import { getErrorCode } from '@domain/errors';
 import { SECOND_MS } from '@domain/time';
-import { createNanoEvents } from 'nanoevents';
+import { observable, when } from '@legendapp/state';
 
 import type { SessionScope } from '../session/session-scope';
 import { createPrefixedStorage } from '../storage/prefixed-storage';
 import { createWorker } from '../tasks/worker';
 
 const RETRY_DELAY_MS = 3 * SECOND_MS;
+const FLUSH_TIMEOUT_MS = 3 * SECOND_MS;
 
-export type EndRequest = CallableInput<'endCall'>;
+type EndRequest = CallableInput<'endCall'>;
 
 /** Tells the server that this device left a call, across network outages and app restarts. */
 export interface EndRequestQueue {
   /** Stores a request that only the next launch sends, in case the app is killed in the call. */
-  trackCall: (callId: string) => void;
-  /** Removes the request of a call that the server has ended. */
-  untrackCall: (callId: string) => void;
-  /** Stores `request` at once, and sends it after `precondition` resolves. */
-  enqueueRequest: (request: EndRequest, precondition?: Promise<unknown>) => void;
-  hasRequest: (callId: string) => boolean;
-  /** Resolves when no stored request remains. */
-  waitUntilEmpty: () => Promise<void>;
+  storeFallbackRequest: (call: Pick<EndRequest, 'callId' | 'answerId'>) => void;
+  removeRequest: (callId: string) => void;
+  /** Stores `request` at once. When `shouldSend` resolves, sends or removes it. */
+  enqueueRequest: (request: EndRequest, shouldSend?: Promise<boolean>) => void;
+  isRequestQueued: (callId: string) => boolean;
+  /** Resolves when no stored request remains, or after FLUSH_TIMEOUT_MS. */
+  flushRequests: () => Promise<void>;
 }
 
 export function startEndRequestQueue(scope: SessionScope): EndRequestQueue {
   const { backend, device, tasks, userStorage } = scope;
   const storage = createPrefixedStorage(userStorage, 'endCallRequests/');
-  const queuedCallIds = new Set(storage.getAllKeys());
-  const events = createNanoEvents<{ empty: () => void }>();
-  const isEmpty = (): boolean => storage.getAllKeys().length === 0;
+  const queuedAtMsByCallId = new Map(storage.getAllKeys().map((callId) => [callId, Date.now()]));
+  const isEmpty$ = observable(queuedAtMsByCallId.size === 0);
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   function storeRequest(request: EndRequest): void {
     storage.set(request.callId, JSON.stringify(request));
+    isEmpty$.set(false);
   }
 
   function removeRequest(callId: string): void {
-    queuedCallIds.delete(callId);
+    queuedAtMsByCallId.delete(callId);
     storage.remove(callId);
-    if (isEmpty()) events.emit('empty');
+    isEmpty$.set(storage.getAllKeys().length === 0);
   }
 
-  async function sendRequest(callId: string): Promise<void> {
+  async function sendRequest(callId: string, queuedAtMs: number): Promise<void> {
     const requestJson = storage.getString(callId);
     try {
       if (requestJson) await backend.callFunction('endCall', JSON.parse(requestJson) as EndRequest);
-      removeRequest(callId);
     } catch (error) {
-      if (getErrorCode(error) !== 'unavailable') removeRequest(callId);
+      if (getErrorCode(error) === 'unavailable') return;
+      // A startCall whose connection broke can still create the call.
+      if (getErrorCode(error) === 'not-found' && Date.now() - queuedAtMs < RING_TIMEOUT_MS) return;
     }
+    removeRequest(callId);
   }
 
-  const scheduleFlush = createWorker(tasks, async () => {
+  const scheduleSend = createWorker(tasks, async () => {
+    clearTimeout(retryTimer);
     if (!device.connectivity.isOnline()) return;
-    const callIds = [...queuedCallIds];
-    await Promise.all(callIds.map(sendRequest));
-    if (callIds.some((callId) => queuedCallIds.has(callId))) {
-      await tasks.delay(RETRY_DELAY_MS);
-      scheduleFlush();
-    }
+    await Promise.all(
+      [...queuedAtMsByCallId].map(([callId, queuedAtMs]) => sendRequest(callId, queuedAtMs)),
+    );
+    if (queuedAtMsByCallId.size === 0 || tasks.isDisposed()) return;
+    retryTimer = setTimeout(scheduleSend, RETRY_DELAY_MS);
   });
 
-  tasks.onDispose(device.connectivity.subscribe(scheduleFlush));
-  scheduleFlush();
+  tasks.onDispose(() => clearTimeout(retryTimer));
+  tasks.onDispose(device.connectivity.subscribe(scheduleSend));
+  scheduleSend();
 
   return {
-    trackCall: (callId) => storeRequest({ callId, reason: 'connection-lost' }),
-    untrackCall: removeRequest,
-    enqueueRequest(request, precondition) {
+    storeFallbackRequest: (call) => storeRequest({ ...call, reason: 'connection-lost' }),
+    removeRequest,
+    enqueueRequest(request, shouldSend = Promise.resolve(true)) {
       storeRequest(request);
       tasks.run(async () => {
-        await precondition;
-        queuedCallIds.add(request.callId);
-        scheduleFlush();
+        if (!(await shouldSend)) return removeRequest(request.callId);
+        queuedAtMsByCallId.set(request.callId, Date.now());
+        scheduleSend();
       });
     },
-    hasRequest: (callId) => queuedCallIds.has(callId),
-    async waitUntilEmpty() {
-      if (!isEmpty()) await new Promise<void>((resolve) => events.on('empty', resolve));
+    isRequestQueued: (callId) => queuedAtMsByCallId.has(callId),
+    async flushRequests() {
+      if (isEmpty$.peek() || !device.connectivity.isOnline()) return;
+      await Promise.race([when(isEmpty$), tasks.delay(FLUSH_TIMEOUT_MS)]);
     },
   };
 }

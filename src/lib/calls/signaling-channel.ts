@@ -44,7 +44,7 @@ export function openSignalingChannel(
   }
 
   startListener<SignalingMessage[]>(tasks, {
-    prepare: () => (observer) =>
+    createSubscriber: () => (observer) =>
       backend.calls.subscribeToSignalingMessages({ callId, senderId: peerId }, observer),
     handleValue(messages) {
       messages.forEach((message) => receivedSignals.set(message.sequenceNumber, message));

@@ -50,7 +50,7 @@ export function startCollectionSync<Document extends { updatedAt: EpochMicros }>
   /** The latest of the starting cursor and the `updatedAt` of each stored document. */
   let syncedUntil = 0;
   /** A server time from before the listener started. */
-  let serverTime = 0;
+  let tokenIssuedAt = 0;
 
   // The application reconnects on each resume, which produces a new server-consistent snapshot.
   tasks.onDispose(device.connectivity.subscribe(() => isCurrent$.set(false)));
@@ -58,11 +58,11 @@ export function startCollectionSync<Document extends { updatedAt: EpochMicros }>
 
   const initialSync = new Promise<void>((resolveInitialSync) => {
     startListener<ChangeBatch<Document>>(tasks, {
-      async prepare() {
+      async createSubscriber() {
         const storedCursor = await cursors.getCursor(cursorName);
         if (storedCursor !== null) resolveInitialSync();
         syncedUntil = storedCursor ?? (await getInitialCursor?.()) ?? 0;
-        serverTime = await backend.auth.getTokenIssueTime();
+        tokenIssuedAt = await backend.auth.getTokenIssueTime();
         const updatedAfter = Math.max(syncedUntil - SYNC_OVERLAP_MICROS, 0);
         return (observer) => subscribe(userId, updatedAfter, observer);
       },
@@ -70,9 +70,10 @@ export function startCollectionSync<Document extends { updatedAt: EpochMicros }>
         if (documents.length > 0) await store(documents);
         for (const { updatedAt } of documents) syncedUntil = Math.max(syncedUntil, updatedAt);
         if (!isServerConsistent) return;
-        // This snapshot is later than serverTime, so that is a valid cursor too. One overlap past
-        // the newest document is far enough for the next launch to read no document again.
-        const cursor = clamp(serverTime, syncedUntil, syncedUntil + SYNC_OVERLAP_MICROS);
+        // Any server time that precedes this snapshot is a valid cursor: syncedUntil and
+        // tokenIssuedAt both do. A cursor one overlap past the newest document already keeps the
+        // next launch from reading any document again, so it advances no further.
+        const cursor = clamp(tokenIssuedAt, syncedUntil, syncedUntil + SYNC_OVERLAP_MICROS);
         await cursors.advanceCursor(cursorName, cursor);
         resolveInitialSync();
         isCurrent$.set(true);

@@ -1,3 +1,5 @@
+import { AppError } from '@domain/errors';
+
 import type { CrashReporter } from '@/platform/crash-reporter/crash-reporter';
 import type { Unsubscribe } from '@/platform/subscription';
 
@@ -7,6 +9,8 @@ export interface TaskScope {
   run: (task: () => Promise<unknown>) => void;
   /** Does nothing after disposal, when unfinished tasks fail on the closed database. */
   reportError: (error: unknown) => void;
+  /** Ignores an AppError, which is an expected failure. */
+  reportUnexpectedError: (error: unknown) => void;
   /** Resolves early on disposal. */
   delay: (durationMs: number) => Promise<void>;
   /** Returns a function that unregisters `cleanup`. */
@@ -46,6 +50,9 @@ export function createTaskScope(crashReporter: CrashReporter): TaskScope {
       if (!isDisposed) task().catch(reportError);
     },
     reportError,
+    reportUnexpectedError(error) {
+      if (!(error instanceof AppError)) reportError(error);
+    },
     delay,
     onDispose,
     isDisposed: () => isDisposed,
@@ -55,4 +62,12 @@ export function createTaskScope(crashReporter: CrashReporter): TaskScope {
       cleanups.clear();
     },
   };
+}
+
+/** Creates a scope that can end before `parent`, and that ends with it at the latest. */
+export function createChildScope(parent: TaskScope): TaskScope {
+  const child = createTaskScope({ recordError: parent.reportError });
+  const detachFromParent = parent.onDispose(child.dispose);
+  child.onDispose(detachFromParent);
+  return child;
 }

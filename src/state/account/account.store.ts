@@ -81,7 +81,7 @@ export function createAccountStore(
   }
 
   startListener<Account | null>(tasks, {
-    prepare: () => (observer) => backend.account.subscribeToAccount(userId, observer),
+    createSubscriber: () => (observer) => backend.account.subscribeToAccount(userId, observer),
     handleValue(account) {
       if (account === null || account.status === 'deleted') onRevoked();
       else serverAccount$.set(account);

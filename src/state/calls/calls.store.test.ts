@@ -1,31 +1,13 @@
 import { RING_TIMEOUT_MS } from '@domain/call';
 import { AppError } from '@domain/errors';
-import { createCallFixture, createCallParty } from '@tests/support/call-fixture';
-
-const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
-
-async function createIdleFixture() {
-  const fixture = await createCallFixture();
-  const secondDevice = await createCallParty(fixture.server, fixture.callee.user);
-  jest.useFakeTimers();
-  return { ...fixture, secondDevice };
-}
-
-async function createRingingFixture() {
-  const fixture = await createIdleFixture();
-  fixture.caller.calls.startCall(fixture.callee.target);
-  await advanceTime();
-  return fixture;
-}
-
-async function createActiveFixture() {
-  const fixture = await createRingingFixture();
-  fixture.callee.calls.acceptCall();
-  await advanceTime();
-  return fixture;
-}
-
-afterEach(() => jest.useRealTimers());
+import { observe } from '@legendapp/state';
+import {
+  advanceTime,
+  createActiveFixture,
+  createIdleFixture,
+  createRingingFixture,
+} from '@tests/support/call-fixture';
+import { delay } from 'es-toolkit';
 
 describe('while ringing', () => {
   test('the caller hears ringback and the callee hears the ringtone', async () => {
@@ -141,15 +123,52 @@ describe('starting a call', () => {
   test('a cancellation waits for a slow startCall, so that the call stops ringing', async () => {
     const { server, caller, callee } = await createIdleFixture();
     server.callables.startCall = async (input, userId) => {
-      await new Promise((resolve) => setTimeout(resolve, 1_000));
+      await delay(1_000);
       return server.calls.callables.startCall(input, userId);
     };
 
     caller.calls.startCall(callee.target);
+    await advanceTime();
     caller.calls.endCall();
     await advanceTime(1_000);
 
     expect(server.calls.callLogs.listDocuments()).toMatchObject([{ endReason: 'cancelled' }]);
+  });
+
+  test('a call that the server creates after the request failed stops ringing', async () => {
+    const { server, caller, callee } = await createIdleFixture();
+    server.callables.startCall = (input, userId) => {
+      setTimeout(() => server.calls.callables.startCall(input, userId), 4_000);
+      throw new AppError('unavailable', 'The connection broke');
+    };
+
+    caller.calls.startCall(callee.target);
+    await advanceTime(7_000);
+
+    expect(server.calls.callLogs.listDocuments()).toMatchObject([{ endReason: 'cancelled' }]);
+  });
+
+  test('a refused call sends no endCall', async () => {
+    const { server, caller, callee } = await createIdleFixture();
+    server.callables.startCall = () => {
+      throw new AppError('recipient-unavailable', 'peerId has blocked the caller');
+    };
+
+    caller.calls.startCall(callee.target);
+    await advanceTime();
+
+    expect(caller.client.connection.listRequests('endCall')).toEqual([]);
+  });
+
+  test('notifies an observer of hasLiveCall', async () => {
+    const { caller, callee } = await createIdleFixture();
+    const observedValues = [];
+    observe(() => observedValues.push(callee.calls.hasLiveCall()));
+
+    caller.calls.startCall(callee.target);
+    await advanceTime();
+
+    expect(observedValues).toEqual([false, true]);
   });
 
   test('two users who call each other at once are connected in one call', async () => {
@@ -208,6 +227,34 @@ describe('in an answered call', () => {
     expect([caller.getPhase(), secondDevice.getPhase()]).toEqual(['active', undefined]);
   });
 
+  test('an accept on the callee’s offline device does not end the call later', async () => {
+    const { callee, secondDevice, listPhases } = await createRingingFixture();
+    secondDevice.device.connectivity.setOnline(false);
+    secondDevice.calls.acceptCall();
+    callee.calls.acceptCall();
+    await advanceTime(30_000);
+
+    secondDevice.device.connectivity.setOnline(true);
+    await advanceTime();
+
+    expect(listPhases()).toEqual(['active', 'active']);
+  });
+
+  test('a redial waits for the slow endCall of the previous call', async () => {
+    const { server, caller, callee } = await createActiveFixture();
+    server.callables.endCall = async (input, userId) => {
+      await delay(1_000);
+      return server.calls.callables.endCall(input, userId);
+    };
+    caller.calls.endCall();
+
+    caller.calls.startCall(callee.target);
+    await advanceTime(1_000);
+
+    const [previousCall, nextCall] = server.calls.callLogs.listDocuments();
+    expect(nextCall.startedAt).toBeGreaterThanOrEqual(previousCall.endedAt);
+  });
+
   test('signing out hangs up', async () => {
     const { caller, callee } = await createActiveFixture();
 
@@ -253,53 +300,5 @@ test.each([
   expect(fixture.callee.client.session.chats.getConversation(conversationId)).toMatchObject({
     lastMessage: { content: { kind: 'call' } },
     unreadCount: testCase.unreadCount,
-  });
-});
-
-describe('the microphone and the audio session are released', () => {
-  test.each([
-    ['a decline', createRingingFixture, ({ callee }) => callee.calls.endCall()],
-    ['a cancellation', createRingingFixture, ({ caller }) => caller.calls.endCall()],
-    ['the ring timeout', createRingingFixture, () => advanceTime(RING_TIMEOUT_MS)],
-    ['a hang-up by the caller', createActiveFixture, ({ caller }) => caller.calls.endCall()],
-    ['a hang-up by the callee', createActiveFixture, ({ callee }) => callee.calls.endCall()],
-    ['an outage', createActiveFixture, ({ caller }) => caller.device.connectivity.setOnline(false)],
-    ['sign-out', createActiveFixture, ({ caller }) => caller.client.application.auth.signOut()],
-  ])('after %s', async (_name, createFixture, endCall) => {
-    const fixture = await createFixture();
-    const { webRtc, callAudio } = fixture.caller.device;
-
-    await endCall(fixture);
-    await advanceTime(10_000);
-
-    expect(webRtc.connections).toMatchObject([{ isClosed: true, isMicrophoneOpen: false }]);
-    expect(callAudio.listRunningEffects()).toEqual([]);
-  });
-
-  test('if the call ends while the microphone is opening', async () => {
-    const { callee } = await createRingingFixture();
-    const connection = callee.device.webRtc.connections[0]!;
-    const { openMicrophone } = connection;
-    connection.openMicrophone = () => {
-      callee.calls.endCall();
-      return openMicrophone();
-    };
-
-    callee.calls.acceptCall();
-    await advanceTime();
-
-    expect(connection).toMatchObject({ isClosed: true, isMicrophoneOpen: false });
-  });
-
-  test('on both sides if negotiation fails', async () => {
-    const { caller, callee } = await createRingingFixture();
-    caller.device.webRtc.connections[0]!.peerConnection.setRemoteDescription = () =>
-      Promise.reject(new Error('Invalid SDP'));
-
-    callee.calls.acceptCall();
-    await advanceTime();
-
-    expect(caller.device.webRtc.connections).toMatchObject([{ isClosed: true }]);
-    expect(callee.device.webRtc.connections).toMatchObject([{ isClosed: true }]);
   });
 });

@@ -14,7 +14,6 @@ import type { PreferencesStore } from '../preferences/preferences.store';
 
 const ENDED_DISPLAY_MS = 2 * SECOND_MS;
 const UNSUCCESSFUL_DISPLAY_MS = 15 * SECOND_MS;
-const SIGN_OUT_TIMEOUT_MS = 3 * SECOND_MS;
 
 /** The controls of CallSession apply to the current call, and do nothing without one. */
 export interface CallsStore extends CallSession {
@@ -52,7 +51,7 @@ export function createCallsStore(scope: SessionScope, { i18n }: PreferencesStore
   let dismissTimer: ReturnType<typeof setTimeout> | undefined;
 
   function getLiveCall(): Call | null {
-    const { call } = state$.peek();
+    const { call } = state$.get();
     return call?.phase === 'ended' ? null : call;
   }
 
@@ -78,7 +77,7 @@ export function createCallsStore(scope: SessionScope, { i18n }: PreferencesStore
   }
 
   function handleRingingCall({ id, caller, providerId }: CallLog): void {
-    if (caller === null || handledCallIds.has(id) || endRequests.hasRequest(id)) return;
+    if (caller === null || handledCallIds.has(id) || endRequests.isRequestQueued(id)) return;
     const liveCall = getLiveCall();
     // A call from the current peer is not a second call: startCall merges or replaces the two.
     if (liveCall?.membership.peer.userId === caller.peer.userId) return;
@@ -101,12 +100,11 @@ export function createCallsStore(scope: SessionScope, { i18n }: PreferencesStore
 
   async function endCallBeforeSignOut(): Promise<void> {
     session?.endCall();
-    if (!device.connectivity.isOnline()) return;
-    await Promise.race([endRequests.waitUntilEmpty(), tasks.delay(SIGN_OUT_TIMEOUT_MS)]);
+    await endRequests.flushRequests();
   }
 
   startListener<CallLog[]>(tasks, {
-    prepare: () => (observer) => backend.calls.subscribeToRingingCalls(userId, observer),
+    createSubscriber: () => (observer) => backend.calls.subscribeToRingingCalls(userId, observer),
     handleValue(calls) {
       ringingCalls = calls;
       ringingCalls.forEach(handleRingingCall);

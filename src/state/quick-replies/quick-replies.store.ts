@@ -33,7 +33,7 @@ export function createQuickRepliesStore(scope: SessionScope): QuickRepliesStore 
   }
 
   startListener<QuickReply[]>(tasks, {
-    prepare: () => (observer) => backend.quickReplies.subscribeToReplies(userId, observer),
+    createSubscriber: () => (observer) => backend.quickReplies.subscribeToReplies(userId, observer),
     handleValue: storeReplies,
   });
 

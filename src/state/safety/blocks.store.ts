@@ -39,7 +39,7 @@ export function createBlocksStore({
   }
 
   startListener<BlockedUser[]>(tasks, {
-    prepare: () => (observer) => backend.blocks.subscribeToBlocks(ownerId, observer),
+    createSubscriber: () => (observer) => backend.blocks.subscribeToBlocks(ownerId, observer),
     handleValue: storeBlockedUsers,
   });
 

@@ -77,7 +77,8 @@ export function createFakeCallService(
       if (answerIdsByCallId[callId] !== answerId) return { endReason: 'answered-elsewhere' };
       return { endReason: applyEvent(callId, { type: 'answer' }).endReason };
     },
-    endCall({ callId, reason, durationSeconds = null }, userId: string) {
+    endCall({ callId, reason, durationSeconds = null, answerId = null }, userId: string) {
+      if (answerId !== null && answerId !== (answerIdsByCallId[callId] ?? answerId)) return {};
       applyEvent(callId, { type: 'end', userId, reason, durationSeconds });
       return {};
     },
