@@ -103,7 +103,7 @@ export function startChatClient(scope: SessionScope, mediaClient: MediaClient): 
     outbox,
     settings: startChatSettingsClient(scope, chatDatabase, outbox),
     ensureConversation,
-    changeQueue: startMessageChangeQueue(scope, changes),
+    changeQueue: startMessageChangeQueue(scope, chatDatabase, changes),
     loadMessage,
     initialSync: membershipSync.initialSync,
     waitUntilCurrent: () =>

@@ -34,27 +34,31 @@ export function createChatDatabase(database: Database): ChatDatabase {
   };
 }
 
-/**
- * The server's unread count includes messages that this device never downloaded, but it arrives
- * after the messages do, and it is valid only for the watermark that it was computed from.
- */
 function buildDerivedColumnsUpdate(conversationIds: string[]): Sql {
   const threadMessages = sql`messages WHERE conversation_id = conversations.id`;
   const peerMessages = sql`${threadMessages} AND sender_id = membership ->> '$.peer.userId'`;
-  const unreadMessages = sql`${peerMessages}
-    AND created_at > read_at AND content ->> ${UNREAD_EXEMPT_FIELD} IS NOT TRUE`;
-  const unreadSince = sql`MAX(read_at, cleared_at)`;
+
+  // A delivery receipt is pending while this is later than the membership's lastDeliveredAt.
+  const receivedAt = sql`IFNULL((SELECT MAX(created_at) FROM ${peerMessages}), 0)`;
+
+  // The server's count includes messages that this device never downloaded, but it arrives after
+  // the messages do, and it is valid only for the watermark that it was computed from.
+  const localUnreadCount = sql`(SELECT COUNT(*) FROM ${peerMessages}
+    AND created_at > read_at AND content ->> ${UNREAD_EXEMPT_FIELD} IS NOT TRUE)`;
+  const serverUnreadCount = sql`IIF(
+    membership ->> 'unreadSince' = MAX(read_at, cleared_at), membership ->> 'unreadCount', 0)`;
+
+  // The sort key of the Chats list is the newest message's time, and 0 hides the conversation. The
+  // outbox raises it above all others when it queues a message, so a non-empty thread keeps it.
+  const activityAt = sql`MAX(
+    IIF(EXISTS (SELECT 1 FROM ${threadMessages}), activity_at, 0),
+    IFNULL(${SUMMARY_JSON} ->> 'createdAt', 0),
+    IFNULL((SELECT MAX(created_at) FROM ${threadMessages}), 0))`;
+
   return sql`
     UPDATE conversations SET
-      received_at = IFNULL((SELECT MAX(created_at) FROM ${peerMessages}), 0),
-      unread_count = MAX(
-        (SELECT COUNT(*) FROM ${unreadMessages}),
-        IIF(membership ->> 'unreadSince' = ${unreadSince}, membership ->> 'unreadCount', 0)
-      ),
-      activity_at = MAX(
-        IIF(EXISTS (SELECT 1 FROM ${threadMessages}), activity_at, 0),
-        IFNULL(${SUMMARY_JSON} ->> 'createdAt', 0),
-        IFNULL((SELECT MAX(created_at) FROM ${threadMessages}), 0)
-      )
+      received_at = ${receivedAt},
+      unread_count = MAX(${localUnreadCount}, ${serverUnreadCount}),
+      activity_at = ${activityAt}
     WHERE id IN ${toSqlList(conversationIds)}`;
 }

@@ -1,13 +1,11 @@
 import { getErrorCode } from '@domain/errors';
 import type { HiddenMessage, Message } from '@domain/message';
 import { TOMBSTONE } from '@domain/message-change';
-import { SECOND_MS } from '@domain/time';
 
 import type { SessionScope } from '../session/session-scope';
-import { createWorker } from '../tasks/worker';
+import type { ChatDatabase } from './chat-database';
 import type { MessageChange, MessageChangeRepository } from './message-change.repository';
-
-const RETRY_DELAY_MS = 5 * SECOND_MS;
+import { startPendingWriteSender } from './pending-writes';
 
 /** Each operation resolves once it is stored and visible. Sending continues in the background. */
 export interface MessageChangeQueue {
@@ -18,9 +16,12 @@ export interface MessageChangeQueue {
 }
 
 export function startMessageChangeQueue(
-  { userId, backend, device, tasks }: SessionScope,
+  scope: SessionScope,
+  chatDatabase: ChatDatabase,
   repository: MessageChangeRepository,
 ): MessageChangeQueue {
+  const { userId, backend } = scope;
+
   async function sendChange(change: MessageChange): Promise<void> {
     const { id, content } = change;
     try {
@@ -41,39 +42,28 @@ export function startMessageChangeQueue(
     await repository.hideMessages([message], 'server');
   }
 
-  const scheduleFlush = createWorker(tasks, async () => {
-    if (!device.connectivity.isOnline()) return;
-    try {
-      for (const change of await repository.listPendingChanges()) await sendChange(change);
-      for (const message of await repository.listUnsyncedHiddenMessages()) {
-        await sendHiddenMessage(message);
-      }
-    } catch (error) {
-      if (getErrorCode(error) !== 'unavailable') throw error;
-      await tasks.delay(RETRY_DELAY_MS);
-      scheduleFlush();
-    }
+  startPendingWriteSender(scope, chatDatabase, {
+    listWrites: repository.listPendingChanges,
+    sendWrite: sendChange,
   });
-
-  tasks.onDispose(device.connectivity.subscribe(scheduleFlush));
-  scheduleFlush();
+  startPendingWriteSender(scope, chatDatabase, {
+    listWrites: repository.listUnsyncedHiddenMessages,
+    sendWrite: sendHiddenMessage,
+  });
 
   return {
     async editMessage({ id, conversationId, content }, body) {
       const editedContent = { ...content, body, editCount: (content.editCount ?? 0) + 1 };
       await repository.insertChange({ id, conversationId, content: editedContent });
-      scheduleFlush();
     },
 
     async deleteForEveryone({ id, conversationId }) {
       await repository.insertChange({ id, conversationId, content: TOMBSTONE });
-      scheduleFlush();
     },
 
     async deleteForMe({ id, conversationId, createdAt }) {
       if (createdAt === null) throw new Error(`Message ${id} has no createdAt`);
       await repository.hideMessages([{ id, conversationId, createdAt }], 'device');
-      scheduleFlush();
     },
 
     async dismissRejectedChange({ id, conversationId, localChange }) {

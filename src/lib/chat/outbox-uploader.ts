@@ -1,5 +1,5 @@
 import { attachmentContentSchema } from '@domain/attachment';
-import { AppError, getErrorCode } from '@domain/errors';
+import { getErrorCode } from '@domain/errors';
 import { MINUTE_MS, SECOND_MS } from '@domain/time';
 import { memoize } from 'es-toolkit/function';
 import { createNanoEvents } from 'nanoevents';
@@ -89,7 +89,7 @@ export function createOutboxUploader(
       events.emit('progress', id, 0);
       // An unreachable store costs no attempt, so the message stays "sending".
       if (getErrorCode(error) === 'unavailable') return 'transient-failure';
-      if (!(error instanceof AppError)) tasks.reportError(error);
+      tasks.reportUnexpectedError(error);
       await repository.setSendState(message, 'failed', 0);
     } finally {
       controllersByMessageId.delete(id);

@@ -1,5 +1,6 @@
 import type { Membership } from '@domain/conversation';
 import type { Message, SendState } from '@domain/message';
+import { TOMBSTONE } from '@domain/message-change';
 
 import { sql } from '../database/sql';
 import type { ChatDatabase } from './chat-database';
@@ -24,7 +25,10 @@ export interface OutboxRepository {
   markUploaded: (message: MessageReference) => Promise<void>;
   /** Returns a "failed" message to its first step, because an unreferenced upload expires. */
   requeueMessage: (message: MessageReference) => Promise<void>;
-  /** Resolves to false, and deletes nothing, if the message is already "sent". */
+  /**
+   * Resolves to false, and deletes nothing, if the message is already "sent". If a deleted message
+   * syncs later, it is deleted for everyone.
+   */
   deleteMessage: (message: MessageReference) => Promise<boolean>;
   /** Does nothing to a message that is already "sent". */
   setSendState: (
@@ -95,6 +99,9 @@ export function createOutboxRepository(database: ChatDatabase): OutboxRepository
     async deleteMessage({ id, conversationId }) {
       await database.commit(
         [
+          sql`INSERT INTO discarded_messages (id, tombstone)
+            SELECT id, ${JSON.stringify(TOMBSTONE)} FROM messages
+            WHERE id = ${id} AND send_state != 'sent'`,
           sql`DELETE FROM messages WHERE id = ${id} AND send_state != 'sent'`,
           // The commit recomputes activity_at from the synced messages.
           sql`UPDATE conversations SET activity_at = 0 WHERE id = ${conversationId} AND NOT EXISTS

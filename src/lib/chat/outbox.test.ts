@@ -1,3 +1,4 @@
+import { TOMBSTONE } from '@domain/message-change';
 import { MAX_MESSAGE_LENGTH } from '@domain/message-content';
 import { DAY_MS, MINUTE_MS } from '@domain/time';
 import { toPublicProfile } from '@domain/user';
@@ -157,5 +158,45 @@ test('rejects a body over the length limit', async () => {
 
   await expect(thread.sendText('a'.repeat(MAX_MESSAGE_LENGTH + 1))).rejects.toMatchObject({
     code: 'message-too-long',
+  });
+});
+
+test('reports a write that fails with an unexpected error', async () => {
+  const { server, client, thread } = await createOutboxFixture();
+  const error = new Error('invalid-argument');
+  jest.spyOn(server.chat.messages, 'setDocument').mockImplementation(() => {
+    throw error;
+  });
+
+  await thread.sendText('Hi');
+  await runRetries();
+
+  expect(client.device.crashReporter.recordedErrors).toEqual([error]);
+});
+
+describe('a discarded message whose write had committed', () => {
+  async function createDiscardedFixture() {
+    const fixture = await createOutboxFixture();
+    const { thread, connection } = fixture;
+    connection.stallListeners();
+    connection.injectFaults('createMessage', 'response-lost');
+    await thread.sendText('Wrong chat');
+    await jest.advanceTimersByTimeAsync(0);
+    await thread.discardMessage(thread.listMessages()[0]);
+    await connection.reconnect();
+    await runRetries();
+    return fixture;
+  }
+
+  test('is deleted for everyone', async () => {
+    const { server, conversationId } = await createDiscardedFixture();
+
+    expect(server.chat.listThread(conversationId)).toMatchObject([{ content: TOMBSTONE }]);
+  });
+
+  test('shows as deleted to its sender', async () => {
+    const { thread } = await createDiscardedFixture();
+
+    expect(thread.listMessages()).toMatchObject([{ content: TOMBSTONE, localChange: null }]);
   });
 });

@@ -105,7 +105,7 @@ export function startOutbox(
 
   async function processEntry(entry: OutboxEntry): Promise<void> {
     const disconnectCountBefore = disconnectCount;
-    const result = await attemptSend(entry).catch(classifyFailure);
+    const result = await attemptSend(entry).catch(handleSendFailure);
     if (result === 'sent') return repository.setSendState(entry.message, 'sent', 0);
     // An attempt that an outage interrupted does not count.
     if (result === 'transient-failure' && disconnectCount !== disconnectCountBefore) return;
@@ -130,6 +130,11 @@ export function startOutbox(
       // A retry is denied if an earlier attempt committed and its acknowledgement was lost.
       return (await backend.chat.hasMessage(id)) ? 'sent' : 'rejected';
     }
+  }
+
+  function handleSendFailure(error: unknown): AttemptResult {
+    tasks.reportUnexpectedError(error);
+    return getErrorCode(error) === 'unavailable' ? 'transient-failure' : 'rejected';
   }
 
   tasks.onDispose(
@@ -189,8 +194,4 @@ function assertBodyLength(body: string): void {
     'message-too-long',
     `body.length must be at most ${MAX_MESSAGE_LENGTH}, received ${body.length}`,
   );
-}
-
-function classifyFailure(error: unknown): AttemptResult {
-  return getErrorCode(error) === 'unavailable' ? 'transient-failure' : 'rejected';
 }

@@ -1,4 +1,4 @@
-import { getErrorCode } from '@domain/errors';
+import { AppError, getErrorCode } from '@domain/errors';
 import { SECOND_MS } from '@domain/time';
 
 import type { SessionScope } from '../session/session-scope';
@@ -12,7 +12,7 @@ interface PendingWriteSource<Write> {
   sendWrite: (write: Write) => Promise<void>;
 }
 
-/** Sends a user's pending membership writes after each commit and when the network returns. */
+/** Sends the writes that SQLite lists as pending, after each commit and when the network returns. */
 export function startPendingWriteSender<Write>(
   { device, tasks }: SessionScope,
   chatDatabase: ChatDatabase,
@@ -21,11 +21,13 @@ export function startPendingWriteSender<Write>(
   const scheduleFlush = createWorker(tasks, async () => {
     if (!device.connectivity.isOnline()) return;
     const results = await Promise.allSettled((await listWrites()).map(sendWrite));
-    // A denial means that another device is ahead. Its membership update schedules the next flush.
-    const needsRetry = results.some(
-      (result) => result.status === 'rejected' && getErrorCode(result.reason) === 'unavailable',
+    const errors = results.flatMap((result) =>
+      result.status === 'rejected' ? [result.reason] : [],
     );
-    if (needsRetry) {
+    const unexpectedError = errors.find((error) => !(error instanceof AppError));
+    if (unexpectedError) throw unexpectedError;
+    // A denial means that another device is ahead. Its update schedules the next flush.
+    if (errors.some((error) => getErrorCode(error) === 'unavailable')) {
       await tasks.delay(RETRY_DELAY_MS);
       scheduleFlush();
     }

@@ -1,7 +1,6 @@
 import { AppError, getErrorCode } from '@domain/errors';
 import type { Message } from '@domain/message';
 import { SECOND_MS } from '@domain/time';
-import { isCountedAsUnread } from '@domain/unread';
 import { batch, type Observable, observable } from '@legendapp/state';
 import { Mutex } from 'async-mutex';
 import { isEqual } from 'es-toolkit/predicate';
@@ -15,18 +14,13 @@ import { createWorker } from '@/lib/tasks/worker';
 import type { Unsubscribe } from '@/platform/subscription';
 
 import { createRecordCache } from '../shared/record-cache';
+import { findUnreadDivider, type UnreadDivider } from './unread-divider';
 
 /** The first window grows to include the oldest unread message, up to this many messages. */
 const MAX_INITIAL_WINDOW_SIZE = 500;
 const HIGHLIGHT_DURATION_MS = 3 * SECOND_MS;
 
 export type PageStatus = 'idle' | 'loading' | 'error';
-
-export interface UnreadDivider {
-  /** The oldest message that was unread when the thread opened. */
-  messageId: string;
-  unreadCount: number;
-}
 
 export interface ThreadState {
   /** For a conversation that is not stored, this stays false until sync has caught up. */
@@ -95,14 +89,16 @@ export function createThreadWindowStore(
   /** Publishes the window, and `changes` in the same render. */
   function refreshWindow(changes: Partial<ThreadState> = {}): Promise<void> {
     return refreshMutex.runExclusive(async () => {
-      const { messageIds, ...edges } = await messageWindow.readContents();
-      const publishMessages = await messageCache.loadRecords(messageIds);
+      const { messageIds: loadedIds, ...edges } = await messageWindow.readContents();
+      const publishMessages = await messageCache.loadRecords(loadedIds);
       const publishConversation = await conversationCache.loadRecords([conversationId]);
-      const hasPrecedingMessage =
+      const [oldestId] = loadedIds;
+      const isOldestUnlisted =
         edges.hasOlderMessages &&
-        messageIds.length >= MESSAGE_PAGE_SIZE &&
-        messageIds[0] !== (changes.anchorMessageId ?? state$.anchorMessageId.peek());
-      const precedingMessageId = hasPrecedingMessage ? messageIds.shift() : undefined;
+        loadedIds.length >= MESSAGE_PAGE_SIZE &&
+        oldestId !== (changes.anchorMessageId ?? state$.anchorMessageId.peek());
+      const precedingMessageId = isOldestUnlisted ? oldestId : undefined;
+      const messageIds = loadedIds.filter((id) => id !== precedingMessageId);
       batch(() => {
         publishMessages();
         publishConversation();
@@ -174,17 +170,6 @@ export function createThreadWindowStore(
     await refreshWindow(createAnchor(null));
   }
 
-  function findUnreadDivider(conversation: Conversation | undefined): UnreadDivider | null {
-    const { readAt = 0, unreadCount = 0 } = conversation ?? {};
-    const unreadIds = state$.messageIds.peek().filter((id) => {
-      const message = messageCache.getRecord(id);
-      if (!message || !isCountedAsUnread(message.content)) return false;
-      return message.senderId !== userId && (message.createdAt ?? 0) > readAt;
-    });
-    const [messageId] = unreadIds;
-    return messageId ? { messageId, unreadCount: Math.max(unreadCount, unreadIds.length) } : null;
-  }
-
   async function loadInitialWindow(messageId: string | undefined): Promise<void> {
     const syncCompletion = client.waitUntilCurrent();
     const wasOnline = device.connectivity.isOnline();
@@ -196,21 +181,17 @@ export function createThreadWindowStore(
     const windowSize = MESSAGE_PAGE_SIZE + (conversation?.unreadCount ?? 0);
     await messageWindow.moveToLatest(Math.min(windowSize, MAX_INITIAL_WINDOW_SIZE));
     await refreshWindow();
-    if (messageId !== undefined) await showMessage(messageId).catch(reportUnexpectedError);
+    if (messageId !== undefined) await showMessage(messageId).catch(tasks.reportUnexpectedError);
     // Only a thread with nothing to show waits for the server.
     if (state$.messageIds.peek().length === 0) await loadOlderPage();
-    placeUnreadDivider(conversation, true);
+    setUnreadDivider(conversation, true);
     state$.isLoaded.set(true);
     if (state$.messageIds.peek().length < MESSAGE_PAGE_SIZE) await loadOlderPage();
 
     // A notification can open the thread before sync has stored the messages that it announced.
     await syncCompletion;
     await refreshWindow();
-    if (!isLastMessageOwn()) placeUnreadDivider(conversation, wasOnline);
-  }
-
-  function reportUnexpectedError(error: unknown): void {
-    if (!(error instanceof AppError)) tasks.reportError(error);
+    if (!isLastMessageOwn()) setUnreadDivider(conversation, wasOnline);
   }
 
   function isLastMessageOwn(): boolean {
@@ -218,8 +199,11 @@ export function createThreadWindowStore(
   }
 
   /** `conversation` is the record from the time of opening, before markRead changed it. */
-  function placeUnreadDivider(conversation: Conversation | undefined, canScroll: boolean): void {
-    const unreadDivider = findUnreadDivider(conversation);
+  function setUnreadDivider(conversation: Conversation | undefined, canScroll: boolean): void {
+    const listedMessages = state$.messageIds
+      .peek()
+      .flatMap((id) => messageCache.getRecord(id) ?? []);
+    const unreadDivider = findUnreadDivider(userId, conversation, listedMessages);
     const shouldScroll = canScroll && unreadDivider && state$.anchorVersion.peek() === 0;
     state$.assign({ unreadDivider, ...(shouldScroll && createAnchor(unreadDivider.messageId)) });
   }

@@ -1,4 +1,4 @@
-import { AppError, type ErrorCode, getErrorCode } from '@domain/errors';
+import { type ErrorCode, getErrorCode } from '@domain/errors';
 import { DAY_MS, SECOND_MS } from '@domain/time';
 import { batch, type Observable, observable } from '@legendapp/state';
 import { Mutex } from 'async-mutex';
@@ -133,7 +133,7 @@ export function createContactSyncStore(
   /** The Contacts screen shows an expected failure, from `errorCode`. */
   function reconcileInBackground(): void {
     reconcileWithRetry().catch((error: unknown) => {
-      if (!(error instanceof AppError)) tasks.reportError(error);
+      tasks.reportUnexpectedError(error);
     });
   }
 

@@ -19,6 +19,8 @@ export function createRecordCache<Value extends object>(
 ): RecordCache<Value> {
   const records$ = observable(new Map<string, object>());
   const validIds = new Set<string>();
+  // A caller that fails before it publishes leaves its records here for the next one.
+  const unpublishedRecords: Value[] = [];
 
   function publishRecord(record: Value): void {
     const id = getId(record);
@@ -35,8 +37,8 @@ export function createRecordCache<Value extends object>(
     // Marking before the fetch keeps an invalidation that arrives during it.
     staleIds.forEach((id) => validIds.add(id));
     try {
-      const records = staleIds.length > 0 ? await fetchRecords(staleIds) : [];
-      return () => records.forEach(publishRecord);
+      if (staleIds.length > 0) unpublishedRecords.push(...(await fetchRecords(staleIds)));
+      return () => unpublishedRecords.splice(0).forEach(publishRecord);
     } catch (error) {
       invalidateRecords(staleIds);
       throw error;
