@@ -79,6 +79,14 @@ test.describe('a long thread', () => {
     return device;
   }
 
+  /** The list itself moves when the offline banner above it closes. */
+  function measureOffsetInList(device, text) {
+    return getBubble(device, text).evaluate(
+      (bubble) =>
+        bubble.getBoundingClientRect().y - bubble.closest('[role="log"]').getBoundingClientRect().y,
+    );
+  }
+
   test('loads an older page without moving the visible messages', async ({ backend, signInAs }) => {
     // Opening the thread loads one or two pages, so a third is always left to load.
     const device = await openLongThread(backend, signInAs, 125);
@@ -88,14 +96,14 @@ test.describe('a long thread', () => {
       await device.page.mouse.wheel(0, -3_000);
       await expect(loadButton).toBeInViewport({ ratio: 1, timeout: 500 });
     }).toPass();
-    const bubbleTexts = await listTextsTopToBottom(device.page.getByRole('article'));
-    const [anchorText] = bubbleTexts[4].match(/Message \d+\./);
-    const getOffset = async () => (await getBubble(device, anchorText).boundingBox())?.y;
+    const [firstBubbleText] = await listTextsTopToBottom(device.page.getByRole('article'));
+    const firstNumber = Number(firstBubbleText.match(/Message (\d+)\./)[1]);
+    const getOffset = () => measureOffsetInList(device, `Message ${firstNumber}.`);
     const offsetBefore = await getOffset();
 
     await device.setOnline(true);
 
-    await expect(device.page.getByRole('log').getByText('2 Mar')).not.toBeInViewport();
+    await expect(getBubble(device, `Message ${firstNumber - 1}.`)).toBeInViewport();
     await expect.poll(getOffset).toBeCloseTo(offsetBefore, -1);
   });
 

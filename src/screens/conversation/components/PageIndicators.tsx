@@ -1,5 +1,5 @@
 import { useValue } from '@legendapp/state/react';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -15,8 +15,10 @@ export function OlderPageIndicator(): ReactNode {
   const { state$, loadOlderPage } = useThread();
   const hasOlderMessages = useValue(state$.hasOlderMessages);
   const status = useValue(state$.olderPageStatus);
+  const [hadOlderMessages] = useState(hasOlderMessages);
 
-  if (!hasOlderMessages) return null;
+  // The list does not compensate for a header that shrinks while it is visible.
+  if (!hasOlderMessages) return hadOlderMessages && <View style={styles.container} />;
   return <PageIndicator label={t('chat.loadEarlier')} status={status} onLoad={loadOlderPage} />;
 }
 
