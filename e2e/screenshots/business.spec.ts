@@ -16,23 +16,23 @@ test('a new profile', async ({ signInAs }) => {
   await getButton(t('business.publish')).click();
   await captureScreen(device, 'business-errors');
 
-  await getPickerField(device, t('business.categoryLabel')).click();
+  await getPickerField(device, t('businessForm.categoryLabel')).click();
   await captureScreen(device, 'business-category');
   await page.getByRole('dialog').getByRole('radio').first().click();
   await page.getByRole('dialog').getByRole('radio').first().click();
 
-  await getPickerField(device, t('business.locationLabel')).click();
+  await getPickerField(device, t('businessForm.locationLabel')).click();
   await page.getByRole('radio', { name: 'SS 2' }).click();
   await captureScreen(device, 'business-location');
 
-  await getButton(t('business.searchAddress')).click();
+  await getButton(t('businessForm.searchAddress')).click();
   await expect(getButton(/Sea Park/)).toBeVisible();
   await captureScreen(device, 'business-location-search');
 
   await getButton(/Sea Park/).click();
   await page.getByRole('switch').click();
   await captureScreen(device, 'business-location-approximate');
-  await getButton(t('business.useLocation')).click();
+  await getButton(t('businessForm.useLocation')).click();
 
   await page.route('**/completeUpload', () => {});
   page.once('filechooser', (fileChooser) => fileChooser.setFiles('assets/icon.png'));
@@ -76,11 +76,11 @@ test('offerings and promotions', async ({ backend, signInAs }) => {
 
   await getButton(/Leak repair/).click();
   await captureScreen(device, 'business-offering');
-  await getButton(t('business.done')).click();
+  await getButton(t('businessItems.done')).click();
 
   await getButton(/15% off repairs/).click();
   await captureScreen(device, 'business-promotion');
-  await getButton(t('business.done')).click();
+  await getButton(t('businessItems.done')).click();
 
   await getButton(t('business.preview')).click();
   await captureScreen(device, 'business-preview');
@@ -97,7 +97,7 @@ test('a published profile', async ({ backend, signInAs }) => {
   await getButton(t('provider.editProfile')).click();
   await captureScreen(device, 'business-published');
 
-  await getTextField(device, t('business.nameLabel')).fill('Hafiz Plumbing & Heating');
+  await getTextField(device, t('businessForm.nameLabel')).fill('Hafiz Plumbing & Heating');
   await captureScreen(device, 'business-changed');
 
   await getButton(t('provider.moreOptions')).click();

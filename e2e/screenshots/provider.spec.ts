@@ -60,7 +60,7 @@ test('the longest profile, and its removal', async ({ backend, signInAs }) => {
   await expect(page.getByText(t('provider.savedToast'))).toBeVisible();
   await removeListing(backend, owner.userId);
   await page.reload();
-  await expect(page.getByText(t('provider.goneTitle'))).toBeVisible();
+  await expect(page.getByText(t('provider.notFoundTitle'))).toBeVisible();
   await captureScreen(device, 'provider-gone');
 
   await page.goto('/saved');

@@ -1,18 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createBusinessFixture } from './business-fixture';
-import { advanceTime, renderApp } from './render-app';
+import { renderApp } from './render-app';
 
 export async function openEditor(...options: Parameters<typeof createBusinessFixture>) {
   const fixture = await createBusinessFixture(...options);
   await renderApp(fixture.client, '/business');
   await screen.findByLabelText('Business name');
   return { ...fixture, getDraft: fixture.client.session.business.getDraft };
-}
-
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime();
 }
 
 export function enterText(label: string, text: string) {

@@ -4,6 +4,8 @@ export * from './attachments';
 export * from './auth';
 export * from './calls';
 export * from './business';
+export * from './business-form';
+export * from './business-items';
 export * from './chat';
 export * from './chat-list';
 export * from './common';

@@ -35,7 +35,7 @@ export function BusinessLocationScreen(): ReactNode {
   if (isSearching) {
     return (
       <Screen>
-        <StackHeader title={t('business.locationLabel')} />
+        <StackHeader title={t('businessForm.locationLabel')} />
         <PlaceSearch
           onSelect={({ lat, lng, label }) => {
             editDraft({ lat, lng, areaLabel: label });
@@ -45,7 +45,7 @@ export function BusinessLocationScreen(): ReactNode {
           <View style={styles.mapRow}>
             <ListRow
               icon="map-marker-plus-outline"
-              label={t('business.dropPin')}
+              label={t('businessForm.dropPin')}
               hasChevron
               onPress={() => setIsSearching(false)}
             />
@@ -65,13 +65,13 @@ export function BusinessLocationScreen(): ReactNode {
 
   return (
     <Screen>
-      <StackHeader title={t('business.locationLabel')} />
+      <StackHeader title={t('businessForm.locationLabel')} />
       <View style={styles.map}>
         <MapPointPicker point={point} circle={publicArea} onChange={editDraft} />
         <View style={styles.search}>
           <Chip
             icon="magnify"
-            label={t('business.searchAddress')}
+            label={t('businessForm.searchAddress')}
             onPress={() => setIsSearching(true)}
           />
         </View>
@@ -81,8 +81,8 @@ export function BusinessLocationScreen(): ReactNode {
           <View style={styles.fields}>
             {pointError !== null && <FieldError message={pointError} />}
             <TextField
-              label={t('business.areaLabel')}
-              placeholder={t('business.areaPlaceholder')}
+              label={t('businessForm.areaLabel')}
+              placeholder={t('businessForm.areaPlaceholder')}
               autoCapitalize="words"
               enterKeyHint="done"
               value={areaLabel}
@@ -99,9 +99,9 @@ export function BusinessLocationScreen(): ReactNode {
           </View>
           <SwitchRow
             icon={isLocationApproximate ? 'shield-home-outline' : 'earth'}
-            label={t('business.approximateLabel')}
+            label={t('businessForm.approximateLabel')}
             description={t(
-              isLocationApproximate ? 'business.approximateNotice' : 'business.exactNotice',
+              isLocationApproximate ? 'businessForm.approximateNotice' : 'businessForm.exactNotice',
             )}
             isOn={isLocationApproximate}
             onChange={(isOn) => editDraft({ isLocationApproximate: isOn })}
@@ -109,7 +109,11 @@ export function BusinessLocationScreen(): ReactNode {
         </ScrollView>
       </View>
       <ActionBar>
-        <Button label={t('business.useLocation')} onPress={confirmLocation} style={FILL_STYLE} />
+        <Button
+          label={t('businessForm.useLocation')}
+          onPress={confirmLocation}
+          style={FILL_STYLE}
+        />
       </ActionBar>
     </Screen>
   );

@@ -1,16 +1,17 @@
 import { AppError } from '@domain/errors';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { enterText, openEditor, pressButton } from '@tests/support/business-editor';
+import { enterText, openEditor } from '@tests/support/business-editor';
 import { createBusinessFixture } from '@tests/support/business-fixture';
+import { pressControl } from '@tests/support/press-control';
 import { createOffering, createPromotion } from '@tests/support/provider-drafts';
-import { advanceTime, renderApp } from '@tests/support/render-app';
+import { renderApp } from '@tests/support/render-app';
 import { ScrollView } from 'react-native';
 
 describe('publishing', () => {
   test('names each missing field', async () => {
     await openEditor();
 
-    await pressButton('Publish');
+    await pressControl('Publish');
 
     expect(
       screen.getByText(
@@ -24,14 +25,14 @@ describe('publishing', () => {
     fireEvent(screen.getByText('Location'), 'layout', { nativeEvent: { layout: { y: 300 } } });
     fireEvent(screen.getByText('Description'), 'layout', { nativeEvent: { layout: { y: 400 } } });
 
-    await pressButton('Publish');
+    await pressControl('Publish');
 
     expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 300, animated: true });
   });
 
   test('removes the error when its field is corrected', async () => {
     await openEditor('draft', { name: '' });
-    await pressButton('Publish');
+    await pressControl('Publish');
 
     enterText('Business name', 'Hafiz Plumbing');
 
@@ -44,7 +45,7 @@ describe('publishing', () => {
       throw new AppError('profile-incomplete', 'Invalid fields', { invalidFields: ['photoPaths'] });
     };
 
-    await pressButton('Publish');
+    await pressControl('Publish');
 
     expect(screen.getByText('Check your photos.')).toBeOnTheScreen();
   });
@@ -53,16 +54,35 @@ describe('publishing', () => {
     await openEditor('published');
     enterText('Contact hours', 'Weekends');
 
-    await pressButton('Save draft');
+    await pressControl('Save draft');
 
     expect(screen.getByText('Unpublished changes')).toBeOnTheScreen();
+  });
+
+  test('keeps a notice on screen after a failed request', async () => {
+    const { client } = await openEditor('draft');
+    client.connection.injectFaults('publishProvider', 'request-lost');
+
+    await pressControl('Publish');
+
+    expect(screen.getByText(/Couldn’t publish/)).toBeOnTheScreen();
+  });
+
+  test('removes the failure notice when a refresh shows that the request succeeded', async () => {
+    const { client } = await openEditor('draft');
+    client.connection.injectFaults('publishProvider', 'response-lost');
+    await pressControl('Publish');
+
+    await act(client.session.business.refreshProfile);
+
+    expect(screen.queryByText(/Couldn’t publish/)).toBeNull();
   });
 
   test('includes unsaved edits', async () => {
     const { getServerProfile } = await openEditor('published');
     enterText('Contact hours', 'Weekends');
 
-    await pressButton('Publish changes');
+    await pressControl('Publish changes');
 
     expect(getServerProfile()).toMatchObject({
       draft: { hours: 'Weekends' },
@@ -75,9 +95,9 @@ describe('the menu', () => {
   test('unpublishes after a confirmation', async () => {
     await openEditor('published');
 
-    await pressButton('More options');
-    await pressButton(/Unpublish/);
-    await pressButton('Unpublish');
+    await pressControl('More options');
+    await pressControl(/Unpublish/);
+    await pressControl('Unpublish');
 
     expect(screen.getByText('Unpublished')).toBeOnTheScreen();
   });
@@ -85,9 +105,9 @@ describe('the menu', () => {
   test('keeps the profile when its deletion is cancelled', async () => {
     const { getServerProfile } = await openEditor('published');
 
-    await pressButton('More options');
-    await pressButton(/Delete profile/);
-    await pressButton('Cancel');
+    await pressControl('More options');
+    await pressControl(/Delete profile/);
+    await pressControl('Cancel');
 
     expect(getServerProfile()).not.toBeNull();
   });
@@ -98,8 +118,8 @@ describe('leaving with unsaved edits', () => {
     const { getDraft } = await openEditor();
     enterText('Business name', 'Hafiz');
 
-    await pressButton('Back');
-    await pressButton(/Finish later/);
+    await pressControl('Back');
+    await pressControl(/Finish later/);
 
     expect(screen.queryByLabelText('Business name')).toBeNull();
     expect(getDraft().name).toBe('Hafiz');
@@ -109,8 +129,8 @@ describe('leaving with unsaved edits', () => {
     const { getDraft } = await openEditor('draft');
     enterText('Business name', 'Hafiz');
 
-    await pressButton('Back');
-    await pressButton(/Discard changes/);
+    await pressControl('Back');
+    await pressControl(/Discard changes/);
 
     expect(getDraft().name).toBe('Hafiz Plumbing');
   });
@@ -119,21 +139,21 @@ describe('leaving with unsaved edits', () => {
 describe('the location step', () => {
   test('stores the point under the pin with the approximate setting', async () => {
     const { client, getDraft } = await openEditor('draft');
-    await pressButton(/^Location/);
+    await pressControl(/^Location/);
 
     act(() => client.device.map.moveCamera({ center: { lat: 3.2, lng: 101.7 }, zoom: 15 }));
     fireEvent.press(screen.getByRole('switch'));
-    await pressButton('Use this location');
+    await pressControl('Use this location');
 
     expect(getDraft()).toMatchObject({ lat: 3.2, lng: 101.7, isLocationApproximate: true });
   });
 
   test('keeps the approximate setting when the user goes back', async () => {
     const { getDraft } = await openEditor('draft');
-    await pressButton(/^Location/);
+    await pressControl(/^Location/);
 
     fireEvent.press(screen.getByRole('switch'));
-    await pressButton('Back');
+    await pressControl('Back');
 
     expect(getDraft().isLocationApproximate).toBe(true);
   });
@@ -142,11 +162,11 @@ describe('the location step', () => {
     const { server, getDraft } = await openEditor();
     const place = { id: 'tebet', label: 'Tebet', lat: -6.2265, lng: 106.8525, providerCount: 2 };
     server.callables.places = () => ({ places: [place] });
-    await pressButton(/^Location/);
+    await pressControl(/^Location/);
 
-    await pressButton('Search an address or area');
-    await pressButton(/Tebet/);
-    await pressButton('Use this location');
+    await pressControl('Search an address or area');
+    await pressControl(/Tebet/);
+    await pressControl('Use this location');
 
     expect(getDraft()).toMatchObject({ lat: place.lat, lng: place.lng, areaLabel: 'Tebet' });
   });
@@ -154,9 +174,9 @@ describe('the location step', () => {
   test('asks for a pin when the location permission is denied', async () => {
     const { client } = await openEditor();
     client.device.location.requestPermission = async () => false;
-    await pressButton(/^Location/);
+    await pressControl(/^Location/);
 
-    await pressButton('Use this location');
+    await pressControl('Use this location');
 
     expect(screen.getByText('Move the map to put the pin on your location.')).toBeOnTheScreen();
   });
@@ -165,7 +185,7 @@ describe('the location step', () => {
 describe('offerings and promotions', () => {
   test('stores an offering while it is being typed', async () => {
     const { getDraft } = await openEditor();
-    await pressButton('Add a product or service');
+    await pressControl('Add a product or service');
 
     enterText('Title', 'Leak repair');
     enterText('Price', 'RM 80');
@@ -175,18 +195,18 @@ describe('offerings and promotions', () => {
 
   test('does not save an offering without a title', async () => {
     await openEditor();
-    await pressButton('Add a product or service');
+    await pressControl('Add a product or service');
     enterText('Price', 'RM 80');
-    await pressButton('Back');
+    await pressControl('Back');
 
-    await pressButton('Save draft');
+    await pressControl('Save draft');
 
     expect(screen.getByText('Check your products and services.')).toBeOnTheScreen();
   });
 
   test('adds no offering that has only a kind', async () => {
     const { getDraft } = await openEditor();
-    await pressButton('Add a product or service');
+    await pressControl('Add a product or service');
 
     fireEvent.press(screen.getByRole('radio', { name: 'Product' }));
 
@@ -199,7 +219,7 @@ describe('offerings and promotions', () => {
       createOffering({ id: 'offering-2', title: 'Water filter' }),
     ];
     const { getDraft } = await openEditor('draft', { offerings });
-    await pressButton(/Leak repair/);
+    await pressControl(/Leak repair/);
 
     enterText('Title', 'Pipe repair');
 
@@ -211,11 +231,10 @@ describe('offerings and promotions', () => {
 
   test('removes an offering after a confirmation', async () => {
     const { getDraft } = await openEditor('draft', { offerings: [createOffering()] });
-    await pressButton(/Leak repair/);
+    await pressControl(/Leak repair/);
 
-    await pressButton('Remove');
-    fireEvent.press(screen.getByText('Remove'));
-    await advanceTime();
+    await pressControl('Remove');
+    await pressControl('Remove');
 
     expect(getDraft().offerings).toEqual([]);
   });
@@ -231,10 +250,10 @@ describe('offerings and promotions', () => {
 
   test('moves the last day when the first day passes it', async () => {
     const { getDraft } = await openEditor();
-    await pressButton('Add a promotion');
+    await pressControl('Add a promotion');
     enterText('Title', '15% off repairs');
 
-    await pressButton(/^First day/);
+    await pressControl(/^First day/);
     fireEvent(screen.UNSAFE_getByType('DatePicker'), 'change', '2099-06-01');
 
     expect(getDraft().promotions).toMatchObject([{ startsOn: '2099-06-01', endsOn: '2099-06-01' }]);
@@ -245,7 +264,7 @@ test('previews unsaved edits', async () => {
   await openEditor('draft');
   enterText('Business name', 'Hafiz & Sons');
 
-  await pressButton('Preview');
+  await pressControl('Preview');
 
   expect(screen.getByRole('heading', { name: 'Hafiz & Sons' })).toBeOnTheScreen();
 });

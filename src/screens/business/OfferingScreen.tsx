@@ -33,41 +33,41 @@ export function OfferingScreen(): ReactNode {
 
   return (
     <DraftItemLayout
-      title={t('business.offeringTitle')}
+      title={t('businessItems.offeringTitle')}
       onDone={finishEditing}
       onRemove={removeItem}
     >
-      <View role="radiogroup" aria-label={t('business.kindLabel')} style={styles.kinds}>
+      <View role="radiogroup" aria-label={t('businessItems.kindLabel')} style={styles.kinds}>
         {KIND_OPTIONS.map(({ kind, icon }) => (
           <Chip
             key={kind}
             icon={icon}
-            label={t(`business.${kind}Kind`)}
+            label={t(`businessItems.${kind}Kind`)}
             isSelected={item.kind === kind}
             onPress={() => editItem({ kind })}
           />
         ))}
       </View>
       <TextField
-        label={t('business.titleLabel')}
-        placeholder={t('business.offeringPlaceholder')}
+        label={t('businessItems.titleLabel')}
+        placeholder={t('businessItems.offeringPlaceholder')}
         value={item.title}
         lengthLimit={PROVIDER_LIMITS.maxOfferingTitleLength}
         error={getTextError('title')}
         onChangeText={(title) => editItem({ title })}
       />
       <TextField
-        label={t('business.priceLabel')}
-        placeholder={t('business.pricePlaceholder')}
-        hint={t('business.optional')}
+        label={t('businessItems.priceLabel')}
+        placeholder={t('businessItems.pricePlaceholder')}
+        hint={t('businessForm.optional')}
         value={item.priceText ?? ''}
         lengthLimit={PROVIDER_LIMITS.maxOfferingPriceLength}
         error={getTextError('priceText')}
         onChangeText={(priceText) => editItem({ priceText: priceText || null })}
       />
       <TextField
-        label={t('business.detailLabel')}
-        hint={t('business.optional')}
+        label={t('businessItems.detailLabel')}
+        hint={t('businessForm.optional')}
         multiline
         value={item.detail}
         lengthLimit={PROVIDER_LIMITS.maxOfferingDetailLength}

@@ -48,33 +48,33 @@ export function PromotionScreen(): ReactNode {
 
   return (
     <DraftItemLayout
-      title={t('business.promotionTitle')}
+      title={t('businessItems.promotionTitle')}
       onDone={finishEditing}
       onRemove={removeItem}
     >
       <TextField
-        label={t('business.titleLabel')}
-        placeholder={t('business.promotionPlaceholder')}
+        label={t('businessItems.titleLabel')}
+        placeholder={t('businessItems.promotionPlaceholder')}
         value={item.title}
         lengthLimit={MAX_PROMOTION_TITLE_LENGTH}
         error={getTextError('title')}
         onChangeText={(title) => editItem({ title })}
       />
       <DateField
-        label={t('business.startsOnLabel')}
+        label={t('businessItems.startsOnLabel')}
         date={item.startsOn}
         onChange={changeStartDate}
       />
       <DateField
-        label={t('business.endsOnLabel')}
+        label={t('businessItems.endsOnLabel')}
         date={item.endsOn}
         minimumDate={item.startsOn}
         onChange={(endsOn) => editItem({ endsOn })}
       />
-      <Notice message={t(`business.${status}Hint`)} {...PROMOTION_STATUS_STYLES[status]} />
+      <Notice message={t(`businessItems.${status}Hint`)} {...PROMOTION_STATUS_STYLES[status]} />
       <TextField
-        label={t('business.detailLabel')}
-        hint={t('business.optional')}
+        label={t('businessItems.detailLabel')}
+        hint={t('businessForm.optional')}
         multiline
         value={item.detail}
         lengthLimit={MAX_PROMOTION_DETAIL_LENGTH}

@@ -57,7 +57,7 @@ export function useDraftItemFlows<Item extends { id: string; title: string }>({
     const issue = issues.find(({ path }) => path[0] === field);
     if (issue?.code === 'too_big') return t('common.tooLong', { limit: issue.maximum });
     // The title is the only required text.
-    return issue && hasSubmitted ? t('business.titleRequired') : null;
+    return issue && hasSubmitted ? t('businessItems.titleRequired') : null;
   }
 
   function finishEditing(): void {
@@ -68,9 +68,11 @@ export function useDraftItemFlows<Item extends { id: string; title: string }>({
 
   const removeAction = useAction(async () => {
     const isConfirmed = await dialogs.confirm({
-      title: t('business.removeItemTitle', { title: item.title.trim() || t('business.untitled') }),
-      message: t('business.removeItemMessage'),
-      confirmLabel: t('business.remove'),
+      title: t('businessItems.removeItemTitle', {
+        title: item.title.trim() || t('businessItems.untitled'),
+      }),
+      message: t('businessItems.removeItemMessage'),
+      confirmLabel: t('businessItems.remove'),
       isDestructive: true,
     });
     if (!isConfirmed) return;

@@ -35,7 +35,7 @@ export function useLocationFlows(): LocationFlows {
     if (parsedArea.error?.issues[0]?.code === 'too_big') {
       return t('common.tooLong', { limit: PROVIDER_LIMITS.maxAreaLabelLength });
     }
-    return hasSubmitted && !parsedArea.success ? t('business.areaRequired') : null;
+    return hasSubmitted && !parsedArea.success ? t('businessForm.areaRequired') : null;
   }
 
   function confirmLocation(): void {
@@ -47,7 +47,7 @@ export function useLocationFlows(): LocationFlows {
 
   return {
     point,
-    pointError: hasSubmitted && point === null ? t('business.pinRequired') : null,
+    pointError: hasSubmitted && point === null ? t('businessForm.pinRequired') : null,
     areaError: getAreaError(),
     confirmLocation,
   };

@@ -20,6 +20,8 @@ import type { BusinessFormHandle } from './components/BusinessForm';
 interface SubmitFlows {
   /** Empty until a submission fails validation. An issue disappears when its field is corrected. */
   issues: DraftIssue[];
+  /** The operation of the last submission, if its request failed and it is still incomplete. */
+  failedOperation: DraftOperation | null;
   saveAction: Action;
   publishAction: Action;
   /** Resolves to false if the draft has issues. */
@@ -33,9 +35,20 @@ export function useSubmitFlows(formRef: RefObject<BusinessFormHandle | null>): S
   const draft = useValue(business.getDraft);
   const [rejectedOperation, setRejectedOperation] = useState<DraftOperation | null>(null);
   const [serverIssues, setServerIssues] = useState<DraftIssue[]>([]);
+  const [lastFailure, setLastFailure] = useState<DraftOperation | null>(null);
+  const failedOperation = useValue(() => {
+    // A refresh after a lost response can show that the operation succeeded.
+    const isComplete =
+      lastFailure === 'save'
+        ? !business.hasUnsavedEdits()
+        : business.getStatus() === 'published' && !business.hasUnpublishedChanges();
+    return isComplete ? null : lastFailure;
+  });
+  if (lastFailure !== failedOperation) setLastFailure(null);
 
-  /** Only the server can detect a withdrawn category or a deleted photo. */
-  function showServerIssues(error: unknown): never {
+  function handleFailure(operation: DraftOperation, error: unknown): never {
+    setLastFailure(operation);
+    // Only the server can detect a removed category or a deleted photo.
     const fields = toDraftFields(getErrorDetails(error).invalidFields ?? []);
     setServerIssues(fields.map((field) => ({ field, kind: 'invalid' })));
     if (fields[0]) formRef.current?.scrollToField(fields[0]);
@@ -46,6 +59,7 @@ export function useSubmitFlows(formRef: RefObject<BusinessFormHandle | null>): S
     Keyboard.dismiss();
     const [firstIssue] = validateDraft(business.getDraft(), operation);
     setServerIssues([]);
+    setLastFailure(null);
     setRejectedOperation(firstIssue ? operation : null);
     if (firstIssue) {
       playHaptic('error');
@@ -54,10 +68,10 @@ export function useSubmitFlows(formRef: RefObject<BusinessFormHandle | null>): S
     }
 
     if (operation === 'save') {
-      await business.saveDraft();
+      await business.saveDraft().catch((error: unknown) => handleFailure(operation, error));
       toasts.showToast(t('business.savedToast'));
     } else {
-      await business.publishProfile().catch(showServerIssues);
+      await business.publishProfile().catch((error: unknown) => handleFailure(operation, error));
       toasts.showToast(t('business.publishedToast'));
       void directory.reloadResults();
     }
@@ -67,5 +81,5 @@ export function useSubmitFlows(formRef: RefObject<BusinessFormHandle | null>): S
   const saveAction = useAction(() => submitDraft('save'));
   const publishAction = useAction(() => submitDraft('publish'));
   const issues = rejectedOperation ? validateDraft(draft, rejectedOperation) : serverIssues;
-  return { issues, saveAction, publishAction, submitDraft };
+  return { issues, failedOperation, saveAction, publishAction, submitDraft };
 }

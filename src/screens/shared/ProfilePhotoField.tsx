@@ -12,7 +12,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { RADII } from '@/constants/layout';
 import { useSession } from '@/state/session/session.context';
 
-import { usePhotoUpload } from './usePhotoUpload';
+import { useProfilePhotoUpload } from './useProfilePhotoUpload';
 
 const AVATAR_SIZE = 104;
 
@@ -21,21 +21,12 @@ export function ProfilePhotoField({ name }: { name: string }): ReactNode {
   const { t } = useTranslation();
   const { userId, account } = useSession();
   const photoPath = useValue(() => account.getAccount().photoPath);
-  const { pickPhotos, pendingPhotos, isUploading } = usePhotoUpload({
-    purpose: 'profile-photo',
-    onUploaded: (objectPath) => account.saveChanges({ photoPath: objectPath }),
-    onRemove: photoPath === null ? undefined : () => account.saveChanges({ photoPath: null }),
-  });
-  const [pendingPhoto] = pendingPhotos;
+  const { pickPhoto, pendingPhoto } = useProfilePhotoUpload();
+  const isUploading = pendingPhoto !== null;
   const label = t(photoPath === null ? 'media.addPhoto' : 'media.changePhoto');
 
   return (
-    <Touchable
-      aria-label={label}
-      aria-busy={isUploading}
-      onPress={() => pickPhotos(1)}
-      style={styles.field}
-    >
+    <Touchable aria-label={label} aria-busy={isUploading} onPress={pickPhoto} style={styles.field}>
       <View>
         <View style={styles.avatar}>
           <PersonAvatar id={userId} name={name} photoPath={photoPath} size={AVATAR_SIZE} />

@@ -1,6 +1,7 @@
 import { createEmptyDraft } from '@domain/provider-draft';
 import { createBusinessFixture } from '@tests/support/business-fixture';
 import { createFakeClient } from '@tests/support/fake-client';
+import { waitUntil } from '@tests/support/wait-until';
 
 async function createLoadedFixture(...options: Parameters<typeof createBusinessFixture>) {
   const fixture = await createBusinessFixture(...options);
@@ -20,7 +21,7 @@ test('keeps edits after a failed save', async () => {
   expect(business.hasUnsavedEdits()).toBe(true);
 });
 
-test('keeps edits when the app is killed', async () => {
+test('keeps edits after a restart', async () => {
   const { business, client } = await createLoadedFixture('draft');
   business.editDraft({ name: 'Hafiz & Sons' });
 
@@ -118,6 +119,17 @@ test('keeps the status "draft" when publishing fails', async () => {
   await business.publishProfile().catch(() => {});
 
   expect(business.getStatus()).toBe('draft');
+});
+
+test('fetches the status on reconnection when the response to publishing was lost', async () => {
+  const { business, client } = await createLoadedFixture('draft');
+  client.connection.injectFaults('publishProvider', 'response-lost');
+  await business.publishProfile().catch(() => {});
+
+  client.device.connectivity.setOnline(false);
+  client.device.connectivity.setOnline(true);
+
+  await waitUntil(() => expect(business.getStatus()).toBe('published'));
 });
 
 test('removes unsaved edits with the profile', async () => {

@@ -8,13 +8,16 @@ import {
 } from '@domain/provider-draft';
 import { batch, observable } from '@legendapp/state';
 import { Mutex } from 'async-mutex';
+import { union, without } from 'es-toolkit/array';
 import { cloneDeep, omitBy } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 
+import type { MediaClient } from '@/lib/media/media-client';
 import type { SessionScope } from '@/lib/session/session-scope';
 
 import type { DeviceStatusStore } from '../application/device-status.store';
 import { createPersistedObservable } from '../shared/persisted-observable';
+import { createPhotoUploadQueue, type PhotoUploadQueue } from './photo-upload-queue';
 
 type DraftEdits = Partial<ProviderDraft>;
 
@@ -27,13 +30,18 @@ export interface BusinessStore {
   getStatus: () => ProviderStatus | null;
   /** Returns the server's working copy with this device's unsaved edits applied. */
   getDraft: () => ProviderDraft;
+  /** A queued photo is an unsaved edit. */
   hasUnsavedEdits: () => boolean;
   hasUnpublishedChanges: () => boolean;
   /** Stores `edits` on the device before it returns. */
   editDraft: (edits: DraftEdits) => void;
   discardEdits: () => void;
-  /** The signal aborts when the current edits are discarded or the profile is deleted. */
-  getDiscardSignal: () => AbortSignal;
+  /** A photo enters the draft when its upload finishes. */
+  photoQueue: PhotoUploadQueue;
+  /** Counts the photos of the draft and of the queue. */
+  getPhotoCount: () => number;
+  /** Removes a photo from the draft or from the queue. */
+  removePhoto: (objectPath: string) => void;
   /** Never rejects. `getLoadErrorCode` reports a failure. */
   refreshProfile: () => Promise<void>;
   /** The draft must pass `validateDraft`. */
@@ -49,9 +57,11 @@ function omitEqualFields(edits: DraftEdits, draft: DraftEdits): DraftEdits {
 }
 
 export function createBusinessStore(
-  { userId, backend, device, userStorage, tasks }: SessionScope,
+  scope: SessionScope,
+  mediaClient: MediaClient,
   deviceStatus: DeviceStatusStore,
 ): BusinessStore {
+  const { userId, backend, device, userStorage, tasks } = scope;
   const cache$ = createPersistedObservable<{ profile: OwnedProfile | null } | null>(
     userStorage,
     'business',
@@ -61,13 +71,25 @@ export function createBusinessStore(
   const loadErrorCode$ = observable<ErrorCode | null>(null);
   // Requests run one at a time, so that a slow refresh cannot overwrite the result of a save.
   const mutex = new Mutex();
-  let discardController = new AbortController();
+  let isCacheStale = false;
 
   const getProfile = (): OwnedProfile | null => cache$.get()?.profile ?? null;
   const getStatus = (): ProviderStatus | null => getProfile()?.status ?? null;
   const getStoredDraft = (): ProviderDraft => getProfile()?.draft ?? createEmptyDraft();
   const getDraft = (): ProviderDraft => ({ ...getStoredDraft(), ...edits$.get() });
-  const hasUnsavedEdits = (): boolean => Object.keys(edits$.get()).length > 0;
+  const hasFieldEdits = (): boolean => Object.keys(edits$.get()).length > 0;
+  const hasUnsavedEdits = (): boolean => hasFieldEdits() || photoQueue.listPhotos().length > 0;
+
+  const photoQueue = createPhotoUploadQueue(scope, {
+    mediaClient,
+    deviceStatus,
+    onUploaded: (objectPath) =>
+      editDraft({ photoPaths: union(getDraft().photoPaths, [objectPath]) }),
+  });
+
+  function editDraft(edits: DraftEdits): void {
+    edits$.set(omitEqualFields({ ...edits$.peek(), ...edits }, getStoredDraft()));
+  }
 
   function storeProfile(profile: OwnedProfile | null): void {
     batch(() => {
@@ -81,13 +103,13 @@ export function createBusinessStore(
   }
 
   function discardEdits(): void {
-    discardController.abort();
-    discardController = new AbortController();
+    for (const { objectPath } of photoQueue.listPhotos()) photoQueue.cancelUpload(objectPath);
     edits$.set({});
   }
 
   async function fetchProfile(): Promise<void> {
     storeProfile(await backend.business.fetchProfile(userId));
+    isCacheStale = false;
   }
 
   async function refreshProfile(): Promise<void> {
@@ -96,7 +118,18 @@ export function createBusinessStore(
       await mutex.runExclusive(fetchProfile);
     } catch (error) {
       if (!(error instanceof AppError)) tasks.reportError(error);
+      isCacheStale = true;
       loadErrorCode$.set(getErrorCode(error));
+    }
+  }
+
+  async function runMutation(mutateProfile: () => Promise<void>): Promise<void> {
+    try {
+      await mutex.runExclusive(mutateProfile);
+    } catch (error) {
+      // The server may have applied a mutation whose response was lost.
+      isCacheStale = true;
+      throw error;
     }
   }
 
@@ -105,7 +138,7 @@ export function createBusinessStore(
     // Another device, or an attempt whose response was lost, may have changed the server's copy.
     await fetchProfile();
     const profile = getProfile();
-    if (profile !== null && !hasUnsavedEdits()) return;
+    if (profile !== null && !hasFieldEdits()) return;
 
     const submittedDraft = { ...getStoredDraft(), ...submittedEdits };
     const draft = providerDraftSchema.parse(submittedDraft);
@@ -139,7 +172,7 @@ export function createBusinessStore(
 
   tasks.onDispose(
     deviceStatus.onResume(() => {
-      if (loadErrorCode$.peek() !== null) tasks.run(refreshProfile);
+      if (isCacheStale) tasks.run(refreshProfile);
     }),
   );
 
@@ -155,15 +188,22 @@ export function createBusinessStore(
         profile?.status === 'published' && (profile.hasUnpublishedChanges || hasUnsavedEdits())
       );
     },
-    editDraft(edits) {
-      edits$.set(omitEqualFields({ ...edits$.peek(), ...edits }, getStoredDraft()));
-    },
+    editDraft,
     discardEdits,
-    getDiscardSignal: () => discardController.signal,
+    photoQueue,
+    getPhotoCount: () => getDraft().photoPaths.length + photoQueue.listPhotos().length,
+    removePhoto(objectPath) {
+      const { photoPaths } = getDraft();
+      if (photoPaths.includes(objectPath)) {
+        editDraft({ photoPaths: without(photoPaths, objectPath) });
+      } else {
+        photoQueue.cancelUpload(objectPath);
+      }
+    },
     refreshProfile,
-    saveDraft: () => mutex.runExclusive(saveEdits),
-    publishProfile: () => mutex.runExclusive(publishProfile),
-    unpublishProfile: () => mutex.runExclusive(unpublishProfile),
-    deleteProfile: () => mutex.runExclusive(deleteProfile),
+    saveDraft: () => runMutation(saveEdits),
+    publishProfile: () => runMutation(publishProfile),
+    unpublishProfile: () => runMutation(unpublishProfile),
+    deleteProfile: () => runMutation(deleteProfile),
   };
 }

@@ -112,7 +112,7 @@ export async function createSession(options: SessionOptions): Promise<Session> {
     account,
     blocks,
     calls: createCallsStore(scope, preferences),
-    business: createBusinessStore(scope, deviceStatus),
+    business: createBusinessStore(scope, mediaClient, deviceStatus),
     categories: createCategoriesStore(scope),
     chats,
     contacts,

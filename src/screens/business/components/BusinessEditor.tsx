@@ -14,11 +14,11 @@ import { Spinner } from '@/components/ui/Spinner';
 import { Tag } from '@/components/ui/Tag';
 import type { Tone } from '@/constants/colors';
 import { FILL_STYLE } from '@/constants/layout';
-import { usePhotoUpload } from '@/screens/shared/usePhotoUpload';
 import { useSession } from '@/state/session/session.context';
 
 import { useLeavePrompt } from '../leave-prompt.flows';
 import { useBusinessMenu } from '../menu.flows';
+import { usePhotoImport } from '../photo-import.flows';
 import { useSubmitFlows } from '../submit.flows';
 import { BusinessForm, type BusinessFormHandle } from './BusinessForm';
 import { EditorNotice } from './EditorNotice';
@@ -36,12 +36,10 @@ export function BusinessEditor(): ReactNode {
   const hasUnsavedEdits = useValue(business.hasUnsavedEdits);
   const hasUnpublishedChanges = useValue(business.hasUnpublishedChanges);
   const formRef = useRef<BusinessFormHandle>(null);
-  const { issues, saveAction, publishAction, submitDraft } = useSubmitFlows(formRef);
-  const photoUpload = usePhotoUpload({
-    purpose: 'provider-photo',
-    onUploaded: (objectPath) =>
-      business.editDraft({ photoPaths: [...business.getDraft().photoPaths, objectPath] }),
-  });
+  const { issues, failedOperation, saveAction, publishAction, submitDraft } =
+    useSubmitFlows(formRef);
+  const photoImport = usePhotoImport();
+  const hasPendingPhotos = useValue(business.photoQueue.isUploading) || photoImport.isImporting;
   const menu = useBusinessMenu();
   const leavePrompt = useLeavePrompt(() => submitDraft('save'));
   const isSaving = saveAction.isRunning || leavePrompt.isSaving;
@@ -65,8 +63,12 @@ export function BusinessEditor(): ReactNode {
           </>
         }
       />
-      <EditorNotice issues={issues} />
-      <BusinessForm ref={formRef} issues={issues} photoUpload={photoUpload} />
+      <EditorNotice
+        issues={issues}
+        failedOperation={failedOperation}
+        hasPendingPhotos={hasPendingPhotos}
+      />
+      <BusinessForm ref={formRef} issues={issues} photoImport={photoImport} />
       <ActionBar>
         {status === 'published' && !hasUnpublishedChanges ? (
           <Button
@@ -89,7 +91,7 @@ export function BusinessEditor(): ReactNode {
             <Button
               label={t(status === 'published' ? 'business.publishChanges' : 'business.publish')}
               isBusy={publishAction.isRunning}
-              isDisabled={photoUpload.isUploading}
+              isDisabled={hasPendingPhotos}
               onPress={publishAction.run}
               style={FILL_STYLE}
             />

@@ -10,9 +10,9 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { FormScrollView } from '@/components/layout/FormScrollView';
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';
-import type { PhotoUpload } from '@/screens/shared/usePhotoUpload';
 import { useSession } from '@/state/session/session.context';
 
+import type { PhotoImport } from '../photo-import.flows';
 import { CategoryField } from './CategoryField';
 import { LocationField } from './LocationField';
 import { OfferingsField } from './OfferingsField';
@@ -27,10 +27,10 @@ export interface BusinessFormHandle {
 interface BusinessFormProps {
   ref: Ref<BusinessFormHandle>;
   issues: DraftIssue[];
-  photoUpload: PhotoUpload;
+  photoImport: PhotoImport;
 }
 
-export function BusinessForm({ ref, issues, photoUpload }: BusinessFormProps): ReactNode {
+export function BusinessForm({ ref, issues, photoImport }: BusinessFormProps): ReactNode {
   const { t } = useTranslation();
   const { getDraft, editDraft } = useSession().business;
   const draft = useValue(getDraft);
@@ -55,7 +55,7 @@ export function BusinessForm({ ref, issues, photoUpload }: BusinessFormProps): R
     const issue = issues.find((candidate) => candidate.field === field);
     if (!issue) return null;
     return issue.kind === 'missing'
-      ? t('business.tooShort', { limit: minLength })
+      ? t('businessForm.tooShort', { limit: minLength })
       : t('common.tooLong', { limit: maxLength });
   }
 
@@ -68,10 +68,10 @@ export function BusinessForm({ ref, issues, photoUpload }: BusinessFormProps): R
   } = PROVIDER_LIMITS;
   return (
     <FormScrollView ref={scrollViewRef}>
-      <PhotosField upload={photoUpload} isInvalid={hasIssue('photos')} />
+      <PhotosField photoImport={photoImport} isInvalid={hasIssue('photos')} />
       <View onLayout={(event) => storeOffset('name', event)}>
         <TextField
-          label={t('business.nameLabel')}
+          label={t('businessForm.nameLabel')}
           autoCapitalize="words"
           autoComplete="organization"
           value={draft.name}
@@ -87,8 +87,8 @@ export function BusinessForm({ ref, issues, photoUpload }: BusinessFormProps): R
       </View>
       <View onLayout={(event) => storeOffset('description', event)}>
         <TextField
-          label={t('business.descriptionLabel')}
-          placeholder={t('business.descriptionPlaceholder')}
+          label={t('businessForm.descriptionLabel')}
+          placeholder={t('businessForm.descriptionPlaceholder')}
           multiline
           value={draft.description}
           lengthLimit={maxDescriptionLength}
@@ -99,9 +99,9 @@ export function BusinessForm({ ref, issues, photoUpload }: BusinessFormProps): R
       <RadiusField />
       <View onLayout={(event) => storeOffset('hours', event)}>
         <TextField
-          label={t('business.hoursLabel')}
-          placeholder={t('business.hoursPlaceholder')}
-          hint={t('business.optional')}
+          label={t('businessForm.hoursLabel')}
+          placeholder={t('businessForm.hoursPlaceholder')}
+          hint={t('businessForm.optional')}
           value={draft.hours}
           lengthLimit={maxHoursLength}
           error={getLengthError('hours', 0, maxHoursLength)}

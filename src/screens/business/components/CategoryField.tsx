@@ -23,7 +23,7 @@ export function CategoryField({ isInvalid }: { isInvalid: boolean }): ReactNode 
   async function chooseChildCategory(parent: Category | null): Promise<Category | undefined> {
     const children = listChildCategories(categories.getCategories(), parent?.id ?? null);
     const categoryId = await dialogs.choose({
-      title: parent ? getCategoryName(parent, language) : t('business.categoryLabel'),
+      title: parent ? getCategoryName(parent, language) : t('businessForm.categoryLabel'),
       choices: children.map((child) => ({
         value: child.id,
         label: getCategoryName(child, language),
@@ -42,11 +42,11 @@ export function CategoryField({ isInvalid }: { isInvalid: boolean }): ReactNode 
 
   return (
     <PickerField
-      label={t('business.categoryLabel')}
+      label={t('businessForm.categoryLabel')}
       icon={category ? getCategoryIcon(category) : 'shape-outline'}
       value={categoryPath}
-      placeholder={t('business.categoryPlaceholder')}
-      error={isInvalid ? t('business.categoryRequired') : null}
+      placeholder={t('businessForm.categoryPlaceholder')}
+      error={isInvalid ? t('businessForm.categoryRequired') : null}
       onPress={chooseAction.run}
     />
   );

@@ -36,13 +36,17 @@ export function DraftItemLayout({
         title={title}
         actions={
           onRemove && (
-            <IconButton icon="trash-can-outline" label={t('business.remove')} onPress={onRemove} />
+            <IconButton
+              icon="trash-can-outline"
+              label={t('businessItems.remove')}
+              onPress={onRemove}
+            />
           )
         }
       />
       <FormScrollView>{children}</FormScrollView>
       <ActionBar>
-        <Button label={t('business.done')} onPress={onDone} style={FILL_STYLE} />
+        <Button label={t('businessItems.done')} onPress={onDone} style={FILL_STYLE} />
       </ActionBar>
     </Screen>
   );

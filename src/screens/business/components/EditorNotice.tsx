@@ -1,4 +1,4 @@
-import type { DraftIssue } from '@domain/provider-draft';
+import type { DraftIssue, DraftOperation } from '@domain/provider-draft';
 import { useValue } from '@legendapp/state/react';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
@@ -16,18 +16,25 @@ function describeIssues(t: TFunction, issues: DraftIssue[]): string {
   const sentences = (['missing', 'invalid'] as const).flatMap((kind) => {
     const names = issues
       .filter((issue) => issue.kind === kind)
-      .map(({ field }) => t(`business.${field}Field`));
+      .map(({ field }) => t(`businessForm.${field}Field`));
     const lastItem = names.pop();
     if (lastItem === undefined) return [];
-    const items = names.join(t('business.listSeparator'));
-    const fields = items === '' ? lastItem : t('business.listEnd', { items, lastItem });
-    return t(`business.${kind}Fields`, { fields });
+    const items = names.join(t('businessForm.listSeparator'));
+    const fields = items === '' ? lastItem : t('businessForm.listEnd', { items, lastItem });
+    return t(`businessForm.${kind}Fields`, { fields });
   });
   return sentences.join(' ');
 }
 
-/** Shows the most urgent condition of the editor, above its scrolling form. */
-export function EditorNotice({ issues }: { issues: DraftIssue[] }): ReactNode {
+interface EditorNoticeProps {
+  issues: DraftIssue[];
+  failedOperation: DraftOperation | null;
+  hasPendingPhotos: boolean;
+}
+
+/** Shows the editor's condition of highest priority, above its scrolling form. */
+export function EditorNotice(props: EditorNoticeProps): ReactNode {
+  const { issues, failedOperation, hasPendingPhotos } = props;
   const { t } = useTranslation();
   const isOnline = useValue(useApplication().deviceStatus.isOnline$);
   const hasUnpublishedChanges = useValue(useSession().business.hasUnpublishedChanges);
@@ -38,8 +45,19 @@ export function EditorNotice({ issues }: { issues: DraftIssue[] }): ReactNode {
         <Notice icon="alert-circle-outline" tone="error" message={describeIssues(t, issues)} />
       );
     }
+    if (failedOperation !== null) {
+      const message = t(
+        failedOperation === 'save' ? 'business.saveFailed' : 'business.publishFailed',
+      );
+      return <Notice icon="alert-circle-outline" tone="error" message={message} />;
+    }
     if (!isOnline) {
       return <Notice icon="cloud-off-outline" tone="warning" message={t('business.offline')} />;
+    }
+    if (hasPendingPhotos) {
+      return (
+        <Notice icon="progress-upload" tone="neutral" message={t('business.uploadingPhotos')} />
+      );
     }
     if (!hasUnpublishedChanges) return null;
     return (

@@ -4,11 +4,12 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
+import { ListGroup } from '@/components/ui/ListRow';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Tag } from '@/components/ui/Tag';
 import { Touchable } from '@/components/ui/Touchable';
-import { RADII } from '@/constants/layout';
 import { useApplication } from '@/state/application/application.context';
 
 interface ItemSummary {
@@ -41,53 +42,50 @@ export function ItemListField({
   return (
     <View style={styles.field}>
       <SectionLabel>
-        {t('business.countedLabel', { label, itemCount: items.length, limit })}
+        {t('businessForm.countedLabel', { label, itemCount: items.length, limit })}
       </SectionLabel>
-      {items.map(({ id, title, description, isValid, tag }) => (
-        <Touchable key={id} onPress={() => onOpenItem(id)} style={styles.row}>
-          <View style={styles.text}>
-            <AppText weight="semibold">{title.trim() || t('business.untitled')}</AppText>
-            <View style={styles.details}>
-              {isValid ? tag : <Tag label={t('business.incomplete')} tone="error" />}
-              <AppText variant="secondary" color="foregroundMuted" style={styles.description}>
-                {description}
-              </AppText>
-            </View>
-          </View>
-          <Icon name="chevron-right" size={22} />
-        </Touchable>
-      ))}
+      {items.length > 0 && (
+        <ListGroup>
+          {items.map((item) => (
+            <ItemRow key={item.id} item={item} onPress={() => onOpenItem(item.id)} />
+          ))}
+        </ListGroup>
+      )}
       {items.length < limit && (
-        <Touchable
-          aria-label={addLabel}
+        <Button
+          icon="plus"
+          label={addLabel}
+          variant="secondary"
           onPress={() => onOpenItem(cryptography.createUuid())}
-          style={[styles.row, styles.addRow]}
-        >
-          <Icon name="plus" size={22} color="accent" />
-          <AppText weight="semibold" color="accent" style={styles.text}>
-            {addLabel}
-          </AppText>
-        </Touchable>
+        />
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
+function ItemRow({ item, onPress }: { item: ItemSummary; onPress: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { title, description, isValid, tag } = item;
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      <View style={styles.text}>
+        <AppText weight="semibold">{title.trim() || t('businessItems.untitled')}</AppText>
+        <View style={styles.details}>
+          {isValid ? tag : <Tag label={t('businessItems.incomplete')} tone="error" />}
+          <AppText variant="secondary" color="foregroundMuted" style={styles.description}>
+            {description}
+          </AppText>
+        </View>
+      </View>
+      <Icon name="chevron-right" size={22} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
   field: { gap: 8 },
-  row: {
-    alignItems: 'center',
-    borderColor: theme.colors.border,
-    borderRadius: RADII.field,
-    borderWidth: 1,
-    flexDirection: 'row',
-    gap: 10,
-    minHeight: 52,
-    paddingHorizontal: 14,
-    paddingVertical: 10,
-  },
-  addRow: { borderColor: theme.colors.accent, borderStyle: 'dashed' },
+  row: { alignItems: 'center', flexDirection: 'row', paddingHorizontal: 16, paddingVertical: 10 },
   text: { flex: 1, gap: 2 },
   details: { alignItems: 'center', columnGap: 8, flexDirection: 'row', flexWrap: 'wrap' },
   description: { flexShrink: 1 },
-}));
+});

@@ -11,15 +11,15 @@ export function LocationField({ isInvalid }: { isInvalid: boolean }): ReactNode 
   const { lat, areaLabel, isLocationApproximate } = useValue(useSession().business.getDraft);
   const hasPin = lat !== null;
   const areaText = isLocationApproximate
-    ? t('business.approximateArea', { area: areaLabel })
+    ? t('businessForm.approximateArea', { area: areaLabel })
     : areaLabel;
   return (
     <PickerField
-      label={t('business.locationLabel')}
+      label={t('businessForm.locationLabel')}
       icon={hasPin ? 'map-marker-outline' : 'map-marker-plus-outline'}
       value={hasPin && areaLabel.trim() !== '' ? areaText : ''}
-      placeholder={t('business.locationPlaceholder')}
-      error={isInvalid ? t('business.locationRequired') : null}
+      placeholder={t('businessForm.locationPlaceholder')}
+      error={isInvalid ? t('businessForm.locationRequired') : null}
       onPress={() => router.navigate('/business/location')}
     />
   );

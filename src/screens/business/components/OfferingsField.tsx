@@ -14,13 +14,13 @@ export function OfferingsField(): ReactNode {
   const offerings = useValue(() => business.getDraft().offerings);
   return (
     <ItemListField
-      label={t('business.offeringsLabel')}
-      addLabel={t('business.addOffering')}
+      label={t('businessItems.offeringsLabel')}
+      addLabel={t('businessItems.addOffering')}
       limit={PROVIDER_LIMITS.maxOfferingCount}
       items={offerings.map((offering) => ({
         id: offering.id,
         title: offering.title,
-        description: [t(`business.${offering.kind}Kind`), offering.priceText?.trim()]
+        description: [t(`businessItems.${offering.kind}Kind`), offering.priceText?.trim()]
           .filter(Boolean)
           .join(' · '),
         isValid: offeringSchema.safeParse(offering).success,

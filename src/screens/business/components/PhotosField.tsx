@@ -1,126 +1,94 @@
 import { PROVIDER_LIMITS } from '@domain/provider';
 import { useValue } from '@legendapp/state/react';
-import { without } from 'es-toolkit/array';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { StoredImage } from '@/components/media/StoredImage';
-import { UploadingPhoto } from '@/components/media/UploadingPhoto';
 import { FieldError } from '@/components/ui/FieldError';
 import { Icon } from '@/components/ui/Icon';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { Tag } from '@/components/ui/Tag';
+import { Spinner } from '@/components/ui/Spinner';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADII } from '@/constants/layout';
-import { type MenuItem, useMenu } from '@/screens/shared/useMenu';
-import type { PhotoUpload } from '@/screens/shared/usePhotoUpload';
 import { useSession } from '@/state/session/session.context';
 
-const TILE_SIZE = 80;
+import type { PhotoImport } from '../photo-import.flows';
+import { DraftPhotoTile, PHOTO_TILE_SIZE, QueuedPhotoTile } from './PhotoTiles';
 
 interface PhotosFieldProps {
-  upload: PhotoUpload;
+  photoImport: PhotoImport;
   isInvalid: boolean;
 }
 
-export function PhotosField({ upload, isInvalid }: PhotosFieldProps): ReactNode {
+export function PhotosField({ photoImport, isInvalid }: PhotosFieldProps): ReactNode {
   const { t } = useTranslation();
-  const { business } = useSession();
-  const photoPaths = useValue(() => business.getDraft().photoPaths);
+  const { getDraft, getPhotoCount, photoQueue } = useSession().business;
+  const photoPaths = useValue(() => getDraft().photoPaths);
+  const queuedPhotos = useValue(photoQueue.listPhotos);
+  const itemCount = useValue(getPhotoCount);
   const limit = PROVIDER_LIMITS.maxPhotoCount;
-  const itemCount = photoPaths.length;
+  const uploadErrorCode = queuedPhotos.find(({ errorCode }) => errorCode !== null)?.errorCode;
+  const getLabel = (index: number): string =>
+    t('provider.photoLabel', { position: index + 1, total: itemCount });
+
   return (
     <View style={styles.field}>
       <SectionLabel>
-        {t('business.countedLabel', { label: t('provider.photos'), itemCount, limit })}
+        {t('businessForm.countedLabel', { label: t('provider.photos'), itemCount, limit })}
       </SectionLabel>
       <View style={styles.tiles}>
         {photoPaths.map((objectPath, index) => (
-          <PhotoTile
+          <DraftPhotoTile
             key={objectPath}
             objectPath={objectPath}
-            label={t('provider.photoLabel', { position: index + 1, total: itemCount })}
+            label={getLabel(index)}
             isCover={index === 0}
           />
         ))}
-        {upload.pendingPhotos.map((photo) => (
-          <View key={photo.uri} style={styles.tile}>
-            <UploadingPhoto {...photo} />
-          </View>
+        {queuedPhotos.map((photo, index) => (
+          <QueuedPhotoTile
+            key={photo.objectPath}
+            photo={photo}
+            label={getLabel(photoPaths.length + index)}
+          />
         ))}
-        {itemCount < limit && !upload.isUploading && (
+        {itemCount < limit && (
           <Touchable
             aria-label={t('media.addPhotos')}
-            onPress={() => upload.pickPhotos(limit - itemCount, business.getDiscardSignal())}
-            style={[styles.tile, styles.addTile]}
+            aria-busy={photoImport.isImporting}
+            onPress={() => photoImport.pickPhotos()}
+            style={styles.addTile}
           >
-            <Icon name="camera-plus-outline" size={28} color="accent" />
+            {photoImport.isImporting ? (
+              <Spinner />
+            ) : (
+              <Icon name="camera-plus-outline" size={28} color="accent" />
+            )}
           </Touchable>
         )}
       </View>
-      {isInvalid && <FieldError message={t('business.photosInvalid')} />}
-    </View>
-  );
-}
-
-interface PhotoTileProps {
-  objectPath: string;
-  label: string;
-  isCover: boolean;
-}
-
-function PhotoTile({ objectPath, label, isCover }: PhotoTileProps): ReactNode {
-  const { t } = useTranslation();
-  const { getDraft, editDraft } = useSession().business;
-  // An upload can finish while the menu is open, so each command reads the current list.
-  const listOtherPaths = (): string[] => without(getDraft().photoPaths, objectPath);
-  const coverItem: MenuItem = {
-    value: 'cover',
-    icon: 'star-outline',
-    label: t('business.useAsCover'),
-    onSelect: () => editDraft({ photoPaths: [objectPath, ...listOtherPaths()] }),
-  };
-  const removeItem: MenuItem = {
-    value: 'remove',
-    icon: 'trash-can-outline',
-    label: t('media.removePhoto'),
-    isDestructive: true,
-    onSelect: () => editDraft({ photoPaths: listOtherPaths() }),
-  };
-  const openMenu = useMenu(label, isCover ? [removeItem] : [coverItem, removeItem]);
-
-  return (
-    <Touchable aria-label={label} onPress={() => openMenu()} style={styles.tile}>
-      <Icon name="image-outline" color="foregroundMuted" />
-      <StoredImage objectPath={objectPath} />
-      {isCover && (
-        <View style={styles.coverTag}>
-          <Tag label={t('business.cover')} tone="accent" />
-        </View>
+      {uploadErrorCode && (
+        <FieldError
+          message={t('businessForm.uploadFailed', { reason: t(`errors.${uploadErrorCode}`) })}
+        />
       )}
-    </Touchable>
+      {isInvalid && <FieldError message={t('businessForm.photosInvalid')} />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
   field: { gap: 6 },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  tile: {
-    alignItems: 'center',
-    backgroundColor: theme.colors.surface,
-    borderRadius: RADII.field,
-    height: TILE_SIZE,
-    justifyContent: 'center',
-    overflow: 'hidden',
-    width: TILE_SIZE,
-  },
   addTile: {
-    backgroundColor: theme.colors.background,
+    alignItems: 'center',
     borderColor: theme.colors.accent,
+    borderRadius: RADII.field,
     borderStyle: 'dashed',
     borderWidth: 1,
+    height: PHOTO_TILE_SIZE,
+    justifyContent: 'center',
+    width: PHOTO_TILE_SIZE,
   },
-  coverTag: { bottom: 4, left: 4, maxWidth: TILE_SIZE - 8, position: 'absolute' },
 }));

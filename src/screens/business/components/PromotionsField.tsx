@@ -23,8 +23,8 @@ export function PromotionsField(): ReactNode {
   const promotions = useValue(() => business.getDraft().promotions);
   return (
     <ItemListField
-      label={t('business.promotionsLabel')}
-      addLabel={t('business.addPromotion')}
+      label={t('businessItems.promotionsLabel')}
+      addLabel={t('businessItems.addPromotion')}
       limit={PROVIDER_LIMITS.maxPromotionCount}
       items={promotions.map((promotion) => {
         const status = getPromotionStatus(promotion, today);
@@ -35,7 +35,9 @@ export function PromotionsField(): ReactNode {
             .map((date) => formatDate(parseISO(date)))
             .join(' – '),
           isValid: promotionSchema.safeParse(promotion).success,
-          tag: <Tag label={t(`business.${status}Status`)} {...PROMOTION_STATUS_STYLES[status]} />,
+          tag: (
+            <Tag label={t(`businessItems.${status}Status`)} {...PROMOTION_STATUS_STYLES[status]} />
+          ),
         };
       })}
       onOpenItem={(promotionId) => router.navigate(`/business/promotion/${promotionId}`)}

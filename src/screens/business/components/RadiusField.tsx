@@ -2,7 +2,7 @@ import { PROVIDER_LIMITS } from '@domain/provider';
 import { useValue } from '@legendapp/state/react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from '@/components/ui/AppText';
@@ -18,27 +18,35 @@ export function RadiusField(): ReactNode {
   const { t } = useTranslation();
   const { getDraft, editDraft } = useSession().business;
   const radiusKm = useValue(() => getDraft().radiusKm);
+
+  function stepRadius(deltaKm: number): void {
+    const edits = { radiusKm: radiusKm + deltaKm };
+    editDraft(edits);
+    // The screen reader's focus stays on the button, so it would not read the new value.
+    AccessibilityInfo.announceForAccessibility(t('businessForm.radiusValue', edits));
+  }
+
   return (
     <View style={styles.field}>
-      <SectionLabel>{t('business.radiusLabel')}</SectionLabel>
+      <SectionLabel>{t('businessForm.radiusLabel')}</SectionLabel>
       <View style={styles.stepper}>
         <IconButton
           icon="minus"
-          label={t('business.decreaseRadius')}
+          label={t('businessForm.decreaseRadius')}
           isDisabled={radiusKm <= PROVIDER_LIMITS.minRadiusKm}
-          onPress={() => editDraft({ radiusKm: radiusKm - 1 })}
+          onPress={() => stepRadius(-1)}
         />
-        <AppText aria-live="polite" weight="semibold" isCentered style={styles.value}>
-          {t('business.radiusValue', { radiusKm })}
+        <AppText weight="semibold" isCentered style={styles.value}>
+          {t('businessForm.radiusValue', { radiusKm })}
         </AppText>
         <IconButton
           icon="plus"
-          label={t('business.increaseRadius')}
+          label={t('businessForm.increaseRadius')}
           isDisabled={radiusKm >= PROVIDER_LIMITS.maxRadiusKm}
-          onPress={() => editDraft({ radiusKm: radiusKm + 1 })}
+          onPress={() => stepRadius(1)}
         />
       </View>
-      <View role="radiogroup" aria-label={t('business.radiusLabel')} style={styles.presets}>
+      <View role="radiogroup" aria-label={t('businessForm.radiusLabel')} style={styles.presets}>
         {PRESET_RADII_KM.map((presetKm) => (
           <Chip
             key={presetKm}

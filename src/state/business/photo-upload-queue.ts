@@ -1,0 +1,130 @@
+import { AppError, type ErrorCode, getErrorCode } from '@domain/errors';
+import { getObjectPath, IMAGE_MIME } from '@domain/media';
+import { batch, observable } from '@legendapp/state';
+
+import type { MediaClient } from '@/lib/media/media-client';
+import type { SessionScope } from '@/lib/session/session-scope';
+import { computeBackoffMs } from '@/lib/tasks/backoff';
+import { createWorker } from '@/lib/tasks/worker';
+import type { PickedFile } from '@/platform/file-picker/file-picker';
+
+import type { DeviceStatusStore } from '../application/device-status.store';
+import { createPersistedObservable } from '../shared/persisted-observable';
+
+const PURPOSE = 'provider-photo';
+
+export interface QueuedPhoto {
+  objectPath: string;
+  sizeBytes: number;
+  /** Set after a failure that the queue does not retry by itself. */
+  errorCode: ErrorCode | null;
+}
+
+/** Uploads business photos in order. The queue persists across outages and restarts. */
+export interface PhotoUploadQueue {
+  listPhotos: () => QueuedPhoto[];
+  /** Returns the uploaded fraction, from 0 to 1. */
+  getProgress: (objectPath: string) => number;
+  /** True while any queued photo has not failed. */
+  isUploading: () => boolean;
+  /** Resolves once `file` is in private storage, and rejects if it cannot be read. */
+  enqueuePhoto: (file: PickedFile) => Promise<void>;
+  retryUpload: (objectPath: string) => void;
+  cancelUpload: (objectPath: string) => void;
+}
+
+interface PhotoUploadQueueOptions {
+  mediaClient: MediaClient;
+  deviceStatus: DeviceStatusStore;
+  /** A restart can repeat the call for one `objectPath`. */
+  onUploaded: (objectPath: string) => void;
+}
+
+export function createPhotoUploadQueue(
+  { userId, device, userStorage, tasks }: SessionScope,
+  { mediaClient, deviceStatus, onUploaded }: PhotoUploadQueueOptions,
+): PhotoUploadQueue {
+  const { importFile, localMedia, mediaStore } = mediaClient;
+  const photos$ = createPersistedObservable<QueuedPhoto[]>(userStorage, 'businessPhotoQueue', []);
+  const progressByPath$ = observable(new Map<string, number>());
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let failureCount = 0;
+
+  function findNextPhoto(): QueuedPhoto | undefined {
+    return photos$.get().find(({ errorCode }) => errorCode === null);
+  }
+
+  function isQueued(objectPath: string): boolean {
+    return photos$.peek().some((photo) => photo.objectPath === objectPath);
+  }
+
+  function dequeuePhoto(objectPath: string): void {
+    photos$.set(photos$.peek().filter((photo) => photo.objectPath !== objectPath));
+  }
+
+  function setErrorCode(objectPath: string, errorCode: ErrorCode | null): void {
+    photos$.set((photos) =>
+      photos.map((photo) => (photo.objectPath === objectPath ? { ...photo, errorCode } : photo)),
+    );
+  }
+
+  async function uploadPhoto({ objectPath, sizeBytes }: QueuedPhoto): Promise<void> {
+    await mediaStore
+      .upload(
+        { objectPath, purpose: PURPOSE, conversationId: null, kind: 'image', mime: IMAGE_MIME },
+        (transferredBytes) => progressByPath$.set(objectPath, transferredBytes / sizeBytes),
+      )
+      .finally(() => progressByPath$.delete(objectPath));
+    // The server removes a photo that was cancelled during its transfer, as an abandoned upload.
+    if (!isQueued(objectPath)) return;
+    batch(() => {
+      onUploaded(objectPath);
+      dequeuePhoto(objectPath);
+    });
+  }
+
+  async function processQueue(): Promise<void> {
+    clearTimeout(retryTimer);
+    for (let photo = findNextPhoto(); photo && !tasks.isDisposed(); photo = findNextPhoto()) {
+      try {
+        await uploadPhoto(photo);
+        failureCount = 0;
+      } catch (error) {
+        if (getErrorCode(error) === 'unavailable') return scheduleRetry();
+        if (!(error instanceof AppError)) tasks.reportError(error);
+        setErrorCode(photo.objectPath, getErrorCode(error));
+      }
+    }
+  }
+
+  function scheduleRetry(): void {
+    if (tasks.isDisposed()) return;
+    retryTimer = setTimeout(scheduleUploads, computeBackoffMs(failureCount));
+    failureCount += 1;
+  }
+
+  const scheduleUploads = createWorker(tasks, processQueue);
+  tasks.onDispose(() => clearTimeout(retryTimer));
+  tasks.onDispose(deviceStatus.onResume(scheduleUploads));
+  scheduleUploads();
+
+  return {
+    listPhotos: () => photos$.get(),
+    getProgress: (objectPath) => progressByPath$.get(objectPath).get() ?? 0,
+    isUploading: () => findNextPhoto() !== undefined,
+    async enqueuePhoto(file) {
+      const objectPath = getObjectPath(PURPOSE, userId, device.cryptography.createUuid());
+      const { sizeBytes } = await importFile(file, objectPath);
+      photos$.set([...photos$.peek(), { objectPath, sizeBytes, errorCode: null }]);
+      scheduleUploads();
+    },
+    retryUpload(objectPath) {
+      setErrorCode(objectPath, null);
+      scheduleUploads();
+    },
+    cancelUpload(objectPath) {
+      dequeuePhoto(objectPath);
+      tasks.run(() => localMedia.removeFiles(objectPath));
+    },
+  };
+}
