@@ -10,8 +10,8 @@ import { useLanguage } from '@/i18n/useLanguage';
 import { getCategoryIcon } from '../avatars/CategoryGradient';
 import { Chip } from '../ui/Chip';
 
-/** The space that stays visible before the selected chip, so that its neighbour shows. */
-const LEADING_SPACE = 104;
+/** The distance from the left edge to the selected chip, which keeps the previous one visible. */
+const SCROLL_INSET = 104;
 
 interface CategoryChipRowProps {
   label: string;
@@ -38,7 +38,7 @@ export function CategoryChipRow({
 
   useEffect(() => {
     if (selectedOffset === undefined) return;
-    scrollRef.current?.scrollTo({ x: Math.max(selectedOffset - LEADING_SPACE, 0) });
+    scrollRef.current?.scrollTo({ x: Math.max(selectedOffset - SCROLL_INSET, 0) });
   }, [selectedOffset]);
 
   return (

@@ -6,16 +6,20 @@ import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { SCREEN_MARGIN } from '@/constants/layout';
+import { RADII, SCREEN_MARGIN } from '@/constants/layout';
 import { useLanguage } from '@/i18n/useLanguage';
 
 import { BusinessTile } from '../avatars/BusinessTile';
+import { ListSkeleton } from '../feedback/Skeleton';
 import { RatingLabel } from '../ratings/RatingLabel';
 import { AppText } from '../ui/AppText';
 import { Tag } from '../ui/Tag';
 import { Touchable } from '../ui/Touchable';
 
-export const PROVIDER_TILE_SIZE = 72;
+const TILE_SIZE = 72;
+
+/** The height at the default text size. */
+export const PROVIDER_ROW_HEIGHT = 94;
 
 interface ProviderRowProps {
   provider: ProviderSummary;
@@ -38,11 +42,7 @@ export function ProviderRow({
   const categoryName = category && getCategoryName(category, language);
   return (
     <Touchable onPress={onPress} style={[styles.row, style]}>
-      <BusinessTile
-        category={category}
-        photoPath={provider.photoPaths[0]}
-        size={PROVIDER_TILE_SIZE}
-      />
+      <BusinessTile category={category} photoPath={provider.photoPaths[0]} size={TILE_SIZE} />
       <View style={styles.details}>
         <View style={styles.line}>
           <AppText weight="semibold" numberOfLines={2} style={styles.name}>
@@ -68,6 +68,10 @@ export function ProviderRow({
       </View>
     </Touchable>
   );
+}
+
+export function ProviderListSkeleton({ rowCount }: { rowCount: number }): ReactNode {
+  return <ListSkeleton rowCount={rowCount} avatarSize={TILE_SIZE} avatarRadius={RADII.card} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,11 @@
 import { SEARCH_DEBOUNCE_MS } from '@domain/directory';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createDirectoryFixture, denyLocation } from '@tests/support/directory';
+import { offsetNorth } from '@tests/support/listings';
+import { pressControl } from '@tests/support/press-control';
 import { advanceTime, layOutLists, renderApp } from '@tests/support/render-app';
+
+import { PETALING_JAYA } from '../../../dev/seed/locations';
 
 test('shows each provider with its distance', async () => {
   await renderApp((await createDirectoryFixture()).client, '/directory');
@@ -33,10 +37,23 @@ test('loads the providers on a retry', async () => {
   client.connection.injectFaults('searchProviders', 'request-lost');
   await renderApp(client, '/directory');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Try again' }));
-  await advanceTime();
+  await pressControl('Try again');
   await layOutLists();
 
+  expect(screen.getByText('Hafiz Plumbing')).toBeOnTheScreen();
+});
+
+test('keeps the rows when a user who has moved refreshes offline', async () => {
+  const { client } = await createDirectoryFixture();
+  await renderApp(client, '/directory');
+  await layOutLists();
+  client.device.location.getCurrentPosition = async () => offsetNorth(PETALING_JAYA, 0.05);
+  act(() => client.device.connectivity.setOnline(false));
+
+  fireEvent(screen.getByText('Hafiz Plumbing'), 'refresh');
+  await advanceTime();
+
+  expect(screen.getByText(/Can’t reach Dekat/)).toBeOnTheScreen();
   expect(screen.getByText('Hafiz Plumbing')).toBeOnTheScreen();
 });
 
@@ -44,7 +61,7 @@ test("opens a provider's profile", async () => {
   await renderApp((await createDirectoryFixture()).client, '/directory');
   await layOutLists();
 
-  fireEvent.press(screen.getByRole('button', { name: /Hafiz Plumbing/ }));
+  await pressControl(/Hafiz Plumbing/);
 
   expect(await screen.findByText('Home services › Plumbing')).toBeOnTheScreen();
 });
@@ -53,8 +70,7 @@ test('widens the radius from the empty state', async () => {
   const { client, listSearches } = await createDirectoryFixture([]);
   await renderApp(client, '/directory');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Search within 10 km' }));
-  await advanceTime();
+  await pressControl('Search within 10 km');
 
   expect(listSearches().map(({ radiusKm }) => radiusKm)).toEqual([5, 10]);
 });
@@ -64,8 +80,7 @@ test('clears the search text from the empty state', async () => {
   fireEvent.changeText(screen.getByLabelText('Search providers'), 'zzz');
   await advanceTime(SEARCH_DEBOUNCE_MS);
 
-  fireEvent.press(screen.getByRole('button', { name: 'Clear filters' }));
-  await advanceTime();
+  await pressControl('Clear filters');
 
   expect(screen.getByLabelText('Search providers')).toHaveDisplayValue('');
 });
@@ -96,8 +111,7 @@ test.each([
 ])('"%s" opens %s', async (name, pathname) => {
   await renderApp((await createDirectoryFixture()).client, '/directory');
 
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
+  await pressControl(name);
 
   expect(screen).toHavePathname(pathname);
 });

@@ -7,7 +7,7 @@ import { useSession } from '@/state/session/session.context';
 
 type EmptyResultAction = Pick<ButtonProps, 'label' | 'onPress'> | undefined;
 
-/** The one-tap ways out of an empty result. An action that could not help is undefined. */
+/** The actions of an empty result. One that cannot produce more results is undefined. */
 export function useEmptyResultActions(): Record<'widenAction' | 'clearAction', EmptyResultAction> {
   const { t } = useTranslation();
   const { filters$, results$, searchText$, clearSearch } = useSession().directory;

@@ -1,14 +1,10 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { createDirectoryFixture, denyLocation } from '@tests/support/directory';
-import { advanceTime, renderApp } from '@tests/support/render-app';
+import { pressControl } from '@tests/support/press-control';
+import { renderApp } from '@tests/support/render-app';
 import { router } from 'expo-router';
 
 const MENTENG = { lat: -6.2, lng: 106.8 };
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime();
-}
 
 const getRadius = (name: string) =>
   within(screen.getByLabelText('Distance')).getByRole('radio', { name });
@@ -18,7 +14,7 @@ async function openFilters({ client, server }) {
     places: [{ id: 'place-1', label: 'Menteng', providerCount: 3, ...MENTENG }],
   });
   await renderApp(client, '/directory');
-  await pressButton('Filters');
+  await pressControl('Filters');
 }
 
 test('discards edits when the sheet is dismissed', async () => {
@@ -26,7 +22,7 @@ test('discards edits when the sheet is dismissed', async () => {
   fireEvent.press(getRadius('25 km'));
 
   act(() => router.back());
-  await pressButton('Filters');
+  await pressControl('Filters');
 
   expect(getRadius('5 km')).toBeChecked();
 });
@@ -37,8 +33,8 @@ test('Reset restores the defaults', async () => {
   filters$.set({ categoryId: 'plumbing', radiusKm: 50, place: { ...MENTENG, label: 'Menteng' } });
   await openFilters(fixture);
 
-  await pressButton('Reset');
-  await pressButton('Apply');
+  await pressControl('Reset');
+  await pressControl('Apply');
 
   expect(filters$.get()).toEqual({ categoryId: null, radiusKm: 5, place: null });
 });
@@ -47,9 +43,9 @@ test('keeps the other edits while a place is chosen', async () => {
   await openFilters(await createDirectoryFixture());
   fireEvent.press(getRadius('25 km'));
 
-  await pressButton('Choose a place');
-  await pressButton(/Menteng/);
-  await pressButton('Apply');
+  await pressControl('Choose a place');
+  await pressControl(/Menteng/);
+  await pressControl('Apply');
 
   expect(screen.getByRole('button', { name: 'Menteng · 25 km' })).toBeOnTheScreen();
 });
@@ -57,12 +53,12 @@ test('keeps the other edits while a place is chosen', async () => {
 test('searches around a point that is chosen on the map', async () => {
   const fixture = await createDirectoryFixture();
   await openFilters(fixture);
-  await pressButton('Choose a place');
-  await pressButton('Choose on map');
+  await pressControl('Choose a place');
+  await pressControl('Choose on map');
 
   act(() => fixture.client.device.map.moveCamera({ center: MENTENG, zoom: 15 }));
-  await pressButton('Search here');
-  await pressButton('Apply');
+  await pressControl('Search here');
+  await pressControl('Apply');
 
   expect(fixture.listSearches().at(-1).center).toEqual(MENTENG);
 });
@@ -80,9 +76,9 @@ test('loads the places on a retry', async () => {
   const fixture = await createDirectoryFixture();
   fixture.client.connection.injectFaults('places', 'request-lost');
   await openFilters(fixture);
-  await pressButton('Choose a place');
+  await pressControl('Choose a place');
 
-  await pressButton('Try again');
+  await pressControl('Try again');
 
   expect(screen.getByText('Menteng')).toBeOnTheScreen();
 });

@@ -1,9 +1,10 @@
 import type { ProviderListing } from '@domain/directory';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createBusinessFixture } from '@tests/support/business-fixture';
 import { createListing, offsetNorth } from '@tests/support/listings';
+import { pressControl } from '@tests/support/press-control';
 import { createPromotion } from '@tests/support/provider-drafts';
-import { advanceTime, renderApp } from '@tests/support/render-app';
+import { renderApp } from '@tests/support/render-app';
 import { Linking, Platform, Share } from 'react-native';
 
 import { PETALING_JAYA } from '../../../dev/seed/locations';
@@ -15,11 +16,6 @@ async function openProfile(fields: Partial<ProviderListing> = {}) {
   await renderApp(fixture.client, `/provider/${listing.id}`);
   await screen.findByText(listing.name);
   return fixture;
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime();
 }
 
 test.each([
@@ -45,16 +41,16 @@ test('shows only active promotions', async () => {
 test('saves the provider', async () => {
   const { server, user } = await openProfile();
 
-  await pressButton('Save');
+  await pressControl('Save');
 
   expect(server.business.savedIds.getDocument(user.userId)).toEqual(['provider-1']);
 });
 
 test('removes a saved provider on a second press', async () => {
   const { server, user } = await openProfile();
-  await pressButton('Save');
+  await pressControl('Save');
 
-  await pressButton('Remove from Saved');
+  await pressControl('Remove from Saved');
 
   expect(server.business.savedIds.getDocument(user.userId)).toEqual([]);
 });
@@ -63,7 +59,7 @@ test('shares the name with a link to the profile', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   await openProfile();
 
-  await pressButton('Share');
+  await pressControl('Share');
 
   expect(share).toHaveBeenCalledWith({
     message: expect.stringMatching(/^Hafiz Plumbing .*provider\/provider-1$/),
@@ -74,7 +70,7 @@ test("opens directions in the platform's maps app", async () => {
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
   await openProfile({ lat: 3.12, lng: 101.62 });
 
-  await pressButton('Directions');
+  await pressControl('Directions');
 
   expect(openUrl).toHaveBeenCalledWith(
     Platform.select({
@@ -100,11 +96,11 @@ test('offers the owner Edit profile instead of Chat', async () => {
   expect(screen.queryByText('Chat')).toBeNull();
 });
 
-test('leads from a profile that is gone to the directory', async () => {
+test('links to the directory when the profile is not found', async () => {
   await renderApp((await createBusinessFixture()).client, '/provider/deleted-provider');
   await screen.findByText('This profile is no longer available');
 
-  await pressButton('Browse the directory');
+  await pressControl('Browse the directory');
 
   expect(screen.getByRole('heading', { name: 'Directory' })).toBeOnTheScreen();
 });

@@ -9,7 +9,7 @@ import { useRequest } from '@/screens/shared/useRequest';
 import { useSession } from '@/state/session/session.context';
 
 import { OwnerView } from './components/OwnerView';
-import { ProviderGoneView } from './components/ProviderGoneView';
+import { ProviderNotFoundView } from './components/ProviderNotFoundView';
 import { ProviderSkeleton } from './components/ProviderSkeleton';
 import { SeekerView } from './components/SeekerView';
 
@@ -29,12 +29,12 @@ export function ProviderScreen(): ReactNode {
     );
   }
 
-  const isGone = request.errorCode === 'not-found' || request.errorCode === 'invalid-input';
+  const isNotFound = request.errorCode === 'not-found' || request.errorCode === 'invalid-input';
   return (
     <Screen>
       <StackHeader />
-      {isGone ? (
-        <ProviderGoneView isOwner={isOwner} />
+      {isNotFound ? (
+        <ProviderNotFoundView isOwner={isOwner} />
       ) : (
         <ErrorView
           title={t('provider.loadFailedTitle')}

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createBusinessFixture } from '@tests/support/business-fixture';
 import { createListing } from '@tests/support/listings';
+import { pressControl } from '@tests/support/press-control';
 import { layOutLists, renderApp } from '@tests/support/render-app';
 
 const LISTING = createListing();
@@ -33,7 +34,7 @@ test('removes the entries of unavailable profiles on request', async () => {
   server.business.listings.setDocument(LISTING.id, null);
   await renderApp(client, '/saved');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Remove from Saved' }));
+  await pressControl('Remove from Saved');
 
   expect(await screen.findByText('No saved providers')).toBeOnTheScreen();
 });

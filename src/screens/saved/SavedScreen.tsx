@@ -3,14 +3,12 @@ import { router } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PROVIDER_TILE_SIZE } from '@/components/directory/ProviderRow';
+import { ProviderListSkeleton } from '@/components/directory/ProviderRow';
 import { Banner } from '@/components/feedback/Banner';
 import { EmptyView } from '@/components/feedback/EmptyView';
 import { ErrorView } from '@/components/feedback/ErrorView';
-import { ListSkeleton } from '@/components/feedback/Skeleton';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
-import { RADII } from '@/constants/layout';
 import { useAction } from '@/screens/shared/useAction';
 import { useSession } from '@/state/session/session.context';
 
@@ -40,7 +38,7 @@ function SavedContent(): ReactNode {
 
   if (list === null) {
     return errorCode === null ? (
-      <ListSkeleton rowCount={4} avatarSize={PROVIDER_TILE_SIZE} avatarRadius={RADII.card} />
+      <ProviderListSkeleton rowCount={4} />
     ) : (
       <ErrorView
         title={t('provider.savedLoadFailedTitle')}

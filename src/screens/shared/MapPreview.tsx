@@ -13,7 +13,7 @@ import { useDirectionsAction } from './useDirectionsAction';
 const PREVIEW_HEIGHT = 148;
 const PREVIEW_ZOOM = 15;
 
-/** A still map with a pin. A press opens the point in the phone's maps app. */
+/** A static map with a pin. A press opens the point in the phone's maps app. */
 export function MapPreview({ point }: { point: Coordinates }): ReactNode {
   const { t } = useTranslation();
   const directionsAction = useDirectionsAction(point);

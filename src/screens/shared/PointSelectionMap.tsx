@@ -8,7 +8,7 @@ import { Banner } from '@/components/feedback/Banner';
 import { MapPointPicker } from './MapPointPicker';
 import type { PointSelection } from './usePointSelection';
 
-/** A MapPointPicker under a line that says how to use it. It fills its parent. */
+/** A MapPointPicker below a banner with instructions. It fills its parent. */
 export function PointSelectionMap({ selection }: { selection: PointSelection }): ReactNode {
   const { t } = useTranslation();
   const { point, isLocating, isStalePosition, selectPoint } = selection;

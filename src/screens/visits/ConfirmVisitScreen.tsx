@@ -3,10 +3,9 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormScrollView } from '@/components/layout/FormScrollView';
-import { useAction } from '@/screens/shared/useAction';
-import { useDiscardPrompt } from '@/screens/shared/useDiscardPrompt';
 import { useSession } from '@/state/session/session.context';
 
+import { useChangeVisitFlows } from './change-visit.flows';
 import { ChangeActionBar } from './components/ChangeActionBar';
 import { PriceField } from './components/PriceField';
 import { VisitLayout } from './components/VisitLayout';
@@ -24,15 +23,15 @@ export function ConfirmVisitScreen(): ReactNode {
 
 function ConfirmForm({ latestVisit }: { latestVisit: Visit }): ReactNode {
   const { t } = useTranslation();
-  const { userId, visits } = useSession();
+  const { userId } = useSession();
   // A later version must not replace the time just before the user presses the button.
   const [visit, setVisit] = useState(latestVisit);
   const [priceText, setPriceText] = useState(visit.priceText);
-  const closeScreen = useDiscardPrompt(priceText !== visit.priceText);
-
-  const confirmAction = useAction(async () => {
-    await visits.changeVisit(visit, { action: 'confirm', priceText });
-    closeScreen();
+  const { submitAction, isOutdated } = useChangeVisitFlows({
+    displayedVisit: visit,
+    latestVisit,
+    change: { action: 'confirm', priceText },
+    hasEdits: priceText !== visit.priceText,
   });
 
   return (
@@ -45,9 +44,9 @@ function ConfirmForm({ latestVisit }: { latestVisit: Visit }): ReactNode {
       </FormScrollView>
       <ChangeActionBar
         label={t('visits.confirmVisit')}
-        action={confirmAction}
+        action={submitAction}
         isValid={priceTextSchema.safeParse(priceText).success}
-        isOutdated={latestVisit.version !== visit.version && latestVisit.changedBy !== userId}
+        isOutdated={isOutdated}
         onShowLatest={() => setVisit(latestVisit)}
       />
     </>

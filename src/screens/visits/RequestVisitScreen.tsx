@@ -1,19 +1,15 @@
 import { isEnquiry, type Membership } from '@domain/conversation';
-import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActionBar } from '@/components/layout/ActionBar';
 import { FormScrollView } from '@/components/layout/FormScrollView';
-import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { PickerField } from '@/components/ui/PickerField';
 import { TextField } from '@/components/ui/TextField';
 import { FILL_STYLE } from '@/constants/layout';
+import { ConversationFormScreen } from '@/screens/shared/ConversationFormScreen';
 import { RecipientHeader } from '@/screens/shared/RecipientHeader';
-import { RequestFallback } from '@/screens/shared/RequestFallback';
-import { useRequest } from '@/screens/shared/useRequest';
-import { useSession } from '@/state/session/session.context';
 
 import { PinStep } from './components/PinStep';
 import { PriceField } from './components/PriceField';
@@ -22,17 +18,10 @@ import { VisitsOfflineBanner } from './components/VisitsOfflineBanner';
 import { useRequestVisitFlows } from './request-visit.flows';
 
 export function RequestVisitScreen(): ReactNode {
-  const { t } = useTranslation();
-  const { conversationId } = useLocalSearchParams<{ conversationId: string }>();
-  const request = useRequest(useSession().visits.fetchMembership, conversationId);
   return (
-    <Screen>
-      {request.status === 'ready' ? (
-        <RequestVisitForm membership={request.value} />
-      ) : (
-        <RequestFallback request={request} errorTitle={t('chat.notFoundTitle')} />
-      )}
-    </Screen>
+    <ConversationFormScreen
+      renderForm={(membership) => <RequestVisitForm membership={membership} />}
+    />
   );
 }
 

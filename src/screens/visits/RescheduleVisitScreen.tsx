@@ -6,10 +6,9 @@ import { useTranslation } from 'react-i18next';
 
 import { FormScrollView } from '@/components/layout/FormScrollView';
 import { useNowMs } from '@/hooks/useNowMs';
-import { useAction } from '@/screens/shared/useAction';
-import { useDiscardPrompt } from '@/screens/shared/useDiscardPrompt';
 import { useSession } from '@/state/session/session.context';
 
+import { useChangeVisitFlows } from './change-visit.flows';
 import { ChangeActionBar } from './components/ChangeActionBar';
 import { PriceField } from './components/PriceField';
 import { ScheduleFields } from './components/ScheduleFields';
@@ -29,7 +28,7 @@ export function RescheduleVisitScreen(): ReactNode {
 
 function RescheduleForm({ latestVisit }: { latestVisit: Visit }): ReactNode {
   const { t } = useTranslation();
-  const { userId, visits } = useSession();
+  const { userId } = useSession();
   const nowMs = useNowMs();
   const [visit, setVisit] = useState(latestVisit);
   const [initialSchedule] = useState(() =>
@@ -43,17 +42,11 @@ function RescheduleForm({ latestVisit }: { latestVisit: Visit }): ReactNode {
   const timeWindow = toTimeWindow(schedule);
   const isTimeValid = isSchedulable(timeWindow, nowMs);
   const isNewTime = !isEqual(timeWindow, visit.timeWindow);
-  const closeScreen = useDiscardPrompt(
-    !isEqual(schedule, initialSchedule) || (isProvider && priceText !== visit.priceText),
-  );
-
-  const proposeAction = useAction(async () => {
-    await visits.changeVisit(visit, {
-      action: 'reschedule',
-      timeWindow,
-      priceText: isProvider ? priceText : null,
-    });
-    closeScreen();
+  const { submitAction, isOutdated } = useChangeVisitFlows({
+    displayedVisit: visit,
+    latestVisit,
+    change: { action: 'reschedule', timeWindow, priceText: isProvider ? priceText : null },
+    hasEdits: !isEqual(schedule, initialSchedule) || (isProvider && priceText !== visit.priceText),
   });
 
   return (
@@ -69,9 +62,9 @@ function RescheduleForm({ latestVisit }: { latestVisit: Visit }): ReactNode {
       </FormScrollView>
       <ChangeActionBar
         label={t('visits.sendProposal')}
-        action={proposeAction}
+        action={submitAction}
         isValid={isNewTime && isTimeValid && priceTextSchema.safeParse(priceText).success}
-        isOutdated={latestVisit.version !== visit.version && latestVisit.changedBy !== userId}
+        isOutdated={isOutdated}
         onShowLatest={() => setVisit(latestVisit)}
       />
     </>

@@ -39,7 +39,7 @@ function VisitDetails({ visit, membership }: { visit: Visit; membership: Members
   const directionsAction = useDirectionsAction(visit.point ?? visit.address ?? '');
   const { allowedActions, reviewButton, confirmAction, endAction, openReschedule } =
     useVisitFlows(visit);
-  const endingAction = (['decline', 'cancel'] as const).find((action) =>
+  const terminalAction = (['decline', 'cancel'] as const).find((action) =>
     allowedActions.includes(action),
   );
 
@@ -78,13 +78,13 @@ function VisitDetails({ visit, membership }: { visit: Visit; membership: Members
                 onPress={openReschedule}
               />
             )}
-            {endingAction && (
+            {terminalAction && (
               <ListRow
                 icon="calendar-remove-outline"
-                label={t(`visits.${endingAction}`)}
+                label={t(`visits.${terminalAction}`)}
                 isDestructive
                 trailing={endAction.isRunning && <Spinner color="error" />}
-                onPress={() => endAction.run(endingAction)}
+                onPress={() => endAction.run(terminalAction)}
               />
             )}
           </ListGroup>
@@ -93,7 +93,7 @@ function VisitDetails({ visit, membership }: { visit: Visit; membership: Members
       </ScrollView>
       {allowedActions.includes('confirm') && (
         <ActionBar>
-          {/* The key ends a press that began on an earlier version. */}
+          {/* The key cancels a press that started on an earlier version. */}
           <Button
             key={visit.version}
             icon="check"

@@ -8,17 +8,17 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { EmptyView } from '@/components/feedback/EmptyView';
-import { ListSkeleton } from '@/components/feedback/Skeleton';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { AppList } from '@/components/ui/AppList';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { RADII, SCREEN_MARGIN } from '@/constants/layout';
+import { SCREEN_MARGIN } from '@/constants/layout';
 import { useNowMs } from '@/hooks/useNowMs';
 import { useSession } from '@/state/session/session.context';
 
-import { VISIT_AVATAR_SIZE, VisitRow, type VisitRowProps } from './components/VisitRow';
+import { VisitRow, type VisitRowProps } from './components/VisitRow';
 import { VisitsOfflineBanner } from './components/VisitsOfflineBanner';
+import { VisitSyncFallback } from './components/VisitSyncFallback';
 
 const PERIODS = ['upcoming', 'past'] as const;
 type Period = (typeof PERIODS)[number];
@@ -73,9 +73,7 @@ function VisitList({ period }: { period: Period }): ReactNode {
       />
     );
   }
-  if (!hasSynced) {
-    return <ListSkeleton rowCount={5} avatarSize={VISIT_AVATAR_SIZE} avatarRadius={RADII.card} />;
-  }
+  if (!hasSynced) return <VisitSyncFallback />;
   return (
     <EmptyView
       icon={period === 'upcoming' ? 'calendar-clock-outline' : 'history'}

@@ -1,7 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { createFakeClient } from '@tests/support/fake-client';
+import { createFakeServer } from '@tests/support/fake-server';
 import { pressControl } from '@tests/support/press-control';
 import { advanceTime, layOutLists, renderApp } from '@tests/support/render-app';
 import { createLocalTimeWindow, createVisitFixture } from '@tests/support/visit-fixture';
+
+import { SYNC_TIMEOUT_MS } from '@/state/visits/visits.store';
 
 import { PETALING_JAYA } from '../../../dev/seed/locations';
 
@@ -61,7 +65,7 @@ describe('the request form', () => {
     expect(server.visits.documents.listDocuments()).toHaveLength(1);
   });
 
-  test('says that an edit came too late when the first response was lost', async () => {
+  test('reports an edit that was not applied because the first response was lost', async () => {
     const { client } = await renderForm();
     fillForm();
     client.connection.injectFaults('requestVisit', 'response-lost');
@@ -147,6 +151,18 @@ describe('a proposal that arrives while the provider is confirming', () => {
   });
 });
 
+test('closes the form when a confirmation is applied but its response is lost', async () => {
+  const { client, createRequest } = await createVisitFixture('provider');
+  const { id } = createRequest();
+  await renderApp(client, `/visits/${id}`);
+  await pressControl('Confirm');
+  client.connection.injectFaults('changeVisit', 'response-lost');
+
+  await pressControl('Confirm visit');
+
+  expect(screen).toHavePathname(`/visits/${id}`);
+});
+
 test.each([
   ['provider', 'Decline visit', 'Declined'],
   ['customer', 'Cancel visit', 'Cancelled'],
@@ -187,5 +203,30 @@ describe('the Visits list', () => {
     await pressControl('Past', 'radio');
 
     expect(await listJobs()).toEqual(['Day -1', 'Day -2']);
+  });
+});
+
+describe('a first sync that times out', () => {
+  async function renderUnsyncedList() {
+    const server = createFakeServer();
+    const client = await createFakeClient(server, null);
+    client.connection.stallListeners();
+    await client.signIn(server.createUser('Hafiz'));
+    await renderApp(client, '/visits');
+    await advanceTime(SYNC_TIMEOUT_MS);
+  }
+
+  test('shows an error, and not the empty state', async () => {
+    await renderUnsyncedList();
+
+    expect(screen.getByText('Couldn’t load your visits')).toBeOnTheScreen();
+  });
+
+  test('completes on a retry', async () => {
+    await renderUnsyncedList();
+
+    await pressControl('Try again');
+
+    expect(await screen.findByText('No upcoming visits')).toBeOnTheScreen();
   });
 });

@@ -3,14 +3,14 @@ import { createDirectoryFixture, createPage } from '@tests/support/directory';
 import { createListing } from '@tests/support/listings';
 import { delay } from 'es-toolkit';
 
-const FIRST = createListing({ id: 'first' });
-const SECOND = createListing({ id: 'second' });
+const FIRST_LISTING = createListing({ id: 'first' });
+const SECOND_LISTING = createListing({ id: 'second' });
 const CURSOR = { distanceKm: 1, id: 'first' };
 const PLACE = { lat: -6.2, lng: 106.8, label: 'Menteng' };
 
 const advanceTime = (durationMs = 0) => jest.advanceTimersByTimeAsync(durationMs);
 
-async function openDirectory(handleSearch = () => createPage([FIRST])) {
+async function openDirectory(handleSearch = () => createPage([FIRST_LISTING])) {
   const fixture = await createDirectoryFixture();
   const { directory, location } = fixture.client.session;
   jest.useFakeTimers();
@@ -23,7 +23,7 @@ async function openDirectory(handleSearch = () => createPage([FIRST])) {
 
 afterEach(() => jest.useRealTimers());
 
-test('sends one search after a pause in typing', async () => {
+test('sends one search after the debounce delay', async () => {
   const { directory, listSearches } = await openDirectory();
 
   for (const text of ['p', 'pa', 'paip']) directory.searchText$.set(text);
@@ -43,7 +43,9 @@ test('sends no search for added whitespace', async () => {
 
 test('a slow earlier response does not replace a newer one', async () => {
   const { directory, listIds } = await openDirectory(({ text }) =>
-    text === '' ? delay(5_000).then(() => createPage([FIRST])) : createPage([SECOND]),
+    text === ''
+      ? delay(5_000).then(() => createPage([FIRST_LISTING]))
+      : createPage([SECOND_LISTING]),
   );
 
   directory.searchText$.set('paip');
@@ -54,7 +56,7 @@ test('a slow earlier response does not replace a newer one', async () => {
 
 test('appends the next page', async () => {
   const { directory, listIds } = await openDirectory(({ cursor }) =>
-    cursor ? createPage([SECOND]) : createPage([FIRST], CURSOR),
+    cursor ? createPage([SECOND_LISTING]) : createPage([FIRST_LISTING], CURSOR),
   );
 
   await directory.loadNextPage();
@@ -64,7 +66,7 @@ test('appends the next page', async () => {
 
 test('follows the continuation cursor of an empty page', async () => {
   const { listIds } = await openDirectory(({ cursor }) =>
-    cursor ? createPage([SECOND]) : createPage([], CURSOR),
+    cursor ? createPage([SECOND_LISTING]) : createPage([], CURSOR),
   );
 
   expect(listIds()).toEqual(['second']);
@@ -111,7 +113,7 @@ test('hides a loaded provider who is blocked', async () => {
 test('searches again when a user is unblocked', async () => {
   const { client, server, listIds } = await openDirectory();
   await client.session.blocks.blockUser({ id: 'second', displayName: 'Roslan' });
-  server.callables.searchProviders = () => createPage([FIRST, SECOND]);
+  server.callables.searchProviders = () => createPage([FIRST_LISTING, SECOND_LISTING]);
 
   await client.session.blocks.unblockUser('second');
   await advanceTime();

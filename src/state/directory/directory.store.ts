@@ -18,7 +18,7 @@ export interface DirectoryStore extends Omit<SearchResults, 'setQuery'> {
   filters$: Observable<DirectoryFilters>;
   /** The edits in the filter sheet that the user has not applied yet. */
   pendingFilters$: Observable<Partial<DirectoryFilters>>;
-  /** The content of the search field. It starts a search after a pause in typing. */
+  /** The content of the search field. It starts a search after SEARCH_DEBOUNCE_MS. */
   searchText$: Observable<string>;
   /** No search is sent before this call, so a launch that only opens chats costs no reads. */
   activateSearch: () => void;
@@ -67,6 +67,10 @@ export function createDirectoryStore(
     };
   }
 
+  function startSearch(query: SearchQuery | null): void {
+    tasks.run(() => setQuery(query));
+  }
+
   const updateQueryText = debounce((text: string) => queryText$.set(text), SEARCH_DEBOUNCE_MS);
   searchText$.onChange(({ value }) => {
     updateQueryText(collapseWhitespace(value));
@@ -74,7 +78,7 @@ export function createDirectoryStore(
   });
 
   tasks.onDispose(updateQueryText.cancel);
-  tasks.onDispose(observe(getQuery, ({ value }) => tasks.run(() => setQuery(value ?? null))));
+  tasks.onDispose(observe(getQuery, ({ value }) => startSearch(value ?? null)));
   tasks.onDispose(deviceStatus.onResume(() => tasks.run(results.retryFailedPage)));
   tasks.onDispose(
     observe(blocks.listBlockedUserIds, ({ previous }) => {

@@ -3,8 +3,9 @@ import { createChatFixture } from '@tests/support/fake-client';
 import { MAX_RECENT_PLACE_COUNT } from './places.store';
 
 function addPlaces(client, ids: string[]) {
-  for (const id of ids)
+  for (const id of ids) {
     client.session.places.addRecentPlace({ id, label: id, lat: 3, lng: 101, providerCount: 1 });
+  }
 }
 
 const listRecentIds = (client) => client.session.places.recentPlaces$.get().map(({ id }) => id);

@@ -13,7 +13,7 @@ export const POSITION_TTL_MS = 5 * MINUTE_MS;
 /** A smaller change is measurement noise, and would restart the directory's search. */
 const MIN_AUTOMATIC_MOVEMENT_KM = 0.15;
 
-/** A user who asks for the position, for example to place a pin, expects a closer one. */
+/** A user who asks for the position, for example to place a pin, needs more precision. */
 const MIN_REQUESTED_MOVEMENT_KM = 0.02;
 
 export interface LocationState {

@@ -4,11 +4,9 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PROVIDER_TILE_SIZE } from '@/components/directory/ProviderRow';
+import { ProviderListSkeleton } from '@/components/directory/ProviderRow';
 import { EmptyView } from '@/components/feedback/EmptyView';
 import { ErrorView } from '@/components/feedback/ErrorView';
-import { ListSkeleton } from '@/components/feedback/Skeleton';
-import { RADII } from '@/constants/layout';
 import { useAction } from '@/screens/shared/useAction';
 import { useSession } from '@/state/session/session.context';
 
@@ -67,7 +65,7 @@ export function DirectoryResults(): ReactNode {
     );
   }
   if (status === 'loading') {
-    return <ListSkeleton rowCount={6} avatarSize={PROVIDER_TILE_SIZE} avatarRadius={RADII.card} />;
+    return <ProviderListSkeleton rowCount={6} />;
   }
   return (
     <EmptyView

@@ -4,32 +4,32 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { PROVIDER_TILE_SIZE } from '@/components/directory/ProviderRow';
-import { ListSkeleton } from '@/components/feedback/Skeleton';
+import { PROVIDER_ROW_HEIGHT, ProviderListSkeleton } from '@/components/directory/ProviderRow';
 import { AppList } from '@/components/ui/AppList';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
-import { RADII, SCREEN_MARGIN } from '@/constants/layout';
+import { SCREEN_MARGIN } from '@/constants/layout';
 import { useAction } from '@/screens/shared/useAction';
 import { useSession } from '@/state/session/session.context';
 
-import { ResultRow } from './ResultRow';
+import { ListingRow } from './ListingRow';
 
 export function ProviderList(): ReactNode {
   const { directory, location } = useSession();
   const providers = useValue(directory.getProviders);
   const refreshAction = useAction(async () => {
-    if (directory.filters$.place.peek() === null) await location.refreshPosition();
+    // A new position clears the rows, so it is read only after a request has succeeded.
     await directory.refreshResults();
+    if (directory.filters$.place.peek() === null) await location.refreshPosition();
   });
 
   return (
     <AppList
       data={providers}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <ResultRow provider={item} />}
+      renderItem={({ item }) => <ListingRow provider={item} />}
       ListFooterComponent={ResultsFooter}
-      estimatedItemSize={94}
+      estimatedItemSize={PROVIDER_ROW_HEIGHT}
       recycleItems
       onEndReached={() => void directory.loadNextPage()}
       refreshing={refreshAction.isRunning}
@@ -47,7 +47,7 @@ function ResultsFooter(): ReactNode {
   const hasNextPage = useValue(results$.nextCursor) !== null;
 
   if (status === 'loading') {
-    return <ListSkeleton rowCount={1} avatarSize={PROVIDER_TILE_SIZE} avatarRadius={RADII.card} />;
+    return <ProviderListSkeleton rowCount={1} />;
   }
   return (
     <View style={styles.footer}>

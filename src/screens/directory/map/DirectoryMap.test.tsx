@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createDirectoryFixture, createPage } from '@tests/support/directory';
 import { createListing, offsetNorth } from '@tests/support/listings';
-import { advanceTime, renderApp } from '@tests/support/render-app';
+import { pressControl } from '@tests/support/press-control';
+import { renderApp } from '@tests/support/render-app';
 
 import { PETALING_JAYA } from '../../../../dev/seed/locations';
 
@@ -12,28 +13,35 @@ const ROSLAN = createListing({
   ...offsetNorth(HAFIZ, 0.1),
 });
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime();
-}
-
 async function openMap({ client }) {
   await renderApp(client, '/directory');
-  await pressButton('Show map');
+  await pressControl('Show map');
   return client.device.map;
 }
 
-test("shows the user's position and the search radius", async () => {
-  const map = await openMap(await createDirectoryFixture());
+test("shows the user's position", async () => {
+  await openMap(await createDirectoryFixture());
 
   expect(screen.getByLabelText('Your location')).toBeOnTheScreen();
+});
+
+test('shows the search radius', async () => {
+  const map = await openMap(await createDirectoryFixture());
+
   expect(map.getCircle()).toEqual({ center: PETALING_JAYA, radiusKm: 5 });
 });
 
-test('a pin shows its card until the map is pressed', async () => {
+test('a press on a pin shows its card', async () => {
   await openMap(await createDirectoryFixture());
-  await pressButton('Hafiz Plumbing');
+
+  await pressControl('Hafiz Plumbing');
+
   expect(screen.getByText('0.8 km')).toBeOnTheScreen();
+});
+
+test('a press on the map hides the card', async () => {
+  await openMap(await createDirectoryFixture());
+  await pressControl('Hafiz Plumbing');
 
   fireEvent.press(screen.getByLabelText('Map'));
 
@@ -43,7 +51,7 @@ test('a pin shows its card until the map is pressed', async () => {
 test('a cluster zooms in to its pins', async () => {
   await openMap(await createDirectoryFixture([HAFIZ, ROSLAN]));
 
-  await pressButton('2 providers');
+  await pressControl('2 providers');
 
   expect(screen.getAllByRole('button', { name: /Plumbing/ })).toHaveLength(2);
 });
@@ -51,12 +59,12 @@ test('a cluster zooms in to its pins', async () => {
 test('a cluster in one building lists its providers', async () => {
   await openMap(await createDirectoryFixture([HAFIZ, { ...ROSLAN, lat: HAFIZ.lat }]));
 
-  await pressButton('2 providers');
+  await pressControl('2 providers');
 
   expect(screen.getByText('Roslan Plumbing')).toBeOnTheScreen();
 });
 
-test('says when only the nearest providers are shown', async () => {
+test('shows a notice when more pages exist', async () => {
   const fixture = await createDirectoryFixture();
   fixture.server.callables.searchProviders = () =>
     createPage([HAFIZ, ROSLAN], { distanceKm: 0.9, id: ROSLAN.id });
@@ -72,24 +80,35 @@ test('offers no area search before the map moves', async () => {
   expect(screen.queryByText('Search this area')).toBeNull();
 });
 
-test('"Search this area" searches the visible area and keeps the camera', async () => {
-  const fixture = await createDirectoryFixture();
-  const map = await openMap(fixture);
-  const camera = { center: offsetNorth(PETALING_JAYA, 20), zoom: map.getCamera().zoom - 1.1 };
-  act(() => map.moveCamera(camera));
+describe('"Search this area"', () => {
+  async function searchDistantArea() {
+    const fixture = await createDirectoryFixture();
+    const map = await openMap(fixture);
+    const camera = { center: offsetNorth(PETALING_JAYA, 20), zoom: map.getCamera().zoom - 1.1 };
+    act(() => map.moveCamera(camera));
+    await pressControl('Search this area');
+    return { ...fixture, map, camera };
+  }
 
-  await pressButton('Search this area');
+  test('searches the visible area', async () => {
+    const { listSearches, camera } = await searchDistantArea();
 
-  expect(fixture.listSearches().at(-1)).toMatchObject({ center: camera.center, radiusKm: 10 });
-  expect(map.getCamera()).toEqual(camera);
+    expect(listSearches().at(-1)).toMatchObject({ center: camera.center, radiusKm: 10 });
+  });
+
+  test('keeps the camera', async () => {
+    const { map, camera } = await searchDistantArea();
+
+    expect(map.getCamera()).toEqual(camera);
+  });
 });
 
 test("Recentre returns to the user's position after an area search", async () => {
   const map = await openMap(await createDirectoryFixture());
   act(() => map.moveCamera({ ...map.getCamera(), center: offsetNorth(PETALING_JAYA, 20) }));
-  await pressButton('Search this area');
+  await pressControl('Search this area');
 
-  await pressButton('Recentre');
+  await pressControl('Recentre');
 
   expect(map.getCamera().center).toEqual(PETALING_JAYA);
 });

@@ -12,7 +12,7 @@ import type { MapHandle } from '@/platform/map/map';
 import { AppMap } from '@/screens/shared/AppMap';
 import { useSession } from '@/state/session/session.context';
 
-import { ResultRow } from '../components/ResultRow';
+import { ListingRow } from '../components/ListingRow';
 import { MapHeader } from './MapHeader';
 import { MapNotice } from './MapNotice';
 import { useMapCamera } from './useMapCamera';
@@ -61,7 +61,7 @@ export function DirectoryMap({ center, onShowList }: DirectoryMapProps): ReactNo
       />
       <View pointerEvents="box-none" style={[styles.overlay, styles.header(insets.top)]}>
         <MapHeader
-          isAreaNew={camera.isAreaNew}
+          canSearchArea={camera.canSearchArea}
           onSearchArea={camera.searchVisibleArea}
           onShowList={onShowList}
         />
@@ -76,7 +76,7 @@ export function DirectoryMap({ center, onShowList }: DirectoryMapProps): ReactNo
         />
         {selectedProvider ? (
           <View style={styles.card}>
-            <ResultRow provider={selectedProvider} style={styles.cardRow} />
+            <ListingRow provider={selectedProvider} style={styles.cardRow} />
           </View>
         ) : (
           <MapNotice style={styles.card} />

@@ -17,12 +17,12 @@ import { useSession } from '@/state/session/session.context';
 import { ProviderSearchField } from '../components/ProviderSearchField';
 
 interface MapHeaderProps {
-  isAreaNew: boolean;
+  canSearchArea: boolean;
   onSearchArea: () => void;
   onShowList: () => void;
 }
 
-export function MapHeader({ isAreaNew, onSearchArea, onShowList }: MapHeaderProps): ReactNode {
+export function MapHeader({ canSearchArea, onSearchArea, onShowList }: MapHeaderProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const { categories, directory } = useSession();
@@ -63,7 +63,7 @@ export function MapHeader({ isAreaNew, onSearchArea, onShowList }: MapHeaderProp
             <Spinner />
           </View>
         )}
-        {!isLoading && isAreaNew && (
+        {!isLoading && canSearchArea && (
           <Chip icon="refresh" label={t('directory.searchThisArea')} onPress={onSearchArea} />
         )}
       </View>

@@ -2,7 +2,7 @@ import type { Coordinates } from '@domain/geo';
 import { MAP_TILE_SIZE, MAX_MAP_ZOOM } from '@domain/map-camera';
 import Supercluster from 'supercluster';
 
-/** Pins that are closer than this many points would cover each other. */
+/** Pins that are closer than this many points would overlap. */
 const CLUSTER_RADIUS = 30;
 
 /** Supercluster has whole zoom levels only. Scaling its tile size gives the steps between them. */
@@ -13,7 +13,7 @@ export interface Cluster<Item> {
   items: Item[];
 }
 
-/** Groups the `items` that overlap at `zoom`. An item that stands alone is a cluster of one. */
+/** Groups the `items` that overlap at `zoom`. An isolated item is a cluster of one. */
 export function createClusters<Item extends Coordinates>(
   items: Item[],
   zoom: number,

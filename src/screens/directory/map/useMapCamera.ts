@@ -19,13 +19,13 @@ const CLUSTER_MARGIN = 72;
 const MIN_FITTED_RADIUS_KM = 0.25;
 
 /** The distance from the search center, in points, at which "Search this area" appears. */
-const NEW_AREA_DISTANCE = 48;
+const AREA_SEARCH_THRESHOLD = 48;
 
 interface MapCameraFlows {
   initialCamera: MapCamera;
   zoom: number;
   /** True if the map shows an area that the loaded results do not cover. */
-  isAreaNew: boolean;
+  canSearchArea: boolean;
   handleCameraIdle: (camera: MapCamera) => void;
   fitResults: () => void;
   fitPositions: (positions: Coordinates[]) => void;
@@ -74,8 +74,8 @@ export function useMapCamera(
   return {
     initialCamera,
     zoom: camera.zoom,
-    isAreaNew:
-      computeScreenDistance(camera, center) > NEW_AREA_DISTANCE || visibleRadiusKm > radiusKm,
+    canSearchArea:
+      computeScreenDistance(camera, center) > AREA_SEARCH_THRESHOLD || visibleRadiusKm > radiusKm,
     handleCameraIdle: setCamera,
     fitResults,
     fitPositions(positions) {

@@ -82,7 +82,7 @@ export function useProviderMarkers(
       id: `cluster:${firstItem?.id}:${items.length}`,
       position,
       label: t('places.providerCount', { count: items.length }),
-      // A badge stands above its position as a pin does, so that the two do not overlap.
+      // A badge has the same anchor as a pin, so that the two do not overlap.
       anchor: 'bottom',
       zIndex: Z_INDEXES.cluster,
       content: <ClusterBadge count={items.length} />,

@@ -30,7 +30,7 @@ interface CategoryFilterProps {
 export function CategoryFilter({ categoryId, onChange }: CategoryFilterProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  // On a short screen, wrapped chips would push the other filters out of sight.
+  // On a short screen, wrapped chips would push the other filters below the viewport.
   const shouldWrapChips = useWindowDimensions().height > SHORT_WINDOW_HEIGHT;
   const { dialogs } = useApplication();
   const { getCategories, getCategory } = useSession().categories;

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { StoredImage } from '@/components/media/StoredImage';
+import { PhotoTile } from '@/components/directory/PhotoTile';
 import { AppText } from '@/components/ui/AppText';
-import { Icon } from '@/components/ui/Icon';
-import { Touchable } from '@/components/ui/Touchable';
-import { RADII, SCREEN_MARGIN } from '@/constants/layout';
+import { SCREEN_MARGIN } from '@/constants/layout';
+
+const TILE_SIZE = 124;
 
 interface PhotoGalleryProps {
   photoPaths: string[];
@@ -25,18 +25,13 @@ export function PhotoGallery({ photoPaths, onOpenPhoto }: PhotoGalleryProps): Re
         <ScrollView horizontal showsHorizontalScrollIndicator={false}>
           <View style={styles.photos}>
             {photoPaths.map((objectPath, index) => (
-              <Touchable
+              <PhotoTile
                 key={objectPath}
-                aria-label={t('provider.photoLabel', {
-                  position: index + 1,
-                  total: photoPaths.length,
-                })}
+                objectPath={objectPath}
+                label={t('provider.photoLabel', { position: index + 1, total: photoPaths.length })}
+                size={TILE_SIZE}
                 onPress={() => onOpenPhoto(index)}
-                style={styles.photo}
-              >
-                <Icon name="image-outline" color="foregroundMuted" />
-                <StoredImage objectPath={objectPath} />
-              </Touchable>
+              />
             ))}
           </View>
         </ScrollView>
@@ -45,17 +40,8 @@ export function PhotoGallery({ photoPaths, onOpenPhoto }: PhotoGalleryProps): Re
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create({
   section: { gap: 10, paddingVertical: 4 },
   fullWidth: { marginHorizontal: -SCREEN_MARGIN },
   photos: { flexDirection: 'row', gap: 8, paddingHorizontal: SCREEN_MARGIN },
-  photo: {
-    alignItems: 'center',
-    backgroundColor: theme.colors.surface,
-    borderRadius: RADII.field,
-    height: 112,
-    justifyContent: 'center',
-    overflow: 'hidden',
-    width: 132,
-  },
-}));
+});

@@ -16,7 +16,7 @@ import { OfferingList } from './OfferingList';
 import { PhotoGallery } from './PhotoGallery';
 import { PromotionCard } from './PromotionCard';
 import { COVER_HEIGHT, ProviderCover } from './ProviderCover';
-import { ProviderFacts } from './ProviderFacts';
+import { ProviderDetails } from './ProviderDetails';
 import { ProviderReviews } from './ProviderReviews';
 import { ProviderToolbar, TOOLBAR_HEIGHT, type ToolbarAction } from './ProviderToolbar';
 
@@ -63,7 +63,7 @@ export function ProviderProfile(props: ProviderProfileProps): ReactNode {
             </AppText>
           </View>
           {notice}
-          <ProviderFacts provider={{ ...provider, rating }} />
+          <ProviderDetails provider={{ ...provider, rating }} />
           {chips && <View style={styles.chips}>{chips}</View>}
           {promotions.map((promotion) => (
             <PromotionCard key={promotion.id} promotion={promotion} />

@@ -1,16 +1,15 @@
 import type { ProviderSummary } from '@domain/directory';
-import { useValue } from '@legendapp/state/react';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { ProviderRow } from '@/components/directory/ProviderRow';
+import { PROVIDER_ROW_HEIGHT } from '@/components/directory/ProviderRow';
 import { AppList } from '@/components/ui/AppList';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { SCREEN_MARGIN } from '@/constants/layout';
+import { ListingRow } from '@/screens/directory/components/ListingRow';
 import { useAction } from '@/screens/shared/useAction';
 import { useSession } from '@/state/session/session.context';
 
@@ -30,13 +29,13 @@ export function SavedList({
     <AppList
       data={providers}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => <SavedRow provider={item} />}
+      renderItem={({ item }) => <ListingRow provider={item} />}
       ListFooterComponent={
         unavailableCount > 0 ? (
           <UnavailableFooter count={unavailableCount} onRemove={onRemoveUnavailable} />
         ) : null
       }
-      estimatedItemSize={94}
+      estimatedItemSize={PROVIDER_ROW_HEIGHT}
       recycleItems
       refreshing={refreshAction.isRunning}
       onRefresh={refreshAction.run}
@@ -44,27 +43,12 @@ export function SavedList({
   );
 }
 
-function SavedRow({ provider }: { provider: ProviderSummary }): ReactNode {
-  const { categories, directory } = useSession();
-  const category = useValue(() => categories.getCategory(provider.categoryId));
-  const center = useValue(directory.getCenter);
-  return (
-    <ProviderRow
-      provider={provider}
-      category={category}
-      center={center}
-      onPress={() => router.navigate(`/provider/${provider.id}`)}
-    />
-  );
-}
-
-function UnavailableFooter({
-  count,
-  onRemove,
-}: {
+interface UnavailableFooterProps {
   count: number;
   onRemove: () => void;
-}): ReactNode {
+}
+
+function UnavailableFooter({ count, onRemove }: UnavailableFooterProps): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={styles.footer}>

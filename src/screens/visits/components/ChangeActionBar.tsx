@@ -12,7 +12,7 @@ interface ChangeActionBarProps {
   label: string;
   action: Action;
   isValid: boolean;
-  /** True if the other member has changed the visit that the form shows. */
+  /** True if the visit has a later version than the one that the form shows. */
   isOutdated: boolean;
   onShowLatest: () => void;
 }

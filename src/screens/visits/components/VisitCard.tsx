@@ -11,7 +11,7 @@ import { MIN_TOUCH_SIZE } from '@/constants/layout';
 import { useAttachmentWidth } from '@/screens/message-kinds/attachments/useAttachmentWidth';
 
 import { useVisitFlows } from '../visit.flows';
-import { VisitFacts } from './VisitFacts';
+import { VisitDetailRows } from './VisitDetailRows';
 import { VisitStatusTag } from './VisitStatusTag';
 
 /** The inside of the bubble that shows a visit's current state and the user's next step. */
@@ -28,7 +28,7 @@ export function VisitCard({ visit, footer }: { visit: Visit; footer: ReactNode }
         </AppText>
         <VisitStatusTag visit={visit} />
       </View>
-      <VisitFacts visit={visit} />
+      <VisitDetailRows visit={visit} />
       {needsReply && (
         <Button
           label={t('visits.confirm')}

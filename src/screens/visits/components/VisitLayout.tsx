@@ -6,14 +6,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyView } from '@/components/feedback/EmptyView';
-import { ListSkeleton } from '@/components/feedback/Skeleton';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
-import { RADII } from '@/constants/layout';
 import { useSession } from '@/state/session/session.context';
 
-import { VISIT_AVATAR_SIZE } from './VisitRow';
 import { VisitsOfflineBanner } from './VisitsOfflineBanner';
+import { VisitSyncFallback } from './VisitSyncFallback';
 
 interface VisitLayoutProps {
   title: string;
@@ -31,9 +29,7 @@ export function VisitLayout({ title, renderContent }: VisitLayoutProps): ReactNo
 
   function renderBody(): ReactNode {
     if (visit && membership) return renderContent(visit, membership);
-    if (visit || !hasSynced) {
-      return <ListSkeleton rowCount={3} avatarSize={VISIT_AVATAR_SIZE} avatarRadius={RADII.card} />;
-    }
+    if (visit || !hasSynced) return <VisitSyncFallback />;
     return (
       <EmptyView
         icon="calendar-remove-outline"

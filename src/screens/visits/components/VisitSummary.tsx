@@ -5,12 +5,12 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { RADII } from '@/constants/layout';
 
-import { VisitFacts } from './VisitFacts';
+import { VisitDetailRows } from './VisitDetailRows';
 
 export function VisitSummary({ visit }: { visit: Visit }): ReactNode {
   return (
     <View style={styles.summary}>
-      <VisitFacts visit={visit} />
+      <VisitDetailRows visit={visit} />
     </View>
   );
 }

@@ -4,14 +4,14 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyView } from '@/components/feedback/EmptyView';
 
-export function ProviderGoneView({ isOwner }: { isOwner: boolean }): ReactNode {
+export function ProviderNotFoundView({ isOwner }: { isOwner: boolean }): ReactNode {
   const { t } = useTranslation();
   if (isOwner) {
     return (
       <EmptyView
         icon="store-off-outline"
-        title={t('provider.ownGoneTitle')}
-        message={t('provider.ownGoneMessage')}
+        title={t('provider.notPublishedTitle')}
+        message={t('provider.notPublishedMessage')}
         primaryAction={{ label: t('business.title'), onPress: () => router.dismissTo('/business') }}
       />
     );
@@ -19,8 +19,8 @@ export function ProviderGoneView({ isOwner }: { isOwner: boolean }): ReactNode {
   return (
     <EmptyView
       icon="store-off-outline"
-      title={t('provider.goneTitle')}
-      message={t('provider.goneMessage')}
+      title={t('provider.notFoundTitle')}
+      message={t('provider.notFoundMessage')}
       primaryAction={{
         label: t('provider.browseDirectory'),
         onPress: () => router.dismissTo('/directory'),

@@ -12,7 +12,8 @@ interface ResultRowProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function ResultRow({ provider, style }: ResultRowProps): ReactNode {
+/** A ProviderRow that measures from the directory's center and opens the profile. */
+export function ListingRow({ provider, style }: ResultRowProps): ReactNode {
   const { categories, directory } = useSession();
   const category = useValue(() => categories.getCategory(provider.categoryId));
   const center = useValue(directory.getCenter);

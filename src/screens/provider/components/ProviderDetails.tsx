@@ -15,13 +15,13 @@ import { RADII } from '@/constants/layout';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useSession } from '@/state/session/session.context';
 
-export function ProviderFacts({ provider }: { provider: ProviderListing }): ReactNode {
+export function ProviderDetails({ provider }: { provider: ProviderListing }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const { userId, directory } = useSession();
   const center = useValue(directory.getCenter);
   const chosenPlace = useValue(directory.filters$.place);
-  const place = chosenPlace && (chosenPlace.label ?? t('provider.chosenPoint'));
+  const placeName = chosenPlace && (chosenPlace.label ?? t('provider.chosenPoint'));
   const distanceKm = center && provider.id !== userId ? computeDistanceKm(center, provider) : null;
   const locationKey = provider.isLocationApproximate ? 'provider.basedAround' : 'provider.basedIn';
 
@@ -31,7 +31,9 @@ export function ProviderFacts({ provider }: { provider: ProviderListing }): Reac
         {distanceKm !== null && (
           <Statistic
             value={formatDistance(distanceKm, language)}
-            label={place ? t('provider.fromPlace', { place }) : t('provider.fromYou')}
+            label={
+              placeName ? t('provider.fromPlace', { place: placeName }) : t('provider.fromYou')
+            }
           />
         )}
         <RatingStatistic provider={provider} />
@@ -41,12 +43,12 @@ export function ProviderFacts({ provider }: { provider: ProviderListing }): Reac
         />
       </View>
       <AppText selectable>{provider.description}</AppText>
-      <View style={styles.facts}>
+      <View style={styles.details}>
         {distanceKm !== null && (
-          <CoverageFact isServed={distanceKm <= provider.radiusKm} place={place} />
+          <CoverageRow isServed={distanceKm <= provider.radiusKm} placeName={placeName} />
         )}
-        <Fact icon="map-marker-outline" text={t(locationKey, { area: provider.areaLabel })} />
-        {provider.hours !== '' && <Fact icon="clock-outline" text={provider.hours} />}
+        <DetailRow icon="map-marker-outline" text={t(locationKey, { area: provider.areaLabel })} />
+        {provider.hours !== '' && <DetailRow icon="clock-outline" text={provider.hours} />}
       </View>
     </>
   );
@@ -88,35 +90,44 @@ function RatingStatistic({ provider: { id, rating } }: { provider: ProviderListi
   );
 }
 
-/** `place` is null when the search center is the user's own position. */
-function CoverageFact({ isServed, place }: { isServed: boolean; place: string | null }): ReactNode {
+interface CoverageRowProps {
+  isServed: boolean;
+  /** Null when the search center is the user's own position. */
+  placeName: string | null;
+}
+
+function CoverageRow({ isServed, placeName }: CoverageRowProps): ReactNode {
   const { t } = useTranslation();
   const coverage = isServed ? 'serves' : 'doesNotServe';
   return (
-    <Fact
+    <DetailRow
       icon={isServed ? 'check-circle-outline' : 'map-marker-off-outline'}
       highlightColor={isServed ? 'accent' : 'warning'}
-      text={place ? t(`provider.${coverage}Place`, { place }) : t(`provider.${coverage}You`)}
+      text={
+        placeName
+          ? t(`provider.${coverage}Place`, { place: placeName })
+          : t(`provider.${coverage}You`)
+      }
     />
   );
 }
 
-interface FactProps {
+interface DetailRowProps {
   icon: IconName;
   text: string;
   highlightColor?: 'accent' | 'warning';
 }
 
-function Fact({ icon, text, highlightColor }: FactProps): ReactNode {
+function DetailRow({ icon, text, highlightColor }: DetailRowProps): ReactNode {
   const color = highlightColor ?? 'foregroundMuted';
   return (
-    <View style={styles.fact}>
+    <View style={styles.detailRow}>
       <Icon name={icon} size={20} color={color} />
       <AppText
         variant="secondary"
         weight={highlightColor ? 'semibold' : 'regular'}
         color={color}
-        style={styles.factText}
+        style={styles.detailText}
       >
         {text}
       </AppText>
@@ -133,7 +144,7 @@ const styles = StyleSheet.create((theme) => ({
   },
   statistic: { alignItems: 'center', flex: 1 },
   average: { alignItems: 'center', flexDirection: 'row', gap: 3 },
-  facts: { gap: 6 },
-  fact: { flexDirection: 'row', gap: 8 },
-  factText: { flex: 1 },
+  details: { gap: 6 },
+  detailRow: { flexDirection: 'row', gap: 8 },
+  detailText: { flex: 1 },
 }));

@@ -7,7 +7,7 @@ import { InfoRow } from '@/components/ui/InfoRow';
 import { useTimeWindowText } from '../useTimeWindowText';
 
 /** One row each for the job, time, address and price. The parent sets the gap. */
-export function VisitFacts({ visit }: { visit: Visit }): ReactNode {
+export function VisitDetailRows({ visit }: { visit: Visit }): ReactNode {
   const { t } = useTranslation();
   const timeWindowText = useTimeWindowText(visit.timeWindow);
   return (
