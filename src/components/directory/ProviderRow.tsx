@@ -45,25 +45,21 @@ export function ProviderRow({
       <BusinessTile category={category} photoPath={provider.photoPaths[0]} size={TILE_SIZE} />
       <View style={styles.details}>
         <View style={styles.line}>
-          <AppText weight="semibold" numberOfLines={2} style={styles.name}>
+          <AppText weight="semibold" numberOfLines={3} style={styles.name}>
             {provider.name}
           </AppText>
           {center && (
-            <AppText variant="secondary" weight="semibold" color="accent">
+            <AppText variant="secondary" weight="semibold" color="accent" style={styles.distance}>
               {formatDistance(computeDistanceKm(center, provider), language)}
             </AppText>
           )}
         </View>
-        <AppText variant="secondary" color="foregroundMuted" numberOfLines={1}>
+        <AppText variant="secondary" color="foregroundMuted" numberOfLines={2}>
           {[categoryName, provider.areaLabel].filter(Boolean).join(' · ')}
         </AppText>
         <View style={styles.highlights}>
           <RatingLabel rating={provider.rating} />
-          {promotion && (
-            <View style={styles.promotion}>
-              <Tag label={promotion.title} tone="promotion" icon="tag-outline" />
-            </View>
-          )}
+          {promotion && <Tag label={promotion.title} tone="promotion" icon="tag-outline" />}
         </View>
       </View>
     </Touchable>
@@ -76,7 +72,6 @@ export function ProviderListSkeleton({ rowCount }: { rowCount: number }): ReactN
 
 const styles = StyleSheet.create({
   row: {
-    alignItems: 'center',
     flexDirection: 'row',
     gap: 14,
     paddingHorizontal: SCREEN_MARGIN,
@@ -85,6 +80,12 @@ const styles = StyleSheet.create({
   details: { flex: 1, gap: 3 },
   line: { alignItems: 'baseline', flexDirection: 'row', gap: 8 },
   name: { flex: 1 },
-  highlights: { alignItems: 'center', flexDirection: 'row', gap: 8 },
-  promotion: { flexShrink: 1 },
+  distance: { flexShrink: 0 },
+  highlights: {
+    alignItems: 'center',
+    columnGap: 8,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: 3,
+  },
 });

@@ -15,9 +15,7 @@ export const places = defineTranslations({
     results: 'Areas',
     providerCount_one: '{{count}} provider',
     providerCount_other: '{{count}} providers',
-    emptyTitle: 'No area by that name yet',
-    emptyMessage:
-      'Only areas with providers are listed. Check the spelling, or choose the spot on the map.',
+    noMatch: 'No area by that name yet. Try a neighbourhood, or use the map.',
     loadFailedTitle: 'Couldn’t load areas',
   },
   ms: {
@@ -33,9 +31,7 @@ export const places = defineTranslations({
     popular: 'Kawasan popular',
     results: 'Kawasan',
     providerCount_other: '{{count}} penyedia',
-    emptyTitle: 'Belum ada kawasan dengan nama itu',
-    emptyMessage:
-      'Hanya kawasan yang ada penyedia disenaraikan. Semak ejaan, atau pilih tempatnya pada peta.',
+    noMatch: 'Belum ada kawasan dengan nama itu. Cuba nama taman, atau gunakan peta.',
     loadFailedTitle: 'Kawasan tidak dapat dimuatkan',
   },
   zh: {
@@ -51,8 +47,7 @@ export const places = defineTranslations({
     popular: '热门地区',
     results: '地区',
     providerCount_other: '{{count}} 个商家',
-    emptyTitle: '暂时没有这个地区',
-    emptyMessage: '这里只列出已有商家的地区。请检查输入，或在地图上选点。',
+    noMatch: '暂时没有这个地区。请试试社区名称，或在地图上选点。',
     loadFailedTitle: '无法加载地区',
   },
   id: {
@@ -68,9 +63,7 @@ export const places = defineTranslations({
     popular: 'Area populer',
     results: 'Area',
     providerCount_other: '{{count}} penyedia',
-    emptyTitle: 'Belum ada area dengan nama itu',
-    emptyMessage:
-      'Hanya area yang punya penyedia yang tercantum. Periksa ejaan, atau pilih titiknya di peta.',
+    noMatch: 'Belum ada area dengan nama itu. Coba nama kelurahan, atau gunakan peta.',
     loadFailedTitle: 'Gagal memuat area',
   },
 });

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { PlaceIcon } from '@/components/directory/PlaceList';
 import { ActionBar } from '@/components/layout/ActionBar';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
@@ -44,7 +45,7 @@ export function BusinessLocationScreen(): ReactNode {
         >
           <View style={styles.mapRow}>
             <ListRow
-              icon="map-marker-plus-outline"
+              leading={<PlaceIcon name="map-marker-plus-outline" tone="accent" />}
               label={t('businessForm.dropPin')}
               hasChevron
               onPress={() => setIsSearching(false)}
@@ -122,8 +123,9 @@ export function BusinessLocationScreen(): ReactNode {
 const styles = StyleSheet.create({
   map: { flex: 1, minHeight: 120, overflow: 'hidden' },
   search: { alignSelf: 'center', maxWidth: '90%', position: 'absolute', top: 8 },
-  mapRow: { paddingHorizontal: 12 },
-  panel: { flexShrink: 1 },
+  mapRow: { paddingHorizontal: 4 },
+  // The limit leaves the map enough height for its pin at a large text size.
+  panel: { flexShrink: 1, maxHeight: '40%' },
   panelContent: { gap: 4, paddingBottom: 4, paddingHorizontal: 4, paddingTop: 12 },
   fields: { gap: 8, paddingHorizontal: SCREEN_MARGIN - 4 },
 });

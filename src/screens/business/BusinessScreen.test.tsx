@@ -164,7 +164,7 @@ describe('the location step', () => {
     server.callables.places = () => ({ places: [place] });
     await pressControl(/^Location/);
 
-    await pressControl('Search an address or area');
+    await pressControl('Search address');
     await pressControl(/Tebet/);
     await pressControl('Use this location');
 

@@ -8,15 +8,11 @@ import { useApplication } from '@/state/application/application.context';
 import { useSession } from '@/state/session/session.context';
 
 /** Asks about unsaved edits before the editor closes. It stays open if `saveDraft` fails. */
-export function useLeavePrompt(saveDraft: () => Promise<boolean>): { isSaving: boolean } {
+export function useLeavePrompt(saveDraft: (onSaved: () => void) => void): void {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { dialogs } = useApplication();
   const { business } = useSession();
-
-  const saveAction = useAction(async (leaveAction: NavigationAction) => {
-    if (await saveDraft()) navigation.dispatch(leaveAction);
-  });
 
   const promptAction = useAction(async (leaveAction: NavigationAction) => {
     const choice = await dialogs.choose({
@@ -33,12 +29,10 @@ export function useLeavePrompt(saveDraft: () => Promise<boolean>): { isSaving: b
       ],
     });
     if (choice === null) return;
-    if (choice === 'save') return saveAction.run(leaveAction);
+    if (choice === 'save') return saveDraft(() => navigation.dispatch(leaveAction));
     if (choice === 'discard') business.discardEdits();
     navigation.dispatch(leaveAction);
   });
 
   usePreventRemove(useValue(business.hasUnsavedEdits), ({ data }) => promptAction.run(data.action));
-
-  return { isSaving: saveAction.isRunning };
 }

@@ -17,15 +17,18 @@ import { useSession } from '@/state/session/session.context';
 
 import type { BusinessFormHandle } from './components/BusinessForm';
 
+export interface SubmitFailure {
+  operation: DraftOperation;
+  error: unknown;
+}
+
 interface SubmitFlows {
   /** Empty until a submission fails validation. An issue disappears when its field is corrected. */
   issues: DraftIssue[];
-  /** The operation of the last submission, if its request failed and it is still incomplete. */
-  failedOperation: DraftOperation | null;
-  saveAction: Action;
+  /** The last submission's failed request, until its operation is complete. */
+  failure: SubmitFailure | null;
+  saveAction: Action<[onSaved?: () => void]>;
   publishAction: Action;
-  /** Resolves to false if the draft has issues. */
-  submitDraft: (operation: DraftOperation) => Promise<boolean>;
 }
 
 export function useSubmitFlows(formRef: RefObject<BusinessFormHandle | null>): SubmitFlows {
@@ -33,33 +36,21 @@ export function useSubmitFlows(formRef: RefObject<BusinessFormHandle | null>): S
   const { toasts } = useApplication();
   const { business, directory } = useSession();
   const draft = useValue(business.getDraft);
+  const isSaved = !useValue(business.hasUnsavedEdits);
+  const isPublished = useValue(
+    () => business.getStatus() === 'published' && !business.hasUnpublishedChanges(),
+  );
   const [rejectedOperation, setRejectedOperation] = useState<DraftOperation | null>(null);
-  const [serverIssues, setServerIssues] = useState<DraftIssue[]>([]);
-  const [lastFailure, setLastFailure] = useState<DraftOperation | null>(null);
-  const failedOperation = useValue(() => {
-    // A refresh after a lost response can show that the operation succeeded.
-    const isComplete =
-      lastFailure === 'save'
-        ? !business.hasUnsavedEdits()
-        : business.getStatus() === 'published' && !business.hasUnpublishedChanges();
-    return isComplete ? null : lastFailure;
-  });
-  if (lastFailure !== failedOperation) setLastFailure(null);
+  const [failure, setFailure] = useState<SubmitFailure | null>(null);
 
-  function handleFailure(operation: DraftOperation, error: unknown): never {
-    setLastFailure(operation);
-    // Only the server can detect a removed category or a deleted photo.
-    const fields = toDraftFields(getErrorDetails(error).invalidFields ?? []);
-    setServerIssues(fields.map((field) => ({ field, kind: 'invalid' })));
-    if (fields[0]) formRef.current?.scrollToField(fields[0]);
-    throw error;
-  }
+  // A refresh after a lost response can show that the operation succeeded.
+  if (failure && (failure.operation === 'save' ? isSaved : isPublished)) setFailure(null);
 
+  /** Resolves to false if the draft has issues. */
   async function submitDraft(operation: DraftOperation): Promise<boolean> {
     Keyboard.dismiss();
     const [firstIssue] = validateDraft(business.getDraft(), operation);
-    setServerIssues([]);
-    setLastFailure(null);
+    setFailure(null);
     setRejectedOperation(firstIssue ? operation : null);
     if (firstIssue) {
       playHaptic('error');
@@ -67,19 +58,36 @@ export function useSubmitFlows(formRef: RefObject<BusinessFormHandle | null>): S
       return false;
     }
 
-    if (operation === 'save') {
-      await business.saveDraft().catch((error: unknown) => handleFailure(operation, error));
-      toasts.showToast(t('business.savedToast'));
-    } else {
-      await business.publishProfile().catch((error: unknown) => handleFailure(operation, error));
-      toasts.showToast(t('business.publishedToast'));
-      void directory.reloadResults();
-    }
+    const request = operation === 'save' ? business.saveDraft() : business.publishProfile();
+    await request.catch((error: unknown) => {
+      const [serverIssue] = listServerIssues(error);
+      if (serverIssue) formRef.current?.scrollToField(serverIssue.field);
+      setFailure({ operation, error });
+      throw error;
+    });
     return true;
   }
 
-  const saveAction = useAction(() => submitDraft('save'));
-  const publishAction = useAction(() => submitDraft('publish'));
-  const issues = rejectedOperation ? validateDraft(draft, rejectedOperation) : serverIssues;
-  return { issues, failedOperation, saveAction, publishAction, submitDraft };
+  const saveAction = useAction(async (onSaved?: () => void) => {
+    if (!(await submitDraft('save'))) return;
+    toasts.showToast(t('business.savedToast'));
+    onSaved?.();
+  }, 'inline');
+
+  const publishAction = useAction(async () => {
+    if (!(await submitDraft('publish'))) return;
+    toasts.showToast(t('business.publishedToast'));
+    void directory.reloadResults();
+  }, 'inline');
+
+  const issues = rejectedOperation
+    ? validateDraft(draft, rejectedOperation)
+    : listServerIssues(failure?.error);
+  return { issues, failure, saveAction, publishAction };
+}
+
+/** Only the server can detect a removed category or a deleted photo. */
+function listServerIssues(error: unknown): DraftIssue[] {
+  const fields = toDraftFields(getErrorDetails(error).invalidFields ?? []);
+  return fields.map((field) => ({ field, kind: 'invalid' }));
 }

@@ -1,7 +1,8 @@
+import { SEARCH_DEBOUNCE_MS } from '@domain/directory';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { createDirectoryFixture, denyLocation } from '@tests/support/directory';
 import { pressControl } from '@tests/support/press-control';
-import { renderApp } from '@tests/support/render-app';
+import { advanceTime, renderApp } from '@tests/support/render-app';
 import { router } from 'expo-router';
 
 const MENTENG = { lat: -6.2, lng: 106.8 };
@@ -80,5 +81,18 @@ test('loads the places on a retry', async () => {
 
   await pressControl('Try again');
 
+  expect(screen.getByText('Menteng')).toBeOnTheScreen();
+});
+
+test('suggests areas when the text matches none', async () => {
+  const fixture = await createDirectoryFixture();
+  await openFilters(fixture);
+  await pressControl('Choose a place');
+  jest.spyOn(fixture.server.callables, 'places').mockReturnValueOnce({ places: [] });
+
+  fireEvent.changeText(screen.getByLabelText('Search an area or address'), 'Jakarta');
+  await advanceTime(SEARCH_DEBOUNCE_MS);
+
+  expect(await screen.findByText(/No area by that name/)).toBeOnTheScreen();
   expect(screen.getByText('Menteng')).toBeOnTheScreen();
 });

@@ -8,6 +8,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { MapPin } from '@/components/map/MapPin';
 import { IconButton } from '@/components/ui/IconButton';
 import type { MapCircle, MapHandle } from '@/platform/map/map';
+import { useSession } from '@/state/session/session.context';
 
 import { AppMap } from './AppMap';
 import { useLocateUser } from './useLocateUser';
@@ -21,7 +22,7 @@ const OVERVIEW_CAMERA: MapCamera = { center: { lat: -0.5, lng: 106 }, zoom: 5 };
 const MOVEMENT_THRESHOLD = 2;
 
 interface MapPointPickerProps {
-  /** The point under the pin. Changing it moves the map, and null shows the whole region. */
+  /** The point under the pin. Changing it moves the map, and null means that none is selected. */
   point: Coordinates | null;
   onChange: (point: Coordinates) => void;
   circle?: MapCircle;
@@ -30,7 +31,12 @@ interface MapPointPickerProps {
 /** A map that the user moves under a fixed pin. It fills its parent. */
 export function MapPointPicker({ point, onChange, circle }: MapPointPickerProps): ReactNode {
   const { t } = useTranslation();
-  const [initialCamera] = useState(point ? { center: point, zoom: STREET_ZOOM } : OVERVIEW_CAMERA);
+  const { directory } = useSession();
+  const [initialCamera] = useState((): MapCamera => {
+    // Without a position, the place that the user chose in the Directory is the best estimate.
+    const center = point ?? directory.filters$.place.peek();
+    return center ? { center, zoom: STREET_ZOOM } : OVERVIEW_CAMERA;
+  });
   const cameraRef = useRef(initialCamera);
   const mapRef = useRef<MapHandle>(null);
   const locateAction = useLocateUser(onChange);

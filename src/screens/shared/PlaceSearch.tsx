@@ -6,12 +6,12 @@ import { useValue } from '@legendapp/state/react';
 import { differenceBy } from 'es-toolkit/array';
 import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { PLACE_ICON_SIZE, PlaceList } from '@/components/directory/PlaceList';
-import { EmptyView } from '@/components/feedback/EmptyView';
 import { ErrorView } from '@/components/feedback/ErrorView';
+import { Notice } from '@/components/feedback/Notice';
 import { ListSkeleton } from '@/components/feedback/Skeleton';
 import { SearchField } from '@/components/ui/SearchField';
 import { RADII, SCREEN_MARGIN } from '@/constants/layout';
@@ -37,13 +37,17 @@ export function PlaceSearch({ onSelect, children }: PlaceSearchProps): ReactNode
   );
   const query = useDebouncedValue(collapseWhitespace(text), SEARCH_DEBOUNCE_MS);
   const searchPlaces = useCallback(
-    (placeQuery: string) => places.searchPlaces(placeQuery, origin),
+    async (placeQuery: string) => {
+      const matches = placeQuery === '' ? [] : await places.searchPlaces(placeQuery, origin);
+      // The name of a town often matches no area, but the user may recognize a suggested one.
+      const suggestions = matches.length > 0 ? [] : await places.searchPlaces('', origin);
+      return { matches, suggestions };
+    },
     [places, origin],
   );
   const request = useRequest(searchPlaces, query);
   const allRecentPlaces = useValue(places.recentPlaces$);
   const recentPlaces = query === '' ? allRecentPlaces : [];
-  const suggestionsTitle = t(origin ? 'places.nearby' : 'places.popular');
 
   function selectPlace(place: Place): void {
     Keyboard.dismiss();
@@ -64,23 +68,28 @@ export function PlaceSearch({ onSelect, children }: PlaceSearchProps): ReactNode
         />
       );
     }
-    if (request.value.length === 0 && query !== '') {
-      return (
-        <EmptyView
-          icon="map-marker-question-outline"
-          title={t('places.emptyTitle')}
-          message={t('places.emptyMessage')}
-        />
-      );
+    const { matches, suggestions } = request.value;
+    const listProps = { icon: 'map-marker-outline', origin, onSelect: selectPlace } as const;
+    if (matches.length > 0) {
+      return <PlaceList {...listProps} title={t('places.results')} places={matches} />;
     }
     return (
-      <PlaceList
-        title={query === '' ? suggestionsTitle : t('places.results')}
-        icon="map-marker-outline"
-        places={differenceBy(request.value, recentPlaces, ({ id }) => id)}
-        origin={origin}
-        onSelect={selectPlace}
-      />
+      <>
+        {query !== '' && (
+          <View style={styles.notice}>
+            <Notice
+              icon="map-marker-question-outline"
+              tone="warning"
+              message={t('places.noMatch')}
+            />
+          </View>
+        )}
+        <PlaceList
+          {...listProps}
+          title={t(origin ? 'places.nearby' : 'places.popular')}
+          places={differenceBy(suggestions, recentPlaces, ({ id }) => id)}
+        />
+      </>
     );
   }
 
@@ -111,5 +120,6 @@ export function PlaceSearch({ onSelect, children }: PlaceSearchProps): ReactNode
 
 const styles = StyleSheet.create({
   field: { marginBottom: 8, marginHorizontal: SCREEN_MARGIN },
+  notice: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 8 },
   content: { flexGrow: 1, paddingBottom: 12 },
 });

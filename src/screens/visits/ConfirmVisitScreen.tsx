@@ -6,8 +6,8 @@ import { FormScrollView } from '@/components/layout/FormScrollView';
 import { useSession } from '@/state/session/session.context';
 
 import { useChangeVisitFlows } from './change-visit.flows';
-import { ChangeActionBar } from './components/ChangeActionBar';
 import { PriceField } from './components/PriceField';
+import { SubmitActionBar } from './components/SubmitActionBar';
 import { VisitLayout } from './components/VisitLayout';
 import { VisitSummary } from './components/VisitSummary';
 
@@ -42,12 +42,11 @@ function ConfirmForm({ latestVisit }: { latestVisit: Visit }): ReactNode {
           <PriceField priceText={priceText} onChange={setPriceText} />
         )}
       </FormScrollView>
-      <ChangeActionBar
+      <SubmitActionBar
         label={t('visits.confirmVisit')}
         action={submitAction}
         isValid={priceTextSchema.safeParse(priceText).success}
-        isOutdated={isOutdated}
-        onShowLatest={() => setVisit(latestVisit)}
+        onShowLatest={isOutdated ? () => setVisit(latestVisit) : undefined}
       />
     </>
   );

@@ -2,18 +2,16 @@ import { isEnquiry, type Membership } from '@domain/conversation';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionBar } from '@/components/layout/ActionBar';
 import { FormScrollView } from '@/components/layout/FormScrollView';
-import { Button } from '@/components/ui/Button';
 import { PickerField } from '@/components/ui/PickerField';
 import { TextField } from '@/components/ui/TextField';
-import { FILL_STYLE } from '@/constants/layout';
 import { ConversationFormScreen } from '@/screens/shared/ConversationFormScreen';
 import { RecipientHeader } from '@/screens/shared/RecipientHeader';
 
 import { PinStep } from './components/PinStep';
 import { PriceField } from './components/PriceField';
 import { ScheduleFields } from './components/ScheduleFields';
+import { SubmitActionBar } from './components/SubmitActionBar';
 import { VisitsOfflineBanner } from './components/VisitsOfflineBanner';
 import { useRequestVisitFlows } from './request-visit.flows';
 
@@ -84,14 +82,7 @@ function RequestVisitForm({ membership }: { membership: Membership }): ReactNode
           />
         )}
       </FormScrollView>
-      <ActionBar>
-        <Button
-          label={t('visits.sendRequest')}
-          isBusy={sendAction.isRunning}
-          onPress={sendAction.run}
-          style={FILL_STYLE}
-        />
-      </ActionBar>
+      <SubmitActionBar label={t('visits.sendRequest')} action={sendAction} />
     </>
   );
 }

@@ -9,9 +9,9 @@ import { useNowMs } from '@/hooks/useNowMs';
 import { useSession } from '@/state/session/session.context';
 
 import { useChangeVisitFlows } from './change-visit.flows';
-import { ChangeActionBar } from './components/ChangeActionBar';
 import { PriceField } from './components/PriceField';
 import { ScheduleFields } from './components/ScheduleFields';
+import { SubmitActionBar } from './components/SubmitActionBar';
 import { VisitLayout } from './components/VisitLayout';
 import { VisitSummary } from './components/VisitSummary';
 import { createDefaultSchedule, toSchedule, toTimeWindow } from './schedule';
@@ -60,12 +60,11 @@ function RescheduleForm({ latestVisit }: { latestVisit: Visit }): ReactNode {
         />
         {isProvider && <PriceField priceText={priceText} onChange={setPriceText} />}
       </FormScrollView>
-      <ChangeActionBar
+      <SubmitActionBar
         label={t('visits.sendProposal')}
         action={submitAction}
         isValid={isNewTime && isTimeValid && priceTextSchema.safeParse(priceText).success}
-        isOutdated={isOutdated}
-        onShowLatest={() => setVisit(latestVisit)}
+        onShowLatest={isOutdated ? () => setVisit(latestVisit) : undefined}
       />
     </>
   );

@@ -31,7 +31,7 @@ export function useChangeVisitFlows(options: ChangeVisitOptions): ChangeVisitFlo
     setHasSubmitted(true);
     await visits.changeVisit(displayedVisit, change);
     closeScreen();
-  });
+  }, 'inline');
 
   // If the response is lost, the listener still delivers the applied change.
   useEffect(() => {

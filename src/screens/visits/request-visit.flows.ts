@@ -80,7 +80,7 @@ export function useRequestVisitFlows(
     const storedDetails = visitDetailsSchema.safeParse(visits.getVisit(visitId)).data;
     if (!isEqual(storedDetails, parsedDetails.data)) toasts.showToast(t('visits.alreadySent'));
     closeScreen();
-  });
+  }, 'inline');
 
   return {
     form,

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { denyLocation } from '@tests/support/directory';
 import { createFakeClient } from '@tests/support/fake-client';
 import { createFakeServer } from '@tests/support/fake-server';
 import { pressControl } from '@tests/support/press-control';
@@ -86,6 +87,17 @@ describe('the request form', () => {
 
     expect(screen.getByDisplayValue('B-12-3')).toBeOnTheScreen();
     expect(screen.queryByText('Discard your changes?')).toBeNull();
+  });
+
+  test("starts the map at the Directory's place when location is denied", async () => {
+    const { client } = await renderForm();
+    const place = { lat: -6.2, lng: 106.8, label: 'Menteng' };
+    denyLocation(client);
+    client.session.directory.filters$.place.set(place);
+
+    await pressControl(/^Map pin/);
+
+    expect(client.device.map.getCamera()?.center).toEqual(place);
   });
 
   test('asks before it discards text', async () => {

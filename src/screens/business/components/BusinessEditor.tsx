@@ -3,12 +3,12 @@ import { useValue } from '@legendapp/state/react';
 import { router } from 'expo-router';
 import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native-unistyles';
 
 import { ActionBar } from '@/components/layout/ActionBar';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { Button } from '@/components/ui/Button';
+import { ButtonPair } from '@/components/ui/ButtonPair';
 import { IconButton } from '@/components/ui/IconButton';
 import { Spinner } from '@/components/ui/Spinner';
 import { Tag } from '@/components/ui/Tag';
@@ -36,13 +36,11 @@ export function BusinessEditor(): ReactNode {
   const hasUnsavedEdits = useValue(business.hasUnsavedEdits);
   const hasUnpublishedChanges = useValue(business.hasUnpublishedChanges);
   const formRef = useRef<BusinessFormHandle>(null);
-  const { issues, failedOperation, saveAction, publishAction, submitDraft } =
-    useSubmitFlows(formRef);
+  const { issues, failure, saveAction, publishAction } = useSubmitFlows(formRef);
   const photoImport = usePhotoImport();
   const hasPendingPhotos = useValue(business.photoQueue.isUploading) || photoImport.isImporting;
   const menu = useBusinessMenu();
-  const leavePrompt = useLeavePrompt(() => submitDraft('save'));
-  const isSaving = saveAction.isRunning || leavePrompt.isSaving;
+  useLeavePrompt(saveAction.run);
 
   return (
     <Screen>
@@ -63,11 +61,7 @@ export function BusinessEditor(): ReactNode {
           </>
         }
       />
-      <EditorNotice
-        issues={issues}
-        failedOperation={failedOperation}
-        hasPendingPhotos={hasPendingPhotos}
-      />
+      <EditorNotice issues={issues} failure={failure} hasPendingPhotos={hasPendingPhotos} />
       <BusinessForm ref={formRef} issues={issues} photoImport={photoImport} />
       <ActionBar>
         {status === 'published' && !hasUnpublishedChanges ? (
@@ -79,27 +73,22 @@ export function BusinessEditor(): ReactNode {
             style={FILL_STYLE}
           />
         ) : (
-          <>
-            <Button
-              label={t('business.saveDraft')}
-              variant="secondary"
-              isBusy={isSaving}
-              isDisabled={!hasUnsavedEdits || publishAction.isRunning}
-              onPress={saveAction.run}
-              style={styles.secondaryButton}
-            />
-            <Button
-              label={t(status === 'published' ? 'business.publishChanges' : 'business.publish')}
-              isBusy={publishAction.isRunning}
-              isDisabled={hasPendingPhotos}
-              onPress={publishAction.run}
-              style={FILL_STYLE}
-            />
-          </>
+          <ButtonPair
+            secondary={{
+              label: t('business.saveDraft'),
+              isBusy: saveAction.isRunning,
+              isDisabled: !hasUnsavedEdits || publishAction.isRunning,
+              onPress: saveAction.run,
+            }}
+            primary={{
+              label: t(status === 'published' ? 'business.publishChanges' : 'business.publish'),
+              isBusy: publishAction.isRunning,
+              isDisabled: hasPendingPhotos,
+              onPress: publishAction.run,
+            }}
+          />
         )}
       </ActionBar>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ secondaryButton: { maxWidth: '50%' } });

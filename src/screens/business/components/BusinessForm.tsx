@@ -72,6 +72,7 @@ export function BusinessForm({ ref, issues, photoImport }: BusinessFormProps): R
       <View onLayout={(event) => storeOffset('name', event)}>
         <TextField
           label={t('businessForm.nameLabel')}
+          placeholder={t('businessForm.namePlaceholder')}
           autoCapitalize="words"
           autoComplete="organization"
           value={draft.name}

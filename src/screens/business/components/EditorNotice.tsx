@@ -1,4 +1,4 @@
-import type { DraftIssue, DraftOperation } from '@domain/provider-draft';
+import type { DraftIssue } from '@domain/provider-draft';
 import { useValue } from '@legendapp/state/react';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
@@ -8,8 +8,12 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { Notice } from '@/components/feedback/Notice';
 import { SCREEN_MARGIN } from '@/constants/layout';
+import { describeError } from '@/i18n/describe-error';
+import { ErrorNotice } from '@/screens/shared/ErrorNotice';
 import { useApplication } from '@/state/application/application.context';
 import { useSession } from '@/state/session/session.context';
+
+import type { SubmitFailure } from '../submit.flows';
 
 /** Returns one sentence for each kind of issue, which names its fields. */
 function describeIssues(t: TFunction, issues: DraftIssue[]): string {
@@ -26,30 +30,30 @@ function describeIssues(t: TFunction, issues: DraftIssue[]): string {
   return sentences.join(' ');
 }
 
+function describeFailure(t: TFunction, { operation, error }: SubmitFailure): string {
+  const summary = t(operation === 'save' ? 'business.saveFailed' : 'business.publishFailed');
+  return `${summary} ${describeError(t, error)}`;
+}
+
 interface EditorNoticeProps {
   issues: DraftIssue[];
-  failedOperation: DraftOperation | null;
+  failure: SubmitFailure | null;
   hasPendingPhotos: boolean;
 }
 
 /** Shows the editor's condition of highest priority, above its scrolling form. */
 export function EditorNotice(props: EditorNoticeProps): ReactNode {
-  const { issues, failedOperation, hasPendingPhotos } = props;
+  const { issues, failure, hasPendingPhotos } = props;
   const { t } = useTranslation();
   const isOnline = useValue(useApplication().deviceStatus.isOnline$);
   const hasUnpublishedChanges = useValue(useSession().business.hasUnpublishedChanges);
 
   function renderNotice(): ReactNode {
     if (issues.length > 0) {
-      return (
-        <Notice icon="alert-circle-outline" tone="error" message={describeIssues(t, issues)} />
-      );
+      return <ErrorNotice message={describeIssues(t, issues)} />;
     }
-    if (failedOperation !== null) {
-      const message = t(
-        failedOperation === 'save' ? 'business.saveFailed' : 'business.publishFailed',
-      );
-      return <Notice icon="alert-circle-outline" tone="error" message={message} />;
+    if (failure !== null) {
+      return <ErrorNotice message={describeFailure(t, failure)} />;
     }
     if (!isOnline) {
       return <Notice icon="cloud-off-outline" tone="warning" message={t('business.offline')} />;

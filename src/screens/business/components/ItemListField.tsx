@@ -6,10 +6,10 @@ import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
-import { ListGroup } from '@/components/ui/ListRow';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { Tag } from '@/components/ui/Tag';
 import { Touchable } from '@/components/ui/Touchable';
+import { RADII } from '@/constants/layout';
 import { useApplication } from '@/state/application/application.context';
 
 interface ItemSummary {
@@ -45,11 +45,11 @@ export function ItemListField({
         {t('businessForm.countedLabel', { label, itemCount: items.length, limit })}
       </SectionLabel>
       {items.length > 0 && (
-        <ListGroup>
+        <View style={styles.list}>
           {items.map((item) => (
             <ItemRow key={item.id} item={item} onPress={() => onOpenItem(item.id)} />
           ))}
-        </ListGroup>
+        </View>
       )}
       {items.length < limit && (
         <Button
@@ -82,10 +82,11 @@ function ItemRow({ item, onPress }: { item: ItemSummary; onPress: () => void }):
   );
 }
 
-const styles = StyleSheet.create({
+const styles = StyleSheet.create((theme) => ({
   field: { gap: 8 },
+  list: { borderColor: theme.colors.border, borderRadius: RADII.field, borderWidth: 1 },
   row: { alignItems: 'center', flexDirection: 'row', paddingHorizontal: 16, paddingVertical: 10 },
   text: { flex: 1, gap: 2 },
   details: { alignItems: 'center', columnGap: 8, flexDirection: 'row', flexWrap: 'wrap' },
   description: { flexShrink: 1 },
-});
+}));

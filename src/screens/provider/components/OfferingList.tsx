@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from '@/components/ui/AppText';
+import { WRAPPING_FILL_STYLE } from '@/constants/layout';
 
 interface OfferingListProps {
   kind: Offering['kind'];
@@ -23,17 +24,17 @@ export function OfferingList({ kind, offerings }: OfferingListProps): ReactNode 
       </AppText>
       {listedOfferings.map(({ id, title, detail, priceText }) => (
         <View key={id} accessible style={styles.row}>
-          <View style={styles.text}>
-            <AppText weight="semibold">{title}</AppText>
-            {detail !== '' && (
-              <AppText variant="secondary" color="foregroundMuted">
-                {detail}
-              </AppText>
-            )}
+          <View style={styles.titleRow}>
+            <AppText weight="semibold" style={WRAPPING_FILL_STYLE}>
+              {title}
+            </AppText>
+            {priceText !== null && <AppText weight="semibold">{priceText}</AppText>}
           </View>
-          <AppText weight="semibold" style={styles.price}>
-            {priceText}
-          </AppText>
+          {detail !== '' && (
+            <AppText variant="secondary" color="foregroundMuted">
+              {detail}
+            </AppText>
+          )}
         </View>
       ))}
     </View>
@@ -42,14 +43,6 @@ export function OfferingList({ kind, offerings }: OfferingListProps): ReactNode 
 
 const styles = StyleSheet.create((theme) => ({
   section: { paddingTop: 4 },
-  row: {
-    alignItems: 'center',
-    borderBottomColor: theme.colors.border,
-    borderBottomWidth: 1,
-    flexDirection: 'row',
-    gap: 12,
-    paddingVertical: 10,
-  },
-  text: { flex: 1 },
-  price: { maxWidth: '45%', textAlign: 'right' },
+  row: { borderBottomColor: theme.colors.border, borderBottomWidth: 1, paddingVertical: 10 },
+  titleRow: { columnGap: 12, flexDirection: 'row', flexWrap: 'wrap' },
 }));

@@ -11,7 +11,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { RADII } from '@/constants/layout';
+import { MIN_TOUCH_SIZE, RADII } from '@/constants/layout';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useSession } from '@/state/session/session.context';
 
@@ -57,8 +57,10 @@ export function ProviderDetails({ provider }: { provider: ProviderListing }): Re
 function Statistic({ value, label }: { value: string; label: string }): ReactNode {
   return (
     <View accessible style={styles.statistic}>
-      <AppText weight="semibold">{value}</AppText>
-      <AppText variant="caption" color="foregroundMuted" isCentered>
+      <AppText weight="semibold" isCentered>
+        {value}
+      </AppText>
+      <AppText variant="caption" color="foregroundMuted" isCentered numberOfLines={3}>
         {label}
       </AppText>
     </View>
@@ -75,7 +77,6 @@ function RatingStatistic({ provider: { id, rating } }: { provider: ProviderListi
   return (
     <Touchable
       aria-label={t('reviews.ratingLabel', { average, count })}
-      hitSlop={8}
       onPress={() => router.navigate(`/reviews/${id}`)}
       style={styles.statistic}
     >
@@ -140,11 +141,12 @@ const styles = StyleSheet.create((theme) => ({
     backgroundColor: theme.colors.surface,
     borderRadius: RADII.card,
     flexDirection: 'row',
-    padding: 10,
+    gap: 4,
+    padding: 8,
   },
-  statistic: { alignItems: 'center', flex: 1 },
+  statistic: { alignItems: 'center', flex: 1, minHeight: MIN_TOUCH_SIZE, paddingVertical: 3 },
   average: { alignItems: 'center', flexDirection: 'row', gap: 3 },
   details: { gap: 6 },
-  detailRow: { flexDirection: 'row', gap: 8 },
+  detailRow: { alignItems: 'center', flexDirection: 'row', gap: 8 },
   detailText: { flex: 1 },
 }));

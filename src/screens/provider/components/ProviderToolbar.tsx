@@ -32,7 +32,10 @@ export function ProviderToolbar({ title, actions, isOpaque }: ProviderToolbarPro
   const isFocused = useIsFocused();
   const variant = isOpaque ? 'plain' : 'overlay';
   return (
-    <View style={[styles.toolbar(insets.top), isOpaque && styles.opaque]}>
+    <View
+      pointerEvents={isOpaque ? 'auto' : 'box-none'}
+      style={[styles.toolbar(insets.top), isOpaque && styles.opaque]}
+    >
       {isFocused && !isOpaque && <StatusBar style="light" />}
       <IconButton
         icon="arrow-left"

@@ -2,11 +2,9 @@ import { toBusinessProfile } from '@domain/conversation';
 import type { ProviderListing } from '@domain/directory';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native-unistyles';
 
-import { Button } from '@/components/ui/Button';
+import { ButtonPair } from '@/components/ui/ButtonPair';
 import { Chip } from '@/components/ui/Chip';
-import { FILL_STYLE } from '@/constants/layout';
 import type { ConversationTarget } from '@/lib/chat/provisional-membership';
 import { useDirectionsAction } from '@/screens/shared/useDirectionsAction';
 import { useOpenConversation } from '@/screens/shared/useOpenConversation';
@@ -64,24 +62,19 @@ export function SeekerView({ provider }: { provider: ProviderListing }): ReactNo
         </>
       }
       buttons={
-        <>
-          <Button
-            icon="phone-outline"
-            label={t('calls.call')}
-            variant="secondary"
-            onPress={() => callAction.run(target)}
-            style={styles.secondaryButton}
-          />
-          <Button
-            icon="message-text-outline"
-            label={t('provider.chat')}
-            onPress={() => chatAction.run(target)}
-            style={FILL_STYLE}
-          />
-        </>
+        <ButtonPair
+          secondary={{
+            icon: 'phone-outline',
+            label: t('calls.call'),
+            onPress: () => callAction.run(target),
+          }}
+          primary={{
+            icon: 'message-text-outline',
+            label: t('provider.chat'),
+            onPress: () => chatAction.run(target),
+          }}
+        />
       }
     />
   );
 }
-
-const styles = StyleSheet.create({ secondaryButton: { maxWidth: '50%' } });
