@@ -4,6 +4,7 @@ import { createRandomCenter, offsetNorth } from '@tests/support/listings';
 
 import { createPublishedProvider, createUser } from '../dev/seed/factories';
 import { getPlaceId } from '../functions/src/directory/place-keys';
+import { selectOption } from './support/business';
 import { getBubble, getChatRow, sendText } from './support/chat';
 import { expect, test } from './support/fixtures';
 import { listTextsTopToBottom } from './support/lists';
@@ -45,7 +46,6 @@ test.beforeAll(async ({ backend }) => {
 });
 
 test('lists providers nearest first, and narrows them by words in another language', async ({
-  backend,
   signInAs,
 }) => {
   const device = await signInAs('Aisyah', { settings: { location: sharedLocation } });
@@ -57,16 +57,15 @@ test('lists providers nearest first, and narrows them by words in another langua
   await expectRows(device, [/Hafiz/, /Roslan/]);
 });
 
-test('applies the filter sheet and remembers it after a restart', async ({ backend, signInAs }) => {
+test('applies the filter sheet and remembers it after a restart', async ({ signInAs }) => {
   const device = await signInAs('Aisyah', { settings: { location: sharedLocation } });
-  const getOption = (name: string) => device.page.getByRole('dialog').getByRole('radio', { name });
   await device.openTab('Directory');
 
   await device.getButton('Filters').click();
   await device.getButton('All categories').click();
-  await getOption('Home services').click();
-  await getOption('Plumbing').click();
-  await getOption('10 km').click();
+  await selectOption(device, 'Home services');
+  await selectOption(device, 'Plumbing');
+  await selectOption(device, '10 km');
   await device.getButton('Apply').click();
   await expectRows(device, [/Hafiz/, /Roslan/, /Bambang/]);
   await device.page.reload();
@@ -90,7 +89,7 @@ test('searches around a chosen place when location is denied', async ({ backend,
   await expectRows(device, [/Hafiz Works0\.0 km/]);
 });
 
-test('opens a profile from a cluster, its pin and its card', async ({ backend, signInAs }) => {
+test('opens a profile from a cluster, its pin and its card', async ({ signInAs }) => {
   const device = await signInAs('Aisyah', { settings: { location: sharedLocation } });
   await device.openTab('Directory');
   await device.getButton('Show map').click();
@@ -102,7 +101,7 @@ test('opens a profile from a cluster, its pin and its card', async ({ backend, s
   await expect(device.page.getByText('Home services › Plumbing')).toBeVisible();
 });
 
-test('"Search this area" finds providers around the moved map', async ({ backend, signInAs }) => {
+test('"Search this area" finds providers around the moved map', async ({ signInAs }) => {
   const device = await signInAs('Aisyah', { settings: { location: sharedLocation } });
   await device.openTab('Directory');
   await device.getButton('Show map').click();

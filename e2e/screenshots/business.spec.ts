@@ -2,9 +2,15 @@ import { createRandomCenter } from '@tests/support/listings';
 
 import { createProviderDraft, createUser } from '../../dev/seed/factories';
 import { PEOPLE } from '../../dev/seed/people';
-import { getPickerField, getRelativeDate, getTextField } from '../support/business';
+import {
+  addBusinessPhoto,
+  getPickerField,
+  getRelativeDate,
+  getTextField,
+} from '../support/business';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from './capture';
+import { FIRESTORE_LISTEN_PATTERN, getCallablePattern, stallRequests } from './network-faults';
 
 test('a new profile', async ({ signInAs }) => {
   const device = await signInAs('Roslan');
@@ -22,7 +28,7 @@ test('a new profile', async ({ signInAs }) => {
   await page.getByRole('dialog').getByRole('radio').first().click();
 
   await getPickerField(device, t('businessForm.locationLabel')).click();
-  await page.getByRole('radio', { name: 'SS 2' }).click();
+  await page.getByRole('radio', { name: 'SS 2', exact: true }).click();
   await captureScreen(device, 'business-location');
 
   await getButton(t('businessForm.searchAddress')).click();
@@ -34,19 +40,36 @@ test('a new profile', async ({ signInAs }) => {
   await captureScreen(device, 'business-location-approximate');
   await getButton(t('businessForm.useLocation')).click();
 
-  await page.route('**/completeUpload', () => {});
-  page.once('filechooser', (fileChooser) => fileChooser.setFiles('assets/icon.png'));
-  await getButton(t('media.addPhotos')).click();
-  await getButton(t('media.chooseFromGallery')).click();
-  await expect(page.getByLabel(t('media.uploading'))).toBeVisible();
-  await captureScreen(device, 'business-uploading');
-
   await getButton(t('business.preview')).click();
   await captureScreen(device, 'business-preview-incomplete');
 
   await getButton(t('provider.continueEditing')).click();
   await getButton(t('common.back')).click();
   await captureScreen(device, 'business-leave');
+});
+
+test('a photo upload and a publication in progress', async ({ backend, signInAs }) => {
+  const device = await signInAs('Roslan');
+  const { page, t, getButton } = device;
+  await createProviderDraft(backend, device.user, createRandomCenter());
+  await page.goto('/business');
+
+  const failUploadRequest = await stallRequests(device, getCallablePattern('createUpload'));
+  await addBusinessPhoto(device);
+  await captureScreen(device, 'business-uploading');
+
+  // Without its local file, the retry of the upload fails permanently.
+  await page.evaluate(() => caches.delete('media'));
+  await failUploadRequest();
+  const failedTile = getButton(new RegExp(t('media.uploadFailedTitle', { count: 1 })));
+  await expect(failedTile).toBeVisible();
+  await captureScreen(device, 'business-upload-failed');
+  await failedTile.click();
+  await getButton(t('media.removePhoto')).click();
+
+  await stallRequests(device, getCallablePattern('publishProvider'));
+  await getButton(t('business.publish')).click();
+  await captureScreen(device, 'business-publishing');
 });
 
 test('offerings and promotions', async ({ backend, signInAs }) => {
@@ -109,14 +132,14 @@ test('a published profile', async ({ backend, signInAs }) => {
 
   await device.setOnline(false);
   await getButton(t('business.publishChanges')).click();
-  await expect(page.getByText(t('errors.unavailable'))).toBeVisible();
+  await expect(page.getByText(t('business.publishFailed'))).toBeVisible();
   await captureScreen(device, 'business-offline');
 });
 
 test('a first load without a connection', async ({ signInAs }) => {
   const device = await signInAs('Roslan');
   const { page, t } = device;
-  await page.route(/google\.firestore/, () => {});
+  await stallRequests(device, FIRESTORE_LISTEN_PATTERN);
   await page.goto('/business');
   await expect(page.getByRole('heading', { name: t('business.title') })).toBeVisible();
   await captureScreen(device, 'business-loading');

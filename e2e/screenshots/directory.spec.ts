@@ -1,27 +1,38 @@
-import { BUNDLED_CATEGORIES, getCategoryName } from '@domain/category';
+import type { Locator } from '@playwright/test';
 import { createRandomCenter, offsetNorth } from '@tests/support/listings';
 
 import { createPublishedProvider, createUser } from '../../dev/seed/factories';
+import { selectCategory } from '../support/business';
+import type { Device } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { dragMap } from '../support/map';
 import { captureScreen } from './capture';
+import { getCallablePattern, stallRequests } from './network-faults';
 
 const LONGEST_NAME = 'Perkhidmatan Paip dan Pembaikan Rumah Haji Abdul Rahman Jaya';
 const LONGEST_AREA = 'Taman Perindustrian Bandar Baru Sultan Suleiman Seksyen Lima';
 
-const getCategory = (categoryId: string) => BUNDLED_CATEGORIES.find(({ id }) => id === categoryId)!;
+/** A virtualized list mounts `element` only when it is near the viewport. */
+function scrollToElement({ page }: Device, element: Locator) {
+  return expect(async () => {
+    await page.mouse.move(160, 400);
+    await page.mouse.wheel(0, 2000);
+    await expect(element).toBeInViewport({ ratio: 1, timeout: 500 });
+  }).toPass();
+}
 
 test('directory list and filters', async ({ signInAs, language }) => {
   const device = await signInAs('Aisyah Rahman');
   const { page, t, getButton } = device;
-  const getCategoryOption = (categoryId: string) =>
-    page
-      .getByRole('dialog')
-      .getByRole('radio', { name: getCategoryName(getCategory(categoryId), language) });
   const searchField = page.getByRole('searchbox', { name: t('directory.searchProviders') });
   await device.openTab(t('common.directoryTab'));
   await expect(getButton(/Hafiz Plumbing/)).toBeVisible();
   await captureScreen(device, 'directory');
+
+  await device.setOnline(false);
+  await scrollToElement(device, getButton(t('common.tryAgain')));
+  await captureScreen(device, 'directory-page-failed');
+  await device.setOnline(true);
 
   await searchField.fill('zzz');
   await expect(getButton(t('directory.clearFilters'))).toBeVisible();
@@ -31,17 +42,23 @@ test('directory list and filters', async ({ signInAs, language }) => {
   await getButton(t('directory.filters')).click();
   await captureScreen(device, 'directory-filters');
   await getButton(t('directory.allCategories')).click();
-  await getCategoryOption('home-services').click();
-  await getCategoryOption('air-conditioning').click();
+  await selectCategory(device, language, 'home-services');
+  await selectCategory(device, language, 'air-conditioning');
   await captureScreen(device, 'directory-filters-category');
 
+  const failPlacesRequest = await stallRequests(device, getCallablePattern('places'));
   await getButton(t('directory.choosePlace')).click();
+  await captureScreen(device, 'places-loading');
+  await failPlacesRequest();
+  await expect(page.getByText(t('places.loadFailedTitle'))).toBeVisible();
+  await captureScreen(device, 'places-error');
+  await getButton(t('common.tryAgain')).click();
   await getButton(/^Taman Paramount/).click();
   await getButton(t('directory.choosePlace')).click();
   await expect(getButton(/^Sea Park/)).toBeVisible();
   await captureScreen(device, 'places');
   await page.getByPlaceholder(t('places.searchPlaceholder')).fill('Atlantis');
-  await expect(page.getByText(t('places.emptyTitle'))).toBeVisible();
+  await expect(page.getByText(t('places.noMatch'))).toBeVisible();
   await captureScreen(device, 'places-empty');
   await getButton(t('directory.chooseOnMap')).click();
   await captureScreen(device, 'places-map');
@@ -52,6 +69,7 @@ test('directory list and filters', async ({ signInAs, language }) => {
 
   await getButton(/Sejuk Aircond/).click();
   await getButton(t('provider.chat')).click();
+  await expect(page.getByText(t('chat.emptyThreadTitle'))).toBeVisible();
   await captureScreen(device, 'conversation-empty');
 });
 
@@ -81,7 +99,7 @@ test('directory map', async ({ signInAs }) => {
   await getButton(t('directory.showList')).click();
   await captureScreen(device, 'directory-offline');
 
-  await page.route('**/searchProviders', () => {});
+  await stallRequests(device, getCallablePattern('searchProviders'));
   await getButton(t('common.tryAgain')).click();
   await captureScreen(device, 'directory-loading');
 });
@@ -113,7 +131,9 @@ test('directory with the longest names', async ({ backend, signInAs }) => {
   await device.openTab(t('common.directoryTab'));
   await getButton(t('directory.filters')).click();
   await getButton(t('directory.choosePlace')).click();
-  await getButton(/^Taman Perindustrian/).click();
+  await getButton(/^Taman Perindustrian/)
+    .first()
+    .click();
   await getButton(t('directory.apply')).click();
   await expect(getButton(/^Perkhidmatan Paip.*0[.,]0 km/)).toBeVisible();
   await captureScreen(device, 'directory-longest');

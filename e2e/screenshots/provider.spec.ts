@@ -3,22 +3,33 @@ import { createOffering, createPromotion } from '@tests/support/provider-drafts'
 
 import { createPublishedProvider, createUser } from '../../dev/seed/factories';
 import { removeListing } from '../../functions/src/provider/remove-listing';
+import { createFillerText } from '../support/business';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from './capture';
-
-const createText = (length: number) =>
-  'Perkhidmatan paip dan pemanas air '.repeat(30).slice(0, length);
+import { getCallablePattern, stallRequests } from './network-faults';
 
 test('a profile and the Saved list', async ({ signInAs }) => {
   const device = await signInAs('Aisyah Rahman');
   const { page, t, getButton } = device;
   await device.openTab(t('common.directoryTab'));
+  const failListRequest = await stallRequests(device, getCallablePattern('listSavedProviders'));
   await getButton(t('provider.savedTitle')).click();
+  await captureScreen(device, 'saved-loading');
+  await failListRequest();
+  await expect(page.getByText(t('provider.savedLoadFailedTitle'))).toBeVisible();
+  await captureScreen(device, 'saved-error');
+  await getButton(t('common.tryAgain')).click();
   await expect(page.getByText(t('provider.savedEmptyTitle'))).toBeVisible();
   await captureScreen(device, 'saved-empty');
 
   await getButton(t('provider.browseDirectory')).click();
+  const failProfileRequest = await stallRequests(device, getCallablePattern('getProvider'));
   await getButton(/Hafiz Plumbing/).click();
+  await captureScreen(device, 'provider-loading');
+  await failProfileRequest();
+  await expect(page.getByText(t('provider.loadFailedTitle'))).toBeVisible();
+  await captureScreen(device, 'provider-error');
+  await getButton(t('common.tryAgain')).click();
   await expect(getButton(t('provider.coverLabel')).locator('img').last()).toBeVisible();
   await captureScreen(device, 'provider-top');
 
@@ -42,26 +53,34 @@ test('the longest profile, and its removal', async ({ backend, signInAs }) => {
   await createPublishedProvider(backend, owner, {
     ...createRandomCenter(),
     isLocationApproximate: true,
-    name: createText(60),
-    areaLabel: createText(60),
-    hours: createText(120),
+    name: createFillerText(60),
+    areaLabel: createFillerText(60),
+    hours: createFillerText(120),
     offerings: [
-      createOffering({ title: createText(60), priceText: createText(30), detail: createText(300) }),
+      createOffering({
+        title: createFillerText(60),
+        priceText: createFillerText(30),
+        detail: createFillerText(300),
+      }),
     ],
-    promotions: [createPromotion({ title: createText(60), detail: createText(300) })],
+    promotions: [createPromotion({ title: createFillerText(60), detail: createFillerText(300) })],
   });
   const device = await signInAs('Aisyah Rahman');
   const { page, t, getButton } = device;
   await page.goto(`/provider/${owner.userId}`);
   await expect(getButton(t('provider.chat'))).toBeVisible();
   await captureScreen(device, 'provider-longest');
+  await page
+    .getByRole('heading', { name: t('provider.services'), exact: true })
+    .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
+  await captureScreen(device, 'provider-longest-items');
 
   await getButton(t('provider.save')).click();
   await expect(page.getByText(t('provider.savedToast'))).toBeVisible();
   await removeListing(backend, owner.userId);
   await page.reload();
   await expect(page.getByText(t('provider.notFoundTitle'))).toBeVisible();
-  await captureScreen(device, 'provider-gone');
+  await captureScreen(device, 'provider-not-found');
 
   await page.goto('/saved');
   await expect(getButton(t('provider.unsave'))).toBeVisible();
