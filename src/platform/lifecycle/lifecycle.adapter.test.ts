@@ -2,26 +2,32 @@ import { AppState } from 'react-native';
 
 import { lifecycle } from './lifecycle.adapter';
 
-describe.each([
+/** Returns the values that a subscriber receives while an active app enters each of `appStates`. */
+function collectChanges(...appStates: string[]) {
+  const changes: boolean[] = [];
+  AppState.currentState = 'active';
+  lifecycle.subscribe((isForeground) => changes.push(isForeground));
+  const [, emitChange] = jest.mocked(AppState.addEventListener).mock.lastCall;
+  appStates.forEach((appState) => emitChange(appState));
+  return changes;
+}
+
+test.each([
   ['active', true],
   ['inactive', true],
   ['background', false],
-])('app state "%s"', (appState, isForeground) => {
-  test(`reads as isForeground=${isForeground}`, () => {
-    AppState.currentState = appState;
+])('reads app state "%s" as isForeground=%s', (appState, isForeground) => {
+  AppState.currentState = appState;
 
-    expect(lifecycle.isForeground()).toBe(isForeground);
-  });
+  expect(lifecycle.isForeground()).toBe(isForeground);
+});
 
-  test(`is reported to a subscriber as ${isForeground}`, () => {
-    const listener = jest.fn();
-    lifecycle.subscribe(listener);
-    const [, emitChange] = jest.mocked(AppState.addEventListener).mock.lastCall;
+test('reports a move to the background and the return', () => {
+  expect(collectChanges('inactive', 'background', 'inactive', 'active')).toEqual([false, true]);
+});
 
-    emitChange(appState);
-
-    expect(listener.mock.calls).toEqual([[isForeground]]);
-  });
+test('reports nothing for a system prompt', () => {
+  expect(collectChanges('inactive', 'active')).toEqual([]);
 });
 
 test('unsubscribing removes the native listener', () => {

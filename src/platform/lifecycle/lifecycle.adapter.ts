@@ -6,9 +6,13 @@ import type { AppLifecycle } from './lifecycle';
 export const lifecycle: AppLifecycle = {
   isForeground: () => AppState.currentState !== 'background',
   subscribe(listener) {
-    const subscription = AppState.addEventListener('change', (state) =>
-      listener(state !== 'background'),
-    );
+    let wasForeground = lifecycle.isForeground();
+    const subscription = AppState.addEventListener('change', (state) => {
+      const isForeground = state !== 'background';
+      if (isForeground === wasForeground) return;
+      wasForeground = isForeground;
+      listener(isForeground);
+    });
     return () => subscription.remove();
   },
 };
