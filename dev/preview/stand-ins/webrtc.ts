@@ -24,7 +24,7 @@ export const webRtc: WebRtc = {
     readPreviewSetting<string>('microphone', 'granted') !== 'denied',
 
   createAudioConnection(configuration, { onCandidate, onStateChange }) {
-    const peerConnection = new RTCPeerConnection(configuration);
+    const peerConnection = new RTCPeerConnection({ ...configuration, iceCandidatePoolSize: 1 });
     const player = Object.assign(new Audio(), { autoplay: true });
 
     peerConnection.ontrack = ({ track }) => {

@@ -34,7 +34,13 @@ test.each([true, false])('resolves to the permission result %s', async (isGrante
 test('passes the ICE configuration to the native connection', () => {
   createFixture().openConnection();
 
-  expect(RTCPeerConnection).toHaveBeenLastCalledWith(CONFIGURATION);
+  expect(RTCPeerConnection).toHaveBeenLastCalledWith(expect.objectContaining(CONFIGURATION));
+});
+
+test('gathers candidates before it has a local description', () => {
+  createFixture().openConnection();
+
+  expect(jest.mocked(RTCPeerConnection).mock.lastCall[0].iceCandidatePoolSize).toBe(1);
 });
 
 test('captures audio and no video', async () => {

@@ -32,7 +32,8 @@ export const webRtc: WebRtc = {
 
   // react-native-webrtc plays a received audio track without a view.
   createAudioConnection(configuration, { onCandidate, onStateChange }) {
-    const peerConnection = new RTCPeerConnection(configuration);
+    // The pool allocates the TURN relay while the call is ringing. The iOS module ignores it.
+    const peerConnection = new RTCPeerConnection({ ...configuration, iceCandidatePoolSize: 1 });
     peerConnection.onicecandidate = ({ candidate }: { candidate: object | null }) => {
       if (candidate) onCandidate(candidate);
     };

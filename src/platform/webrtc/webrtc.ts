@@ -44,7 +44,7 @@ export interface AudioConnection {
 export interface WebRtc {
   /** Shows the system prompt if the system still allows one. Resolves to true if granted. */
   requestMicrophonePermission: () => Promise<boolean>;
-  /** The connection sends no packet until it has a local description. */
+  /** The connection sends no packet to the peer until it has a local description. */
   createAudioConnection: (
     configuration: IceConfiguration,
     observer: AudioConnectionObserver,
