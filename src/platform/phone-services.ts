@@ -11,7 +11,7 @@ import { fileStorage } from './file-storage/file-storage.adapter';
 import { fileViewer } from './file-viewer/file-viewer.adapter';
 import type { FirebaseConfig } from './firebase/firebase';
 import { createFirebaseClient } from './firebase/firebase.adapter';
-import { imageEncoder } from './image-encoder/image-encoder.adapter';
+import { createImageEncoder } from './image-encoder/image-encoder.adapter';
 import { createEncryptedStorage } from './key-value/key-value.adapter';
 import { lifecycle } from './lifecycle/lifecycle.adapter';
 import { readDeviceLocale } from './locale/locale.adapter';
@@ -45,7 +45,7 @@ export function createPhoneServices(config: PhoneConfig): AppServices {
     DatePicker,
     TimePicker,
     firebase: createFirebaseClient(config.firebase, storage),
-    imageEncoder,
+    imageEncoder: createImageEncoder(fileStorage),
     lifecycle,
     links: config.links,
     locale: readDeviceLocale(),

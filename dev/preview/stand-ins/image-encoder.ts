@@ -1,5 +1,9 @@
 import type { ImageEncoder } from '@/platform/image-encoder/image-encoder';
-import { imageEncoder as expoEncoder } from '@/platform/image-encoder/image-encoder.adapter';
+import { createImageEncoder } from '@/platform/image-encoder/image-encoder.adapter';
+
+import { fileStorage } from './file-storage';
+
+const expoEncoder = createImageEncoder(fileStorage);
 
 export const imageEncoder: ImageEncoder = {
   encodeImage: expoEncoder.encodeImage,

@@ -1,7 +1,13 @@
 import type { Attachment } from '@domain/attachment';
 import { AppError } from '@domain/errors';
 import { toDisplayFileName } from '@domain/file-name';
-import { isAllowedSize, MAX_IMAGE_EDGE, MAX_THUMBNAIL_EDGE, normalizeMime } from '@domain/media';
+import {
+  IMAGE_MIME,
+  isAllowedSize,
+  MAX_IMAGE_EDGE,
+  MAX_THUMBNAIL_EDGE,
+  normalizeMime,
+} from '@domain/media';
 
 import type { PickedFile } from '@/platform/file-picker/file-picker';
 import type { EncodedImage, EncodeOptions } from '@/platform/image-encoder/image-encoder';
@@ -22,7 +28,8 @@ export function createFileImporter(
   /** An image is always re-encoded, which also removes its GPS tags. */
   async function encodeOriginal(file: PickedFile): Promise<PickedFile> {
     if (file.kind !== 'image') return file;
-    const image = await imageEncoder.encodeImage(file.uri, ORIGINAL_ENCODING);
+    const options = { ...ORIGINAL_ENCODING, mayHaveAlpha: file.mime !== IMAGE_MIME };
+    const image = await imageEncoder.encodeImage(file.uri, options);
     const sizeBytes = await fileStorage.getSize(image.uri);
     return { ...file, ...image, sizeBytes, fileName: IMAGE_FILE_NAME };
   }

@@ -1,18 +1,24 @@
+import { encodePng } from '@tests/support/fake-device/png';
+import { Platform } from 'react-native';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { createVideoPlayer } from 'expo-video';
 
-import { imageEncoder } from './image-encoder.adapter';
+import { createImageEncoder } from './image-encoder.adapter';
 
 jest.mock('expo-video', () => ({ createVideoPlayer: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { JPEG: 'jpeg' },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
 }));
 
 const OPTIONS = { maxEdge: 1600, quality: 0.8 };
+const OUTPUT_URI = 'file:///cache/output';
+const removeTemporaryFile = jest.fn();
+const imageEncoder = createImageEncoder({ removeTemporaryFile });
 
-function mockDecodedImage(width: number, height: number) {
-  const saveAsync = jest.fn().mockResolvedValue({ uri: 'file:///cache/out.jpg', width, height });
+function mockDecodedImage(width: number, height: number, { alpha = 255 } = {}) {
+  const base64 = encodePng([[[0, 0, 0, alpha]]]);
+  const saveAsync = jest.fn().mockResolvedValue({ uri: OUTPUT_URI, width, height, base64 });
   const image = { width, height, saveAsync, release: jest.fn() };
   const context = { renderAsync: async () => image, resize: jest.fn(), release: jest.fn() };
   jest.mocked(ImageManipulator.manipulate).mockReturnValue(context);
@@ -30,6 +36,8 @@ function mockVideoPlayer(frames: object[]) {
   jest.mocked(createVideoPlayer).mockReturnValue(player);
   return player;
 }
+
+beforeEach(() => jest.clearAllMocks());
 
 test.each([
   [4000, 3000, [[{ width: 1600 }]]],
@@ -58,6 +66,36 @@ test('releases the decoded image when saving fails', async () => {
   await expect(imageEncoder.encodeImage('file:///a.jpg', OPTIONS)).rejects.toThrow('disk is full');
 
   expect(image.release).toHaveBeenCalled();
+});
+
+describe('with mayHaveAlpha', () => {
+  const LOGO_URI = 'file:///logo.png';
+  const encodeLogo = () => imageEncoder.encodeImage(LOGO_URI, { ...OPTIONS, mayHaveAlpha: true });
+
+  test.each([
+    ['android', 0, expect.stringMatching(/^data:image\/bmp;/)],
+    ['android', 255, LOGO_URI],
+    ['ios', 0, LOGO_URI],
+  ])(
+    'on %s, an image with alpha %i is encoded from %s',
+    async (platform, alpha, expectedSource) => {
+      jest.replaceProperty(Platform, 'OS', platform);
+      mockDecodedImage(100, 100, { alpha });
+
+      await encodeLogo();
+
+      expect(ImageManipulator.manipulate).toHaveBeenLastCalledWith(expectedSource);
+    },
+  );
+
+  test('removes the file of the probe', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    mockDecodedImage(100, 100);
+
+    await encodeLogo();
+
+    expect(removeTemporaryFile.mock.calls).toEqual([[OUTPUT_URI]]);
+  });
 });
 
 test('encodes the first frame of a video', async () => {

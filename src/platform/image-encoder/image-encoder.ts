@@ -3,6 +3,8 @@ export interface EncodeOptions {
   maxEdge: number;
   /** From 0 to 1. */
   quality: number;
+  /** Makes any transparent pixels white. An image that has some may be stored smaller. */
+  mayHaveAlpha?: boolean;
 }
 
 export interface EncodedImage {
