@@ -90,11 +90,17 @@ test('starts no foreground service on iOS', () => {
 describe('the Android foreground service', () => {
   beforeEach(() => jest.replaceProperty(Platform, 'OS', 'android'));
 
-  test('has the microphone type and a notification that opens the call', () => {
+  test('has the microphone type', () => {
+    callAudio.startVoiceSession(NOTIFICATION);
+
+    const [, { foregroundServiceType }] = jest.mocked(BackgroundService.start).mock.lastCall;
+    expect(foregroundServiceType).toEqual(['microphone']);
+  });
+
+  test('has a notification that opens the call', () => {
     callAudio.startVoiceSession(NOTIFICATION);
 
     expect(jest.mocked(BackgroundService.start).mock.lastCall[1]).toMatchObject({
-      foregroundServiceType: ['microphone'],
       linkingURI: 'dekat://call',
       taskTitle: 'Ongoing call',
     });

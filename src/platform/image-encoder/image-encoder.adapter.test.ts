@@ -1,7 +1,7 @@
 import { encodePng } from '@tests/support/fake-device/png';
-import { Platform } from 'react-native';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { createVideoPlayer } from 'expo-video';
+import { Platform } from 'react-native';
 
 import { createImageEncoder } from './image-encoder.adapter';
 

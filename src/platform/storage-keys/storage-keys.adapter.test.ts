@@ -13,11 +13,12 @@ beforeEach(() => {
   jest.mocked(SecureStore.setItem).mockImplementation((key, value) => values.set(key, value));
 });
 
-test('creates keys of the lengths that SQLCipher and MMKV require', () => {
-  expect(loadStorageKeys()).toMatchObject({
-    databaseKey: expect.stringMatching(/^[0-9a-f]{64}$/),
-    keyValueKey: expect.stringMatching(/^[A-Za-z0-9+/]{32}$/),
-  });
+test('creates a raw 256-bit key for SQLCipher', () => {
+  expect(loadStorageKeys().databaseKey).toMatch(/^[0-9a-f]{64}$/);
+});
+
+test('creates a key of 32 ASCII characters for MMKV', () => {
+  expect(loadStorageKeys().keyValueKey).toMatch(/^[A-Za-z0-9+/]{32}$/);
 });
 
 test('returns the same keys on the next launch', () => {

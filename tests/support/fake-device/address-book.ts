@@ -1,22 +1,23 @@
 import type { AddressBookEntry, AddressBookPermission } from '@/platform/address-book/address-book';
 
 export function createFakeAddressBook() {
-  const fake = {
+  const addressBook = {
     permission: 'granted' as AddressBookPermission,
     /** The permission after the system prompt. */
     promptResult: 'granted' as AddressBookPermission,
     entries: [] as AddressBookEntry[],
     addEntry(name: string, ...phoneFields: string[]) {
-      fake.entries.push({ id: `entry-${fake.entries.length}`, name, phoneFields });
+      addressBook.entries.push({ id: `entry-${addressBook.entries.length}`, name, phoneFields });
     },
 
-    getPermission: async () => fake.permission,
+    getPermission: async () => addressBook.permission,
     async requestPermission() {
-      if (fake.permission === 'undetermined') fake.permission = fake.promptResult;
-      return fake.permission;
+      if (addressBook.permission === 'undetermined')
+        addressBook.permission = addressBook.promptResult;
+      return addressBook.permission;
     },
     presentAccessPicker: async () => {},
-    listEntries: async () => fake.entries,
+    listEntries: async () => addressBook.entries,
   };
-  return fake;
+  return addressBook;
 }

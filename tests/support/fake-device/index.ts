@@ -8,7 +8,7 @@ import { createFakeDatabaseFiles } from './database-files';
 import { createFakeMap } from './map';
 import { createFakeMediaServices } from './media';
 import { createFakeNotifications } from './notifications';
-import { createSwitch } from './switch';
+import { createObservableFlag } from './observable-flag';
 import { createFakeWebRtc } from './webrtc';
 
 export type FakeDevice = ReturnType<typeof createFakeDevice>;
@@ -25,17 +25,17 @@ export function createFakeStorage() {
 
 /** DeviceServices with controls for tests. Its storage survives a restart of the app. */
 export function createFakeDevice() {
-  const online = createSwitch(true);
-  const foreground = createSwitch(true);
+  const onlineFlag = createObservableFlag(true);
+  const foregroundFlag = createObservableFlag(true);
   const recordedErrors: unknown[] = [];
   return {
     callAudio: createFakeCallAudio(),
     addressBook: createFakeAddressBook(),
     appearance: createFakeAppearance(),
     connectivity: {
-      isOnline: online.getValue,
-      setOnline: online.setValue,
-      subscribe: online.subscribe,
+      isOnline: onlineFlag.getValue,
+      setOnline: onlineFlag.setValue,
+      subscribe: onlineFlag.subscribe,
     },
     crashReporter: {
       recordedErrors,
@@ -51,9 +51,9 @@ export function createFakeDevice() {
     DatePicker: 'DatePicker',
     TimePicker: 'TimePicker',
     lifecycle: {
-      isForeground: foreground.getValue,
-      setForeground: foreground.setValue,
-      subscribe: foreground.subscribe,
+      isForeground: foregroundFlag.getValue,
+      setForeground: foregroundFlag.setValue,
+      subscribe: foregroundFlag.subscribe,
     },
     links: {
       termsUrl: 'https://dekat.example/terms',

@@ -12,7 +12,7 @@ export function createFakeNotifications() {
   const events = createNanoEvents();
   let shouldShow: NotificationFilter = () => false;
 
-  const fake = {
+  const notifications = {
     permission: 'granted' as NotificationPermission,
     /** The permission after the system prompt. */
     promptResult: 'granted' as NotificationPermission,
@@ -25,37 +25,38 @@ export function createFakeNotifications() {
     launchNotification: null as NotificationData | null,
 
     receiveInForeground(data: NotificationData) {
-      if (shouldShow(data)) fake.delivered.push(data);
+      if (shouldShow(data)) notifications.delivered.push(data);
     },
     tapNotification: (data: NotificationData) => events.emit('tap', data),
     rotateToken() {
-      fake.token = randomUUID();
+      notifications.token = randomUUID();
       events.emit('token');
     },
 
-    getPermission: async () => fake.permission,
+    getPermission: async () => notifications.permission,
     async requestPermission() {
-      fake.promptCount += 1;
-      fake.permission = fake.promptResult;
-      return fake.permission;
+      notifications.promptCount += 1;
+      notifications.permission = notifications.promptResult;
+      return notifications.permission;
     },
-    configureChannels: async (names: Record<string, string>) => void (fake.channelNames = names),
-    disableChannels: async () => void (fake.channelNames = {}),
+    configureChannels: async (names: Record<string, string>) =>
+      void (notifications.channelNames = names),
+    disableChannels: async () => void (notifications.channelNames = {}),
     async getToken() {
-      fake.isTokenRevoked = false;
-      return { token: fake.token, platform: 'ios' as const };
+      notifications.isTokenRevoked = false;
+      return { token: notifications.token, platform: 'ios' as const };
     },
-    revokeToken: async () => void (fake.isTokenRevoked = true),
+    revokeToken: async () => void (notifications.isTokenRevoked = true),
     subscribeToTokenChanges: (listener: () => void) => events.on('token', listener),
     setForegroundFilter: (filter: NotificationFilter) => void (shouldShow = filter),
     subscribeToTaps(listener: (data: NotificationData) => void) {
-      if (fake.launchNotification) listener(fake.launchNotification);
-      fake.launchNotification = null;
+      if (notifications.launchNotification) listener(notifications.launchNotification);
+      notifications.launchNotification = null;
       return events.on('tap', listener);
     },
     async dismissDelivered(shouldDismiss: NotificationFilter) {
-      fake.delivered = fake.delivered.filter((data) => !shouldDismiss(data));
+      notifications.delivered = notifications.delivered.filter((data) => !shouldDismiss(data));
     },
   };
-  return fake;
+  return notifications;
 }

@@ -1,7 +1,7 @@
 import { createNanoEvents } from 'nanoevents';
 
 /** A boolean that notifies subscribers when a test changes it. */
-export function createSwitch(initialValue: boolean) {
+export function createObservableFlag(initialValue: boolean) {
   const events = createNanoEvents();
   let value = initialValue;
   return {
