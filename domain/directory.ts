@@ -45,6 +45,8 @@ export type ProviderSummary = z.infer<typeof providerSummarySchema>;
 const searchCursorSchema = z.strictObject({
   distanceKm: z.number().min(0).max(50),
   id: z.string().max(64),
+  /** True if the first page found no listing with every word, and searched by category instead. */
+  isFallback: z.boolean().optional(),
 });
 export type SearchCursor = z.infer<typeof searchCursorSchema>;
 

@@ -26,3 +26,14 @@ export function filterByQueryKeys<Listing extends IndexedListing>(
   if (queryKeys.length === 0) return listings;
   return listings.filter(({ searchKeys }) => queryKeys.some((key) => searchKeys.includes(key)));
 }
+
+export function applyPlan<Listing extends IndexedListing>(listings: Listing[], plan: SearchPlan) {
+  return filterByQueryKeys(listings, plan).filter(plan.isMatch);
+}
+
+/** One listing in each sub-category, with a name that no search matches. */
+export function createListingPerSubcategory() {
+  return BUNDLED_CATEGORIES.filter(({ parentId }) => parentId !== null).map(({ id }) =>
+    createIndexedListing({ name: 'Zulu', categoryId: id }),
+  );
+}

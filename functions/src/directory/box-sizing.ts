@@ -27,26 +27,27 @@ interface BoxRequest {
  * is billed one read per 1,000 index entries, so sizing a box is cheaper than fetching a wrong one.
  */
 export async function findHalfWidthKm(
-  countWithin: (halfWidthKm: number) => Promise<number>,
+  countEntriesInBox: (halfWidthKm: number) => Promise<number>,
   { innerKm, innerCount, addedCount, maxKm }: BoxRequest,
 ): Promise<number> {
-  const rescale = (km: number, count: number): number =>
+  const estimateHalfWidthKm = (km: number, count: number): number =>
     km * Math.min(Math.sqrt((innerCount + addedCount) / count), MAX_GROWTH_FACTOR);
 
   let lowerBoundKm = innerKm;
   let upperBoundKm = Infinity;
-  let estimateKm = innerKm > 0 ? rescale(innerKm, innerCount) : INITIAL_HALF_WIDTH_KM;
+  let estimateKm = innerKm > 0 ? estimateHalfWidthKm(innerKm, innerCount) : INITIAL_HALF_WIDTH_KM;
 
   for (let queryIndex = 0; queryIndex < MAX_COUNT_QUERIES; queryIndex += 1) {
     const halfWidthKm = clamp(estimateKm, MIN_HALF_WIDTH_KM, maxKm);
-    const count = await countWithin(halfWidthKm);
+    const count = await countEntriesInBox(halfWidthKm);
     const fraction = (count - innerCount) / addedCount;
 
     if (fraction > MAX_FRACTION) upperBoundKm = halfWidthKm;
     else if (fraction < MIN_FRACTION && halfWidthKm < maxKm) lowerBoundKm = halfWidthKm;
     else return halfWidthKm;
 
-    estimateKm = fraction > 0 ? rescale(halfWidthKm, count) : halfWidthKm * MAX_GROWTH_FACTOR;
+    estimateKm =
+      fraction > 0 ? estimateHalfWidthKm(halfWidthKm, count) : halfWidthKm * MAX_GROWTH_FACTOR;
     // Rescaling assumes uniform density. Where it leaves the known bounds, bisect them instead.
     if (estimateKm <= lowerBoundKm || estimateKm >= upperBoundKm) {
       estimateKm = (lowerBoundKm + upperBoundKm) / 2;

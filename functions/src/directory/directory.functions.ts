@@ -1,7 +1,8 @@
 import { onDocumentWritten } from 'firebase-functions/v2/firestore';
 
 import { defineCallable } from '../shared/callable';
-import { type BackendContext, type FunctionGroup, getDeployOptions } from '../shared/context';
+import type { BackendContext, FunctionGroup } from '../shared/context';
+import { dropMalformedEvents, getTriggerOptions } from '../shared/trigger';
 import { getProvider } from './get-provider';
 import { refreshListingPlaces } from './refresh-place';
 import { searchPlaces } from './search-places';
@@ -14,9 +15,10 @@ export function createDirectoryFunctions(context: BackendContext): FunctionGroup
     ...defineCallable(context, { name: 'places', handler: searchPlaces }),
 
     refreshPlacesOnListing: onDocumentWritten(
-      { ...getDeployOptions(context), retry: true, document: 'providerListings/{providerId}' },
-      ({ data }) =>
+      { ...getTriggerOptions(context), document: 'providerListings/{providerId}' },
+      dropMalformedEvents(({ data }) =>
         refreshListingPlaces(context.firestore, [data?.before.data(), data?.after.data()]),
+      ),
     ),
   };
 }

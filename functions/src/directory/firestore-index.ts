@@ -8,6 +8,12 @@ import type { SpatialEntry, SpatialIndex } from './nearest-search';
 /** Firestore's limit on the values of an `array-contains-any` filter. */
 export const MAX_QUERY_KEY_COUNT = 30;
 
+/**
+ * Firestore allows 100 filters and sort orders in a query's disjunctive normal form. A box query
+ * has five filters for each key.
+ */
+export const MAX_BOX_QUERY_KEY_COUNT = 19;
+
 type EntrySchema<Entry> = z.ZodType<Entry> & { shape: object };
 
 /** Selects the documents that have any of `searchKeys`, or all documents if it is empty. */

@@ -57,10 +57,12 @@ export async function findNearest<Entry extends SpatialEntry>(
   query: NearestQuery<Entry>,
 ): Promise<NearestPage<Entry>> {
   const { center, radiusKm, cursor } = query;
-  const countWithin = memoize((km: number) => index.countEntries(computeBoundingBox(center, km)));
+  const countEntriesInBox = memoize((km: number) =>
+    index.countEntries(computeBoundingBox(center, km)),
+  );
 
   let halfWidthKm = Math.min(cursor?.distanceKm ?? 0, radiusKm);
-  if (cursor && (await countWithin(halfWidthKm)) > MAX_SEARCH_DEPTH) {
+  if (cursor && (await countEntriesInBox(halfWidthKm)) > MAX_SEARCH_DEPTH) {
     return { entries: [], nextCursor: null, isTruncated: true };
   }
 
@@ -68,17 +70,22 @@ export async function findNearest<Entry extends SpatialEntry>(
   let examinedBox = computeInscribedBox(center, halfWidthKm);
   let candidates: Candidate<Entry>[] = [];
 
-  for (;;) {
+  async function computeNextHalfWidthKm(): Promise<number> {
     // With a full page of matches, no entry beyond the last of them can be a result.
-    halfWidthKm =
-      selectMatches(candidates)[SEARCH_PAGE_SIZE - 1]?.distanceKm ??
-      (await findHalfWidthKm(countWithin, {
-        innerKm: halfWidthKm,
-        innerCount: cursor || halfWidthKm > 0 ? await countWithin(halfWidthKm) : 0,
-        addedCount: estimateEntriesToAdd(candidates),
-        maxKm: radiusKm,
-      }));
+    const lastMatch = selectMatches(candidates)[SEARCH_PAGE_SIZE - 1];
+    if (lastMatch) return lastMatch.distanceKm;
 
+    const isFirstBox = cursor === null && halfWidthKm === 0;
+    return findHalfWidthKm(countEntriesInBox, {
+      innerKm: halfWidthKm,
+      innerCount: isFirstBox ? 0 : await countEntriesInBox(halfWidthKm),
+      addedCount: estimateEntriesToAdd(candidates),
+      maxKm: radiusKm,
+    });
+  }
+
+  for (;;) {
+    halfWidthKm = await computeNextHalfWidthKm();
     const box = computeBoundingBox(center, halfWidthKm);
     const addedBoxes = examinedBox ? subtractBoundingBox(box, examinedBox) : [box];
     const addedEntries = await Promise.all(addedBoxes.map(index.listEntries));

@@ -34,11 +34,11 @@ async function refreshPlace(firestore: Firestore, placeId: string): Promise<void
     // Locking the place orders concurrent refreshes. The queries run outside the transaction, so
     // that they lock no listing; a listing that changes meanwhile triggers another refresh.
     await transaction.get(placeRef);
-    const [sample, total] = await Promise.all([
+    const [sampleSnapshot, countSnapshot] = await Promise.all([
       listings.select('areaLabel', 'lat', 'lng').limit(SAMPLE_SIZE).get(),
       listings.count().get(),
     ]);
-    const areas = sample.docs.map((listing) => listingAreaSchema.parse(listing.data()));
+    const areas = sampleSnapshot.docs.map((listing) => listingAreaSchema.parse(listing.data()));
     const label = findMostFrequent(areas.map(({ areaLabel }) => areaLabel));
     if (label === undefined) {
       transaction.delete(placeRef);
@@ -48,7 +48,7 @@ async function refreshPlace(firestore: Firestore, placeId: string): Promise<void
       label,
       lat: medianBy(areas, ({ lat }) => lat),
       lng: medianBy(areas, ({ lng }) => lng),
-      providerCount: total.data().count,
+      providerCount: countSnapshot.data().count,
       searchKeys: buildPlaceKeys(label),
     });
   });

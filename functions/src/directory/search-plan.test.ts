@@ -1,21 +1,22 @@
 import { BUNDLED_CATEGORIES, listChildCategories } from '@domain/category';
 import { MAX_SEARCH_TEXT_LENGTH } from '@domain/directory';
-import { createIndexedListing, filterByQueryKeys } from '@tests/support/indexed-listings';
+import {
+  applyPlan,
+  createIndexedListing,
+  createListingPerSubcategory,
+} from '@tests/support/indexed-listings';
 
-import { MAX_QUERY_KEY_COUNT } from './firestore-index';
+import { MAX_BOX_QUERY_KEY_COUNT } from './firestore-index';
 import { createSearchPlan } from './search-plan';
 import { listTokens } from './tokens';
 
 const SUBCATEGORIES = BUNDLED_CATEGORIES.filter(({ parentId }) => parentId !== null);
-const LISTING_PER_SUBCATEGORY = SUBCATEGORIES.map(({ id }) =>
-  createIndexedListing({ name: 'Zulu', categoryId: id }),
-);
+const LISTING_PER_SUBCATEGORY = createListingPerSubcategory();
 
 const listPhrases = ({ names, keywords }) => [...Object.values(names), ...keywords];
 
 function findListings(listings, text, categoryId = null) {
-  const plan = createSearchPlan(text, categoryId);
-  return filterByQueryKeys(listings, plan).filter(plan.isMatch);
+  return applyPlan(listings, createSearchPlan(text, categoryId));
 }
 
 function findCategoryIds(text, categoryId = null) {
@@ -47,9 +48,12 @@ describe('category names and keywords', () => {
     expect(findCategoryIds(text)).toEqual(['plumbing']);
   });
 
-  test('"servis AC" finds aircon and not accounting', () => {
-    expect(findCategoryIds('servis AC')).toContain('air-conditioning');
-    expect(findCategoryIds('servis AC')).not.toContain('accounting');
+  test('does not combine the words of two keywords if one phrase has them all', () => {
+    expect(findCategoryIds('servis AC')).toEqual(['air-conditioning']);
+  });
+
+  test('does not use a whole catalog word as a prefix', () => {
+    expect(findCategoryIds('cat')).not.toContain('catering');
   });
 
   test('every name and keyword finds its sub-category', () => {
@@ -71,8 +75,7 @@ describe('category names and keywords', () => {
   });
 
   test('keeps a stop word that helps name a category', () => {
-    expect(findCategoryIds('car service')).toContain('car-repair');
-    expect(findCategoryIds('car service')).not.toContain('car-wash');
+    expect(findCategoryIds('car service')).toEqual(['car-repair']);
   });
 
   test('the category filter applies together with the text', () => {
@@ -95,6 +98,8 @@ describe('business names', () => {
     ['an unfinished word', 'haf', 'Hafiz Jaya'],
     ['the start of a Chinese name omitted', '顺发', '永顺发工程'],
     ['spaces in Chinese', '永顺 工程', '永顺发工程'],
+    ['a plural', 'mixers', 'Mixer Jaya'],
+    ['a stop word inside a Chinese name', '阿修哥', '阿修哥'],
     ['mixed scripts', 'ABC永顺', '永顺 ABC'],
   ])('match despite %s', (_difference, text, name) => {
     expect(isFound(text, { name })).toBe(true);
@@ -116,6 +121,26 @@ test('words may come from the name, an offering and the category together', () =
   expect(isFound('hafiz mixer paip', fields)).toBe(true);
 });
 
+test('an offering and the name of its category match a keyword of another category', () => {
+  expect(
+    isFound('car battery', {
+      name: 'Zulu',
+      categoryId: 'car-repair',
+      offeringTitles: ['Battery change'],
+    }),
+  ).toBe(true);
+});
+
+test('a word of the name and a keyword do not match the name of another category', () => {
+  expect(isFound('servis AC', { name: 'Servis Kereta Ali', categoryId: 'car-repair' })).toBe(false);
+});
+
+test('limits the tokens of text that normalization expands', () => {
+  const tokenLengths = listTokens('㌖'.repeat(60)).map(({ length }) => length);
+
+  expect(Math.max(...tokenLengths)).toBe(MAX_SEARCH_TEXT_LENGTH);
+});
+
 test('text without words matches every listing', () => {
   expect(findCategoryIds(' ?! ')).toHaveLength(SUBCATEGORIES.length);
 });
@@ -129,7 +154,7 @@ test("no catalog token exceeds Firestore's limit on query keys", () => {
 
   const keyCounts = tokens.map((token) => createSearchPlan(token, null).queryKeys.length);
 
-  expect(Math.max(...keyCounts)).toBeLessThanOrEqual(MAX_QUERY_KEY_COUNT);
+  expect(Math.max(...keyCounts)).toBeLessThanOrEqual(MAX_BOX_QUERY_KEY_COUNT);
 });
 
 test('finds a Chinese name of the maximum length', () => {

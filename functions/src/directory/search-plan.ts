@@ -1,19 +1,18 @@
-import { BUNDLED_CATEGORIES, listChildCategories } from '@domain/category';
-import { foldText } from '@domain/text';
+import { BUNDLED_CATEGORIES, type Category, listChildCategories } from '@domain/category';
 import { memoize, minBy, sortBy, uniq } from 'es-toolkit';
 
-import { findSubcategories } from './category-vocabulary';
-import { MAX_QUERY_KEY_COUNT } from './firestore-index';
+import { listTokenForms } from './category-vocabulary';
+import { MAX_BOX_QUERY_KEY_COUNT } from './firestore-index';
+import {
+  createPhraseFinder,
+  listSubcategories,
+  type PhraseFinder,
+  resolveLongestRun,
+  resolveSubcategories,
+} from './resolve-subcategories';
 import { getCategoryKey } from './search-keys';
-import { listSegmentations, type Segmentation } from './segmentations';
-import { splitWords } from './words';
-
-/** The number of segmentations grows exponentially, so later words are ignored. */
-const MAX_QUERY_WORD_COUNT = 16;
-
-/** People add these words from habit, and most matching listings do not contain them. */
-const STOP_WORD_PATTERN =
-  /\b(?:near me|nearby|near|in|and|services?|dekat sini|berdekatan|terdekat|cari|dan|di|jasa|perkhidmatan)\b|附近的?|服务|找/g;
+import { matchesTerms, omitStopWords, parseTerms, type SearchTerms } from './search-terms';
+import { FILLER_PHRASES, STOP_PHRASES } from './stop-words';
 
 export interface IndexedListing {
   categoryId: string;
@@ -21,9 +20,15 @@ export interface IndexedListing {
 }
 
 export interface SearchPlan {
-  /** Every match has at least one of these search keys. Empty if every listing matches. */
+  /** Every match has at least one of these search keys. Empty if the index cannot filter. */
   queryKeys: string[];
   isMatch: (listing: IndexedListing) => boolean;
+}
+
+/** A listing matches if its own search keys and its sub-category together supply all of `terms`. */
+interface TextCondition {
+  terms: SearchTerms;
+  findSubcategories: (token: string) => Category[];
 }
 
 interface IndexFilter {
@@ -37,12 +42,11 @@ interface IndexFilter {
  * which is the category or one word, and `isMatch` applies all conditions to the query's results.
  */
 export function createSearchPlan(text: string, categoryId: string | null): SearchPlan {
-  const words = listQueryWords(text);
-  const segmentations = listSegmentations(words);
+  const condition = createTextCondition(text, createPhraseFinder(categoryId));
 
   // minBy keeps the first of equal filters, and a longer word is usually rarer.
-  const filters = sortBy([...words.entries()], [([, word]) => -word.length]).map(([wordIndex]) =>
-    createWordFilter(segmentations, wordIndex),
+  const filters = sortBy([...condition.terms.words.entries()], [([, word]) => -word.length]).map(
+    ([wordIndex]) => createWordFilter(condition, wordIndex),
   );
   if (categoryId !== null) filters.unshift(createCategoryFilter(categoryId));
 
@@ -50,21 +54,48 @@ export function createSearchPlan(text: string, categoryId: string | null): Searc
     queryKeys: minBy(filters, ({ subcategoryCount }) => subcategoryCount)?.keys ?? [],
     isMatch: (listing) =>
       (categoryId === null || listing.searchKeys.includes(getCategoryKey(categoryId))) &&
-      matchesText(listing, segmentations),
+      matchesText(listing, condition),
   };
 }
 
-/** Omits stop words, unless they are the whole query or help name a category ("car service"). */
-function listQueryWords(text: string): string[] {
-  const allWords = splitWords(text).slice(0, MAX_QUERY_WORD_COUNT);
-  const otherWords = splitWords(foldText(text).replace(STOP_WORD_PATTERN, ' '));
-  const segmentations = listSegmentations(allWords);
-  const namesCategory = BUNDLED_CATEGORIES.some(({ id }) =>
-    matchesText({ categoryId: id, searchKeys: [] }, segmentations),
-  );
-  return namesCategory || otherWords.length === 0
-    ? allWords
-    : otherWords.slice(0, MAX_QUERY_WORD_COUNT);
+/**
+ * Plans the search for when no listing has every word: the sub-categories that a part of `text`
+ * names, as in "plumber Puchong". Returns null if there are none.
+ */
+export function createFallbackPlan(text: string, categoryId: string | null): SearchPlan | null {
+  const findTokenPhrases = createPhraseFinder(categoryId);
+  const { terms } = createTextCondition(text, findTokenPhrases);
+  // If the whole text names sub-categories, the first search has already covered them.
+  if (resolveSubcategories(terms, findTokenPhrases).length > 0) return null;
+
+  const subcategories = resolveLongestRun(terms.words, findTokenPhrases);
+  if (subcategories.length === 0) return null;
+  return {
+    queryKeys: createIndexFilter([], subcategories).keys,
+    isMatch: (listing) => subcategories.some(({ id }) => id === listing.categoryId),
+  };
+}
+
+function createTextCondition(text: string, findTokenPhrases: PhraseFinder): TextCondition {
+  const allTerms = parseTerms(text);
+  const nonStopTerms = omitStopWords(allTerms, STOP_PHRASES);
+
+  // A stop word stays if it helps name a category, as in "car service".
+  for (const terms of [allTerms, omitStopWords(allTerms, FILLER_PHRASES), nonStopTerms]) {
+    const namedSubcategories = resolveSubcategories(terms, findTokenPhrases);
+    if (namedSubcategories.length === 0) continue;
+    // Another sub-category supplies only its name: "Car repair" with a battery offering matches
+    // "car battery", but its keywords "servis kereta" and "ac mobil" do not match "servis AC".
+    const findSubcategories = (token: string): Category[] => [
+      ...namedSubcategories,
+      ...listSubcategories(findTokenPhrases(token).filter(({ isName }) => isName)),
+    ];
+    return { terms, findSubcategories };
+  }
+  return {
+    terms: nonStopTerms,
+    findSubcategories: (token) => listSubcategories(findTokenPhrases(token)),
+  };
 }
 
 function createCategoryFilter(categoryId: string): IndexFilter {
@@ -72,26 +103,37 @@ function createCategoryFilter(categoryId: string): IndexFilter {
   return { keys: [getCategoryKey(categoryId)], subcategoryCount: Math.max(childCount, 1) };
 }
 
-function createWordFilter(segmentations: Segmentation[], wordIndex: number): IndexFilter {
-  const tokens = uniq(segmentations.flatMap((segmentation) => segmentation[wordIndex] ?? []));
-  const subcategories = uniq(tokens.flatMap(findSubcategories));
-  const exceedsKeyLimit = tokens.length + subcategories.length > MAX_QUERY_KEY_COUNT;
-  const categoryIds = subcategories.map(({ id, parentId }) =>
-    exceedsKeyLimit ? (parentId ?? id) : id,
+function createWordFilter(
+  { terms, findSubcategories }: TextCondition,
+  wordIndex: number,
+): IndexFilter {
+  const tokens = uniq(terms.segmentations.flatMap((segmentation) => segmentation[wordIndex] ?? []));
+  return createIndexFilter(
+    uniq(tokens.flatMap(listTokenForms)),
+    uniq(tokens.flatMap(findSubcategories)),
   );
-  return {
-    keys: [...tokens, ...uniq(categoryIds).map(getCategoryKey)],
-    subcategoryCount: subcategories.length,
-  };
+}
+
+/** Above Firestore's limit on keys, selects the parents of `subcategories`, or else every listing. */
+function createIndexFilter(tokens: string[], subcategories: Category[]): IndexFilter {
+  const subcategoryIds = subcategories.map(({ id }) => id);
+  const parentIds = uniq(subcategories.map(({ id, parentId }) => parentId ?? id));
+  const keys = [subcategoryIds, parentIds]
+    .map((categoryIds) => [...tokens, ...categoryIds.map(getCategoryKey)])
+    .find(({ length }) => length <= MAX_BOX_QUERY_KEY_COUNT);
+  return keys
+    ? { keys, subcategoryCount: subcategories.length }
+    : { keys: [], subcategoryCount: Infinity };
 }
 
 function matchesText(
   { categoryId, searchKeys }: IndexedListing,
-  segmentations: Segmentation[],
+  { terms, findSubcategories }: TextCondition,
 ): boolean {
   const hasToken = memoize(
     (token: string) =>
-      searchKeys.includes(token) || findSubcategories(token).some(({ id }) => id === categoryId),
+      listTokenForms(token).some((form) => searchKeys.includes(form)) ||
+      findSubcategories(token).some(({ id }) => id === categoryId),
   );
-  return segmentations.some((tokens) => tokens.every(hasToken));
+  return matchesTerms(terms, hasToken);
 }

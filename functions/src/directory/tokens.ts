@@ -1,3 +1,5 @@
+import { MAX_SEARCH_TEXT_LENGTH } from '@domain/directory';
+
 import { listPrefixes, splitWords } from './words';
 
 /** A shorter query word matches only a whole word, so that "AC" does not find "accounting". */
@@ -18,5 +20,6 @@ export function listTokens(text: string): string[] {
     listWordTokens(word).flatMap((token) => [token, (words[index - 1] ?? '') + token]),
   );
   const leadingPhrases = words.map((_, index) => words.slice(0, index + 1).join(''));
-  return [...tokens, ...leadingPhrases];
+  // Normalization can expand one character to 18, and a listing must stay under 1 MiB.
+  return [...tokens, ...leadingPhrases].filter(({ length }) => length <= MAX_SEARCH_TEXT_LENGTH);
 }

@@ -1,4 +1,4 @@
-import type { Firestore } from 'firebase-admin/firestore';
+import type { Firestore, Query } from 'firebase-admin/firestore';
 
 /** Returns true if either user has blocked the other. */
 export async function hasBlockBetween(
@@ -13,11 +13,18 @@ export async function hasBlockBetween(
   return blocks.some((block) => block.exists);
 }
 
-/** Returns the ids of the users that `userId` has blocked. */
-export async function listBlockedUserIds(
-  firestore: Firestore,
-  userId: string,
-): Promise<Set<string>> {
-  const blocks = await firestore.collection(`users/${userId}/blockedUsers`).select().get();
-  return new Set(blocks.docs.map((block) => block.id));
+export function queryBlocksAgainst(firestore: Firestore, blockedUserId: string): Query {
+  return firestore.collectionGroup('blockedUsers').where('blockedUserId', '==', blockedUserId);
+}
+
+/** Returns the ids of the users whom `userId` has blocked, and of those who have blocked `userId`. */
+export async function listBlockPeerIds(firestore: Firestore, userId: string): Promise<Set<string>> {
+  const [ownBlocks, peerBlocks] = await Promise.all([
+    firestore.collection(`users/${userId}/blockedUsers`).select().get(),
+    queryBlocksAgainst(firestore, userId).select().get(),
+  ]);
+  return new Set([
+    ...ownBlocks.docs.map(({ id }) => id),
+    ...peerBlocks.docs.flatMap(({ ref }) => ref.parent.parent?.id ?? []),
+  ]);
 }
