@@ -1,5 +1,6 @@
 import { initializeApp } from 'firebase-admin/app';
-import { defineSecret, defineString } from 'firebase-functions/params';
+import { defineInt, defineSecret, defineString } from 'firebase-functions/params';
+import { setGlobalOptions } from 'firebase-functions/v2/options';
 
 import { createFunctions } from './create-functions';
 import { createS3ObjectStore } from './gateways/object-store.gateway';
@@ -25,6 +26,12 @@ const turnUrls = defineString('TURN_URLS');
 const turnSecret = defineSecret('TURN_SECRET');
 
 initializeApp();
+setGlobalOptions({
+  // The platform's default of 100 exceeds the Cloud Run quota of some new projects.
+  maxInstances: defineInt('FUNCTIONS_MAX_INSTANCES', { default: 10 }),
+  // An instance serves 80 requests at once.
+  memory: '512MiB',
+});
 
 // The Firebase CLI deploys each top-level property of the module under the property's name.
 module.exports = createFunctions({

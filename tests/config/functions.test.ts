@@ -1,4 +1,9 @@
 import { listReadSecretScopes } from '@tests/support/function-sources';
+import { z } from 'zod';
+
+import firebaseConfig from '../../firebase.json';
+
+jest.mock('firebase-functions/logger');
 
 const SECRET_NAMES_BY_SCOPE = {
   codeHash: ['CODE_HASH_KEY'],
@@ -13,13 +18,23 @@ process.env.GCLOUD_PROJECT = 'demo-dekat-config';
 
 // The emulator enforces none of these options. `__endpoint` is what the Firebase CLI deploys.
 const endpoints = Object.entries(jest.requireActual('../../functions/src')).map(
-  ([name, cloudFunction]) => ({ name, ...cloudFunction.__endpoint }),
+  ([name, cloudFunction]) => ({ name, run: cloudFunction.run, ...cloudFunction.__endpoint }),
 );
 
 test.each(endpoints.filter(({ eventTrigger }) => eventTrigger))(
   '$name retries a failed event',
   ({ eventTrigger }) => {
     expect(eventTrigger.retry).toBe(true);
+  },
+);
+
+test.each(endpoints.filter(({ eventTrigger }) => eventTrigger))(
+  '$name does not retry an event that fails to parse',
+  async ({ run }) => {
+    const malformedProperty = { get: () => z.never().parse(null) };
+    const event = Object.create(null, { data: malformedProperty, params: malformedProperty });
+
+    await expect(run(event)).resolves.toBeUndefined();
   },
 );
 
@@ -32,6 +47,16 @@ test.each(endpoints.filter(({ taskQueueTrigger }) => taskQueueTrigger))(
 
 test.each(endpoints)('$name runs in FUNCTIONS_REGION', ({ region }) => {
   expect([region].flat()).toMatchObject([{ name: 'FUNCTIONS_REGION' }]);
+});
+
+test('the default FUNCTIONS_REGION is the location of the database', () => {
+  const [region] = [endpoints[0].region].flat();
+
+  expect(region.options.default).toBe(firebaseConfig.firestore.location);
+});
+
+test.each(endpoints)('$name is limited to FUNCTIONS_MAX_INSTANCES', ({ maxInstances }) => {
+  expect(maxInstances).toMatchObject({ name: 'FUNCTIONS_MAX_INSTANCES' });
 });
 
 test.each(endpoints)(

@@ -3,16 +3,21 @@ import { onDocumentUpdated } from 'firebase-functions/v2/firestore';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
 
 import { defineCallable } from '../shared/callable';
-import { type BackendContext, type FunctionGroup, getDeployOptions } from '../shared/context';
+import {
+  type BackendContext,
+  type FunctionGroup,
+  getDeployOptions,
+  type SecretScope,
+} from '../shared/context';
+import {
+  BACKGROUND_TIMEOUT_SECONDS,
+  dropMalformedEvents,
+  getTriggerOptions,
+} from '../shared/trigger';
 import { deleteAccount, finishDeletion, finishPendingDeletions } from './delete-account';
 
-const DELETION_TIMEOUT_SECONDS = 540;
-
 export function createAccountFunctions(context: BackendContext): FunctionGroup {
-  const deletionOptions = {
-    ...getDeployOptions(context, ['codeHash', 'objectStore']),
-    timeoutSeconds: DELETION_TIMEOUT_SECONDS,
-  };
+  const secretScopes: SecretScope[] = ['codeHash', 'objectStore'];
 
   return {
     ...defineCallable(context, {
@@ -24,16 +29,21 @@ export function createAccountFunctions(context: BackendContext): FunctionGroup {
     }),
 
     finishDeletionOnUser: onDocumentUpdated(
-      { ...deletionOptions, retry: true, document: 'users/{userId}' },
-      async ({ data, params }) => {
+      { ...getTriggerOptions(context, secretScopes), document: 'users/{userId}' },
+      dropMalformedEvents(async ({ data, params }) => {
         const isNewRequest =
           data?.after.get('isDeletionPending') && !data.before.get('isDeletionPending');
         if (isNewRequest) await finishDeletion(context, params.userId);
-      },
+      }),
     ),
 
-    finishPendingDeletions: onSchedule({ ...deletionOptions, schedule: 'every 24 hours' }, () =>
-      finishPendingDeletions(context),
+    finishPendingDeletions: onSchedule(
+      {
+        ...getDeployOptions(context, secretScopes),
+        schedule: 'every 24 hours',
+        timeoutSeconds: BACKGROUND_TIMEOUT_SECONDS,
+      },
+      () => finishPendingDeletions(context),
     ),
   };
 }

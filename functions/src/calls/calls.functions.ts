@@ -4,6 +4,7 @@ import { onTaskDispatched } from 'firebase-functions/v2/tasks';
 
 import { defineCallable } from '../shared/callable';
 import { type BackendContext, type FunctionGroup, getDeployOptions } from '../shared/context';
+import { dropMalformedEvents, getTriggerOptions } from '../shared/trigger';
 import { answerCall } from './answer-call';
 import { getCallRef, parseCall } from './call-logs';
 import { endCall } from './end-call';
@@ -40,17 +41,17 @@ export function createCallFunctions(context: BackendContext): FunctionGroup {
 
     // In startCall, a slow push gateway would delay the caller's offer.
     notifyCalleeOnCall: onDocumentCreated(
-      { ...getDeployOptions(context, ['push']), retry: true, document: 'callLogs/{callId}' },
-      ({ params }) => notifyCallee(context, params.callId),
+      { ...getTriggerOptions(context, ['push']), document: 'callLogs/{callId}' },
+      dropMalformedEvents(({ params }) => notifyCallee(context, params.callId)),
     ),
 
     deleteSignalingOnCallEnd: onDocumentUpdated(
-      { ...getDeployOptions(context), retry: true, document: 'callLogs/{callId}' },
-      async ({ data, params }) => {
+      { ...getTriggerOptions(context), document: 'callLogs/{callId}' },
+      dropMalformedEvents(async ({ data, params }) => {
         if (!data || parseCall(data.after).endReason === null) return;
         const callRef = getCallRef(firestore, params.callId);
         await firestore.recursiveDelete(callRef.collection('signalingMessages'));
-      },
+      }),
     ),
   };
 }

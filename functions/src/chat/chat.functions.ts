@@ -5,15 +5,16 @@ import { onDocumentUpdated, onDocumentWritten } from 'firebase-functions/v2/fire
 
 import { parseListing } from '../directory/listings';
 import { defineCallable } from '../shared/callable';
-import { type BackendContext, type FunctionGroup, getDeployOptions } from '../shared/context';
-import { forwardReceipts } from './forward-receipts';
+import type { BackendContext, FunctionGroup } from '../shared/context';
+import { dropMalformedEvents, getTriggerOptions } from '../shared/trigger';
+import { handleMembershipUpdate } from './handle-membership-update';
 import { openConversation } from './open-conversation';
 import { refreshBusinessProfile, refreshPeerProfile } from './refresh-profiles';
 import { refreshSummary } from './refresh-summary';
 
 export function createChatFunctions(context: BackendContext): FunctionGroup {
   const { firestore } = context;
-  const triggerOptions = { ...getDeployOptions(context), retry: true };
+  const triggerOptions = getTriggerOptions(context);
 
   return {
     ...defineCallable(context, {
@@ -24,40 +25,40 @@ export function createChatFunctions(context: BackendContext): FunctionGroup {
 
     refreshSummaryOnMessage: onDocumentWritten(
       { ...triggerOptions, document: 'messages/{messageId}' },
-      async ({ data }) => {
+      dropMalformedEvents(async ({ data }) => {
         if (!data?.after.exists) return;
         await refreshSummary(firestore, String(data.after.get('conversationId')));
-      },
+      }),
     ),
 
     forwardReceiptsOnMembership: onDocumentUpdated(
       { ...triggerOptions, document: 'memberships/{membershipId}' },
-      async ({ data }) => {
+      dropMalformedEvents(async ({ data }) => {
         if (!data) return;
         const before = membershipSchema.parse(data.before.data());
-        await forwardReceipts(firestore, before, membershipSchema.parse(data.after.data()));
-      },
+        await handleMembershipUpdate(firestore, before, membershipSchema.parse(data.after.data()));
+      }),
     ),
 
     refreshPeerProfileOnUser: onDocumentUpdated(
       { ...triggerOptions, document: 'users/{userId}' },
-      async ({ data, params }) => {
+      dropMalformedEvents(async ({ data, params }) => {
         const hasProfileChanged = ['displayName', 'photoPath', 'status'].some(
           (field) => data?.before.get(field) !== data?.after.get(field),
         );
         if (hasProfileChanged) await refreshPeerProfile(firestore, params.userId);
-      },
+      }),
     ),
 
     refreshBusinessProfileOnListing: onDocumentWritten(
       { ...triggerOptions, document: 'providerListings/{providerId}' },
-      async ({ data, params }) => {
+      dropMalformedEvents(async ({ data, params }) => {
         const [before, after] = [data?.before, data?.after].map((snapshot) => {
           const listing = snapshot && parseListing(snapshot);
           return listing && toBusinessProfile(listing);
         });
         if (!isEqual(before, after)) await refreshBusinessProfile(firestore, params.providerId);
-      },
+      }),
     ),
   };
 }

@@ -10,6 +10,11 @@ import {
   type SecretScope,
 } from '../shared/context';
 import {
+  BACKGROUND_TIMEOUT_SECONDS,
+  dropMalformedEvents,
+  getTriggerOptions,
+} from '../shared/trigger';
+import {
   removeAbandonedUploads,
   removeDeletedAttachment,
   removeReplacedPhotos,
@@ -19,12 +24,10 @@ import { createUpload } from './create-upload';
 import { getDownloadUrls } from './get-download-urls';
 import { removeUpload } from './remove-media';
 
-const CLEANUP_TIMEOUT_SECONDS = 540;
-
 export function createMediaFunctions(context: BackendContext): FunctionGroup {
   const secretScopes: SecretScope[] = ['objectStore'];
   const deployOptions = getDeployOptions(context, secretScopes);
-  const triggerOptions = { ...deployOptions, retry: true };
+  const triggerOptions = getTriggerOptions(context, secretScopes);
 
   return {
     ...defineCallable(context, { name: 'createUpload', handler: createUpload, secretScopes }),
@@ -39,23 +42,29 @@ export function createMediaFunctions(context: BackendContext): FunctionGroup {
 
     removeDeletedAttachmentOnMessage: onDocumentUpdated(
       { ...triggerOptions, document: 'messages/{messageId}' },
-      ({ data }) => data && removeDeletedAttachment(context, data),
+      dropMalformedEvents(({ data }) => data && removeDeletedAttachment(context, data)),
     ),
     removeReplacedPhotosOnUser: onDocumentUpdated(
       { ...triggerOptions, document: 'users/{userId}' },
-      ({ data }) => data && removeReplacedPhotos(context, 'profile-photo', data),
+      dropMalformedEvents(
+        ({ data }) => data && removeReplacedPhotos(context, 'profile-photo', data),
+      ),
     ),
     removeReplacedPhotosOnProvider: onDocumentUpdated(
       { ...triggerOptions, document: 'providers/{ownerId}' },
-      ({ data }) => data && removeReplacedPhotos(context, 'provider-photo', data),
+      dropMalformedEvents(
+        ({ data }) => data && removeReplacedPhotos(context, 'provider-photo', data),
+      ),
     ),
     removeReplacedPhotosOnListing: onDocumentWritten(
       { ...triggerOptions, document: 'providerListings/{ownerId}' },
-      ({ data }) => data && removeReplacedPhotos(context, 'provider-photo', data),
+      dropMalformedEvents(
+        ({ data }) => data && removeReplacedPhotos(context, 'provider-photo', data),
+      ),
     ),
 
     removeAbandonedUploads: onSchedule(
-      { ...deployOptions, schedule: 'every 1 hours', timeoutSeconds: CLEANUP_TIMEOUT_SECONDS },
+      { ...deployOptions, schedule: 'every 1 hours', timeoutSeconds: BACKGROUND_TIMEOUT_SECONDS },
       () => removeAbandonedUploads(context),
     ),
   };

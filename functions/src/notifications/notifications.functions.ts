@@ -2,7 +2,8 @@ import { serverMessageSchema } from '@domain/message';
 import { onDocumentCreated } from 'firebase-functions/v2/firestore';
 
 import { defineCallable, definePublicCallable } from '../shared/callable';
-import { type BackendContext, type FunctionGroup, getDeployOptions } from '../shared/context';
+import type { BackendContext, FunctionGroup } from '../shared/context';
+import { dropMalformedEvents, getTriggerOptions } from '../shared/trigger';
 import { registerDeviceToken, unregisterDeviceToken } from './device-tokens';
 import { notifyRecipient } from './notify-recipient';
 
@@ -15,11 +16,11 @@ export function createNotificationsFunctions(context: BackendContext): FunctionG
     }),
 
     notifyRecipientOnMessage: onDocumentCreated(
-      { ...getDeployOptions(context, ['push']), retry: true, document: 'messages/{messageId}' },
-      async ({ data }) => {
+      { ...getTriggerOptions(context, ['push']), document: 'messages/{messageId}' },
+      dropMalformedEvents(async ({ data }) => {
         if (!data) return;
         await notifyRecipient(context, serverMessageSchema.parse({ ...data.data(), id: data.id }));
-      },
+      }),
     ),
   };
 }

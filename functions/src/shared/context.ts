@@ -40,9 +40,14 @@ export interface BackendContext extends BackendOptions {
 /** Cloud Functions by deployed name. */
 export type FunctionGroup = Record<string, object>;
 
+export interface DeployOptions {
+  region: BackendOptions['region'];
+  secrets: SecretBindings;
+}
+
 export function getDeployOptions(
   { region, secrets }: BackendContext,
   secretScopes: SecretScope[] = [],
-): { region: BackendOptions['region']; secrets: SecretBindings } {
+): DeployOptions {
   return { region, secrets: secretScopes.flatMap((scope) => secrets.bindings[scope] ?? []) };
 }

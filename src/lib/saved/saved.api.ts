@@ -1,6 +1,10 @@
+import { chunk } from 'es-toolkit/array';
 import { doc, type DocumentReference, type Firestore, serverTimestamp } from 'firebase/firestore';
 
 import { commitWrites } from '../backend/firestore.api';
+
+/** The rules read one document for each write, and Firestore guarantees 20 such reads to a batch. */
+const MAX_WRITES_PER_BATCH = 20;
 
 export interface SavedApi {
   addProvider: (userId: string, providerId: string) => Promise<void>;
@@ -16,9 +20,12 @@ export function createSavedApi(firestore: Firestore): SavedApi {
       commitWrites(firestore, (writes) =>
         writes.set(getEntryRef(userId, providerId), { createdAt: serverTimestamp() }),
       ),
-    removeProviders: (userId, providerIds) =>
-      commitWrites(firestore, (writes) =>
-        providerIds.forEach((providerId) => writes.delete(getEntryRef(userId, providerId))),
-      ),
+    async removeProviders(userId, providerIds) {
+      for (const batchIds of chunk(providerIds, MAX_WRITES_PER_BATCH)) {
+        await commitWrites(firestore, (writes) =>
+          batchIds.forEach((providerId) => writes.delete(getEntryRef(userId, providerId))),
+        );
+      }
+    },
   };
 }
