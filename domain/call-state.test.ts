@@ -37,7 +37,7 @@ test.each([
   expect(transition).toEqual({ state, endReason, durationSeconds: null });
 });
 
-test('a cancellation that crosses the answer is a missed call', () => {
+test('a cancellation that is concurrent with the answer is a missed call', () => {
   const transition = getCallTransition(ACTIVE_CALL, createEndEvent('caller', 'cancelled'), 6_000);
 
   expect(transition).toMatchObject({ state: 'missed', endReason: 'cancelled' });

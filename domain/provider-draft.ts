@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { PROVIDER_LIMITS, publishableProviderSchema } from './provider';
-import { collapseWhitespace } from './text';
+import { singleLineSchema } from './schemas';
 
 const DEFAULT_SERVICE_RADIUS_KM = 10;
 
@@ -9,11 +9,11 @@ const { categoryId, lat, lng } = publishableProviderSchema.shape;
 
 /** The owner's working copy. It has the upper limits of a listing, and no required field. */
 export const providerDraftSchema = publishableProviderSchema.extend({
-  name: z.string().overwrite(collapseWhitespace).max(PROVIDER_LIMITS.maxNameLength),
+  name: singleLineSchema.max(PROVIDER_LIMITS.maxNameLength),
   categoryId: categoryId.nullable(),
   lat: lat.nullable(),
   lng: lng.nullable(),
-  areaLabel: z.string().overwrite(collapseWhitespace).max(PROVIDER_LIMITS.maxAreaLabelLength),
+  areaLabel: singleLineSchema.max(PROVIDER_LIMITS.maxAreaLabelLength),
   description: z.string().trim().max(PROVIDER_LIMITS.maxDescriptionLength),
 });
 export type ProviderDraft = z.infer<typeof providerDraftSchema>;

@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { categoryIdSchema } from './category';
 import { type Coordinates, coordinatesSchema } from './geo';
 import { promotionSchema, timeZoneSchema } from './promotion';
-import { emptyObjectSchema } from './schemas';
-import { collapseWhitespace, normalizeInput } from './text';
+import { emptyObjectSchema, singleLineSchema } from './schemas';
+import { normalizeInput } from './text';
 
 export const PROVIDER_LIMITS = {
   minNameLength: 2,
@@ -22,8 +22,6 @@ export const PROVIDER_LIMITS = {
   maxOfferingDetailLength: 300,
   maxPromotionCount: 10,
 } as const;
-
-const singleLineSchema = z.string().overwrite(collapseWhitespace);
 
 export const offeringSchema = z.object({
   id: z.string(),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { collapseWhitespace } from './text';
 import { toEpochMicros } from './time';
 
 /** Excludes "_", which separates user ids in a conversation id, and "/", which separates paths. */
@@ -9,5 +10,7 @@ export const userIdSchema = z.string().regex(/^[A-Za-z0-9-]{1,64}$/);
 export const timestampSchema = z
   .object({ seconds: z.number(), nanoseconds: z.number() })
   .transform(toEpochMicros);
+
+export const singleLineSchema = z.string().overwrite(collapseWhitespace);
 
 export const emptyObjectSchema = z.strictObject({});

@@ -2,8 +2,8 @@ import { z } from 'zod';
 
 import { conversationIdSchema } from './conversation';
 import { coordinatesSchema } from './geo';
-import { timestampSchema, userIdSchema } from './schemas';
-import { collapseWhitespace, normalizeInput } from './text';
+import { singleLineSchema, timestampSchema, userIdSchema } from './schemas';
+import { normalizeInput } from './text';
 import { DAY_MS } from './time';
 import { visitStatusSchema } from './visit-content';
 
@@ -15,7 +15,6 @@ export const VISIT_LIMITS = {
   maxLeadTimeMs: 366 * DAY_MS,
 } as const;
 
-const singleLineSchema = z.string().overwrite(collapseWhitespace);
 const requiredLineSchema = singleLineSchema.refine(
   (text) => normalizeInput(text).trim() !== '',
   'The text has no visible character',

@@ -12,7 +12,7 @@ import { getMembershipRef } from '../../functions/src/chat/membership-ref';
 import { openConversation } from '../../functions/src/chat/open-conversation';
 import { refreshSummary } from '../../functions/src/chat/refresh-summary';
 import { publishProvider } from '../../functions/src/provider/publish-provider';
-import type { Caller } from '../../functions/src/shared/callable';
+import type { AuthenticatedUser } from '../../functions/src/shared/callable';
 import type { BackendContext } from '../../functions/src/shared/context';
 import { PETALING_JAYA } from './locations';
 
@@ -22,7 +22,7 @@ export interface UserSeed {
   language?: Language;
 }
 
-export type SeededUser = Caller & { phone: string };
+export type SeededUser = AuthenticatedUser & { phone: string };
 
 export function createRandomPhone(): string {
   return `+6012${randomInt(2_000_000, 10_000_000)}`;
@@ -48,7 +48,7 @@ export interface ProviderSeed extends Partial<
 
 export async function createProviderDraft(
   { firestore }: BackendContext,
-  owner: Caller,
+  owner: AuthenticatedUser,
   { offerings = [], promotions = [], ...fields }: ProviderSeed = {},
 ): Promise<void> {
   const providerRef = firestore.doc(`providers/${owner.userId}`);
@@ -81,7 +81,7 @@ export async function createProviderDraft(
 
 export async function createPublishedProvider(
   context: BackendContext,
-  owner: Caller,
+  owner: AuthenticatedUser,
   seed: ProviderSeed = {},
   timeZone = 'Asia/Kuala_Lumpur',
 ): Promise<void> {
@@ -90,14 +90,14 @@ export async function createPublishedProvider(
 }
 
 export interface MessageSeed {
-  sender: Caller;
+  sender: AuthenticatedUser;
   body: string;
   createdAtMs: number;
 }
 
 export interface ConversationSeed {
-  user: Caller;
-  peer: Caller;
+  user: AuthenticatedUser;
+  peer: AuthenticatedUser;
   /** True for an enquiry about the peer's business. */
   isEnquiry?: boolean;
   /** Oldest first. */

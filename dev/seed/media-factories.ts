@@ -4,7 +4,7 @@ import { getObjectPath, IMAGE_MIME, type UploadRequest } from '@domain/media';
 
 import { completeUpload } from '../../functions/src/media/complete-upload';
 import { createUpload } from '../../functions/src/media/create-upload';
-import type { Caller } from '../../functions/src/shared/callable';
+import type { AuthenticatedUser } from '../../functions/src/shared/callable';
 import type { BackendContext } from '../../functions/src/shared/context';
 
 export interface UploadSeed
@@ -24,7 +24,7 @@ export function putObject(url: string, mime: string, content: Buffer): Promise<R
 /** Uploads a file through the real handlers, and returns its object path. */
 export async function createVerifiedUpload(
   context: BackendContext,
-  owner: Caller,
+  owner: AuthenticatedUser,
   seed: UploadSeed,
 ): Promise<string> {
   const { purpose, conversationId = null, kind = 'image', mime = IMAGE_MIME } = seed;

@@ -2,7 +2,7 @@ import { getCalendarDate } from '@domain/promotion';
 import type { Offering } from '@domain/provider';
 import { DAY_MS } from '@domain/time';
 
-import type { Caller } from '../../functions/src/shared/callable';
+import type { AuthenticatedUser } from '../../functions/src/shared/callable';
 import type { BackendContext } from '../../functions/src/shared/context';
 import { renderCover } from './cover-art/render-cover';
 import jakartaProviders from './data/jakarta-providers.json';
@@ -45,7 +45,7 @@ export async function seedProviders(context: BackendContext): Promise<void> {
 
 function uploadPhotos(
   context: BackendContext,
-  owner: Caller,
+  owner: AuthenticatedUser,
   categoryId: string,
   sceneIndexes: number[],
 ): Promise<string[]> {

@@ -4,16 +4,16 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS } from '@domain/time';
 import type { TimeWindow, Visit, VisitDetails } from '@domain/visit';
 
-import type { Caller } from '../../functions/src/shared/callable';
+import type { AuthenticatedUser } from '../../functions/src/shared/callable';
 import type { BackendContext } from '../../functions/src/shared/context';
 import { changeVisit } from '../../functions/src/visits/change-visit';
 import { requestVisit } from '../../functions/src/visits/request-visit';
 import { createConversation } from './factories';
 
 export interface VisitSeed extends Partial<Omit<VisitDetails, 'timeWindow'>> {
-  customer: Caller;
+  customer: AuthenticatedUser;
   /** The owner of a published profile. */
-  provider: Caller;
+  provider: AuthenticatedUser;
   /** May be in the past. The default is a day from now. */
   startMs?: number;
 }

@@ -11,7 +11,7 @@ import { createApplication } from '@/state/application/application';
 
 import { connectToEmulators, DEV_APP_CONFIG } from '../../dev/app-config';
 import { createEmulatorContext } from '../../dev/functions/emulator-context';
-import type { Caller } from '../../functions/src/shared/callable';
+import type { AuthenticatedUser } from '../../functions/src/shared/callable';
 import { createFakeDevice } from './fake-device';
 
 /** The project that the Functions emulator serves. Its triggers run. */
@@ -25,7 +25,10 @@ afterEach(async () => {
 afterAll(() => emulatorContext.firestore.terminate());
 
 /** The app's real Firebase layer, connected to the emulators and signed in as `user`. */
-export async function createEmulatorBackend(user: Caller | null, device = createFakeDevice()) {
+export async function createEmulatorBackend(
+  user: AuthenticatedUser | null,
+  device = createFakeDevice(),
+) {
   const app = initializeApp(DEV_APP_CONFIG.firebase, randomUUID());
   cleanups.push(() => deleteApp(app));
   const firebase = {
@@ -41,7 +44,7 @@ export async function createEmulatorBackend(user: Caller | null, device = create
 
 /** Runs the real application, without screens, on a fake device and the emulators. */
 export async function createEmulatorClient(
-  { userId, account }: Caller,
+  { userId, account }: AuthenticatedUser,
   device = createFakeDevice(),
 ) {
   const backend = await createEmulatorBackend(null, device);

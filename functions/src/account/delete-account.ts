@@ -4,12 +4,12 @@ import { FieldValue } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
 import { parseAccount } from '../shared/accounts';
-import type { Caller } from '../shared/callable';
+import type { AuthenticatedUser } from '../shared/callable';
 import type { BackendContext } from '../shared/context';
 import { DELETION_STEPS } from './deletion-steps';
 import { getSuspensionRef } from './suspension-record';
 
-const TOMBSTONE: Account = {
+const ACCOUNT_TOMBSTONE: Account = {
   phone: null,
   displayName: null,
   photoPath: null,
@@ -22,7 +22,7 @@ const TOMBSTONE: Account = {
 export async function deleteAccount(
   context: BackendContext,
   _input: ParsedCallableInput<'deleteAccount'>,
-  { userId }: Caller,
+  { userId }: AuthenticatedUser,
 ): Promise<CallableOutput<'deleteAccount'>> {
   await writeTombstone(context, userId);
   return {};
@@ -61,7 +61,7 @@ function writeTombstone(context: BackendContext, userId: string): Promise<void> 
       transaction.set(getSuspensionRef(context, account.phone), { reason });
     }
     transaction.set(userRef, {
-      ...TOMBSTONE,
+      ...ACCOUNT_TOMBSTONE,
       createdAt: user.get('createdAt'),
       deletedAt: FieldValue.serverTimestamp(),
       isDeletionPending: true,

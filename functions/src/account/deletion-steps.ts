@@ -1,6 +1,7 @@
 import { chunk } from 'es-toolkit';
 import { FieldValue, type Query } from 'firebase-admin/firestore';
 
+import { endUserCalls } from '../calls/end-user-calls';
 import { refreshPeerProfile } from '../chat/refresh-profiles';
 import { replaceWithTombstone } from '../chat/replace-with-tombstone';
 import { removeAuthoredMedia } from '../media/remove-media';
@@ -8,6 +9,7 @@ import { removeUserDeviceTokens } from '../notifications/device-tokens';
 import { deleteProviderProfile } from '../provider/delete-provider-profile';
 import { removeListing } from '../provider/remove-listing';
 import { removeUserReviews } from '../reviews/remove-review';
+import { queryBlocksAgainst } from '../shared/blocks';
 import type { BackendContext } from '../shared/context';
 import { closeUserVisits } from '../visits/close-user-visits';
 
@@ -23,6 +25,7 @@ export const DELETION_STEPS: DeletionStep[] = [
   deleteAuthUser,
   anonymizeMemberships,
   anonymizeBlocks,
+  endUserCalls,
   closeUserVisits,
   removeSharedLocations,
   removeUserReviews,
@@ -54,8 +57,7 @@ async function anonymizeMemberships({ firestore }: BackendContext, userId: strin
 
 /** The blocks stay, because removing one would return the hidden chat to its owner's list. */
 function anonymizeBlocks({ firestore }: BackendContext, userId: string): Promise<void> {
-  const blocks = firestore.collectionGroup('blockedUsers').where('blockedUserId', '==', userId);
-  return updateDocuments(blocks, { displayName: '' });
+  return updateDocuments(queryBlocksAgainst(firestore, userId), { displayName: '' });
 }
 
 async function removeSharedLocations({ firestore }: BackendContext, userId: string): Promise<void> {

@@ -4,7 +4,7 @@ import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 
 import { getSuspensionRef } from '../account/suspension-record';
 import { findUserByPhone } from '../shared/accounts';
-import type { Caller } from '../shared/callable';
+import type { AuthenticatedUser } from '../shared/callable';
 import type { BackendContext } from '../shared/context';
 import { computeSha256 } from '../shared/hash';
 
@@ -13,7 +13,7 @@ export async function findOrCreateUser(
   transaction: Transaction,
   phone: string,
   language: Language,
-): Promise<Caller> {
+): Promise<AuthenticatedUser> {
   // The caller holds the lock on this number's verification record, so this query needs no lock.
   const existingUser = await findUserByPhone(context.firestore, phone);
   if (existingUser) {

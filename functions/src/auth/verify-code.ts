@@ -5,6 +5,7 @@ import type { CallableOutput, ParsedCallableInput } from '@domain/callables';
 import { AppError } from '@domain/errors';
 
 import type { BackendContext } from '../shared/context';
+import { awaitUpstream } from '../shared/upstream-error';
 import { findOrCreateUser } from './find-or-create-user';
 import { getVerificationRef, hashCode, parsePhone } from './verification-record';
 
@@ -38,7 +39,8 @@ export async function verifyCode(
   if (result instanceof AppError) throw result;
 
   // A suspended user also signs in, to read the reason or to delete the account.
-  return { ...result, customToken: await context.auth.createCustomToken(result.userId) };
+  const tokenRequest = context.auth.createCustomToken(result.userId);
+  return { ...result, customToken: await awaitUpstream('createCustomToken', tokenRequest) };
 }
 
 function createWrongCodeError(remainingAttempts: number): AppError {

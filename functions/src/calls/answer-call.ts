@@ -2,14 +2,14 @@ import type { CallableOutput, ParsedCallableInput } from '@domain/callables';
 import { AppError } from '@domain/errors';
 
 import { hasBlockBetween } from '../shared/blocks';
-import type { Caller } from '../shared/callable';
+import type { AuthenticatedUser } from '../shared/callable';
 import type { BackendContext } from '../shared/context';
 import { applyCallEvent, getCallRef, parseOwnCall } from './call-logs';
 
 export function answerCall(
   context: BackendContext,
   { callId, answerId }: ParsedCallableInput<'answerCall'>,
-  { userId }: Caller,
+  { userId }: AuthenticatedUser,
 ): Promise<CallableOutput<'answerCall'>> {
   const { firestore } = context;
   return firestore.runTransaction(async (transaction) => {

@@ -1,4 +1,4 @@
-import { type CallLog, callLogSchema } from '@domain/call';
+import { type CallLog, callLogSchema, LIVE_CALL_STATES } from '@domain/call';
 import {
   type CallEvent,
   type CallTransition,
@@ -12,6 +12,7 @@ import {
   type DocumentSnapshot,
   FieldValue,
   type Firestore,
+  type Query,
   Timestamp,
   type Transaction,
 } from 'firebase-admin/firestore';
@@ -20,6 +21,13 @@ import type { BackendContext } from '../shared/context';
 
 export function getCallRef(firestore: Firestore, callId: string): DocumentReference {
   return firestore.doc(`callLogs/${callId}`);
+}
+
+export function queryLiveCalls(firestore: Firestore, userId: string): Query {
+  return firestore
+    .collection('callLogs')
+    .where('memberIds', 'array-contains', userId)
+    .where('state', 'in', LIVE_CALL_STATES);
 }
 
 export function parseCall(snapshot: DocumentSnapshot): CallLog {
@@ -66,4 +74,19 @@ export function applyCallEvent(
     });
   }
   return transition;
+}
+
+/** Ends a call that the app of `userId` left without `endCall`. */
+export function endAbandonedCall(
+  context: BackendContext,
+  transaction: Transaction,
+  call: CallLog,
+  userId: string,
+): void {
+  applyCallEvent(context, transaction, call, {
+    type: 'end',
+    userId,
+    reason: 'connection-lost',
+    durationSeconds: null,
+  });
 }

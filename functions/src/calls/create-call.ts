@@ -1,4 +1,4 @@
-import { type CallLog, callLogSchema, LIVE_CALL_STATES } from '@domain/call';
+import { type CallLog, callLogSchema } from '@domain/call';
 import { getRingDeadlineMs } from '@domain/call-state';
 import type { ParsedCallableInput } from '@domain/callables';
 import { getMemberIds, membershipSchema } from '@domain/conversation';
@@ -8,15 +8,15 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { getMembershipRef } from '../chat/membership-ref';
 import { openConversation } from '../chat/open-conversation';
 import { getAccount } from '../shared/accounts';
-import type { Caller } from '../shared/callable';
+import type { AuthenticatedUser } from '../shared/callable';
 import type { BackendContext } from '../shared/context';
-import { applyCallEvent, getCallRef, parseCall, parseOwnCall } from './call-logs';
+import { endAbandonedCall, getCallRef, parseCall, parseOwnCall, queryLiveCalls } from './call-logs';
 
 /** Creates a ringing call. Two users who call each other at once get the same call. */
 export async function createCall(
   context: BackendContext,
   { callId, peerId, providerId }: ParsedCallableInput<'startCall'>,
-  caller: Caller,
+  caller: AuthenticatedUser,
 ): Promise<CallLog> {
   const { firestore, getNowMs } = context;
   const { userId } = caller;
@@ -33,28 +33,21 @@ export async function createCall(
   const { peer, business } = membershipSchema.parse(calleeMembership.data());
 
   const callRef = getCallRef(firestore, callId);
-  const liveCallsQuery = firestore
-    .collection('callLogs')
-    .where('memberIds', 'array-contains', userId)
-    .where('state', 'in', LIVE_CALL_STATES);
 
   return firestore.runTransaction(async (transaction) => {
     const existingCall = await transaction.get(callRef);
     if (existingCall.exists) return parseOwnCall(existingCall, userId);
 
-    const liveCalls = (await transaction.get(liveCallsQuery)).docs.map(parseCall);
+    const liveCalls = (await transaction.get(queryLiveCalls(firestore, userId))).docs.map(
+      parseCall,
+    );
     const nowMs = getNowMs();
     const isAnswerable = (call: CallLog): boolean =>
       call.state === 'ringing' && call.calleeId === userId && nowMs < getRingDeadlineMs(call);
 
     // A user is in one call at a time, so the app that was in an earlier call has abandoned it.
     for (const abandonedCall of liveCalls.filter((call) => !isAnswerable(call))) {
-      applyCallEvent(context, transaction, abandonedCall, {
-        type: 'end',
-        userId,
-        reason: 'connection-lost',
-        durationSeconds: null,
-      });
+      endAbandonedCall(context, transaction, abandonedCall, userId);
     }
 
     const peerCall = liveCalls.find((call) => isAnswerable(call) && call.callerId === peerId);

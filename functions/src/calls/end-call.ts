@@ -1,6 +1,6 @@
 import type { CallableOutput, ParsedCallableInput } from '@domain/callables';
 
-import type { Caller } from '../shared/callable';
+import type { AuthenticatedUser } from '../shared/callable';
 import type { BackendContext } from '../shared/context';
 import { applyCallEvent, getCallRef, parseOwnCall } from './call-logs';
 
@@ -8,7 +8,7 @@ import { applyCallEvent, getCallRef, parseOwnCall } from './call-logs';
 export async function endCall(
   context: BackendContext,
   { callId, reason, durationSeconds, answerId }: ParsedCallableInput<'endCall'>,
-  { userId }: Caller,
+  { userId }: AuthenticatedUser,
 ): Promise<CallableOutput<'endCall'>> {
   const { firestore } = context;
   await firestore.runTransaction(async (transaction) => {

@@ -1,6 +1,6 @@
 import { setTimeout as delay } from 'node:timers/promises';
 
-import type { CallLog } from '@domain/call';
+import { RING_TIMEOUT_MS } from '@domain/call';
 import { getRingDeadlineMs } from '@domain/call-state';
 import { SECOND_MS } from '@domain/time';
 
@@ -14,13 +14,15 @@ export interface RingTimeoutTask {
   callId: string;
 }
 
-/** Safe to repeat, because the task id is the call id. */
-export function scheduleRingTimeout({ gateways }: BackendContext, call: CallLog): Promise<void> {
+/** Schedules the timeout of a call that starts now. The task ignores a call that does not exist. */
+export function scheduleRingTimeout(
+  { gateways, getNowMs }: BackendContext,
+  callId: string,
+): Promise<void> {
   return gateways.taskQueue.enqueueTask({
-    id: call.id,
     functionName: RING_TIMEOUT_FUNCTION_NAME,
-    data: { callId: call.id } satisfies RingTimeoutTask,
-    runAtMs: getRingDeadlineMs(call),
+    data: { callId } satisfies RingTimeoutTask,
+    runAtMs: getNowMs() + RING_TIMEOUT_MS,
   });
 }
 

@@ -7,12 +7,12 @@ import {
 } from '@domain/conversation';
 import { AppError } from '@domain/errors';
 import { toPublicProfile } from '@domain/user';
-import { FieldValue, type Firestore, Timestamp } from 'firebase-admin/firestore';
+import { FieldValue, type Firestore, Timestamp, type Transaction } from 'firebase-admin/firestore';
 
-import { getListing } from '../directory/listings';
-import { parseAccount } from '../shared/accounts';
+import { parseListing } from '../directory/listings';
+import { assertAccountActive, parseAccount } from '../shared/accounts';
 import { hasBlockBetween } from '../shared/blocks';
-import type { Caller } from '../shared/callable';
+import type { AuthenticatedUser } from '../shared/callable';
 import type { BackendContext } from '../shared/context';
 import { getMembershipRef } from './membership-ref';
 
@@ -21,7 +21,7 @@ const EPOCH = new Timestamp(0, 0);
 export async function openConversation(
   { firestore }: BackendContext,
   { peerId, providerId }: ParsedCallableInput<'openConversation'>,
-  { userId, account }: Caller,
+  { userId, account }: AuthenticatedUser,
 ): Promise<CallableOutput<'openConversation'>> {
   if (peerId === userId) throw new AppError('message-to-self', "peerId is the caller's user id");
   if (account.displayName === null) {
@@ -35,9 +35,12 @@ export async function openConversation(
   await firestore.runTransaction(async (transaction) => {
     if ((await transaction.get(conversationRef)).exists) return;
 
+    // The locks keep a concurrent change or deletion from leaving an outdated name in a membership.
+    const ownAccount = parseAccount(await transaction.get(firestore.doc(`users/${userId}`)));
+    assertAccountActive(ownAccount);
     const peerAccount = parseAccount(await transaction.get(firestore.doc(`users/${peerId}`)));
     if (peerAccount?.status !== 'active') throw createPeerError(peerId);
-    const business = await getPeerBusiness(firestore, peerId, providerId);
+    const business = await getPeerBusiness(firestore, transaction, peerId, providerId);
 
     transaction.create(conversationRef, {
       memberIds: getMemberIds(userId, peerId),
@@ -72,7 +75,7 @@ export async function openConversation(
     transaction.create(getMembershipRef(firestore, conversationId, peerId), {
       ...sharedFields,
       userId: peerId,
-      peer: toPublicProfile(userId, account),
+      peer: toPublicProfile(userId, ownAccount),
       business: null,
     });
   });
@@ -81,6 +84,7 @@ export async function openConversation(
 
 async function getPeerBusiness(
   firestore: Firestore,
+  transaction: Transaction,
   peerId: string,
   providerId: string | null,
 ): Promise<BusinessProfile | null> {
@@ -88,7 +92,7 @@ async function getPeerBusiness(
   if (providerId !== peerId) {
     throw new AppError('invalid-input', `providerId must equal peerId, received ${providerId}`);
   }
-  const listing = await getListing(firestore, providerId);
+  const listing = parseListing(await transaction.get(firestore.doc(`providerListings/${peerId}`)));
   if (listing === null) throw createPeerError(peerId);
   return toBusinessProfile(listing);
 }

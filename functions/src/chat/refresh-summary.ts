@@ -47,11 +47,14 @@ export function computeSummary(
             .where('senderId', '==', membership.peer.userId)
             .where('createdAt', '>', toTimestamp(getUnreadSince(membership)));
           // Firestore cannot match documents that lack a field, so the exempt ones are subtracted.
-          const [total, exempt] = await Promise.all([
+          const [totalSnapshot, exemptSnapshot] = await Promise.all([
             transaction.get(newMessages.count()),
             transaction.get(newMessages.where(UNREAD_EXEMPT_FIELD, '==', true).count()),
           ]);
-          return { membership, unreadCount: total.data().count - exempt.data().count };
+          return {
+            membership,
+            unreadCount: totalSnapshot.data().count - exemptSnapshot.data().count,
+          };
         }),
       );
       return {

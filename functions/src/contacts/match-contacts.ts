@@ -4,7 +4,7 @@ import { accountSchema, toPublicProfile } from '@domain/user';
 import { chunk } from 'es-toolkit';
 import { z } from 'zod';
 
-import type { Caller } from '../shared/callable';
+import type { AuthenticatedUser } from '../shared/callable';
 import type { BackendContext } from '../shared/context';
 import { parseDocuments } from '../shared/documents';
 import { consumeRateLimit, type RateLimit } from '../shared/rate-limit';
@@ -34,10 +34,10 @@ export function planHashQueries(phoneHashes: string[]): string[][] {
 export async function matchContacts(
   context: BackendContext,
   input: ParsedCallableInput<'matchContacts'>,
-  caller: Caller,
+  { userId }: AuthenticatedUser,
 ): Promise<CallableOutput<'matchContacts'>> {
   const phoneHashes = [...new Set(input.phoneHashes)];
-  const quotaKey = `${caller.userId}_phoneHashes`;
+  const quotaKey = `${userId}_phoneHashes`;
   const quota = phoneHashes.length === 1 ? DAILY_HASH_QUOTA : DAILY_SYNC_QUOTA;
   await consumeRateLimit(context, quotaKey, quota, phoneHashes.length);
 

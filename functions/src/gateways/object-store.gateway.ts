@@ -1,6 +1,7 @@
 import { AwsV4Signer } from 'aws4fetch';
 
 import { type Parameter, readParameter } from '../shared/parameters';
+import { awaitUpstream, UpstreamError } from '../shared/upstream-error';
 
 const REQUEST_TIMEOUT_MS = 8_000;
 const REQUEST_URL_TTL_SECONDS = 60;
@@ -33,16 +34,17 @@ export function createSignedUrlObjectStore(
 ): ObjectStore {
   async function sendRequest(method: 'HEAD' | 'DELETE', key: string): Promise<Response> {
     const url = await signUrl({ method, key, ttlSeconds: REQUEST_URL_TTL_SECONDS });
-    const response = await fetch(url, {
+    const request = fetch(url, {
       method,
       // A compressed response would not report the object's own Content-Length.
       headers: { 'accept-encoding': 'identity' },
       redirect: 'error',
       signal: AbortSignal.timeout(REQUEST_TIMEOUT_MS),
     });
+    const response = await awaitUpstream(`${method} of object ${key}`, request);
     await response.body?.cancel();
     if (response.ok || response.status === 404) return response;
-    throw new Error(`${method} of object ${key} failed with status ${response.status}`);
+    throw new UpstreamError(`${method} of object ${key} failed with status ${response.status}`);
   }
 
   return {

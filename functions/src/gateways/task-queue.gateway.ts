@@ -1,8 +1,9 @@
 import { getFunctions } from 'firebase-admin/functions';
 
+import { awaitUpstream } from '../shared/upstream-error';
+
+/** A task can run more than once. */
 export interface Task {
-  /** A task with the id of an earlier one is ignored. */
-  id: string;
   functionName: string;
   data: object;
   runAtMs: number;
@@ -14,13 +15,10 @@ export interface TaskQueue {
 
 export function createCloudTaskQueue(getRegion: () => string): TaskQueue {
   return {
-    async enqueueTask({ id, functionName, data, runAtMs }) {
+    async enqueueTask({ functionName, data, runAtMs }) {
       const queue = getFunctions().taskQueue(`locations/${getRegion()}/functions/${functionName}`);
-      try {
-        await queue.enqueue(data, { id, scheduleTime: new Date(runAtMs) });
-      } catch (error) {
-        if ((error as { code?: unknown }).code !== 'functions/task-already-exists') throw error;
-      }
+      const request = queue.enqueue(data, { scheduleTime: new Date(runAtMs) });
+      await awaitUpstream(`Enqueueing a task for ${functionName}`, request);
     },
   };
 }

@@ -2,6 +2,7 @@ import type { MediaPurpose } from '@domain/media';
 import { TOMBSTONE } from '@domain/message-change';
 import { difference } from 'es-toolkit';
 import { type DocumentSnapshot, Timestamp } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
 
 import type { BackendContext } from '../shared/context';
 import { parseAttachment } from './attachment-record';
@@ -40,20 +41,30 @@ export async function removeDeletedAttachment(
   }
 }
 
-/** Deletes each upload that is due for cleanup and that nothing refers to, with its record. */
+/**
+ * Deletes each upload that is due for cleanup and that nothing refers to, with its record. An
+ * upload that fails is left for the next run, and does not delay the others.
+ */
 export async function removeAbandonedUploads(context: BackendContext): Promise<void> {
   const dueRecords = context.firestore
     .collection('attachments')
     .where('cleanupAt', '<=', Timestamp.fromMillis(context.getNowMs()))
+    .orderBy('cleanupAt')
     .limit(MAX_PARALLEL_REMOVALS);
 
-  for (let page = await dueRecords.get(); !page.empty; page = await dueRecords.get()) {
-    await Promise.all(
-      page.docs.map(async (document) => {
-        const { ownerId, objectPath } = parseAttachment(document);
-        if (await removeIfUnreferenced(context, ownerId, objectPath)) await document.ref.delete();
-        else await document.ref.update({ cleanupAt: null });
-      }),
-    );
+  let page = await dueRecords.get();
+  while (!page.empty) {
+    await Promise.all(page.docs.map((document) => cleanUpUpload(context, document)));
+    page = await dueRecords.startAfter(page.docs.at(-1)).get();
+  }
+}
+
+async function cleanUpUpload(context: BackendContext, document: DocumentSnapshot): Promise<void> {
+  try {
+    const { ownerId, objectPath } = parseAttachment(document);
+    if (await removeIfUnreferenced(context, ownerId, objectPath)) await document.ref.delete();
+    else await document.ref.update({ cleanupAt: null });
+  } catch (error) {
+    logger.error(`Cleanup of ${document.ref.path} failed`, error);
   }
 }

@@ -2,7 +2,7 @@ import type { CallableOutput, ParsedCallableInput } from '@domain/callables';
 import { AppError } from '@domain/errors';
 
 import type { ObjectStore } from '../gateways/object-store.gateway';
-import type { Caller } from '../shared/callable';
+import type { AuthenticatedUser } from '../shared/callable';
 import type { BackendContext } from '../shared/context';
 import {
   findAttachment,
@@ -15,7 +15,7 @@ import {
 export async function completeUpload(
   { firestore, gateways }: BackendContext,
   { objectPath }: ParsedCallableInput<'completeUpload'>,
-  { userId }: Caller,
+  { userId }: AuthenticatedUser,
 ): Promise<CallableOutput<'completeUpload'>> {
   // The lock on the record keeps a concurrent removal from being overwritten.
   await firestore.runTransaction(async (transaction) => {

@@ -7,7 +7,7 @@ import { type Firestore, Timestamp } from 'firebase-admin/firestore';
 
 import { getAccount } from '../shared/accounts';
 import { hasBlockBetween } from '../shared/blocks';
-import type { Caller } from '../shared/callable';
+import type { AuthenticatedUser } from '../shared/callable';
 import type { BackendContext } from '../shared/context';
 import { consumeRateLimit, type RateLimit } from '../shared/rate-limit';
 import {
@@ -25,7 +25,7 @@ export const UNREFERENCED_UPLOAD_TTL_MS = 14 * DAY_MS;
 export async function createUpload(
   context: BackendContext,
   { attachmentId, ...declaration }: ParsedCallableInput<'createUpload'>,
-  { userId }: Caller,
+  { userId }: AuthenticatedUser,
 ): Promise<CallableOutput<'createUpload'>> {
   const { firestore, gateways } = context;
   const { purpose, conversationId } = declaration;

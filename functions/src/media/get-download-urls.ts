@@ -2,7 +2,7 @@ import type { CallableOutput, ParsedCallableInput } from '@domain/callables';
 import type { PhotoPurpose, SignedUrls } from '@domain/media';
 import type { Firestore } from 'firebase-admin/firestore';
 
-import type { Caller } from '../shared/callable';
+import type { AuthenticatedUser } from '../shared/callable';
 import type { BackendContext } from '../shared/context';
 import { type AttachmentRecord, findAttachment, listStoredObjects } from './attachment-record';
 import { listReferencedPaths } from './references';
@@ -18,7 +18,7 @@ const PUBLISHING_COLLECTIONS: Record<PhotoPurpose, string> = {
 export async function getDownloadUrls(
   { firestore, gateways }: BackendContext,
   { objectPaths }: ParsedCallableInput<'getDownloadUrls'>,
-  { userId }: Caller,
+  { userId }: AuthenticatedUser,
 ): Promise<CallableOutput<'getDownloadUrls'>> {
   const urlsByPath: Record<string, SignedUrls> = {};
   await Promise.all(

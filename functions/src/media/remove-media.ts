@@ -3,7 +3,7 @@ import { DAY_MS } from '@domain/time';
 import { chunk } from 'es-toolkit';
 import { Timestamp } from 'firebase-admin/firestore';
 
-import type { Caller } from '../shared/callable';
+import type { AuthenticatedUser } from '../shared/callable';
 import type { BackendContext } from '../shared/context';
 import {
   type AttachmentRecord,
@@ -57,7 +57,7 @@ export async function removeIfUnreferenced(
 export async function removeUpload(
   context: BackendContext,
   { objectPath }: ParsedCallableInput<'removeUpload'>,
-  { userId }: Caller,
+  { userId }: AuthenticatedUser,
 ): Promise<CallableOutput<'removeUpload'>> {
   await removeIfUnreferenced(context, userId, objectPath);
   return {};

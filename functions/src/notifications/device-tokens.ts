@@ -2,7 +2,7 @@ import type { CallableOutput, ParsedCallableInput } from '@domain/callables';
 import { type DeviceToken, deviceTokenSchema } from '@domain/notification';
 import { type DocumentReference, FieldValue, type Firestore } from 'firebase-admin/firestore';
 
-import type { Caller } from '../shared/callable';
+import type { AuthenticatedUser } from '../shared/callable';
 import type { BackendContext } from '../shared/context';
 import { computeSha256 } from '../shared/hash';
 
@@ -40,7 +40,7 @@ export async function removeUserDeviceTokens(firestore: Firestore, userId: strin
 export async function registerDeviceToken(
   { firestore }: BackendContext,
   { token, platform }: ParsedCallableInput<'registerDeviceToken'>,
-  { userId }: Caller,
+  { userId }: AuthenticatedUser,
 ): Promise<CallableOutput<'registerDeviceToken'>> {
   const registeredAt = FieldValue.serverTimestamp();
   await getTokenRef(firestore, token).set({ userId, token, platform, registeredAt });

@@ -1,34 +1,28 @@
 import type { CallableOutput, ParsedCallableInput } from '@domain/callables';
-import type { ProviderListing } from '@domain/directory';
 import { MAX_SAVED_PROVIDER_COUNT } from '@domain/saved-providers';
 
-import { getListing, omitInactivePromotions } from '../directory/listings';
-import { hasBlockBetween } from '../shared/blocks';
-import type { Caller } from '../shared/callable';
+import { getVisibleListing, omitInactivePromotions } from '../directory/listings';
+import type { AuthenticatedUser } from '../shared/callable';
 import type { BackendContext } from '../shared/context';
 
 export async function listSavedProviders(
   { firestore, getNowMs }: BackendContext,
   _input: ParsedCallableInput<'listSavedProviders'>,
-  { userId }: Caller,
+  { userId }: AuthenticatedUser,
 ): Promise<CallableOutput<'listSavedProviders'>> {
-  async function getVisibleListing(providerId: string): Promise<ProviderListing | null> {
-    const [listing, isBlocked] = await Promise.all([
-      getListing(firestore, providerId),
-      hasBlockBetween(firestore, userId, providerId),
-    ]);
-    return listing === null || isBlocked ? null : omitInactivePromotions(listing, getNowMs());
-  }
-
   const { docs } = await firestore
     .collection(`users/${userId}/savedProviders`)
     .orderBy('createdAt', 'desc')
     .limit(MAX_SAVED_PROVIDER_COUNT)
     .get();
   const providerIds = docs.map(({ id }) => id);
-  const listings = await Promise.all(providerIds.map(getVisibleListing));
+  const listings = await Promise.all(
+    providerIds.map((providerId) => getVisibleListing(firestore, providerId, userId)),
+  );
   return {
-    providers: listings.filter((listing) => listing !== null),
+    providers: listings
+      .filter((listing) => listing !== null)
+      .map((listing) => omitInactivePromotions(listing, getNowMs())),
     unavailableIds: providerIds.filter((_, index) => listings[index] === null),
   };
 }

@@ -8,14 +8,14 @@ import { buildSearchKeys } from '../directory/search-keys';
 import { areVerifiedProviderPhotos } from '../media/provider-photos';
 import { getRatingRef, parseRating } from '../reviews/review-record';
 import { assertAccountActive, parseAccount } from '../shared/accounts';
-import type { Caller } from '../shared/callable';
+import type { AuthenticatedUser } from '../shared/callable';
 import type { BackendContext } from '../shared/context';
 
 /** Validates the caller's working copy and replaces the public listing with a snapshot of it. */
 export async function publishProvider(
   { firestore }: BackendContext,
   { timeZone }: ParsedCallableInput<'publishProvider'>,
-  { userId }: Caller,
+  { userId }: AuthenticatedUser,
 ): Promise<CallableOutput<'publishProvider'>> {
   const providerRef = firestore.doc(`providers/${userId}`);
   // One document more than each limit is enough for validation to detect an excess.

@@ -3,10 +3,9 @@ import { AppError } from '@domain/errors';
 import { type Review, REVIEW_PAGE_SIZE } from '@domain/review';
 import { FieldPath, type Firestore, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
-import { getListing } from '../directory/listings';
+import { getVisibleListing } from '../directory/listings';
 import { getAccount } from '../shared/accounts';
-import { hasBlockBetween } from '../shared/blocks';
-import type { Caller } from '../shared/callable';
+import type { AuthenticatedUser } from '../shared/callable';
 import type { BackendContext } from '../shared/context';
 import { getRatingRef, parseRating, reviewRecordSchema } from './review-record';
 
@@ -14,9 +13,11 @@ import { getRatingRef, parseRating, reviewRecordSchema } from './review-record';
 export async function listReviews(
   { firestore }: BackendContext,
   { providerId, cursor }: ParsedCallableInput<'listReviews'>,
-  { userId }: Caller,
+  { userId }: AuthenticatedUser,
 ): Promise<CallableOutput<'listReviews'>> {
-  if (userId !== providerId) await assertListingVisible(firestore, providerId, userId);
+  if (userId !== providerId && !(await getVisibleListing(firestore, providerId, userId))) {
+    throw new AppError('not-found', `providerId ${providerId} has no listing`);
+  }
 
   const orderedReviews = firestore
     .collection('reviews')
@@ -40,20 +41,6 @@ export async function listReviews(
     reviews,
     nextCursor: lastReview ? { id: lastReview.id, updatedAtMs: lastReview.updatedAtMs } : null,
   };
-}
-
-async function assertListingVisible(
-  firestore: Firestore,
-  providerId: string,
-  userId: string,
-): Promise<void> {
-  const [listing, isBlocked] = await Promise.all([
-    getListing(firestore, providerId),
-    hasBlockBetween(firestore, userId, providerId),
-  ]);
-  if (listing === null || isBlocked) {
-    throw new AppError('not-found', `providerId ${providerId} has no listing`);
-  }
 }
 
 async function toReview(

@@ -1,7 +1,7 @@
 import type { CallableOutput, ParsedCallableInput } from '@domain/callables';
 import type { Firestore } from 'firebase-admin/firestore';
 
-import type { Caller } from '../shared/callable';
+import type { AuthenticatedUser } from '../shared/callable';
 import type { BackendContext } from '../shared/context';
 import {
   adjustRating,
@@ -30,7 +30,7 @@ export function removeReview(firestore: Firestore, reviewId: string): Promise<bo
 export async function deleteReview(
   { firestore }: BackendContext,
   { providerId }: ParsedCallableInput<'deleteReview'>,
-  { userId }: Caller,
+  { userId }: AuthenticatedUser,
 ): Promise<CallableOutput<'deleteReview'>> {
   await removeReview(firestore, getReviewId(providerId, userId));
   return {};

@@ -1,7 +1,7 @@
 import type { CallableOutput, ParsedCallableInput } from '@domain/callables';
 import { AppError } from '@domain/errors';
 
-import type { Caller } from '../shared/callable';
+import type { AuthenticatedUser } from '../shared/callable';
 import type { BackendContext } from '../shared/context';
 import { getReviewRef, parseReview } from './review-record';
 
@@ -9,7 +9,7 @@ import { getReviewRef, parseReview } from './review-record';
 export async function replyToReview(
   { firestore }: BackendContext,
   { reviewId, reply }: ParsedCallableInput<'replyToReview'>,
-  { userId }: Caller,
+  { userId }: AuthenticatedUser,
 ): Promise<CallableOutput<'replyToReview'>> {
   const reviewRef = getReviewRef(firestore, reviewId);
   await firestore.runTransaction(async (transaction) => {

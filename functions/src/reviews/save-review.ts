@@ -6,7 +6,7 @@ import type { Language } from '@domain/language';
 import { notifyUser } from '../notifications/notify-user';
 import { assertAccountActive, parseAccount } from '../shared/accounts';
 import { hasBlockBetween } from '../shared/blocks';
-import type { Caller } from '../shared/callable';
+import type { AuthenticatedUser } from '../shared/callable';
 import type { BackendContext } from '../shared/context';
 import {
   adjustRating,
@@ -27,7 +27,7 @@ const NOTIFICATION_LABEL: Record<Language, string> = {
 export async function saveReview(
   context: BackendContext,
   input: ParsedCallableInput<'saveReview'>,
-  { userId, account }: Caller,
+  { userId, account }: AuthenticatedUser,
 ): Promise<CallableOutput<'saveReview'>> {
   const { providerId, content } = input;
   if (!(await hasStartedVisit(context, providerId, userId))) {

@@ -8,7 +8,7 @@ import { type Firestore, Timestamp } from 'firebase-admin/firestore';
 import { getMembershipRef } from '../chat/membership-ref';
 import { getListing } from '../directory/listings';
 import { getReviewRef, parseReview } from '../reviews/review-record';
-import type { Caller } from '../shared/callable';
+import type { AuthenticatedUser } from '../shared/callable';
 import type { BackendContext } from '../shared/context';
 import { computeSha256 } from '../shared/hash';
 
@@ -24,7 +24,7 @@ interface Evidence {
 export async function reportAbuse(
   { firestore, getNowMs }: BackendContext,
   { target, reason }: ParsedCallableInput<'reportAbuse'>,
-  { userId: reporterId }: Caller,
+  { userId: reporterId }: AuthenticatedUser,
 ): Promise<CallableOutput<'reportAbuse'>> {
   if ('userId' in target && target.userId === reporterId) {
     throw new AppError('invalid-input', "target.userId is the caller's user id");

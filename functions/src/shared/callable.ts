@@ -26,6 +26,7 @@ import {
 import { computeHmac } from './hash';
 import { consumeRateLimit, type RateLimit } from './rate-limit';
 import { isTransientError } from './transient-error';
+import { UpstreamError } from './upstream-error';
 
 const DEFAULT_RATE_LIMIT: RateLimit = { limit: 600, windowMs: HOUR_MS };
 
@@ -41,7 +42,7 @@ const STATUS_BY_ERROR_CODE: Partial<Record<ErrorCode, FunctionsErrorCode>> = {
   'sms-failed': 'unavailable',
 };
 
-export interface Caller {
+export interface AuthenticatedUser {
   userId: string;
   account: Account;
 }
@@ -65,7 +66,7 @@ interface AccountRequirements {
 /** Defines a callable for active accounts, with a rate limit per account. */
 export function defineCallable<Name extends CallableName>(
   context: BackendContext,
-  definition: CallableDefinition<Name, [caller: Caller]> & AccountRequirements,
+  definition: CallableDefinition<Name, [user: AuthenticatedUser]> & AccountRequirements,
 ): FunctionGroup {
   const { name, handler, rateLimit = DEFAULT_RATE_LIMIT, secretScopes = [] } = definition;
   return defineEndpoint(context, name, secretScopes, async (request) => {
@@ -110,8 +111,8 @@ function defineEndpoint(
     } catch (error) {
       if (error instanceof AppError) throw toHttpsError(error);
       // The runtime logs any other error and responds with "internal", which marks a defect.
-      if (!isTransientError(error)) throw error;
-      logger.warn(`${name} failed on a transient Firestore error`, error);
+      if (!(error instanceof UpstreamError || isTransientError(error))) throw error;
+      logger.error(`${name} responds with "unavailable"`, error);
       throw toHttpsError(new AppError('unavailable', `${name} failed and can be repeated`));
     }
   });

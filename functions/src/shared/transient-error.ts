@@ -2,15 +2,18 @@ import { GrpcStatus } from 'firebase-admin/firestore';
 
 const TRANSIENT_STATUSES: unknown[] = [
   GrpcStatus.ABORTED,
+  GrpcStatus.CANCELLED,
   GrpcStatus.DEADLINE_EXCEEDED,
+  GrpcStatus.INTERNAL,
   GrpcStatus.RESOURCE_EXHAUSTED,
   GrpcStatus.UNAVAILABLE,
+  GrpcStatus.UNKNOWN,
 ];
 
 // Firestore reports a transaction that it has already ended as INVALID_ARGUMENT.
 const ENDED_TRANSACTION_PATTERN = /transaction (has expired|is invalid)/i;
 
-/** Returns true if Firestore failed from contention or overload, so that a retry can succeed. */
+/** Returns true if Firestore failed from contention, overload or a lost connection. */
 export function isTransientError(error: unknown): boolean {
   const { code, message } = Object(error) as { code?: unknown; message?: unknown };
   return (

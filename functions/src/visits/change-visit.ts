@@ -3,7 +3,7 @@ import { AppError } from '@domain/errors';
 import { applyVisitChange, listAllowedActions } from '@domain/visit-state';
 import { isEqual } from 'es-toolkit';
 
-import type { Caller } from '../shared/callable';
+import type { AuthenticatedUser } from '../shared/callable';
 import type { BackendContext } from '../shared/context';
 import { assertPeerAccess } from './peer-access';
 import { assertSchedulable, getVisitRef, parseVisit, writeVisitVersion } from './visit-record';
@@ -12,7 +12,7 @@ import { assertSchedulable, getVisitRef, parseVisit, writeVisitVersion } from '.
 export function changeVisit(
   { firestore, getNowMs }: BackendContext,
   { visitId, expectedVersion, change }: ParsedCallableInput<'changeVisit'>,
-  { userId }: Caller,
+  { userId }: AuthenticatedUser,
 ): Promise<CallableOutput<'changeVisit'>> {
   return firestore.runTransaction(async (transaction) => {
     const visit = parseVisit(await transaction.get(getVisitRef(firestore, visitId)));

@@ -4,7 +4,7 @@ import { AppError } from '@domain/errors';
 import type { Visit } from '@domain/visit';
 
 import { getMembershipRef } from '../chat/membership-ref';
-import type { Caller } from '../shared/callable';
+import type { AuthenticatedUser } from '../shared/callable';
 import type { BackendContext } from '../shared/context';
 import { assertPeerAccess } from './peer-access';
 import { assertSchedulable, getVisitRef, parseVisit, writeVisitVersion } from './visit-record';
@@ -13,7 +13,7 @@ import { assertSchedulable, getVisitRef, parseVisit, writeVisitVersion } from '.
 export async function requestVisit(
   { firestore, getNowMs }: BackendContext,
   { visitId, conversationId, details }: ParsedCallableInput<'requestVisit'>,
-  { userId }: Caller,
+  { userId }: AuthenticatedUser,
 ): Promise<CallableOutput<'requestVisit'>> {
   const membership = await getMembershipRef(firestore, conversationId, userId).get();
   if (!membership.exists) {

@@ -6,8 +6,8 @@ import { toTimestamp } from '../shared/timestamp';
 import { getMembershipRef } from './membership-ref';
 import { refreshSummary } from './refresh-summary';
 
-/** Handles a membership update. It does nothing unless one of the member's watermarks changed. */
-export async function forwardReceipts(
+/** Forwards receipts to the peer and recounts unread messages, if a watermark has changed. */
+export async function handleMembershipUpdate(
   firestore: Firestore,
   before: Membership,
   after: Membership,
