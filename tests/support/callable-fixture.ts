@@ -9,7 +9,6 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { createProviderDraft } from '../../dev/seed/factories';
 import { getVerificationRef, hashCode } from '../../functions/src/auth/verification-record';
 import { defineFunctions } from '../../functions/src/create-functions';
-import { loadCategories } from '../../functions/src/directory/load-categories';
 import { computeSha256 } from '../../functions/src/shared/hash';
 import {
   type CallableRequest,
@@ -19,7 +18,12 @@ import {
   PHONES,
   STORED_ID,
 } from './callable-requests';
-import { createHandlerContext } from './handler-context';
+import {
+  clearProject,
+  createHandlerContext,
+  createIsolatedContext,
+  seedCategory,
+} from './handler-context';
 
 /** The deployed endpoints, running in this process on an empty emulator project. */
 export function createEmptyFixture(context = createHandlerContext()) {
@@ -80,7 +84,7 @@ export function createEmptyFixture(context = createHandlerContext()) {
 }
 
 const createSeedDocuments = once(async () => {
-  const { context, sendRequest, exportDocuments } = createEmptyFixture();
+  const { context, sendRequest, exportDocuments } = createEmptyFixture(createIsolatedContext());
 
   async function runCallable(name: CallableName, userId: string, fields = {}) {
     const input = { ...createValidRequest(name).input, ...fields };
@@ -88,7 +92,7 @@ const createSeedDocuments = once(async () => {
     if (errorCode) throw new Error(`${name} failed with errorCode ${errorCode}`);
   }
 
-  await loadCategories(context.firestore);
+  await seedCategory(context);
   for (const [userId, phone] of Object.entries(PHONES)) {
     await context.firestore.doc(`users/${userId}`).set({
       phone,
@@ -106,6 +110,8 @@ const createSeedDocuments = once(async () => {
   await runCallable('openConversation', 'customer', { providerId: 'provider' });
   await runCallable('startCall', 'provider', { callId: STORED_ID, peerId: 'customer' });
   await runCallable('createUpload', 'customer', { attachmentId: STORED_ID });
+  const photo = { attachmentId: randomUUID(), purpose: 'provider-photo', conversationId: null };
+  await runCallable('createUpload', 'provider', photo);
 
   const { phone, code } = FIELD_VALUES;
   await runCallable('requestCode', 'customer', { phone });
@@ -122,15 +128,30 @@ const createSeedDocuments = once(async () => {
   await runCallable('saveReview', 'customer', { content: { stars: 5, comment: '' } });
   await runCallable('requestVisit', 'customer', { visitId: STORED_ID });
 
-  return Object.entries(await exportDocuments()).filter(
-    ([path]) => !path.startsWith('categories/') || path === 'categories/plumbing',
-  );
+  return Object.entries(await exportDocuments());
 });
 
 /** A customer and a provider who have an enquiry, a ringing call, an upload, visits and a review. */
-export async function createCallableFixture() {
-  const fixture = createEmptyFixture();
+export async function createCallableFixture(context = createHandlerContext()) {
+  const fixture = createEmptyFixture(context);
   const seedDocuments = await createSeedDocuments();
   await fixture.importDocuments(seedDocuments);
-  return { ...fixture, initialDocuments: Object.fromEntries(seedDocuments) };
+  return {
+    ...fixture,
+    initialDocuments: Object.fromEntries(seedDocuments),
+    async resetDocuments() {
+      await clearProject(context.auth.app.options.projectId);
+      await fixture.importDocuments(seedDocuments);
+    },
+  };
+}
+
+const idleFixtures = [];
+
+/** Calls `runTest` with a fixture from a pool, which no concurrent test uses meanwhile. */
+export async function runWithIsolatedFixture(runTest: (fixture) => Promise<void>) {
+  const fixture = idleFixtures.pop() ?? (await createCallableFixture(createIsolatedContext()));
+  await runTest(fixture);
+  await fixture.resetDocuments();
+  idleFixtures.push(fixture);
 }

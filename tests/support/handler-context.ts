@@ -1,12 +1,23 @@
 import { randomUUID } from 'node:crypto';
 
-import { retry } from 'es-toolkit';
-import { deleteApp, getApps } from 'firebase-admin/app';
-import type { Firestore } from 'firebase-admin/firestore';
+import { BUNDLED_CATEGORIES } from '@domain/category';
+import { memoize, retry } from 'es-toolkit';
+import { getApps } from 'firebase-admin/app';
+import { type Firestore, getFirestore } from 'firebase-admin/firestore';
 
+import { LOOPBACK_HOST, PORTS } from '../../dev/endpoints';
 import { createEmulatorContext } from '../../dev/functions/emulator-context';
+import { enforceIndexes } from './index-enforcement';
 
-afterAll(() => Promise.all(getApps().map(deleteApp)));
+// The emulator takes about 0.3 s to create a project, so the tests of one Jest worker share one.
+const WORKER_PROJECT_ID = `demo-handlers-${process.pid}`;
+
+/** Call this once, at the top level of a test file that creates handler contexts. */
+export function registerHandlerHooks() {
+  enforceIndexes();
+  beforeEach(() => clearProject(WORKER_PROJECT_ID));
+  afterAll(() => Promise.all(getApps().map((app) => getFirestore(app).terminate())));
+}
 
 /**
  * The SDK repeats a transaction that Firestore reports as expired. The emulator reports that
@@ -21,10 +32,23 @@ function retryExpiredTransactions(firestore: Firestore) {
     });
 }
 
-/** A context on an empty emulator project that has no triggers, with a clock that a test sets. */
-export function createHandlerContext() {
-  const context = createEmulatorContext(`demo-${randomUUID()}`);
+const getProjectContext = memoize((projectId: string) => {
+  const context = createEmulatorContext(projectId);
   retryExpiredTransactions(context.firestore);
+  return context;
+});
+
+export async function clearProject(projectId: string) {
+  const path = `emulator/v1/projects/${projectId}/databases/(default)/documents`;
+  const { ok, status } = await fetch(`http://${LOOPBACK_HOST}:${PORTS.firestore}/${path}`, {
+    method: 'DELETE',
+  });
+  if (!ok) throw new Error(`Clearing projectId ${projectId} failed with status ${status}`);
+}
+
+/** A context on an empty emulator project that has no triggers, with a clock that a test sets. */
+export function createHandlerContext(projectId = WORKER_PROJECT_ID) {
+  const context = getProjectContext(projectId);
   let nowMs = Date.now();
   return {
     ...context,
@@ -35,6 +59,25 @@ export function createHandlerContext() {
   };
 }
 
+/**
+ * A context for `test.concurrent`. Contending transactions wait two seconds for the emulator's lock
+ * timeout, so such tests run together, each on its own project.
+ */
+export function createIsolatedContext() {
+  return createHandlerContext(`demo-${randomUUID()}`);
+}
+
+export function createBlock({ firestore }, user, blockedUser) {
+  const blockedUserId = blockedUser.userId;
+  return firestore.doc(`users/${user.userId}/blockedUsers/${blockedUserId}`).set({ blockedUserId });
+}
+
 export function countFulfilled(results: PromiseSettledResult<unknown>[]) {
   return results.filter(({ status }) => status === 'fulfilled').length;
+}
+
+/** Writes one category, which is faster than `loadCategories`. */
+export function seedCategory({ firestore }, categoryId = 'plumbing') {
+  const category = BUNDLED_CATEGORIES.find(({ id }) => id === categoryId);
+  return firestore.doc(`categories/${categoryId}`).set(category);
 }

@@ -4,27 +4,32 @@ import type { Visit, VisitChange } from '@domain/visit';
 
 import { createPublishedProvider, createUser } from '../../dev/seed/factories';
 import { createConfirmedVisit, createRequestedVisit } from '../../dev/seed/visit-factories';
+import { listReviews } from '../../functions/src/reviews/list-reviews';
+import { getReviewId } from '../../functions/src/reviews/review-record';
 import { saveReview } from '../../functions/src/reviews/save-review';
-import type { Caller } from '../../functions/src/shared/callable';
+import type { AuthenticatedUser } from '../../functions/src/shared/callable';
 import { changeVisit } from '../../functions/src/visits/change-visit';
 import { getVisitRef, parseVisit } from '../../functions/src/visits/visit-record';
+import { createBlock, createHandlerContext } from './handler-context';
 import { createProviderHandlerFixture } from './provider-handlers';
 
 /** A published provider and a customer, with the visit and review handlers bound to them. */
-export async function createVisitHandlerFixture() {
+export async function createVisitHandlerFixture(context = createHandlerContext()) {
   const {
-    context,
     owner: provider,
     seeker: customer,
     searchDirectory,
-  } = await createProviderHandlerFixture();
+  } = await createProviderHandlerFixture(context);
   await createPublishedProvider(context, provider);
   const parties = { customer, provider };
 
   const createStartedVisit = (fields = {}) =>
     createConfirmedVisit(context, { ...parties, startMs: context.getNowMs() - HOUR_MS, ...fields });
-  const rateProvider = (stars: Stars, author: Caller = customer, comment = 'Neat work') =>
-    saveReview(context, { providerId: provider.userId, content: { stars, comment } }, author);
+  const rateProvider = (
+    stars: Stars,
+    author: AuthenticatedUser = customer,
+    comment = 'Neat work',
+  ) => saveReview(context, { providerId: provider.userId, content: { stars, comment } }, author);
 
   return {
     context,
@@ -33,18 +38,34 @@ export async function createVisitHandlerFixture() {
     rateProvider,
     createRequest: (fields = {}) => createRequestedVisit(context, { ...parties, ...fields }),
     createUpcomingVisit: (fields = {}) => createConfirmedVisit(context, { ...parties, ...fields }),
-    sendChange: ({ id, version }: Visit, change: VisitChange, caller: Caller) =>
+    sendChange: ({ id, version }: Visit, change: VisitChange, caller: AuthenticatedUser) =>
       changeVisit(context, { visitId: id, expectedVersion: version, change }, caller),
     readVisit: async ({ id }: Visit) => parseVisit(await getVisitRef(context.firestore, id).get())!,
     /** Reads the totals as a directory row receives them. */
-    readListedRating: async () => (await searchDirectory())[0]!.rating,
-    createBlock: (user: Caller, blockedUser: Caller) =>
-      context.firestore.doc(`users/${user.userId}/blockedUsers/${blockedUser.userId}`).set({}),
+    readListedRating: async () => (await searchDirectory(provider))[0]!.rating,
+    createBlock: (user: AuthenticatedUser, blockedUser: AuthenticatedUser) =>
+      createBlock(context, user, blockedUser),
     async createReviewer(stars: Stars) {
       const reviewer = await createUser(context, { displayName: 'Arun' });
       await createStartedVisit({ customer: reviewer });
       await rateProvider(stars, reviewer);
       return reviewer;
     },
+  };
+}
+
+/** The customer has given four stars. */
+export async function createReviewFixture(context = createHandlerContext()) {
+  const fixture = await createVisitHandlerFixture(context);
+  const { customer, provider } = fixture;
+  const providerId = provider.userId;
+  await fixture.createStartedVisit();
+  await fixture.rateProvider(4);
+  return {
+    ...fixture,
+    providerId,
+    reviewId: getReviewId(providerId, customer.userId),
+    fetchPage: (caller = customer, cursor = null) =>
+      listReviews(context, { providerId, cursor }, caller),
   };
 }

@@ -1,36 +1,19 @@
 import { REVIEW_PAGE_SIZE } from '@domain/review';
-import { createVisitHandlerFixture } from '@tests/support/visit-handlers';
+import { createIsolatedContext } from '@tests/support/handler-context';
+import { createReviewFixture, createVisitHandlerFixture } from '@tests/support/visit-handlers';
 
 import { createPublishedProvider, createUser } from '../../dev/seed/factories';
 import { finishDeletion } from '../../functions/src/account/delete-account';
 import { registerDeviceToken } from '../../functions/src/notifications/device-tokens';
 import { deleteProviderProfile } from '../../functions/src/provider/delete-provider-profile';
 import { getOwnReview } from '../../functions/src/reviews/get-own-review';
-import { listReviews } from '../../functions/src/reviews/list-reviews';
 import { deleteReview, removeReview } from '../../functions/src/reviews/remove-review';
 import { replyToReview } from '../../functions/src/reviews/reply-to-review';
-import { getReviewId } from '../../functions/src/reviews/review-record';
 import { writeReview } from '../../functions/src/reviews/save-review';
 import { listReports } from '../../functions/src/safety/moderation';
 import { reportAbuse } from '../../functions/src/safety/report-abuse';
 
 const NOT_ALLOWED = { code: 'review-not-allowed' };
-
-/** The customer has given four stars. */
-async function createFixture() {
-  const fixture = await createVisitHandlerFixture();
-  const { context, customer, provider } = fixture;
-  const providerId = provider.userId;
-  await fixture.createStartedVisit();
-  await fixture.rateProvider(4);
-  return {
-    ...fixture,
-    providerId,
-    reviewId: getReviewId(providerId, customer.userId),
-    fetchPage: (caller = customer, cursor = null) =>
-      listReviews(context, { providerId, cursor }, caller),
-  };
-}
 
 describe('a review', () => {
   test('is rejected without a visit', async () => {
@@ -73,14 +56,14 @@ describe('a review', () => {
   });
 
   test("is rejected for the caller's own business", async () => {
-    const { provider, rateProvider } = await createFixture();
+    const { provider, rateProvider } = await createReviewFixture();
 
     await expect(rateProvider(5, provider)).rejects.toMatchObject(NOT_ALLOWED);
   });
 
   test('is accepted after the provider has blocked the customer', async () => {
     const { customer, provider, createBlock, rateProvider, readListedRating } =
-      await createFixture();
+      await createReviewFixture();
     await createBlock(provider, customer);
 
     await rateProvider(1);
@@ -88,20 +71,36 @@ describe('a review', () => {
     expect(await readListedRating()).toEqual({ reviewCount: 1, starSum: 1 });
   });
 
-  test('notifies the provider when it is new, and not when it is edited', async () => {
-    const { context, provider, createReviewer, rateProvider } = await createFixture();
-    const send = jest.fn().mockResolvedValue({ invalidTokens: [] });
-    context.gateways.push = { send };
-    await registerDeviceToken(context, { token: 'token-1', platform: 'ios' }, provider);
+  async function createPushFixture() {
+    const fixture = await createReviewFixture();
+    const sendPush = jest.fn().mockResolvedValue({ invalidTokens: [] });
+    fixture.context.gateways.push = { send: sendPush };
+    await registerDeviceToken(
+      fixture.context,
+      { token: 'token-1', platform: 'ios' },
+      fixture.provider,
+    );
+    return { ...fixture, sendPush };
+  }
 
-    await rateProvider(5);
+  test('notifies the provider when it is new', async () => {
+    const { createReviewer, sendPush } = await createPushFixture();
+
     await createReviewer(3);
 
-    expect(send.mock.calls.map(([, { body }]) => body)).toEqual(['New review · ★★★']);
+    expect(sendPush.mock.calls.map(([, { body }]) => body)).toEqual(['New review · ★★★']);
+  });
+
+  test('does not notify the provider when it is edited', async () => {
+    const { rateProvider, sendPush } = await createPushFixture();
+
+    await rateProvider(5);
+
+    expect(sendPush).not.toHaveBeenCalled();
   });
 
   test('is returned to its author for editing', async () => {
-    const { context, customer, providerId } = await createFixture();
+    const { context, customer, providerId } = await createReviewFixture();
 
     expect(await getOwnReview(context, { providerId }, customer)).toEqual({
       content: { stars: 4, comment: 'Neat work' },
@@ -110,9 +109,9 @@ describe('a review', () => {
 });
 
 describe('the totals', () => {
-  test('count concurrent repeats of a review once', async () => {
+  test.concurrent('count concurrent repeats of a review once', async () => {
     const { createStartedVisit, rateProvider, readListedRating } =
-      await createVisitHandlerFixture();
+      await createVisitHandlerFixture(createIsolatedContext());
     await createStartedVisit();
 
     await Promise.all([rateProvider(4), rateProvider(4)]);
@@ -120,8 +119,8 @@ describe('the totals', () => {
     expect(await readListedRating()).toEqual({ reviewCount: 1, starSum: 4 });
   });
 
-  test('include concurrent reviews by different customers', async () => {
-    const { createReviewer, readListedRating } = await createFixture();
+  test.concurrent('include concurrent reviews by different customers', async () => {
+    const { createReviewer, readListedRating } = await createReviewFixture(createIsolatedContext());
 
     await Promise.all([createReviewer(5), createReviewer(1)]);
 
@@ -129,7 +128,7 @@ describe('the totals', () => {
   });
 
   test('follow an edit, also after a second visit', async () => {
-    const { createStartedVisit, rateProvider, readListedRating } = await createFixture();
+    const { createStartedVisit, rateProvider, readListedRating } = await createReviewFixture();
     await createStartedVisit();
 
     await rateProvider(2);
@@ -138,7 +137,7 @@ describe('the totals', () => {
   });
 
   test('drop a review that its author deletes', async () => {
-    const { context, customer, providerId, readListedRating } = await createFixture();
+    const { context, customer, providerId, readListedRating } = await createReviewFixture();
 
     await deleteReview(context, { providerId }, customer);
 
@@ -146,7 +145,7 @@ describe('the totals', () => {
   });
 
   test('do not change when the provider calls deleteReview', async () => {
-    const { context, provider, providerId, readListedRating } = await createFixture();
+    const { context, provider, providerId, readListedRating } = await createReviewFixture();
 
     await deleteReview(context, { providerId }, provider);
 
@@ -154,7 +153,7 @@ describe('the totals', () => {
   });
 
   test("drop a review once when its author's account deletion runs twice", async () => {
-    const { context, createReviewer, readListedRating } = await createFixture();
+    const { context, createReviewer, readListedRating } = await createReviewFixture();
     const reviewer = await createReviewer(1);
 
     await finishDeletion(context, reviewer.userId);
@@ -164,7 +163,7 @@ describe('the totals', () => {
   });
 
   test('survive deleting and republishing the profile', async () => {
-    const { context, provider, providerId, readListedRating } = await createFixture();
+    const { context, provider, providerId, readListedRating } = await createReviewFixture();
 
     await deleteProviderProfile(context, providerId);
     await createPublishedProvider(context, provider);
@@ -173,7 +172,8 @@ describe('the totals', () => {
   });
 
   test('include an edit that was made while the profile was deleted', async () => {
-    const { context, provider, providerId, rateProvider, readListedRating } = await createFixture();
+    const { context, provider, providerId, rateProvider, readListedRating } =
+      await createReviewFixture();
     await deleteProviderProfile(context, providerId);
 
     await rateProvider(1);
@@ -183,7 +183,7 @@ describe('the totals', () => {
   });
 
   test('reach the directory without a read of any document but the listing', async () => {
-    const { context, readListedRating } = await createFixture();
+    const { context, readListedRating } = await createReviewFixture();
     const { firestore } = context;
 
     await firestore.recursiveDelete(firestore.collection('providerRatings'));
@@ -195,7 +195,7 @@ describe('the totals', () => {
 
 describe('listReviews', () => {
   test('names the author without their user id', async () => {
-    const { customer, provider, fetchPage } = await createFixture();
+    const { customer, provider, fetchPage } = await createReviewFixture();
 
     const page = await fetchPage(provider);
 
@@ -204,7 +204,7 @@ describe('listReviews', () => {
   });
 
   test('pages through reviews that have the same time', async () => {
-    const { context, customer, providerId, fetchPage } = await createFixture();
+    const { context, customer, providerId, fetchPage } = await createReviewFixture();
     for (let index = 0; index < REVIEW_PAGE_SIZE; index += 1) {
       const { userId } = await createUser(context, { displayName: `Author ${index}` });
       await writeReview(context, { providerId, content: { stars: 5, comment: '' } }, userId);
@@ -219,7 +219,7 @@ describe('listReviews', () => {
   });
 
   test('rejects a user whom the provider has blocked', async () => {
-    const { customer, provider, createBlock, fetchPage } = await createFixture();
+    const { customer, provider, createBlock, fetchPage } = await createReviewFixture();
     await createBlock(provider, customer);
 
     await expect(fetchPage()).rejects.toMatchObject({ code: 'not-found' });
@@ -228,7 +228,7 @@ describe('listReviews', () => {
 
 describe('a reply', () => {
   test('stays when the review is edited', async () => {
-    const { context, provider, reviewId, rateProvider, fetchPage } = await createFixture();
+    const { context, provider, reviewId, rateProvider, fetchPage } = await createReviewFixture();
     await replyToReview(context, { reviewId, reply: 'Thank you' }, provider);
 
     await rateProvider(5);
@@ -237,7 +237,7 @@ describe('a reply', () => {
   });
 
   test('is rejected from anyone but the provider', async () => {
-    const { context, customer, reviewId } = await createFixture();
+    const { context, customer, reviewId } = await createReviewFixture();
 
     await expect(replyToReview(context, { reviewId, reply: 'Hi' }, customer)).rejects.toMatchObject(
       {
@@ -249,7 +249,7 @@ describe('a reply', () => {
 
 describe('a report of a review', () => {
   async function reportReview() {
-    const fixture = await createFixture();
+    const fixture = await createReviewFixture();
     const { context, provider, reviewId } = fixture;
     await reportAbuse(context, { target: { kind: 'review', reviewId }, reason: 'spam' }, provider);
     return fixture;
@@ -282,7 +282,7 @@ describe('a report of a review', () => {
 });
 
 test("the deletion of a provider's account removes the reviews of their business", async () => {
-  const { context, providerId } = await createFixture();
+  const { context, providerId } = await createReviewFixture();
 
   await finishDeletion(context, providerId);
 

@@ -1,5 +1,8 @@
-import { createHandlerContext } from '@tests/support/handler-context';
+import { SEARCH_PAGE_SIZE } from '@domain/directory';
+import { createBlock, createHandlerContext } from '@tests/support/handler-context';
+import { createIndexedListing } from '@tests/support/indexed-listings';
 import { offsetNorth } from '@tests/support/listings';
+import { range } from 'es-toolkit';
 
 import { createProviderDraft, createPublishedProvider, createUser } from '../../dev/seed/factories';
 import { PETALING_JAYA } from '../../dev/seed/locations';
@@ -60,8 +63,9 @@ describe('searchProviders', () => {
     },
   );
 
-  test('"servis AC" finds aircon and not accounting', async () => {
+  test('"servis AC" finds only aircon', async () => {
     const { addProvider, searchNames } = await createFixture();
+    await addProvider('Servis Mobil Budi', 1, { categoryId: 'car-repair' });
     await addProvider('Sejuk', 2, { categoryId: 'air-conditioning' });
     await addProvider('Servis Accounting', 1, { categoryId: 'accounting' });
 
@@ -80,9 +84,51 @@ describe('searchProviders', () => {
   test('omits a provider whom the seeker has blocked', async () => {
     const { context, seeker, addProvider, searchNames } = await createFixture();
     const owner = await addProvider('Blocked', 1);
-    await context.firestore.doc(`users/${seeker.userId}/blockedUsers/${owner.userId}`).set({});
+    await createBlock(context, seeker, owner);
 
     expect(await searchNames()).toEqual([]);
+  });
+
+  test('omits a provider who has blocked the seeker', async () => {
+    const { context, seeker, addProvider, searchNames } = await createFixture();
+    await createBlock(context, await addProvider('Blocker', 1), seeker);
+
+    expect(await searchNames()).toEqual([]);
+  });
+
+  test('returns only the listings that have every word, if there are any', async () => {
+    const { addProvider, searchNames } = await createFixture();
+    await addProvider('Roslan', 1);
+    await addProvider('Hafiz', 2);
+
+    expect(await searchNames({ text: 'plumber hafiz' })).toEqual(['Hafiz']);
+  });
+
+  test('pages through the named category if no listing has every word', async () => {
+    const { context, seeker } = await createFixture();
+    const batch = context.firestore.batch();
+    for (const index of range(SEARCH_PAGE_SIZE + 1)) {
+      const listing = createIndexedListing(offsetNorth(PETALING_JAYA, index / 10));
+      batch.set(context.firestore.doc(`providerListings/provider-${index}`), listing);
+    }
+    await batch.commit();
+    const input = { center: PETALING_JAYA, radiusKm: 5, categoryId: null, text: 'plumber Puchong' };
+
+    const firstPage = await searchProviders(context, { ...input, cursor: null }, seeker);
+    const lastPage = await searchProviders(
+      context,
+      { ...input, cursor: firstPage.nextCursor },
+      seeker,
+    );
+
+    expect([firstPage.providers.length, lastPage.providers.length]).toEqual([SEARCH_PAGE_SIZE, 1]);
+  });
+
+  test("stays within Firestore's limit on filters for a word of many categories", async () => {
+    const { addProvider, searchNames } = await createFixture();
+    await addProvider('Hafiz', 1);
+
+    expect(await searchNames({ text: 'tukang' })).toEqual(['Hafiz']);
   });
 });
 

@@ -1,57 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
-import { callCallables, type EndReason, RING_TIMEOUT_MS } from '@domain/call';
+import { RING_TIMEOUT_MS } from '@domain/call';
+import { createCallPartiesFixture, createRingingFixture } from '@tests/support/call-handlers';
+import { createHandlerContext, createIsolatedContext } from '@tests/support/handler-context';
 
 import { createUser } from '../../dev/seed/factories';
-import { answerCall } from '../../functions/src/calls/answer-call';
-import { getCallRef, parseCall } from '../../functions/src/calls/call-logs';
-import { createCall } from '../../functions/src/calls/create-call';
-import { endCall } from '../../functions/src/calls/end-call';
+import { finishDeletion } from '../../functions/src/account/delete-account';
 import { notifyCallee } from '../../functions/src/calls/notify-callee';
 import { expireRingingCall } from '../../functions/src/calls/ring-timeout';
+import { startCall } from '../../functions/src/calls/start-call';
 import { getMembershipRef } from '../../functions/src/chat/membership-ref';
 import { refreshSummary } from '../../functions/src/chat/refresh-summary';
 import { registerDeviceToken } from '../../functions/src/notifications/device-tokens';
 import { shouldNotify } from '../../functions/src/notifications/message-text';
-import type { Caller } from '../../functions/src/shared/callable';
-import { createHandlerContext } from '../support/handler-context';
-
-async function createFixture() {
-  const context = createHandlerContext();
-  const { firestore } = context;
-  const caller = await createUser(context, { displayName: 'Aisyah' });
-  const callee = await createUser(context, { displayName: 'Wei Ling', language: 'zh' });
-  return {
-    context,
-    caller,
-    callee,
-    placeCall: (from: Caller = caller, to: Caller = callee, callId: string = randomUUID()) =>
-      createCall(context, { callId, peerId: to.userId, providerId: null }, from),
-    blockUser: (user: Caller, blockedUser: Caller) =>
-      firestore.doc(`users/${user.userId}/blockedUsers/${blockedUser.userId}`).set({}),
-    listEntries: async () =>
-      (await firestore.collection('messages').get()).docs.map((entry) => entry.data()),
-  };
-}
-
-async function createRingingFixture() {
-  const fixture = await createFixture();
-  const { context, callee } = fixture;
-  const call = await fixture.placeCall();
-  return {
-    ...fixture,
-    call,
-    answerAs: (user: Caller = callee, answerId: string = randomUUID()) =>
-      answerCall(context, { callId: call.id, answerId }, user),
-    endAs: (user: Caller, reason: EndReason, fields = {}) =>
-      endCall(
-        context,
-        callCallables.endCall.input.parse({ callId: call.id, reason, ...fields }),
-        user,
-      ),
-    fetchCall: async () => parseCall(await getCallRef(context.firestore, call.id).get()),
-  };
-}
 
 describe('createCall', () => {
   test('returns the same call for a repeated request', async () => {
@@ -60,8 +21,8 @@ describe('createCall', () => {
     expect(await placeCall(caller, callee, call.id)).toEqual(call);
   });
 
-  test('gives two users who call each other at once the same call', async () => {
-    const { caller, callee, placeCall } = await createFixture();
+  test.concurrent('gives two users who call each other at once the same call', async () => {
+    const { caller, callee, placeCall } = await createCallPartiesFixture(createIsolatedContext());
 
     const calls = await Promise.all([placeCall(caller, callee), placeCall(callee, caller)]);
 
@@ -72,7 +33,7 @@ describe('createCall', () => {
     ['callee', 'caller'],
     ['caller', 'callee'],
   ])('rejects a call if the %s has blocked the %s', async (role, blockedRole) => {
-    const fixture = await createFixture();
+    const fixture = await createCallPartiesFixture();
     await fixture.blockUser(fixture[role], fixture[blockedRole]);
 
     await expect(fixture.placeCall()).rejects.toMatchObject({ code: 'recipient-unavailable' });
@@ -86,7 +47,7 @@ describe('createCall', () => {
   });
 
   test('rejects a call to oneself', async () => {
-    const { caller, placeCall } = await createFixture();
+    const { caller, placeCall } = await createCallPartiesFixture();
 
     await expect(placeCall(caller, caller)).rejects.toMatchObject({ code: 'message-to-self' });
   });
@@ -113,6 +74,29 @@ describe('createCall', () => {
     const call = await placeCall(await createUser(context, { displayName: 'Arun' }), callee);
 
     expect(call.state).toBe('ringing');
+  });
+});
+
+describe('the ring timeout', () => {
+  test('that startCall schedules marks the call missed', async () => {
+    const { context, caller, callee, listEntries } = await createCallPartiesFixture();
+    const enqueueTask = jest.fn();
+    context.gateways.taskQueue = { enqueueTask };
+    await startCall(
+      context,
+      { callId: randomUUID(), peerId: callee.userId, providerId: null },
+      caller,
+    );
+    const [{ runAtMs, data }] = enqueueTask.mock.lastCall;
+
+    context.setClock(runAtMs);
+    await expireRingingCall(context, data.callId);
+
+    expect(await listEntries()).toMatchObject([{ outcome: 'missed' }]);
+  });
+
+  test('ignores a call that was never created', async () => {
+    await expect(expireRingingCall(createHandlerContext(), randomUUID())).resolves.toBeUndefined();
   });
 });
 
@@ -145,15 +129,19 @@ describe('answerCall', () => {
     await expect(answerAs()).rejects.toMatchObject({ code: 'recipient-unavailable' });
   });
 
-  test('at the deadline, concurrently with the task, leaves one missed entry', async () => {
-    const { context, call, answerAs, listEntries } = await createRingingFixture();
-    context.advanceClock(RING_TIMEOUT_MS);
+  test.concurrent(
+    'at the deadline, concurrently with the task, leaves one missed entry',
+    async () => {
+      const { context, call, answerAs, listEntries } =
+        await createRingingFixture(createIsolatedContext());
+      context.advanceClock(RING_TIMEOUT_MS);
 
-    const [result] = await Promise.all([answerAs(), expireRingingCall(context, call.id)]);
+      const [result] = await Promise.all([answerAs(), expireRingingCall(context, call.id)]);
 
-    expect(result).toEqual({ endReason: 'no-answer' });
-    expect(await listEntries()).toMatchObject([{ outcome: 'missed' }]);
-  });
+      expect(result).toEqual({ endReason: 'no-answer' });
+      expect(await listEntries()).toMatchObject([{ outcome: 'missed' }]);
+    },
+  );
 
   test('just before the deadline is not undone by the task', async () => {
     const { context, call, answerAs, fetchCall } = await createRingingFixture();
@@ -175,8 +163,9 @@ describe('endCall', () => {
     await expect(endAs(stranger, 'hang-up')).rejects.toMatchObject({ code: 'not-found' });
   });
 
-  test('from both parties at once writes one entry with the duration', async () => {
-    const { context, caller, callee, answerAs, endAs, listEntries } = await createRingingFixture();
+  test.concurrent('from both parties at once writes one entry with the duration', async () => {
+    const { context, caller, callee, answerAs, endAs, listEntries } =
+      await createRingingFixture(createIsolatedContext());
     await answerAs();
     context.advanceClock(135_000);
 
@@ -254,4 +243,13 @@ test('the callee gets a high-priority notification that opens the call', async (
     priority: 'high',
     data: { userId: callee.userId, route: `/call?conversationId=${call.conversationId}` },
   });
+});
+
+test("account deletion removes the caller's name from a call that is still active", async () => {
+  const { context, caller, answerAs, fetchCall } = await createRingingFixture();
+  await answerAs();
+
+  await finishDeletion(context, caller.userId);
+
+  expect(await fetchCall()).toMatchObject({ state: 'ended', caller: null });
 });

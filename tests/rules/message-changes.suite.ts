@@ -7,6 +7,7 @@ import {
   CONVERSATION_ID,
   getRef,
   MEMBER_IDS,
+  MESSAGE_ID,
   NON_OWNERS,
   seedDocuments,
 } from '@tests/support/rules';
@@ -19,10 +20,10 @@ import {
   updateDoc,
 } from 'firebase/firestore';
 
-const PATH = 'messages/0b6f7c1e-5a0d-4c53-9d0e-2f1b8a7c6d5e';
+const PATH = `messages/${MESSAGE_ID}`;
 
 const seedMessage = (fields: object) => seedDocuments({ [PATH]: fields });
-const getPastTime = (ageMs: number) => Timestamp.fromMillis(Date.now() - ageMs);
+const getPastTime = (ageMs: number) => new Date(Date.now() - ageMs);
 const updateMessage = (fields: object, role: string) =>
   updateDoc(getRef(role, PATH), { updatedAt: serverTimestamp(), ...fields });
 const editMessage = (fields = {}, role = 'owner') =>

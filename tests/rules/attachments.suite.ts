@@ -6,12 +6,13 @@ import {
   assertSucceeds,
   CONVERSATION_ID,
   getRef,
-  MEMBER_IDS,
+  MESSAGE_ID,
   seedDocuments,
+  sendMessage,
 } from '@tests/support/rules';
-import { deleteField, serverTimestamp, setDoc, updateDoc } from 'firebase/firestore';
+import { deleteField, updateDoc } from 'firebase/firestore';
 
-const ATTACHMENT_ID = '0b6f7c1e-5a0d-4c53-9d0e-2f1b8a7c6d5e';
+const ATTACHMENT_ID = MESSAGE_ID;
 const OTHER_ID = '1c7a8d2f-6b1e-4d64-8e1f-3a2c9b8d7e6f';
 
 const seedRecord = (fields: object) => seedDocuments({ [`attachments/${ATTACHMENT_ID}`]: fields });
@@ -59,18 +60,9 @@ describe('message attachment', () => {
   };
   const displayFields = { fileName: 'leak.mp4', width: 1280, height: 720, durationSec: 2.5 };
 
-  function sendMessage(fields = {}, attachmentFields = {}, messageId = ATTACHMENT_ID) {
-    return setDoc(getRef('owner', `messages/${messageId}`), {
-      conversationId: CONVERSATION_ID,
-      senderId: 'owner',
-      memberIds: MEMBER_IDS,
-      kind: 'video',
-      body: '',
-      attachment: { ...verifiedFields, ...displayFields, ...attachmentFields },
-      createdAt: serverTimestamp(),
-      updatedAt: serverTimestamp(),
-      ...fields,
-    });
+  function sendAttachment(fields = {}, attachmentFields = {}, messageId = ATTACHMENT_ID) {
+    const attachment = { ...verifiedFields, ...displayFields, ...attachmentFields };
+    return sendMessage({ kind: 'video', body: '', attachment, ...fields }, 'owner', messageId);
   }
 
   describe('of a voice message', () => {
@@ -78,14 +70,21 @@ describe('message attachment', () => {
 
     beforeEach(() => seedRecord({ kind: 'voice' }));
 
-    test('allows a waveform', () => assertSucceeds(sendMessage({ kind: 'voice' }, { waveform })));
+    test('allows a waveform', () =>
+      assertSucceeds(sendAttachment({ kind: 'voice' }, { waveform })));
+
+    test('allows a reply, the write with the most document reads and expressions', async () => {
+      await seedDocuments({ 'messages/quoted': { conversationId: CONVERSATION_ID } });
+
+      await assertSucceeds(sendAttachment({ kind: 'voice', replyToId: 'quoted' }, { waveform }));
+    });
 
     test.each([
       ['a missing waveform', {}, {}],
       ['an oversize waveform', {}, { waveform: `${waveform}0` }],
       ['a body', { body: 'Hi' }, { waveform }],
     ])('denies %s', (_description, fields, attachmentFields) =>
-      assertFails(sendMessage({ kind: 'voice', ...fields }, attachmentFields)),
+      assertFails(sendAttachment({ kind: 'voice', ...fields }, attachmentFields)),
     );
   });
 
@@ -100,18 +99,18 @@ describe('message attachment', () => {
     }),
   );
 
-  test("allows the sender's verified upload", () => assertSucceeds(sendMessage()));
+  test("allows the sender's verified upload", () => assertSucceeds(sendAttachment()));
 
   test('allows null dimensions and duration', () =>
-    assertSucceeds(sendMessage({}, { width: null, height: null, durationSec: null })));
+    assertSucceeds(sendAttachment({}, { width: null, height: null, durationSec: null })));
 
   test('allows a caption of the maximum length', () =>
-    assertSucceeds(sendMessage({ body: 'a'.repeat(MAX_MESSAGE_LENGTH) })));
+    assertSucceeds(sendAttachment({ body: 'a'.repeat(MAX_MESSAGE_LENGTH) })));
 
   test('allows a fileName of the maximum length', () =>
-    assertSucceeds(sendMessage({}, { fileName: '报'.repeat(MAX_FILE_NAME_LENGTH) })));
+    assertSucceeds(sendAttachment({}, { fileName: '报'.repeat(MAX_FILE_NAME_LENGTH) })));
 
-  test('denies the upload of another message', () => assertFails(sendMessage({}, {}, OTHER_ID)));
+  test('denies the upload of another message', () => assertFails(sendAttachment({}, {}, OTHER_ID)));
 
   test.each([
     { ownerId: 'member' },
@@ -122,14 +121,14 @@ describe('message attachment', () => {
   ])('denies an upload with %j', async (fields) => {
     await seedRecord(fields);
 
-    await assertFails(sendMessage());
+    await assertFails(sendAttachment());
   });
 
   test.each([
     ["a kind that differs from the upload's", { kind: 'image' }],
     ['an attachment on a text message', { kind: 'text', body: 'Hi' }],
     ['an oversize caption', { body: 'a'.repeat(MAX_MESSAGE_LENGTH + 1) }],
-  ])('denies %s', (_description, fields) => assertFails(sendMessage(fields)));
+  ])('denies %s', (_description, fields) => assertFails(sendAttachment(fields)));
 
   test.each([
     ['another objectPath', { objectPath: `message/member/${ATTACHMENT_ID}` }],
@@ -142,6 +141,6 @@ describe('message attachment', () => {
     ['a negative durationSec', { durationSec: -1 }],
     ['an unknown field', { url: 'text' }],
   ])('denies an attachment with %s', (_description, fields) =>
-    assertFails(sendMessage({}, fields)),
+    assertFails(sendAttachment({}, fields)),
   );
 });

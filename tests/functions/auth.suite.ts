@@ -6,7 +6,11 @@ import {
   MAX_CODE_REQUESTS_PER_HOUR,
 } from '@domain/auth';
 import { HOUR_MS } from '@domain/time';
-import { countFulfilled, createHandlerContext } from '@tests/support/handler-context';
+import {
+  countFulfilled,
+  createHandlerContext,
+  createIsolatedContext,
+} from '@tests/support/handler-context';
 
 import { createUser } from '../../dev/seed/factories';
 import { requestCode } from '../../functions/src/auth/request-code';
@@ -15,12 +19,9 @@ import { verifyCode } from '../../functions/src/auth/verify-code';
 import { suspendAccount } from '../../functions/src/safety/moderation';
 import { computeSha256 } from '../../functions/src/shared/hash';
 
-jest.mock('firebase-functions/logger');
-
 const PHONE = '+60123456789';
 
-function createAuthFixture() {
-  const context = createHandlerContext();
+function createAuthFixture(context = createHandlerContext()) {
   const sendSms = jest.fn();
   context.gateways.sms = { send: sendSms };
   const getCode = () => extractVerificationCode(sendSms.mock.lastCall[0].text);
@@ -109,8 +110,8 @@ describe('requestCode', () => {
     await expect(fixture.sendCode()).resolves.toEqual({ resendAfterSeconds: 30 });
   });
 
-  test('sends one SMS for parallel requests', async () => {
-    const { sendCode, sendSms } = createAuthFixture();
+  test.concurrent('sends one SMS for parallel requests', async () => {
+    const { sendCode, sendSms } = createAuthFixture(createIsolatedContext());
 
     await Promise.allSettled(Array.from({ length: 6 }, () => sendCode()));
 
@@ -185,8 +186,8 @@ describe('verifyCode', () => {
     await expect(submitCode()).rejects.toMatchObject({ code: 'too-many-attempts' });
   });
 
-  test('counts each of several parallel wrong attempts', async () => {
-    const { sendCode, submitWrongCode } = createAuthFixture();
+  test.concurrent('counts each of several parallel wrong attempts', async () => {
+    const { sendCode, submitWrongCode } = createAuthFixture(createIsolatedContext());
     await sendCode();
 
     const results = await Promise.allSettled(Array.from({ length: 3 }, submitWrongCode));
@@ -194,8 +195,8 @@ describe('verifyCode', () => {
     expect(results.map(({ reason }) => reason.details.remainingAttempts).sort()).toEqual([2, 3, 4]);
   });
 
-  test('accepts a code once under parallel requests', async () => {
-    const { sendCode, submitCode } = createAuthFixture();
+  test.concurrent('accepts a code once under parallel requests', async () => {
+    const { sendCode, submitCode } = createAuthFixture(createIsolatedContext());
     await sendCode();
 
     expect(

@@ -3,11 +3,20 @@ import { PROVIDER_LIMITS } from '@domain/provider';
 import {
   assertFails,
   assertSucceeds,
+  getClient,
   getRef,
   NON_OWNERS,
   seedDocuments,
 } from '@tests/support/rules';
-import { deleteDoc, getDoc, serverTimestamp, setDoc, updateDoc } from 'firebase/firestore';
+import { range } from 'es-toolkit';
+import {
+  deleteDoc,
+  getDoc,
+  serverTimestamp,
+  setDoc,
+  updateDoc,
+  writeBatch,
+} from 'firebase/firestore';
 
 const PROVIDER = {
   path: 'providers/owner',
@@ -109,6 +118,24 @@ describe.each([PROVIDER, OFFERING, PROMOTION])(
   },
 );
 
+test('allows one batch to replace the most offerings and promotions that a profile can have', () => {
+  const batch = writeBatch(getClient('owner')).set(
+    getRef('owner', PROVIDER.path),
+    PROVIDER.document,
+  );
+  for (const [{ path, document }, itemCount] of [
+    [OFFERING, PROVIDER_LIMITS.maxOfferingCount],
+    [PROMOTION, PROVIDER_LIMITS.maxPromotionCount],
+  ]) {
+    for (const index of range(itemCount)) {
+      batch.delete(getRef('owner', `${path}-old-${index}`));
+      batch.set(getRef('owner', `${path}-new-${index}`), document);
+    }
+  }
+
+  return assertSucceeds(batch.commit());
+});
+
 describe('a published profile', () => {
   const updateProvider = (fields = {}, role = 'owner') =>
     updateDoc(getRef(role, PROVIDER.path), {
@@ -118,7 +145,9 @@ describe('a published profile', () => {
     });
 
   beforeEach(() =>
-    seedDocuments({ [PROVIDER.path]: { ...PROVIDER.document, status: 'published' } }),
+    seedDocuments({
+      [PROVIDER.path]: { ...PROVIDER.document, status: 'published', updatedAt: new Date() },
+    }),
   );
 
   test('allows the owner to edit', () => assertSucceeds(updateProvider()));

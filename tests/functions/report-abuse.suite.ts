@@ -1,7 +1,6 @@
-import { createHandlerContext } from '@tests/support/handler-context';
+import { createBlock, createHandlerContext, seedCategory } from '@tests/support/handler-context';
 
 import { createConversation, createPublishedProvider, createUser } from '../../dev/seed/factories';
-import { loadCategories } from '../../functions/src/directory/load-categories';
 import { listReports } from '../../functions/src/safety/moderation';
 import { reportAbuse } from '../../functions/src/safety/report-abuse';
 
@@ -38,7 +37,7 @@ test("copies the reported user's last five messages", async () => {
 
 test('copies the text of a reported profile', async () => {
   const { context, peer, sendReport, readReports } = await createFixture();
-  await loadCategories(context.firestore);
+  await seedCategory(context);
   await createPublishedProvider(context, peer, { description: 'Send a deposit before we visit.' });
 
   await sendReport({ target: { kind: 'provider', userId: peer.userId } });
@@ -70,7 +69,7 @@ test("replaces the caller's earlier report of the same text", async () => {
 
 test('accepts a report of a user who has blocked the reporter', async () => {
   const { context, reporter, peer, sendReport, readReports } = await createFixture();
-  await context.firestore.doc(`users/${peer.userId}/blockedUsers/${reporter.userId}`).set({});
+  await createBlock(context, peer, reporter);
 
   await sendReport();
 

@@ -1,3 +1,4 @@
+import { createBlock } from '@tests/support/handler-context';
 import { createPromotion } from '@tests/support/provider-drafts';
 import { createProviderHandlerFixture } from '@tests/support/provider-handlers';
 
@@ -43,7 +44,7 @@ test('reports an unpublished provider as unavailable', async () => {
 
 test('reports a provider who has blocked the caller as unavailable', async () => {
   const { context, owner, seeker, fetchList } = await createFixture();
-  await context.firestore.doc(`users/${owner.userId}/blockedUsers/${seeker.userId}`).set({});
+  await createBlock(context, owner, seeker);
 
   expect(await fetchList()).toEqual({ providers: [], unavailableIds: [owner.userId] });
 });

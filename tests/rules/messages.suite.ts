@@ -1,3 +1,4 @@
+import { MAX_LOCATION_NOTE_LENGTH } from '@domain/location-content';
 import { MAX_MESSAGE_LENGTH } from '@domain/message-content';
 import {
   ALL_ROLES,
@@ -7,9 +8,11 @@ import {
   getClient,
   getRef,
   MEMBER_IDS,
+  MESSAGE_ID,
   NON_MEMBERS,
   NON_OWNERS,
   seedDocuments,
+  sendMessage,
 } from '@tests/support/rules';
 import {
   collection,
@@ -18,26 +21,12 @@ import {
   getDocs,
   query,
   serverTimestamp,
-  setDoc,
   Timestamp,
   updateDoc,
   where,
 } from 'firebase/firestore';
 
-const PATH = 'messages/0b6f7c1e-5a0d-4c53-9d0e-2f1b8a7c6d5e';
-
-function sendMessage(fields = {}, role = 'owner', path = PATH) {
-  return setDoc(getRef(role, path), {
-    conversationId: CONVERSATION_ID,
-    senderId: 'owner',
-    memberIds: MEMBER_IDS,
-    kind: 'text',
-    body: 'Hi',
-    createdAt: serverTimestamp(),
-    updatedAt: serverTimestamp(),
-    ...fields,
-  });
-}
+const PATH = `messages/${MESSAGE_ID}`;
 
 describe('create', () => {
   test('allows a member to send text', () => assertSucceeds(sendMessage()));
@@ -67,8 +56,7 @@ describe('create', () => {
     ['a conversation that does not exist', { conversationId: 'missing' }],
   ])('denies %s', (_description, fields) => assertFails(sendMessage(fields)));
 
-  test('denies an id that is not a UUID', () =>
-    assertFails(sendMessage({}, 'owner', 'messages/custom-id')));
+  test('denies an id that is not a UUID', () => assertFails(sendMessage({}, 'owner', 'custom-id')));
 
   test('denies a message to oneself', async () => {
     const memberIds = ['owner', 'owner'];
@@ -88,6 +76,25 @@ describe('create', () => {
 
     await assertFails(sendMessage());
   });
+});
+
+describe('a location message', () => {
+  const POINT = { lat: 3.1, lng: 101.6 };
+  const sendLocation = (fields = {}) =>
+    sendMessage({ kind: 'location', body: '', location: POINT, ...fields });
+
+  test('is allowed without a note', () => assertSucceeds(sendLocation()));
+
+  test('is allowed with a note of the maximum length', () =>
+    assertSucceeds(sendLocation({ body: 'a'.repeat(MAX_LOCATION_NOTE_LENGTH) })));
+
+  test.each([
+    ['an oversize note', { body: 'a'.repeat(MAX_LOCATION_NOTE_LENGTH + 1) }],
+    ['a latitude above 90', { location: { ...POINT, lat: 90.1 } }],
+    ['a longitude below -180', { location: { ...POINT, lng: -180.1 } }],
+    ['an extra field in the point', { location: { ...POINT, label: 'Home' } }],
+    ['an extra field', { visitId: 'visit-1' }],
+  ])('is denied with %s', (_description, fields) => assertFails(sendLocation(fields)));
 });
 
 describe('reply', () => {

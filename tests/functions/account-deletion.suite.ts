@@ -1,4 +1,4 @@
-import { createHandlerContext } from '@tests/support/handler-context';
+import { createHandlerContext, seedCategory } from '@tests/support/handler-context';
 import { createMediaFixture } from '@tests/support/media-fixture';
 
 import { createConversation, createPublishedProvider, createUser } from '../../dev/seed/factories';
@@ -7,14 +7,11 @@ import {
   finishDeletion,
   finishPendingDeletions,
 } from '../../functions/src/account/delete-account';
-import { loadCategories } from '../../functions/src/directory/load-categories';
 import {
   listDeviceTokens,
   registerDeviceToken,
 } from '../../functions/src/notifications/device-tokens';
 import { restoreAccount, suspendAccount } from '../../functions/src/safety/moderation';
-
-jest.mock('firebase-functions/logger');
 
 async function createFixture() {
   const context = createHandlerContext();
@@ -27,7 +24,7 @@ async function createFixture() {
     signUpAgain: () => createUser(context, { displayName: 'Hafiz', phone: user.phone }),
     readDocument: async (path: string) => (await context.firestore.doc(path).get()).data(),
     async publishProfile() {
-      await loadCategories(context.firestore);
+      await seedCategory(context);
       await createPublishedProvider(context, user);
     },
   };

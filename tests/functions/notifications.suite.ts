@@ -1,9 +1,8 @@
 import { getMemberIds } from '@domain/conversation';
-import { createHandlerContext } from '@tests/support/handler-context';
+import { createBlock, createHandlerContext, seedCategory } from '@tests/support/handler-context';
 
 import { createConversation, createPublishedProvider, createUser } from '../../dev/seed/factories';
 import { getMembershipRef } from '../../functions/src/chat/membership-ref';
-import { loadCategories } from '../../functions/src/directory/load-categories';
 import {
   listDeviceTokens,
   MAX_TOKENS_PER_USER,
@@ -14,8 +13,6 @@ import {
 import { notifyRecipient } from '../../functions/src/notifications/notify-recipient';
 import { notifyUser } from '../../functions/src/notifications/notify-user';
 import { toTimestamp } from '../../functions/src/shared/timestamp';
-
-jest.mock('firebase-functions/logger');
 
 const DEVICE_TOKEN = { token: 'token-1', platform: 'ios' } as const;
 
@@ -101,7 +98,7 @@ describe('a new message', () => {
 
   test('from a provider has the business name as its title', async () => {
     const { context, sendPush, sender, recipient, message } = await createFixture();
-    await loadCategories(context.firestore);
+    await seedCategory(context);
     await createPublishedProvider(context, sender);
     const enquiry = { user: recipient, peer: sender, isEnquiry: true };
     const conversationId = await createConversation(context, enquiry);
@@ -154,7 +151,7 @@ describe('a new message', () => {
 
   test('does not notify once the recipient has blocked the sender', async () => {
     const { context, sendPush, sender, recipient, message } = await createFixture();
-    await context.firestore.doc(`users/${recipient.userId}/blockedUsers/${sender.userId}`).set({});
+    await createBlock(context, recipient, sender);
 
     await notifyRecipient(context, message);
 

@@ -1,9 +1,8 @@
-import { createHandlerContext } from '@tests/support/handler-context';
+import { createHandlerContext, seedCategory } from '@tests/support/handler-context';
 
 import { createConversation, createPublishedProvider, createUser } from '../../dev/seed/factories';
 import { deleteAccount } from '../../functions/src/account/delete-account';
 import { getListing } from '../../functions/src/directory/listings';
-import { loadCategories } from '../../functions/src/directory/load-categories';
 import {
   resolveUserId,
   restoreAccount,
@@ -20,7 +19,7 @@ async function createFixture() {
 
 test('suspension removes the listing', async () => {
   const { context, firestore, user } = await createFixture();
-  await loadCategories(firestore);
+  await seedCategory(context);
   await createPublishedProvider(context, user);
 
   await suspendAccount(firestore, user.userId, 'scam');

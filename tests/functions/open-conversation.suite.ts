@@ -1,16 +1,19 @@
-import { createHandlerContext } from '@tests/support/handler-context';
+import {
+  createBlock,
+  createHandlerContext,
+  createIsolatedContext,
+  seedCategory,
+} from '@tests/support/handler-context';
 
 import { createPublishedProvider, createUser } from '../../dev/seed/factories';
 import { getMembershipRef } from '../../functions/src/chat/membership-ref';
 import { openConversation } from '../../functions/src/chat/open-conversation';
-import { loadCategories } from '../../functions/src/directory/load-categories';
 
-async function createFixture({ isPeerProvider = false } = {}) {
-  const context = createHandlerContext();
+async function createFixture({ isPeerProvider = false, context = createHandlerContext() } = {}) {
   const user = await createUser(context, { displayName: 'Aisyah' });
   const peer = await createUser(context, { displayName: 'Hafiz' });
   if (isPeerProvider) {
-    await loadCategories(context.firestore);
+    await seedCategory(context);
     await createPublishedProvider(context, peer);
   }
   const openWithPeer = (fields = {}) =>
@@ -18,8 +21,10 @@ async function createFixture({ isPeerProvider = false } = {}) {
   return { context, user, peer, openWithPeer };
 }
 
-test('creates one conversation when both users open it at once', async () => {
-  const { context, user, peer, openWithPeer } = await createFixture();
+test.concurrent('creates one conversation when both users open it at once', async () => {
+  const { context, user, peer, openWithPeer } = await createFixture({
+    context: createIsolatedContext(),
+  });
 
   await Promise.all([
     openWithPeer(),
@@ -85,7 +90,14 @@ test('rejects an enquiry to a user without a listing', async () => {
 
 test('rejects a caller whom the peer has blocked', async () => {
   const { context, user, peer, openWithPeer } = await createFixture();
-  await context.firestore.doc(`users/${peer.userId}/blockedUsers/${user.userId}`).set({});
+  await createBlock(context, peer, user);
 
   await expect(openWithPeer()).rejects.toMatchObject({ code: 'recipient-unavailable' });
+});
+
+test('rejects a caller whose account was deleted after the request started', async () => {
+  const { context, user, openWithPeer } = await createFixture();
+  await context.firestore.doc(`users/${user.userId}`).update({ status: 'deleted' });
+
+  await expect(openWithPeer()).rejects.toMatchObject({ code: 'account-inactive' });
 });

@@ -4,7 +4,11 @@ import { serverMessageSchema } from '@domain/message';
 import { DAY_MS } from '@domain/time';
 import { type Visit, visitDetailsSchema } from '@domain/visit';
 import { getVisitEntryId } from '@domain/visit-state';
-import { countFulfilled } from '@tests/support/handler-context';
+import {
+  countFulfilled,
+  createHandlerContext,
+  createIsolatedContext,
+} from '@tests/support/handler-context';
 import { createVisitHandlerFixture } from '@tests/support/visit-handlers';
 
 import { createConversation, createUser } from '../../dev/seed/factories';
@@ -28,9 +32,9 @@ function proposeNextDay({ timeWindow }: Visit) {
 }
 
 /** The customer has requested `visit`. */
-async function createFixture() {
-  const fixture = await createVisitHandlerFixture();
-  const { context, customer } = fixture;
+async function createFixture(context = createHandlerContext()) {
+  const fixture = await createVisitHandlerFixture(context);
+  const { customer } = fixture;
   const visit = await fixture.createRequest({ point: PETALING_JAYA });
   const { conversationId } = visit;
   const details = visitDetailsSchema.parse(visit);
@@ -157,8 +161,9 @@ describe('changeVisit', () => {
     });
   });
 
-  test('applies only one of a confirmation and a concurrent proposal', async () => {
-    const { customer, provider, visit, sendChange, readVisit } = await createFixture();
+  test.concurrent('applies only one of a confirmation and a concurrent proposal', async () => {
+    const { customer, provider, visit, sendChange, readVisit } =
+      await createFixture(createIsolatedContext());
     const proposal = proposeNextDay(visit);
 
     const results = await Promise.allSettled([

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { getAttachmentId, getObjectPath, MEDIA_KINDS } from '@domain/media';
+import { createBlock } from '@tests/support/handler-context';
 import { createMediaFixture } from '@tests/support/media-fixture';
 
 import { putObject } from '../../dev/seed/media-factories';
@@ -119,7 +120,7 @@ test('refuses an upload to a conversation of other users', async () => {
 
 test('refuses an upload from a blocked sender', async () => {
   const { context, owner, member, requestUploadUrl } = await createFixture();
-  await context.firestore.doc(`users/${member.userId}/blockedUsers/${owner.userId}`).set({});
+  await createBlock(context, member, owner);
 
   await expect(requestUploadUrl()).rejects.toMatchObject({ code: 'recipient-unavailable' });
 });

@@ -6,18 +6,11 @@ import {
   NON_OWNERS,
   seedDocuments,
 } from '@tests/support/rules';
-import {
-  deleteDoc,
-  getDoc,
-  serverTimestamp,
-  setDoc,
-  Timestamp,
-  updateDoc,
-} from 'firebase/firestore';
+import { deleteDoc, getDoc, serverTimestamp, setDoc, updateDoc } from 'firebase/firestore';
 
 const PATH = `memberships/${CONVERSATION_ID}_owner`;
-const STORED_TIME = Timestamp.fromMillis(2_000);
-const LATER_TIME = Timestamp.fromMillis(3_000);
+const STORED_TIME = new Date(2_000);
+const LATER_TIME = new Date(3_000);
 const MEMBERSHIP = {
   userId: 'owner',
   unreadCount: 2,
@@ -54,16 +47,16 @@ test.each(NON_OWNERS)('denies an update by the %s user', (role) =>
 
 describe.each(['lastDeliveredAt', 'lastReadAt', 'clearedAt'])('%s', (field) => {
   test('denies a move backwards', () =>
-    assertFails(updateMembership({ [field]: Timestamp.fromMillis(1_000) })));
+    assertFails(updateMembership({ [field]: new Date(1_000) })));
 
   test('denies a time after request.time', () =>
-    assertFails(updateMembership({ [field]: Timestamp.fromMillis(Date.now() + 600_000) })));
+    assertFails(updateMembership({ [field]: new Date(Date.now() + 600_000) })));
 });
 
 describe.each([
   ['a mute', { isMuted: true }],
   ['a pin', { pinnedAt: serverTimestamp() }],
-  ['an unpin', { pinnedAt: Timestamp.fromMillis(0) }],
+  ['an unpin', { pinnedAt: new Date(0) }],
 ])('%s', (_description, changes) => {
   test('is allowed for the owner', () => assertSucceeds(updateMembership(changes)));
 

@@ -2,7 +2,7 @@ import { membershipSchema } from '@domain/conversation';
 import { createHandlerContext } from '@tests/support/handler-context';
 
 import { createConversation, createUser } from '../../dev/seed/factories';
-import { forwardReceipts } from '../../functions/src/chat/forward-receipts';
+import { handleMembershipUpdate } from '../../functions/src/chat/handle-membership-update';
 import { getMembershipRef } from '../../functions/src/chat/membership-ref';
 import { refreshPeerProfile } from '../../functions/src/chat/refresh-profiles';
 import {
@@ -74,11 +74,11 @@ describe('refreshSummary', () => {
   });
 });
 
-describe('forwardReceipts', () => {
+describe('handleMembershipUpdate', () => {
   test("copies the watermarks to the sender's membership", async () => {
     const { sender, markRead, getMembership } = await createFixture();
 
-    await forwardReceipts(...(await markRead(1_000)));
+    await handleMembershipUpdate(...(await markRead(1_000)));
 
     expect(await getMembership(sender)).toMatchObject({
       peerLastDeliveredAt: 1_000_000,
@@ -90,7 +90,7 @@ describe('forwardReceipts', () => {
     const { recipient, addMessage, markRead, getMembership } = await createFixture();
     await addMessage('Second', 2_000);
 
-    await forwardReceipts(...(await markRead(1_000)));
+    await handleMembershipUpdate(...(await markRead(1_000)));
 
     expect((await getMembership(recipient)).unreadCount).toBe(1);
   });
@@ -101,8 +101,8 @@ describe('forwardReceipts', () => {
     const firstEvent = await markRead(1_000);
     const secondEvent = await markRead(2_000);
 
-    await forwardReceipts(...secondEvent);
-    await forwardReceipts(...firstEvent);
+    await handleMembershipUpdate(...secondEvent);
+    await handleMembershipUpdate(...firstEvent);
 
     expect((await getMembership(sender)).peerLastReadAt).toBe(2_000_000);
   });

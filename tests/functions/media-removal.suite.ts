@@ -102,6 +102,17 @@ describe('removeAbandonedUploads', () => {
     expect(await hasObject(objectPath)).toBe(isKept);
   });
 
+  test('continues after a record that fails', async () => {
+    const { context, uploadFile, hasObject } = await createMediaFixture();
+    await context.firestore.doc('attachments/malformed').set({ cleanupAt: new Date(0) });
+    const objectPath = await uploadFile('message');
+    context.advanceClock(UNREFERENCED_UPLOAD_TTL_MS);
+
+    await removeAbandonedUploads(context);
+
+    expect(await hasObject(objectPath)).toBe(false);
+  });
+
   test('keeps an old upload that a message refers to', async () => {
     const { context, uploadFile, hasObject } = await createMediaFixture();
     const objectPath = await uploadFile('message');

@@ -1,16 +1,5 @@
 import { MAX_SIGNALING_PAYLOAD_LENGTH, MAX_SIGNALING_SEQUENCE_NUMBER } from '@domain/call';
 import {
-  collection,
-  deleteDoc,
-  getDoc,
-  getDocs,
-  query,
-  setDoc,
-  updateDoc,
-  where,
-} from 'firebase/firestore';
-
-import {
   ALL_ROLES,
   assertFails,
   assertSucceeds,
@@ -21,7 +10,17 @@ import {
   NON_OWNERS,
   type Role,
   seedDocuments,
-} from '../support/rules';
+} from '@tests/support/rules';
+import {
+  collection,
+  deleteDoc,
+  getDoc,
+  getDocs,
+  query,
+  setDoc,
+  updateDoc,
+  where,
+} from 'firebase/firestore';
 
 const CALL_PATH = 'callLogs/call';
 const SIGNALING_PATH = `${CALL_PATH}/signalingMessages`;
@@ -54,11 +53,17 @@ describe('a call log', () => {
     assertFails(listCallsToOwner(role)),
   );
 
-  test.each(ALL_ROLES)('is not writable by %s', async (role) => {
-    await assertFails(setDoc(getRef(role, 'callLogs/new-call'), CALL));
-    await assertFails(updateDoc(getRef(role, CALL_PATH), { state: 'active' }));
-    await assertFails(deleteDoc(getRef(role, CALL_PATH)));
-  });
+  test.each(ALL_ROLES)('cannot be created by %s', (role) =>
+    assertFails(setDoc(getRef(role, 'callLogs/new-call'), CALL)),
+  );
+
+  test.each(ALL_ROLES)('cannot be changed by %s', (role) =>
+    assertFails(updateDoc(getRef(role, CALL_PATH), { state: 'active' })),
+  );
+
+  test.each(ALL_ROLES)('cannot be deleted by %s', (role) =>
+    assertFails(deleteDoc(getRef(role, CALL_PATH))),
+  );
 });
 
 describe('a signaling message', () => {
@@ -104,10 +109,15 @@ describe('a signaling message', () => {
     await assertFails(createSignalingMessage('owner'));
   });
 
-  test.each(MEMBER_IDS)('cannot be changed or deleted by %s', async (role) => {
+  test.each(MEMBER_IDS)('cannot be changed by %s', async (role) => {
     await createSignalingMessage('owner');
 
     await assertFails(updateDoc(getRef(role, `${SIGNALING_PATH}/owner_0`), { payload: 'v=1' }));
+  });
+
+  test.each(MEMBER_IDS)('cannot be deleted by %s', async (role) => {
+    await createSignalingMessage('owner');
+
     await assertFails(deleteDoc(getRef(role, `${SIGNALING_PATH}/owner_0`)));
   });
 

@@ -1,4 +1,5 @@
 import { getAttachmentId, getObjectPath } from '@domain/media';
+import { createBlock } from '@tests/support/handler-context';
 import { createMediaFixture } from '@tests/support/media-fixture';
 
 import { areVerifiedProviderPhotos } from '../../functions/src/media/provider-photos';
@@ -64,7 +65,7 @@ describe('getDownloadUrls', () => {
       await createMediaFixture();
     const photoPath = await uploadFile('profile-photo');
     await writeOwnerDocument('users', { photoPath });
-    await context.firestore.doc(`users/${owner.userId}/blockedUsers/${stranger.userId}`).set({});
+    await createBlock(context, owner, stranger);
 
     expect(await getUrls(photoPath, stranger)).toBeUndefined();
   });
