@@ -7,6 +7,7 @@ import {
 import { AppError, type ErrorCode } from '@domain/errors';
 import { HOUR_MS } from '@domain/time';
 import type { Account } from '@domain/user';
+import { cloneDeepWith } from 'es-toolkit';
 import * as logger from 'firebase-functions/logger';
 import {
   type CallableRequest,
@@ -129,10 +130,17 @@ function parseInput<Name extends CallableName>(
   data: unknown,
 ): ParsedCallableInput<Name> {
   const result = callables[name].input.safeParse(data);
-  if (result.success) return result.data as ParsedCallableInput<Name>;
+  if (result.success) return replaceLoneSurrogates(result.data) as ParsedCallableInput<Name>;
   const [issue] = result.error.issues;
   throw new AppError(
     'invalid-input',
     `Invalid ${name} input at "${issue?.path.join('.')}": ${issue?.message}`,
+  );
+}
+
+/** A length limit can cut an emoji in half, and Firestore rejects the remaining surrogate. */
+function replaceLoneSurrogates(input: unknown): unknown {
+  return cloneDeepWith(input, (value: unknown) =>
+    typeof value === 'string' ? value.toWellFormed() : undefined,
   );
 }
