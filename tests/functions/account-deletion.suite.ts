@@ -1,3 +1,4 @@
+import { cacheSeed } from '@tests/support/cached-seed';
 import { createHandlerContext, seedCategory } from '@tests/support/handler-context';
 import { createMediaFixture } from '@tests/support/media-fixture';
 
@@ -13,13 +14,19 @@ import {
 } from '../../functions/src/notifications/device-tokens';
 import { restoreAccount, suspendAccount } from '../../functions/src/safety/moderation';
 
+const seedUsers = cacheSeed(async (context) => {
+  const user = await createUser(context, { displayName: 'Hafiz' });
+  const peer = await createUser(context, { displayName: 'Aisyah' });
+  return { user, peer };
+});
+
 async function createFixture() {
   const context = createHandlerContext();
-  const user = await createUser(context, { displayName: 'Hafiz' });
+  const { user, peer } = await seedUsers(context);
   return {
     context,
     user,
-    peer: await createUser(context, { displayName: 'Aisyah' }),
+    peer,
     deleteUser: () => finishDeletion(context, user.userId),
     signUpAgain: () => createUser(context, { displayName: 'Hafiz', phone: user.phone }),
     readDocument: async (path: string) => (await context.firestore.doc(path).get()).data(),

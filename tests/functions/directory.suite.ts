@@ -1,5 +1,5 @@
 import { SEARCH_PAGE_SIZE } from '@domain/directory';
-import { createBlock, createHandlerContext } from '@tests/support/handler-context';
+import { createBlock, createHandlerContext, seedCategory } from '@tests/support/handler-context';
 import { createIndexedListing } from '@tests/support/indexed-listings';
 import { offsetNorth } from '@tests/support/listings';
 import { range } from 'es-toolkit';
@@ -7,15 +7,14 @@ import { range } from 'es-toolkit';
 import { createProviderDraft, createPublishedProvider, createUser } from '../../dev/seed/factories';
 import { PETALING_JAYA } from '../../dev/seed/locations';
 import { getProvider } from '../../functions/src/directory/get-provider';
-import { loadCategories } from '../../functions/src/directory/load-categories';
 import { searchProviders } from '../../functions/src/directory/search-providers';
 
 async function createFixture() {
   const context = createHandlerContext();
-  await loadCategories(context.firestore);
   const seeker = await createUser(context, { displayName: 'Seeker' });
 
   async function addProvider(name, distanceKm, fields = {}) {
+    await seedCategory(context, fields.categoryId);
     const owner = await createUser(context, { displayName: 'Owner' });
     await createPublishedProvider(context, owner, {
       name,

@@ -1,4 +1,5 @@
 import { DAY_MS } from '@domain/time';
+import { cacheSeed } from '@tests/support/cached-seed';
 import { createHandlerContext } from '@tests/support/handler-context';
 
 import { createUser } from '../../dev/seed/factories';
@@ -12,10 +13,15 @@ import { consumeRateLimit } from '../../functions/src/shared/rate-limit';
 
 const NON_MEMBER_HASHES = Array.from({ length: 70 }, (_, index) => computeSha256(String(index)));
 
-async function createFixture() {
-  const context = createHandlerContext();
+const seedUsers = cacheSeed(async (context) => {
   const caller = await createUser(context, { displayName: 'Aisyah' });
   const member = await createUser(context, { displayName: 'Rohana' });
+  return { caller, member };
+});
+
+async function createFixture() {
+  const context = createHandlerContext();
+  const { caller, member } = await seedUsers(context);
   return {
     context,
     member,

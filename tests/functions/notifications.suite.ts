@@ -1,4 +1,5 @@
 import { getMemberIds } from '@domain/conversation';
+import { cacheSeed } from '@tests/support/cached-seed';
 import { createBlock, createHandlerContext, seedCategory } from '@tests/support/handler-context';
 
 import { createConversation, createPublishedProvider, createUser } from '../../dev/seed/factories';
@@ -16,14 +17,19 @@ import { toTimestamp } from '../../functions/src/shared/timestamp';
 
 const DEVICE_TOKEN = { token: 'token-1', platform: 'ios' } as const;
 
-async function createFixture() {
-  const context = createHandlerContext();
-  const sendPush = jest.fn().mockResolvedValue({ invalidTokens: [] });
-  context.gateways.push = { send: sendPush };
+const seedMembers = cacheSeed(async (context) => {
   const sender = await createUser(context, { displayName: 'Hafiz' });
   const recipient = await createUser(context, { displayName: 'Wei Ling', language: 'zh' });
   const conversationId = await createConversation(context, { user: recipient, peer: sender });
   await registerDeviceToken(context, DEVICE_TOKEN, recipient);
+  return { sender, recipient, conversationId };
+});
+
+async function createFixture() {
+  const context = createHandlerContext();
+  const sendPush = jest.fn().mockResolvedValue({ invalidTokens: [] });
+  context.gateways.push = { send: sendPush };
+  const { sender, recipient, conversationId } = await seedMembers(context);
   const message = {
     id: 'message-1',
     conversationId,

@@ -4,6 +4,7 @@ import { createProviderHandlerFixture } from '@tests/support/provider-handlers';
 
 import { createProviderDraft, createPublishedProvider } from '../../dev/seed/factories';
 import { createVerifiedUpload } from '../../dev/seed/media-factories';
+import { loadCategories } from '../../functions/src/directory/load-categories';
 
 async function createFixture() {
   const fixture = await createProviderHandlerFixture();
@@ -51,7 +52,8 @@ test('keeps the status "draft" when validation fails', async () => {
 test.each(['home-services', 'unknown'])(
   'rejects categoryId "%s", which is no sub-category',
   async (categoryId) => {
-    const { publishDraft } = await createFixture();
+    const { context, publishDraft } = await createFixture();
+    await loadCategories(context.firestore);
 
     await expect(publishDraft({ categoryId })).rejects.toMatchObject({
       details: { invalidFields: ['categoryId'] },

@@ -1,3 +1,4 @@
+import { cacheSeed } from '@tests/support/cached-seed';
 import { createBlock, createHandlerContext, seedCategory } from '@tests/support/handler-context';
 
 import { createConversation, createPublishedProvider, createUser } from '../../dev/seed/factories';
@@ -5,8 +6,7 @@ import { listReports } from '../../functions/src/safety/moderation';
 import { reportAbuse } from '../../functions/src/safety/report-abuse';
 
 /** The peer has sent the messages "1" to "6", and the reporter has replied. */
-async function createFixture() {
-  const context = createHandlerContext();
+const seedConversation = cacheSeed(async (context) => {
   const reporter = await createUser(context, { displayName: 'Aisyah' });
   const peer = await createUser(context, { displayName: 'Hafiz' });
   const messages = ['1', '2', '3', '4', '5', '6', 'Reply'].map((body, index) => ({
@@ -15,6 +15,12 @@ async function createFixture() {
     createdAtMs: index + 1,
   }));
   const conversationId = await createConversation(context, { user: reporter, peer, messages });
+  return { reporter, peer, conversationId };
+});
+
+async function createFixture() {
+  const context = createHandlerContext();
+  const { reporter, peer, conversationId } = await seedConversation(context);
   const target = { kind: 'user', userId: peer.userId, conversationId };
   return {
     context,

@@ -9,7 +9,7 @@ import {
   createHandlerContext,
   createIsolatedContext,
 } from '@tests/support/handler-context';
-import { createVisitHandlerFixture } from '@tests/support/visit-handlers';
+import { createRequestFixture, createVisitHandlerFixture } from '@tests/support/visit-handlers';
 
 import { createConversation, createUser } from '../../dev/seed/factories';
 import { PETALING_JAYA } from '../../dev/seed/locations';
@@ -31,16 +31,13 @@ function proposeNextDay({ timeWindow }: Visit) {
   } as const;
 }
 
-/** The customer has requested `visit`. */
 async function createFixture(context = createHandlerContext()) {
-  const fixture = await createVisitHandlerFixture(context);
-  const { customer } = fixture;
-  const visit = await fixture.createRequest({ point: PETALING_JAYA });
+  const fixture = await createRequestFixture(context);
+  const { customer, visit } = fixture;
   const { conversationId } = visit;
   const details = visitDetailsSchema.parse(visit);
   return {
     ...fixture,
-    visit,
     details,
     sendRequest: (input = {}, caller = customer) =>
       requestVisit(context, { visitId: randomUUID(), conversationId, details, ...input }, caller),

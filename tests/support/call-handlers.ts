@@ -8,12 +8,18 @@ import { getCallRef, parseCall } from '../../functions/src/calls/call-logs';
 import { createCall } from '../../functions/src/calls/create-call';
 import { endCall } from '../../functions/src/calls/end-call';
 import type { AuthenticatedUser } from '../../functions/src/shared/callable';
+import { cacheSeed } from './cached-seed';
 import { createBlock, createHandlerContext } from './handler-context';
+
+const seedParties = cacheSeed(async (context) => {
+  const caller = await createUser(context, { displayName: 'Aisyah' });
+  const callee = await createUser(context, { displayName: 'Wei Ling', language: 'zh' });
+  return { caller, callee };
+});
 
 export async function createCallPartiesFixture(context = createHandlerContext()) {
   const { firestore } = context;
-  const caller = await createUser(context, { displayName: 'Aisyah' });
-  const callee = await createUser(context, { displayName: 'Wei Ling', language: 'zh' });
+  const { caller, callee } = await seedParties(context);
   return {
     context,
     caller,

@@ -3,13 +3,13 @@ import { randomUUID } from 'node:crypto';
 import type { CallableName } from '@domain/callables';
 import { serializedErrorSchema } from '@domain/errors';
 import { DAY_MS, HOUR_MS } from '@domain/time';
-import { once } from 'es-toolkit';
 import { Timestamp } from 'firebase-admin/firestore';
 
 import { createProviderDraft } from '../../dev/seed/factories';
 import { getVerificationRef, hashCode } from '../../functions/src/auth/verification-record';
 import { defineFunctions } from '../../functions/src/create-functions';
 import { computeSha256 } from '../../functions/src/shared/hash';
+import { cacheSeed, exportDocuments } from './cached-seed';
 import {
   type CallableRequest,
   createValidRequest,
@@ -38,16 +38,6 @@ export function createEmptyFixture(context = createHandlerContext()) {
     },
   });
   const endpoints = defineFunctions(context);
-  const rootPath = `projects/${context.auth.app.options.projectId}/databases/(default)/documents`;
-
-  // The Admin SDK has no query over all collections.
-  async function postToFirestore(method: string, body: object) {
-    const url = `http://${process.env.FIRESTORE_EMULATOR_HOST}/v1/${rootPath}:${method}`;
-    const headers = { authorization: 'Bearer owner' };
-    const response = await fetch(url, { method: 'POST', headers, body: JSON.stringify(body) });
-    if (!response.ok) throw new Error(`${method} failed: ${await response.text()}`);
-    return JSON.parse(await response.text());
-  }
 
   return {
     context,
@@ -65,26 +55,12 @@ export function createEmptyFixture(context = createHandlerContext()) {
       }
     },
 
-    /** Returns the fields of every document except the rate limit counters, by path. */
-    async exportDocuments() {
-      const structuredQuery = { from: [{ allDescendants: true }] };
-      const entries = (await postToFirestore('runQuery', { structuredQuery }))
-        .flatMap(({ document }) => document ?? [])
-        .map(({ name, fields }) => [name.slice(rootPath.length + 1), fields]);
-      return Object.fromEntries(entries.filter(([path]) => !path.startsWith('rateLimits/')));
-    },
-
-    importDocuments: (entries: [path: string, fields: object][]) =>
-      postToFirestore('commit', {
-        writes: entries.map(([path, fields]) => ({
-          update: { name: `${rootPath}/${path}`, fields },
-        })),
-      }),
+    exportDocuments: () => exportDocuments(context),
   };
 }
 
-const createSeedDocuments = once(async () => {
-  const { context, sendRequest, exportDocuments } = createEmptyFixture(createIsolatedContext());
+const seedScenario = cacheSeed(async (context) => {
+  const { sendRequest } = createEmptyFixture(context);
 
   async function runCallable(name: CallableName, userId: string, fields = {}) {
     const input = { ...createValidRequest(name).input, ...fields };
@@ -128,20 +104,17 @@ const createSeedDocuments = once(async () => {
   await runCallable('saveReview', 'customer', { content: { stars: 5, comment: '' } });
   await runCallable('requestVisit', 'customer', { visitId: STORED_ID });
 
-  return Object.entries(await exportDocuments());
+  return exportDocuments(context);
 });
 
 /** A customer and a provider who have an enquiry, a ringing call, an upload, visits and a review. */
 export async function createCallableFixture(context = createHandlerContext()) {
-  const fixture = createEmptyFixture(context);
-  const seedDocuments = await createSeedDocuments();
-  await fixture.importDocuments(seedDocuments);
   return {
-    ...fixture,
-    initialDocuments: Object.fromEntries(seedDocuments),
+    ...createEmptyFixture(context),
+    initialDocuments: await seedScenario(context),
     async resetDocuments() {
       await clearProject(context.auth.app.options.projectId);
-      await fixture.importDocuments(seedDocuments);
+      await seedScenario(context);
     },
   };
 }

@@ -1,15 +1,21 @@
 import { createConversation, createUser, type SeededUser } from '../../dev/seed/factories';
 import { createVerifiedUpload } from '../../dev/seed/media-factories';
 import { getDownloadUrls } from '../../functions/src/media/get-download-urls';
+import { cacheSeed } from './cached-seed';
 import { createHandlerContext } from './handler-context';
 
-/** A handler context in which "owner" and "member" share a conversation. */
-export async function createMediaFixture() {
-  const context = createHandlerContext();
+const seedMembers = cacheSeed(async (context) => {
   const owner = await createUser(context, { displayName: 'Aisyah' });
   const member = await createUser(context, { displayName: 'Hafiz' });
   const stranger = await createUser(context, { displayName: 'Arun' });
   const conversationId = await createConversation(context, { user: owner, peer: member });
+  return { owner, member, stranger, conversationId };
+});
+
+/** A handler context in which "owner" and "member" share a conversation. */
+export async function createMediaFixture() {
+  const context = createHandlerContext();
+  const { owner, member, stranger, conversationId } = await seedMembers(context);
 
   return {
     context,

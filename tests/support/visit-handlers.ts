@@ -3,6 +3,7 @@ import { HOUR_MS } from '@domain/time';
 import type { Visit, VisitChange } from '@domain/visit';
 
 import { createPublishedProvider, createUser } from '../../dev/seed/factories';
+import { PETALING_JAYA } from '../../dev/seed/locations';
 import { createConfirmedVisit, createRequestedVisit } from '../../dev/seed/visit-factories';
 import { listReviews } from '../../functions/src/reviews/list-reviews';
 import { getReviewId } from '../../functions/src/reviews/review-record';
@@ -10,19 +11,12 @@ import { saveReview } from '../../functions/src/reviews/save-review';
 import type { AuthenticatedUser } from '../../functions/src/shared/callable';
 import { changeVisit } from '../../functions/src/visits/change-visit';
 import { getVisitRef, parseVisit } from '../../functions/src/visits/visit-record';
+import { cacheSeed } from './cached-seed';
 import { createBlock, createHandlerContext } from './handler-context';
-import { createProviderHandlerFixture } from './provider-handlers';
+import { searchDirectory, seedOwnerAndSeeker } from './provider-handlers';
 
-/** A published provider and a customer, with the visit and review handlers bound to them. */
-export async function createVisitHandlerFixture(context = createHandlerContext()) {
-  const {
-    owner: provider,
-    seeker: customer,
-    searchDirectory,
-  } = await createProviderHandlerFixture(context);
-  await createPublishedProvider(context, provider);
-  const parties = { customer, provider };
-
+function bindHandlers(context, parties) {
+  const { customer, provider } = parties;
   const createStartedVisit = (fields = {}) =>
     createConfirmedVisit(context, { ...parties, startMs: context.getNowMs() - HOUR_MS, ...fields });
   const rateProvider = (
@@ -42,7 +36,7 @@ export async function createVisitHandlerFixture(context = createHandlerContext()
       changeVisit(context, { visitId: id, expectedVersion: version, change }, caller),
     readVisit: async ({ id }: Visit) => parseVisit(await getVisitRef(context.firestore, id).get())!,
     /** Reads the totals as a directory row receives them. */
-    readListedRating: async () => (await searchDirectory(provider))[0]!.rating,
+    readListedRating: async () => (await searchDirectory(context, provider))[0]!.rating,
     createBlock: (user: AuthenticatedUser, blockedUser: AuthenticatedUser) =>
       createBlock(context, user, blockedUser),
     async createReviewer(stars: Stars) {
@@ -54,13 +48,44 @@ export async function createVisitHandlerFixture(context = createHandlerContext()
   };
 }
 
+const seedParties = cacheSeed(async (context) => {
+  const { owner, seeker } = await seedOwnerAndSeeker(context);
+  await createPublishedProvider(context, owner);
+  return { customer: seeker, provider: owner };
+});
+
+const seedRequest = cacheSeed(async (context) => {
+  const parties = await seedParties(context);
+  return {
+    parties,
+    visit: await createRequestedVisit(context, { ...parties, point: PETALING_JAYA }),
+  };
+});
+
+const seedReview = cacheSeed(async (context) => {
+  const parties = await seedParties(context);
+  const { createStartedVisit, rateProvider } = bindHandlers(context, parties);
+  await createStartedVisit();
+  await rateProvider(4);
+  return parties;
+});
+
+/** A published provider and a customer, with the visit and review handlers bound to them. */
+export async function createVisitHandlerFixture(context = createHandlerContext()) {
+  return bindHandlers(context, await seedParties(context));
+}
+
+/** The customer has requested `visit`. */
+export async function createRequestFixture(context = createHandlerContext()) {
+  const { parties, visit } = await seedRequest(context);
+  return { ...bindHandlers(context, parties), visit };
+}
+
 /** The customer has given four stars. */
 export async function createReviewFixture(context = createHandlerContext()) {
-  const fixture = await createVisitHandlerFixture(context);
+  const fixture = bindHandlers(context, await seedReview(context));
   const { customer, provider } = fixture;
   const providerId = provider.userId;
-  await fixture.createStartedVisit();
-  await fixture.rateProvider(4);
   return {
     ...fixture,
     providerId,
