@@ -16,21 +16,23 @@ export function useRequest<Value>(
 ): RequestResult<Value> & { retry: () => void } {
   const [retryCount, setRetryCount] = useState(0);
   const [response, setResponse] = useState<{ requestId: string; result: RequestResult<Value> }>();
-  const requestId = `${retryCount}:${key}`;
+  // A link that repeats a query parameter makes it an array with a new identity in each render.
+  const keyText = String(key);
+  const requestId = `${retryCount}:${keyText}`;
 
   useEffect(() => {
     let isCurrent = true;
     function storeResult(result: RequestResult<Value>): void {
       if (isCurrent) setResponse({ requestId, result });
     }
-    fetchValue(key).then(
+    fetchValue(keyText).then(
       (value) => storeResult({ status: 'ready', value }),
       (error: unknown) => storeResult({ status: 'error', errorCode: getErrorCode(error) }),
     );
     return () => {
       isCurrent = false;
     };
-  }, [fetchValue, key, requestId]);
+  }, [fetchValue, keyText, requestId]);
 
   const result: RequestResult<Value> =
     response?.requestId === requestId ? response.result : { status: 'loading' };
