@@ -31,7 +31,7 @@ export const account = defineTranslations({
   },
   ms: {
     delete: 'Padam akaun',
-    removedTitle: 'Ini akan dipadamkan selamanya',
+    removedTitle: 'Data ini akan dipadamkan selamanya',
     removedProfile: 'Nama, foto dan nombor telefon anda',
     removedBusiness: 'Profil bisnes anda, jika ada',
     removedMedia: 'Foto, video dan fail yang anda hantar',
@@ -40,7 +40,7 @@ export const account = defineTranslations({
     afterwardsTitle: 'Selepas itu',
     afterwardsMessages:
       'Orang lain masih menyimpan mesej teks, kapsyen dan nama fail anda, serta apa yang telah dimuat turun. Anda dipaparkan sebagai “$t(chat.deletedUser)”.',
-    afterwardsVisits: 'Lawatan akan datang anda dibatalkan.',
+    afterwardsVisits: 'Lawatan anda yang akan datang dibatalkan.',
     afterwardsNumber: 'Nombor anda boleh digunakan untuk membuka akaun baharu yang kosong.',
     afterwardsSuspension: 'Akaun baharu dengan nombor anda juga akan digantung.',
     deleteMyAccount: 'Padam akaun saya',
@@ -88,7 +88,7 @@ export const account = defineTranslations({
   },
   id: {
     delete: 'Hapus akun',
-    removedTitle: 'Ini akan dihapus selamanya',
+    removedTitle: 'Data ini akan dihapus selamanya',
     removedProfile: 'Nama, foto, dan nomor telepon Anda',
     removedBusiness: 'Profil bisnis Anda, jika ada',
     removedMedia: 'Foto, video, dan file yang Anda kirim',

@@ -47,10 +47,10 @@ export const common = defineTranslations({
     today: 'Hari ini',
     tryAgain: 'Cuba lagi',
     yesterday: 'Semalam',
-    tooLong: 'Gunakan {{limit}} aksara atau kurang.',
+    tooLong: 'Maksimum {{limit}} aksara.',
     notFoundTitle: 'Pautan ini tidak berfungsi',
-    notFoundMessage: 'Pautan mungkin tidak lengkap atau sudah lapuk.',
-    openHome: 'Pergi ke Dekat',
+    notFoundMessage: 'Pautan mungkin tidak lengkap atau telah tamat tempoh.',
+    openHome: 'Buka Dekat',
     renderErrorTitle: 'Skrin ini tidak dapat dibuka',
     restoreFailedTitle: 'Sembang anda tidak dapat dibuka',
     restoreFailedMessage:

@@ -14,7 +14,7 @@ export const profile = defineTranslations({
     setupMessage: 'Beginilah orang lain melihat anda semasa bersembang.',
     nameLabel: 'Nama anda',
     nameRequired: 'Masukkan nama anda.',
-    editTitle: 'Edit profil',
+    editTitle: 'Sunting profil',
     save: 'Simpan',
   },
   zh: {

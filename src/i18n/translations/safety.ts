@@ -36,6 +36,9 @@ export const safety = defineTranslations({
     blockedTitle: 'Blocked people',
     blockedMessage: 'These people can’t message or call you.',
     unblockUser: 'Unblock {{name}}',
+    blocksOfflineTitle: 'Couldn’t load this list',
+    blocksOfflineMessage:
+      'It appears when you’re back online. The people you blocked stay blocked.',
     noBlocksTitle: 'No one is blocked',
     noBlocksMessage: 'To block someone, open your chat with them and choose Block from the menu.',
   },
@@ -43,11 +46,11 @@ export const safety = defineTranslations({
     block: 'Sekat',
     blockTitle: 'Sekat {{name}}?',
     blockMessage:
-      'Mereka tidak akan dapat menghantar mesej atau menelefon anda, dan anda tidak akan melihat mereka dalam Sembang, Kenalan atau Direktori. Kami tidak akan memberitahu mereka.',
+      'Orang ini tidak akan dapat menghantar mesej atau menelefon anda, dan tidak akan muncul dalam Sembang, Kenalan atau Direktori. Kami tidak akan memberitahunya.',
     userBlocked: '{{name}} telah disekat.',
     unblock: 'Nyahsekat',
     unblockTitle: 'Nyahsekat {{name}}?',
-    unblockMessage: 'Mereka akan dapat menghantar mesej dan menelefon anda semula.',
+    unblockMessage: 'Orang ini akan dapat menghantar mesej dan menelefon anda semula.',
     userUnblocked: '{{name}} telah dinyahsekat.',
     report: 'Laporkan',
     reasonTitle: 'Apakah masalahnya?',
@@ -58,7 +61,7 @@ export const safety = defineTranslations({
     otherReason: 'Perkara lain',
     reportTitle: 'Laporkan {{name}}?',
     userReportMessage:
-      '{{messageCount}} mesej terakhir mereka dalam sembang ini akan dihantar kepada Dekat untuk disemak. Kami tidak akan memberitahu siapa yang melapor.',
+      '{{messageCount}} mesej terakhirnya dalam sembang ini akan dihantar kepada Dekat untuk disemak. Kami tidak akan memberitahu siapa yang melapor.',
     providerReportMessage:
       'Profil ini akan dihantar kepada Dekat untuk disemak. Kami tidak akan memberitahu pemiliknya siapa yang melapor.',
     reviewReportMessage:
@@ -75,20 +78,23 @@ export const safety = defineTranslations({
     blockedTitle: 'Orang yang disekat',
     blockedMessage: 'Mereka tidak boleh menghantar mesej atau menelefon anda.',
     unblockUser: 'Nyahsekat {{name}}',
+    blocksOfflineTitle: 'Senarai ini tidak dapat dimuatkan',
+    blocksOfflineMessage:
+      'Senarai akan muncul apabila anda kembali dalam talian. Sekatan anda masih berkuat kuasa.',
     noBlocksTitle: 'Tiada sesiapa disekat',
     noBlocksMessage:
       'Untuk menyekat seseorang, buka sembang dengannya dan pilih Sekat daripada menu.',
   },
   zh: {
     block: '屏蔽',
-    blockTitle: '屏蔽{{name}}？',
+    blockTitle: '屏蔽“{{name}}”？',
     blockMessage:
       '对方将无法给你发消息或打电话，也不会再出现在聊天、联系人和附近服务中。我们不会通知对方。',
-    userBlocked: '已屏蔽{{name}}。',
+    userBlocked: '已屏蔽“{{name}}”。',
     unblock: '解除屏蔽',
-    unblockTitle: '解除对{{name}}的屏蔽？',
+    unblockTitle: '解除对“{{name}}”的屏蔽？',
     unblockMessage: '对方将可以再次给你发消息和打电话。',
-    userUnblocked: '已解除对{{name}}的屏蔽。',
+    userUnblocked: '已解除对“{{name}}”的屏蔽。',
     report: '举报',
     reasonTitle: '举报原因',
     spamReason: '垃圾信息',
@@ -96,7 +102,7 @@ export const safety = defineTranslations({
     harassmentReason: '骚扰或威胁',
     inappropriateReason: '冒犯或违法内容',
     otherReason: '其他原因',
-    reportTitle: '举报{{name}}？',
+    reportTitle: '举报“{{name}}”？',
     userReportMessage:
       '对方在此聊天中的最近 {{messageCount}} 条消息将提交给 Dekat 审核。我们不会透露举报人。',
     providerReportMessage: '此商家资料将提交给 Dekat 审核。我们不会透露举报人。',
@@ -109,9 +115,11 @@ export const safety = defineTranslations({
     unknownSenderMessage: '请勿透露验证码或密码。',
     blockedPeerNotice: '你已屏蔽对方，你们无法互发消息或通话。',
     deletedPeerNotice: '此账号已注销，无法回复。',
-    blockedTitle: '已屏蔽的人',
+    blockedTitle: '已屏蔽的用户',
     blockedMessage: '这些人无法给你发消息或打电话。',
     unblockUser: '解除屏蔽{{name}}',
+    blocksOfflineTitle: '无法加载列表',
+    blocksOfflineMessage: '联网后会自动显示，屏蔽仍然有效。',
     noBlocksTitle: '没有屏蔽任何人',
     noBlocksMessage: '如需屏蔽某人，请打开聊天，在菜单中选择“屏蔽”。',
   },
@@ -119,11 +127,11 @@ export const safety = defineTranslations({
     block: 'Blokir',
     blockTitle: 'Blokir {{name}}?',
     blockMessage:
-      'Mereka tidak akan bisa mengirim pesan atau menelepon Anda, dan tidak akan muncul di Chat, Kontak, atau Direktori. Kami tidak akan memberi tahu mereka.',
+      'Orang ini tidak akan bisa mengirim pesan atau menelepon Anda, dan tidak akan muncul di Chat, Kontak, atau Direktori. Kami tidak akan memberitahunya.',
     userBlocked: '{{name}} diblokir.',
     unblock: 'Buka blokir',
     unblockTitle: 'Buka blokir {{name}}?',
-    unblockMessage: 'Mereka akan bisa mengirim pesan dan menelepon Anda lagi.',
+    unblockMessage: 'Orang ini akan bisa mengirim pesan dan menelepon Anda lagi.',
     userUnblocked: 'Blokir {{name}} dibuka.',
     report: 'Laporkan',
     reasonTitle: 'Apa masalahnya?',
@@ -134,7 +142,7 @@ export const safety = defineTranslations({
     otherReason: 'Hal lain',
     reportTitle: 'Laporkan {{name}}?',
     userReportMessage:
-      '{{messageCount}} pesan terakhir mereka di chat ini dikirim ke Dekat untuk ditinjau. Kami tidak akan memberi tahu siapa yang melapor.',
+      '{{messageCount}} pesan terakhirnya di chat ini dikirim ke Dekat untuk ditinjau. Kami tidak akan memberi tahu siapa yang melapor.',
     providerReportMessage:
       'Profil ini dikirim ke Dekat untuk ditinjau. Kami tidak akan memberi tahu pemiliknya siapa yang melapor.',
     reviewReportMessage:
@@ -146,11 +154,14 @@ export const safety = defineTranslations({
     notInContactsTitle: 'Tidak ada di kontak Anda',
     unknownSenderMessage: 'Jangan bagikan kode atau kata sandi.',
     blockedPeerNotice:
-      'Anda memblokir orang ini. Kalian tidak bisa saling mengirim pesan atau menelepon.',
+      'Anda memblokir orang ini. Anda berdua tidak bisa saling mengirim pesan atau menelepon.',
     deletedPeerNotice: 'Akun ini telah dihapus, jadi Anda tidak bisa membalas.',
     blockedTitle: 'Orang yang diblokir',
     blockedMessage: 'Mereka tidak bisa mengirim pesan atau menelepon Anda.',
     unblockUser: 'Buka blokir {{name}}',
+    blocksOfflineTitle: 'Gagal memuat daftar ini',
+    blocksOfflineMessage:
+      'Daftar akan muncul saat Anda kembali online. Pemblokiran Anda tetap berlaku.',
     noBlocksTitle: 'Tidak ada yang diblokir',
     noBlocksMessage: 'Untuk memblokir seseorang, buka chat dengannya lalu pilih Blokir dari menu.',
   },

@@ -11,6 +11,7 @@ import { StackHeader } from '@/components/layout/StackHeader';
 import { AppList } from '@/components/ui/AppList';
 import { AppText } from '@/components/ui/AppText';
 import { RADII, SCREEN_MARGIN } from '@/constants/layout';
+import { useApplication } from '@/state/application/application.context';
 import { useSession } from '@/state/session/session.context';
 
 import { BLOCKED_AVATAR_SIZE, BlockedUserRow } from './components/BlockedUserRow';
@@ -28,7 +29,19 @@ export function BlockedUsersScreen(): ReactNode {
 function BlockedUserList(): ReactNode {
   const { t } = useTranslation();
   const blockedUsers = useValue(useSession().blocks.listBlockedUsers);
+  const isOnline = useValue(useApplication().deviceStatus.isOnline$);
 
+  // The listener restarts by itself, so this state has no retry button.
+  if (blockedUsers === null && !isOnline) {
+    return (
+      <EmptyView
+        icon="cloud-off-outline"
+        tone="warning"
+        title={t('safety.blocksOfflineTitle')}
+        message={t('safety.blocksOfflineMessage')}
+      />
+    );
+  }
   if (blockedUsers === null) {
     return <ListSkeleton rowCount={3} avatarSize={BLOCKED_AVATAR_SIZE} avatarRadius={RADII.pill} />;
   }

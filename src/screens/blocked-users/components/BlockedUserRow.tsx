@@ -2,14 +2,14 @@ import type { BlockedUser } from '@domain/safety';
 import { useValue } from '@legendapp/state/react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { PersonAvatar } from '@/components/avatars/PersonAvatar';
 import { AppText } from '@/components/ui/AppText';
+import { RowActionLabel } from '@/components/ui/RowActionLabel';
 import { Spinner } from '@/components/ui/Spinner';
 import { Touchable } from '@/components/ui/Touchable';
-import { RADII, SCREEN_MARGIN } from '@/constants/layout';
+import { SCREEN_MARGIN } from '@/constants/layout';
 import { useUnblockAction } from '@/screens/shared/useBlockActions';
 import { useSession } from '@/state/session/session.context';
 
@@ -33,20 +33,12 @@ export function BlockedUserRow({ user }: { user: BlockedUser }): ReactNode {
       <AppText weight="semibold" numberOfLines={2} style={styles.name}>
         {name}
       </AppText>
-      {unblockAction.isRunning ? (
-        <Spinner />
-      ) : (
-        <View style={styles.action}>
-          <AppText variant="secondary" weight="semibold" color="accent">
-            {t('safety.unblock')}
-          </AppText>
-        </View>
-      )}
+      {unblockAction.isRunning ? <Spinner /> : <RowActionLabel label={t('safety.unblock')} />}
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create({
   row: {
     alignItems: 'center',
     flexDirection: 'row',
@@ -55,10 +47,4 @@ const styles = StyleSheet.create((theme) => ({
     paddingVertical: 9,
   },
   name: { flex: 1 },
-  action: {
-    backgroundColor: theme.colors.accentContainer,
-    borderRadius: RADII.pill,
-    paddingHorizontal: 14,
-    paddingVertical: 8,
-  },
-}));
+});

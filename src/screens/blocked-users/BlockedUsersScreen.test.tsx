@@ -1,0 +1,36 @@
+import { act, screen } from '@testing-library/react-native';
+import { createFakeClient } from '@tests/support/fake-client';
+import { createFakeServer } from '@tests/support/fake-server';
+import { advanceTime, renderApp } from '@tests/support/render-app';
+
+/** Renders the screen on a device that has not yet received the block list. */
+async function renderBeforeFirstSnapshot() {
+  const server = createFakeServer();
+  const client = await createFakeClient(server, null);
+  client.connection.stallListeners();
+  await client.signIn(server.createUser('Aisyah'));
+  await renderApp(client, '/blocked');
+  return {
+    async setOnline(isOnline: boolean) {
+      act(() => client.device.connectivity.setOnline(isOnline));
+      await advanceTime();
+    },
+  };
+}
+
+test('explains that the list cannot load offline', async () => {
+  const { setOnline } = await renderBeforeFirstSnapshot();
+
+  await setOnline(false);
+
+  expect(screen.getByText('Couldn’t load this list')).toBeOnTheScreen();
+});
+
+test('loads the list when the connection returns', async () => {
+  const { setOnline } = await renderBeforeFirstSnapshot();
+  await setOnline(false);
+
+  await setOnline(true);
+
+  expect(await screen.findByText('No one is blocked')).toBeOnTheScreen();
+});
