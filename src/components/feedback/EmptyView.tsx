@@ -12,9 +12,10 @@ import { Icon, type IconName } from '../ui/Icon';
 const TILE_SIZE = 108;
 const COMPACT_TILE_SIZE = 64;
 const RING_PADDING = 28;
+const MIN_TOTAL_SPACING = 52;
 
-/** The height that the full-size illustration needs, with the spacing above and below it. */
-const ILLUSTRATION_HEIGHT = TILE_SIZE + 2 * RING_PADDING + 2 * SCREEN_MARGIN;
+/** The free height, besides the text and the buttons, that the full-size illustration needs. */
+const MIN_FREE_HEIGHT = TILE_SIZE + 2 * RING_PADDING + MIN_TOTAL_SPACING;
 
 type Action = Pick<ButtonProps, 'label' | 'onPress' | 'isBusy'>;
 
@@ -42,7 +43,7 @@ export function EmptyView({
   const [bodyHeight, setBodyHeight] = useState(0);
   // Large text or the keyboard can leave too little height in a window of any size.
   const isCompact =
-    windowHeight <= SHORT_WINDOW_HEIGHT || viewportHeight - bodyHeight < ILLUSTRATION_HEIGHT;
+    windowHeight <= SHORT_WINDOW_HEIGHT || viewportHeight - bodyHeight < MIN_FREE_HEIGHT;
   const tileSize = isCompact ? COMPACT_TILE_SIZE : TILE_SIZE;
   return (
     <ScrollView

@@ -66,7 +66,7 @@ export function ListSkeleton({ rowCount, avatarSize, avatarRadius }: ListSkeleto
 const styles = StyleSheet.create((theme) => ({
   container: { flexShrink: 1, overflow: 'hidden' },
   block: (width: DimensionValue, height: number, borderRadius: number) => ({
-    backgroundColor: theme.colors.surface,
+    backgroundColor: theme.colors.border,
     borderRadius,
     height,
     width,

@@ -8,14 +8,14 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 interface ModalLayerProps {
   /** The accessible name. A screen reader speaks it when the layer opens. */
-  label?: string;
+  label: string;
   children: ReactNode;
   /** Called for Android's back button. */
   onRequestClose: () => void;
 }
 
 /** Renders above every screen, including a modal route. */
-export function ModalLayer({ label = '', children, onRequestClose }: ModalLayerProps): ReactNode {
+export function ModalLayer({ label, children, onRequestClose }: ModalLayerProps): ReactNode {
   // Neither native container passes a name to VoiceOver or TalkBack.
   useAnnouncement(label);
   const content = <GestureHandlerRootView style={FILL_STYLE}>{children}</GestureHandlerRootView>;

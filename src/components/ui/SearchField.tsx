@@ -9,6 +9,9 @@ import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
+/** A placeholder cannot wrap, so a larger scale would cut it off. */
+const MAX_TEXT_SCALE = 1.5;
+
 interface SearchFieldProps extends Omit<AppTextInputProps, 'style'> {
   placeholder: string;
   value: string;
@@ -26,6 +29,7 @@ export function SearchField({ style, ...inputProps }: SearchFieldProps): ReactNo
         aria-label={inputProps.placeholder}
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         // Android otherwise wraps a placeholder that is wider than the field.
         numberOfLines={1}
         {...inputProps}

@@ -10,8 +10,8 @@ import { Touchable } from './Touchable';
 
 const TRACK_PADDING = 4;
 
-/** The largest text scale at which each word fits its segment in a 320-point window. */
-const MAX_TEXT_SCALE = 1.6;
+/** The largest text scale at which five labels, such as "25 km", do not touch. */
+const MAX_TEXT_SCALE = 1.4;
 
 interface SegmentedControlProps<Value extends string | number> {
   label: string;

@@ -10,7 +10,8 @@ import { ListRow, type ListRowProps } from './ListRow';
 
 const THUMB_SIZE = 24;
 const THUMB_OFFSET = 20;
-const TRACK_PADDING = 3;
+const TRACK_BORDER_WIDTH = 2;
+const TRACK_PADDING = 1;
 
 interface SwitchRowProps extends Pick<ListRowProps, 'icon' | 'label' | 'description'> {
   isOn: boolean;
@@ -50,15 +51,18 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
 const styles = StyleSheet.create((theme) => ({
   track: (isOn: boolean) => ({
     alignItems: 'flex-start',
-    backgroundColor: isOn ? theme.colors.brand : theme.colors.foregroundMuted,
+    backgroundColor: isOn ? theme.colors.brand : theme.colors.border,
+    borderColor: isOn ? theme.colors.brand : theme.colors.foregroundMuted,
     borderRadius: RADII.pill,
+    borderWidth: TRACK_BORDER_WIDTH,
     padding: TRACK_PADDING,
-    width: THUMB_SIZE + THUMB_OFFSET + 2 * TRACK_PADDING,
+    width: THUMB_SIZE + THUMB_OFFSET + 2 * (TRACK_BORDER_WIDTH + TRACK_PADDING),
   }),
   thumb: (isOn: boolean) => ({
-    backgroundColor: isOn ? theme.colors.onImage : theme.colors.background,
+    backgroundColor: isOn ? theme.colors.onImage : theme.colors.foregroundMuted,
     borderRadius: RADII.pill,
     height: THUMB_SIZE,
+    transform: [{ scale: isOn ? 1 : 0.7 }],
     width: THUMB_SIZE,
   }),
 }));

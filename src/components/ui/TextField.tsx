@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -26,6 +26,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactNode {
   const { length } = inputProps.value;
+  const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={styles.field}>
       <SectionLabel>{label}</SectionLabel>
@@ -33,7 +34,20 @@ export function TextField({
         aria-label={label}
         accessibilityHint={error ?? hint}
         {...inputProps}
-        style={[styles.input, inputProps.multiline && styles.multiline, !!error && styles.invalid]}
+        onFocus={(event) => {
+          setIsFocused(true);
+          inputProps.onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          inputProps.onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          isFocused && styles.focused,
+          !!error && styles.invalid,
+        ]}
       />
       {(!!error || hint !== undefined || lengthLimit !== undefined) && (
         <View style={styles.footer}>
@@ -69,6 +83,7 @@ const styles = StyleSheet.create((theme) => ({
     paddingVertical: 12,
   },
   multiline: { minHeight: 96, textAlignVertical: 'top' },
+  focused: { borderColor: theme.colors.accent },
   invalid: { borderColor: theme.colors.error },
   footer: { flexDirection: 'row', gap: 12 },
   message: { flex: 1 },
