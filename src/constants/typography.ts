@@ -28,3 +28,6 @@ export const TEXT_VARIANTS = {
 } satisfies Record<string, TextVariantStyle>;
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
+
+/** The largest text scale at which a phone number fits between an avatar and a control. */
+export const MAX_PHONE_TEXT_SCALE = 1.5;

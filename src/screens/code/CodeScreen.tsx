@@ -1,4 +1,3 @@
-import { formatPhoneNumber } from '@domain/phone';
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +13,7 @@ import { FieldError } from '@/components/ui/FieldError';
 import { Spinner } from '@/components/ui/Spinner';
 import { TextLink } from '@/components/ui/TextLink';
 import { MIN_TOUCH_SIZE, SCREEN_MARGIN } from '@/constants/layout';
+import { formatNonBreakingPhone } from '@/i18n/format-phone';
 
 import { useCodeFlows } from './code.flows';
 import { CodeInput } from './components/CodeInput';
@@ -30,13 +30,13 @@ export function CodeScreen(): ReactNode {
     <Screen>
       <StackHeader />
       <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-        <View>
+        <View style={styles.introduction}>
           <AppText role="heading" variant="title">
             {t('auth.codeTitle')}
           </AppText>
           <View style={styles.row}>
             <AppText color="foregroundMuted">
-              {t('auth.codeSentTo', { phone: formatPhoneNumber(codeRequest.phone) })}
+              {t('auth.codeSentTo', { phone: formatNonBreakingPhone(codeRequest.phone) })}
             </AppText>
             <TextLink label={t('auth.changeNumber')} onPress={navigateBack} />
           </View>
@@ -50,7 +50,12 @@ export function CodeScreen(): ReactNode {
         {canRetry && <Button label={t('common.tryAgain')} onPress={() => verifyAction.run(code)} />}
         <View style={styles.row}>
           {verifyAction.isRunning || resendAction.isRunning ? (
-            <Spinner />
+            <>
+              <Spinner />
+              <AppText variant="secondary" color="foregroundMuted">
+                {t(verifyAction.isRunning ? 'auth.verifying' : 'auth.resending')}
+              </AppText>
+            </>
           ) : (
             <ResendControl resendAtMs={codeRequest.resendAtMs} onResend={resendAction.run} />
           )}
@@ -62,10 +67,11 @@ export function CodeScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingVertical: 12 },
+  introduction: { gap: 4 },
   row: {
     alignContent: 'center',
     alignItems: 'center',
-    columnGap: 6,
+    columnGap: 8,
     flexDirection: 'row',
     flexWrap: 'wrap',
     minHeight: MIN_TOUCH_SIZE,

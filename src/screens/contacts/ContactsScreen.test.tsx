@@ -2,13 +2,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createContactsFixture } from '@tests/support/contacts-fixture';
 import { createFakeClient } from '@tests/support/fake-client';
 import { createFakeServer } from '@tests/support/fake-server';
-import { advanceTime, layOutLists, renderApp } from '@tests/support/render-app';
+import { pressControl } from '@tests/support/press-control';
+import { layOutLists, renderApp } from '@tests/support/render-app';
 import { Linking, Share } from 'react-native';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime();
-}
 
 function enterQuery(query: string) {
   fireEvent.changeText(screen.getByLabelText('Name or phone number'), query);
@@ -22,7 +18,7 @@ test('a chat with a contact starts offline, under the address-book name', async 
   await renderApp(client, '/new-chat');
   await layOutLists();
 
-  await pressButton(/Rohana/);
+  await pressControl(/Rohana/);
 
   expect(await screen.findByRole('heading', { name: 'Mak' })).toBeOnTheScreen();
 });
@@ -33,7 +29,7 @@ test('Invite shares a message with the download link', async () => {
   await renderApp(client, '/contacts');
   await layOutLists();
 
-  await pressButton('Invite Farah Aziz');
+  await pressControl('Invite Farah Aziz');
 
   expect(shareSpy.mock.lastCall[0].message).toContain(client.device.links.downloadUrl);
 });
@@ -45,7 +41,7 @@ test('the denied state opens the system settings', async () => {
   });
   await renderApp(client, '/contacts');
 
-  await pressButton('Open Settings');
+  await pressControl('Open Settings');
 
   expect(settingsSpy).toHaveBeenCalled();
 });
@@ -58,7 +54,7 @@ test('"Choose more" adds the selected contacts', async () => {
   addressBook.presentAccessPicker = async () => addressBook.addEntry('Jason', '016-234 5678');
   await renderApp(client, '/contacts');
 
-  await pressButton('Choose more');
+  await pressControl('Choose more');
 
   expect(listNames().invitees).toEqual(['Jason']);
 });
@@ -92,9 +88,9 @@ test.each([
   await client.signIn(server.createUser(null));
   await renderApp(client);
   fireEvent.changeText(await screen.findByLabelText('Your name'), 'Aisyah');
-  await pressButton('Continue');
+  await pressControl('Continue');
 
-  await pressButton(label);
+  await pressControl(label);
 
   expect(client.connection.listRequests('matchContacts')).toHaveLength(expectedCount);
 });

@@ -1,6 +1,6 @@
-import { formatPhoneNumber } from '@domain/phone';
 import { useTranslation } from 'react-i18next';
 
+import { formatNonBreakingPhone } from '@/i18n/format-phone';
 import { type Action, useAction } from '@/screens/shared/useAction';
 import { useApplication } from '@/state/application/application.context';
 import { useSession } from '@/state/session/session.context';
@@ -17,7 +17,7 @@ export function useDeleteAccountAction(): Action {
   });
 
   const confirmAction = useAction(async () => {
-    const phone = formatPhoneNumber(account.getAccount().phone ?? '');
+    const phone = formatNonBreakingPhone(account.getAccount().phone ?? '');
     const isConfirmed = await dialogs.confirm({
       title: t('account.confirmTitle'),
       message: t('account.confirmMessage', { phone }),

@@ -35,4 +35,4 @@ export function ProfileSetupScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ introduction: { gap: 8, paddingTop: 12 } });
+const styles = StyleSheet.create({ introduction: { gap: 8, paddingTop: 28 } });

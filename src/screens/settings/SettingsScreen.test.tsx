@@ -69,7 +69,7 @@ describe('Edit profile', () => {
     expect(screen.getByRole('button', { name: 'Edit profile' })).toBeOnTheScreen();
   });
 
-  test('refuses a blank name', async () => {
+  test('rejects a blank name', async () => {
     await renderSettings();
 
     await editName('   ');
@@ -78,15 +78,21 @@ describe('Edit profile', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/Enter your name/);
   });
 
-  test('keeps the typed name if saving fails', async () => {
-    const { client } = await renderSettings();
-    client.connection.injectFaults('updateAccount', 'request-lost');
+  describe('after a failed save', () => {
+    beforeEach(async () => {
+      const { client } = await renderSettings();
+      client.connection.injectFaults('updateAccount', 'request-lost');
+      await editName('Aisyah Rahman');
+      await pressControl('Save');
+    });
 
-    await editName('Aisyah Rahman');
-    await pressControl('Save');
+    test('shows a connection error', () => {
+      expect(screen.getByRole('alert')).toHaveTextContent(/Can’t reach Dekat/);
+    });
 
-    expect(screen.getByRole('alert')).toHaveTextContent(/Can’t reach Dekat/);
-    expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Aisyah Rahman');
+    test('keeps the typed name', () => {
+      expect(screen.getByLabelText('Your name')).toHaveDisplayValue('Aisyah Rahman');
+    });
   });
 
   test('asks before discarding a typed name', async () => {
@@ -131,13 +137,21 @@ describe('Delete account', () => {
     expect(getAuthStatus()).toBe('signed-out');
   });
 
-  test('stays signed in, with an error, if the request is lost', async () => {
-    const { client, getAuthStatus } = await renderSettings();
+  test('shows a connection error if the request is lost', async () => {
+    const { client } = await renderSettings();
     client.connection.injectFaults('deleteAccount', 'request-lost');
 
     await confirmDeletion();
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Can’t reach Dekat/);
+  });
+
+  test('stays signed in if the request is lost', async () => {
+    const { client, getAuthStatus } = await renderSettings();
+    client.connection.injectFaults('deleteAccount', 'request-lost');
+
+    await confirmDeletion();
+
     expect(getAuthStatus()).toBe('signed-in');
   });
 });

@@ -1,13 +1,12 @@
 import { MAX_DISPLAY_NAME_LENGTH } from '@domain/user';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
 
 import { ActionBar } from '@/components/layout/ActionBar';
+import { FormScrollView } from '@/components/layout/FormScrollView';
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';
-import { FILL_STYLE, SCREEN_MARGIN } from '@/constants/layout';
+import { FILL_STYLE } from '@/constants/layout';
 
 import { ProfilePhotoField } from './ProfilePhotoField';
 import type { ProfileFormState } from './useProfileForm';
@@ -26,7 +25,7 @@ export function ProfileForm({ form, submitLabel, header, children }: ProfileForm
   const { name, nameError, changeName, saveAction } = form;
   return (
     <>
-      <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+      <FormScrollView>
         {header}
         <ProfilePhotoField name={name} />
         <TextField
@@ -41,7 +40,7 @@ export function ProfileForm({ form, submitLabel, header, children }: ProfileForm
           onSubmitEditing={() => saveAction.run()}
         />
         {children}
-      </ScrollView>
+      </FormScrollView>
       <ActionBar>
         <Button
           label={submitLabel}
@@ -53,5 +52,3 @@ export function ProfileForm({ form, submitLabel, header, children }: ProfileForm
     </>
   );
 }
-
-const styles = StyleSheet.create({ content: { gap: 20, padding: SCREEN_MARGIN } });

@@ -1,7 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createFakeClient } from '@tests/support/fake-client';
 import { createFakeServer } from '@tests/support/fake-server';
-import { advanceTime, renderApp } from '@tests/support/render-app';
+import { pressControl } from '@tests/support/press-control';
+import { renderApp } from '@tests/support/render-app';
 
 async function renderProfileSetup() {
   const server = createFakeServer();
@@ -12,26 +13,22 @@ async function renderProfileSetup() {
   return { server, client, getPhotoPath: () => server.accounts.getDocument(user.userId).photoPath };
 }
 
-async function pressButtons(...names: string[]) {
-  for (const name of names) {
-    fireEvent.press(screen.getByRole('button', { name }));
-    await advanceTime();
-  }
-}
-
 test('saves the path of the uploaded photo', async () => {
   const { server, getPhotoPath } = await renderProfileSetup();
 
-  await pressButtons('Add photo', 'Choose from gallery');
+  await pressControl('Add photo');
+  await pressControl('Choose from gallery');
 
   expect([...server.media.verifiedPaths]).toEqual([getPhotoPath()]);
 });
 
 test('removes the photo', async () => {
   const { getPhotoPath } = await renderProfileSetup();
-  await pressButtons('Add photo', 'Take a photo');
+  await pressControl('Add photo');
+  await pressControl('Take a photo');
 
-  await pressButtons('Change photo', 'Remove photo');
+  await pressControl('Change photo');
+  await pressControl('Remove photo');
 
   expect(getPhotoPath()).toBeNull();
 });
@@ -40,7 +37,8 @@ test('reports an unreachable store', async () => {
   const { client } = await renderProfileSetup();
   client.device.fileStorage.transferMode = 'fail';
 
-  await pressButtons('Add photo', 'Choose from gallery');
+  await pressControl('Add photo');
+  await pressControl('Choose from gallery');
 
   expect(screen.getByText(/Can’t reach Dekat/)).toBeOnTheScreen();
 });

@@ -44,7 +44,7 @@ export function ProfilePhotoField({ name }: { name: string }): ReactNode {
 }
 
 const styles = StyleSheet.create((theme) => ({
-  field: { alignItems: 'center', alignSelf: 'center', gap: 8 },
+  field: { alignItems: 'center', alignSelf: 'center', gap: 8, marginTop: 12 },
   avatar: { borderRadius: AVATAR_SIZE / 2, overflow: 'hidden' },
   badge: {
     alignItems: 'center',

@@ -5,7 +5,7 @@ import { useSession } from '@/state/session/session.context';
 
 import { type Action, useAction } from './useAction';
 
-/** Opens the thread with a person or a business. "replace" leaves the current screen behind. */
+/** Opens the thread with a person or a business. "replace" removes the current screen. */
 export function useOpenConversation(
   navigationMethod: 'navigate' | 'replace' = 'navigate',
 ): Action<[target: ConversationTarget]> {

@@ -3,6 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createFakeClient } from '@tests/support/fake-client';
 import { createFakeDevice } from '@tests/support/fake-device';
 import { createFakeServer } from '@tests/support/fake-server';
+import { pressControl } from '@tests/support/press-control';
 import { advanceTime, layOutLists, renderApp } from '@tests/support/render-app';
 
 async function renderWelcome({ languageTag = 'en-MY' } = {}) {
@@ -17,14 +18,9 @@ async function renderWelcome({ languageTag = 'en-MY' } = {}) {
   return { server, client };
 }
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await advanceTime();
-}
-
 async function submitPhone(phone = '012-345 6789') {
   fireEvent.changeText(await screen.findByLabelText('Your phone number'), phone);
-  await pressButton('Send code');
+  await pressControl('Send code');
 }
 
 async function enterCode(text) {
@@ -41,7 +37,7 @@ test("starts in the device's language", async () => {
 test('switches the language', async () => {
   await renderWelcome();
 
-  await pressButton('English');
+  await pressControl('English');
   fireEvent.press(await screen.findByRole('radio', { name: 'Melayu' }));
 
   expect(await screen.findByRole('button', { name: 'Hantar kod' })).toBeOnTheScreen();
@@ -57,7 +53,7 @@ test('explains an invalid number', async () => {
 
 test('requests a code for the country chosen in the picker', async () => {
   const { client } = await renderWelcome();
-  await pressButton('Country code +60');
+  await pressControl('Country code +60');
   fireEvent.changeText(screen.getByLabelText('Name or code'), ' INDO');
   await layOutLists();
   fireEvent.press(screen.getByRole('radio', { name: /Indonesia/ }));
@@ -89,15 +85,21 @@ test('offers a resend when the countdown ends', async () => {
   expect(screen.getByRole('button', { name: 'Resend code' })).toBeOnTheScreen();
 });
 
-test('keeps the countdown when verification is unreachable', async () => {
-  const { client } = await renderWelcome();
-  await submitPhone();
-  client.connection.injectFaults('verifyCode', 'request-lost');
+describe('after a lost verification request', () => {
+  beforeEach(async () => {
+    const { client } = await renderWelcome();
+    await submitPhone();
+    client.connection.injectFaults('verifyCode', 'request-lost');
+    await enterCode('481907');
+  });
 
-  await enterCode('481907');
+  test('shows a connection error', () => {
+    expect(screen.getByRole('alert')).toHaveTextContent(/Can’t reach Dekat/);
+  });
 
-  expect(screen.getByRole('alert')).toHaveTextContent(/Can’t reach Dekat/);
-  expect(screen.getByText(/Resend code in/)).toBeOnTheScreen();
+  test('keeps the resend countdown', () => {
+    expect(screen.getByText(/Resend code in/)).toBeOnTheScreen();
+  });
 });
 
 test('verifies the code of a pasted SMS', async () => {
@@ -117,7 +119,7 @@ test('repeats the same attempt after a failed token exchange', async () => {
   client.connection.injectFaults('signIn', 'request-lost');
   await enterCode('481907');
 
-  await pressButton('Try again');
+  await pressControl('Try again');
 
   expect(await screen.findByText('Set up your profile')).toBeOnTheScreen();
   const [firstRequest, secondRequest] = client.connection.listRequests('verifyCode');

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Screen } from '@/components/layout/Screen';
 import { Chip } from '@/components/ui/Chip';
-import { SCREEN_MARGIN } from '@/constants/layout';
+import { SCREEN_MARGIN, SHORT_WINDOW_HEIGHT } from '@/constants/layout';
 import { LANGUAGE_NAMES } from '@/i18n/language-names';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useLanguagePicker } from '@/screens/shared/useLanguagePicker';
@@ -16,11 +16,12 @@ import { WelcomeHero } from './components/WelcomeHero';
 export function WelcomeScreen(): ReactNode {
   const language = useLanguage();
   const openLanguagePicker = useLanguagePicker();
+  const isCompact = useWindowDimensions().height <= SHORT_WINDOW_HEIGHT;
   return (
     <Screen edges={['top']}>
       <ScrollView
         style={styles.introduction}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={styles.content(isCompact)}
         keyboardShouldPersistTaps="handled"
       >
         <View style={styles.header}>
@@ -35,8 +36,13 @@ export function WelcomeScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  introduction: { flex: 1 },
-  content: { gap: 36, padding: SCREEN_MARGIN },
+  // The minimum keeps the language button visible when large text makes the form fill the window.
+  introduction: { flex: 1, minHeight: 68 },
+  content: (isCompact: boolean) => ({
+    gap: isCompact ? 12 : 36,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: isCompact ? 8 : SCREEN_MARGIN,
+  }),
   header: {
     alignItems: 'center',
     flexDirection: 'row',

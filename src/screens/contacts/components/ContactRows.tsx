@@ -8,8 +8,10 @@ import { StyleSheet } from 'react-native-unistyles';
 import { PersonAvatar } from '@/components/avatars/PersonAvatar';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
+import { RowActionLabel } from '@/components/ui/RowActionLabel';
 import { Touchable } from '@/components/ui/Touchable';
-import { RADII, SCREEN_MARGIN } from '@/constants/layout';
+import { SCREEN_MARGIN } from '@/constants/layout';
+import { MAX_PHONE_TEXT_SCALE } from '@/constants/typography';
 import { useStartCall } from '@/screens/shared/useStartCall';
 
 import { useInviteAction } from '../contacts.flows';
@@ -63,11 +65,7 @@ export function InviteeRow({ localName, phone }: RowProps): ReactNode {
     >
       <PersonAvatar id={phone} name={localName} size={CONTACT_AVATAR_SIZE} />
       <RowText title={name} subtitle={localName === '' ? undefined : phoneText} />
-      <View style={styles.inviteLabel}>
-        <AppText variant="secondary" weight="semibold" color="accent">
-          {t('contacts.invite')}
-        </AppText>
-      </View>
+      <RowActionLabel label={t('contacts.invite')} />
     </Touchable>
   );
 }
@@ -75,11 +73,16 @@ export function InviteeRow({ localName, phone }: RowProps): ReactNode {
 function RowText({ title, subtitle }: { title: string; subtitle?: string }): ReactNode {
   return (
     <View style={styles.text}>
-      <AppText weight="semibold" numberOfLines={1}>
+      <AppText weight="semibold" numberOfLines={2}>
         {title}
       </AppText>
       {subtitle !== undefined && (
-        <AppText variant="secondary" color="foregroundMuted" numberOfLines={1}>
+        <AppText
+          variant="secondary"
+          color="foregroundMuted"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_PHONE_TEXT_SCALE}
+        >
           {subtitle}
         </AppText>
       )}
@@ -87,7 +90,7 @@ function RowText({ title, subtitle }: { title: string; subtitle?: string }): Rea
   );
 }
 
-const styles = StyleSheet.create((theme) => ({
+const styles = StyleSheet.create({
   row: {
     alignItems: 'center',
     flexDirection: 'row',
@@ -99,10 +102,4 @@ const styles = StyleSheet.create((theme) => ({
   memberRow: { alignItems: 'center', flexDirection: 'row', paddingRight: SCREEN_MARGIN },
   memberIdentity: { flex: 1, paddingRight: 8 },
   text: { flex: 1 },
-  inviteLabel: {
-    backgroundColor: theme.colors.accentContainer,
-    borderRadius: RADII.pill,
-    paddingHorizontal: 14,
-    paddingVertical: 8,
-  },
-}));
+});

@@ -1,4 +1,3 @@
-import { formatPhoneNumber } from '@domain/phone';
 import type { PublicProfile } from '@domain/user';
 import { useValue } from '@legendapp/state/react';
 import type { ReactNode } from 'react';
@@ -8,6 +7,7 @@ import { EmptyView } from '@/components/feedback/EmptyView';
 import { ErrorView } from '@/components/feedback/ErrorView';
 import { ListSkeleton } from '@/components/feedback/Skeleton';
 import { RADII } from '@/constants/layout';
+import { formatNonBreakingPhone } from '@/i18n/format-phone';
 import { useRequest } from '@/screens/shared/useRequest';
 import { useSession } from '@/state/session/session.context';
 
@@ -46,7 +46,7 @@ export function NumberSearchResult({ phone, onSelect }: NumberSearchResultProps)
       <EmptyView
         icon="account-search-outline"
         title={t('contacts.notMemberTitle')}
-        message={t('contacts.notMemberMessage', { phone: formatPhoneNumber(phone) })}
+        message={t('contacts.notMemberMessage', { phone: formatNonBreakingPhone(phone) })}
         primaryAction={{ label: t('contacts.invite'), onPress: inviteAction.run }}
       />
     );

@@ -17,7 +17,11 @@ export function RestoreFailedView(): ReactNode {
         tone="warning"
         title={t('common.restoreFailedTitle')}
         message={t('common.restoreFailedMessage')}
-        primaryAction={{ label: t('common.tryAgain'), onPress: restoreAction.run }}
+        primaryAction={{
+          label: t('common.tryAgain'),
+          isBusy: restoreAction.isRunning,
+          onPress: restoreAction.run,
+        }}
       />
     </Screen>
   );

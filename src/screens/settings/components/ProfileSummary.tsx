@@ -9,6 +9,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { PersonAvatar } from '@/components/avatars/PersonAvatar';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
+import { MAX_PHONE_TEXT_SCALE } from '@/constants/typography';
 import { useSession } from '@/state/session/session.context';
 
 export function ProfileSummary(): ReactNode {
@@ -22,7 +23,11 @@ export function ProfileSummary(): ReactNode {
         <AppText variant="heading" numberOfLines={2}>
           {displayName}
         </AppText>
-        <AppText variant="secondary" color="foregroundMuted">
+        <AppText
+          variant="secondary"
+          color="foregroundMuted"
+          maxFontSizeMultiplier={MAX_PHONE_TEXT_SCALE}
+        >
           {formatPhoneNumber(phone ?? '')}
         </AppText>
       </View>

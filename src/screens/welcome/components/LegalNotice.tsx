@@ -1,4 +1,3 @@
-import * as Linking from 'expo-linking';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,13 +5,13 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from '@/components/ui/AppText';
 import { TextLink } from '@/components/ui/TextLink';
-import { useAction } from '@/screens/shared/useAction';
+import { useOpenUrl } from '@/screens/shared/useOpenUrl';
 import { useApplication } from '@/state/application/application.context';
 
 export function LegalNotice(): ReactNode {
   const { t } = useTranslation();
   const { termsUrl, privacyUrl } = useApplication().device.links;
-  const openUrl = useAction((url: string) => Linking.openURL(url)).run;
+  const openUrl = useOpenUrl();
   return (
     <View>
       <AppText variant="caption" color="foregroundMuted" isCentered>
@@ -31,5 +30,5 @@ export function LegalNotice(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  links: { flexDirection: 'row', gap: 16, justifyContent: 'center' },
+  links: { columnGap: 16, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
 });

@@ -12,17 +12,20 @@ import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { createCorners, RADII, SCREEN_MARGIN } from '@/constants/layout';
+import { createCorners, RADII, SCREEN_MARGIN, WRAPPING_FILL_STYLE } from '@/constants/layout';
 import { getFlagEmoji } from '@/i18n/countries';
 
 import { useWelcomeFlows } from '../welcome.flows';
 import { LegalNotice } from './LegalNotice';
 
+/** Rendered invisibly, so that the minimum width of the number field follows the text size. */
+const WIDEST_PHONE_TEXT = '0812-3456-7890';
+
 export function PhoneForm(): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { region, phoneText, changePhoneText, sendCodeAction } = useWelcomeFlows();
-  const { errorMessage } = sendCodeAction;
+  const { errorCode, errorMessage } = sendCodeAction;
   const callingCode = getCallingCode(region);
 
   return (
@@ -44,16 +47,27 @@ export function PhoneForm(): ReactNode {
           </AppText>
           <Icon name="chevron-down" size={18} />
         </Touchable>
-        <AppTextInput
-          aria-label={t('auth.phoneLabel')}
-          autoComplete="tel"
-          inputMode="tel"
-          placeholder={t('auth.phonePlaceholder')}
-          value={phoneText}
-          onChangeText={changePhoneText}
-          onSubmitEditing={() => sendCodeAction.run()}
-          style={[styles.field, styles.number, errorMessage !== null && styles.invalid]}
-        />
+        <View
+          style={[
+            styles.field,
+            WRAPPING_FILL_STYLE,
+            errorCode === 'invalid-phone' && styles.invalid,
+          ]}
+        >
+          <AppText aria-hidden numberOfLines={1} style={styles.widthTemplate}>
+            {WIDEST_PHONE_TEXT}
+          </AppText>
+          <AppTextInput
+            aria-label={t('auth.phoneLabel')}
+            autoComplete="tel"
+            inputMode="tel"
+            placeholder={t('auth.phonePlaceholder')}
+            value={phoneText}
+            onChangeText={changePhoneText}
+            onSubmitEditing={() => sendCodeAction.run()}
+            style={styles.input}
+          />
+        </View>
       </View>
       {errorMessage !== null && <FieldError message={errorMessage} />}
       <Button
@@ -78,7 +92,7 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: SCREEN_MARGIN,
     paddingTop: 28,
   }),
-  fields: { flexDirection: 'row', gap: 8 },
+  fields: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   field: {
     backgroundColor: theme.colors.background,
     borderColor: theme.colors.background,
@@ -86,8 +100,10 @@ const styles = StyleSheet.create((theme) => ({
     borderWidth: 1,
     minHeight: 52,
     paddingHorizontal: 14,
+    paddingVertical: 6,
   },
   country: { alignItems: 'center', flexDirection: 'row', gap: 4 },
-  number: { flex: 1 },
+  widthTemplate: { opacity: 0 },
+  input: { ...StyleSheet.absoluteFillObject, paddingHorizontal: 14 },
   invalid: { borderColor: theme.colors.error },
 }));

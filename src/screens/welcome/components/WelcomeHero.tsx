@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
   tiles: {
     flexDirection: 'row',
     justifyContent: 'space-between',
-    marginTop: 16,
+    marginTop: 8,
     maxWidth: FULL_SIZE_WIDTH,
   },
 });
