@@ -1,16 +1,19 @@
 import { createRandomPhone, createUser } from '../../dev/seed/factories';
 import { PEOPLE } from '../../dev/seed/people';
 import { expect, test } from '../support/fixtures';
+import { openLink } from '../support/links';
 import { enterCode, requestCode } from '../support/sign-in';
 import { captureScreen } from './capture';
+import { stallRequests } from './stall-requests';
 
+const MATCH_URL_PATTERN = /\/matchContacts$/;
 const LONGEST_NAME = 'Tengku Nur Aisyah Humaira binti Abdullah';
 
 test('contacts and search', async ({ backend, signInAs }) => {
   const member = await createUser(backend, { displayName: LONGEST_NAME });
   const device = await signInAs(await createUser(backend, PEOPLE.aisyah));
   const { page, t, getButton } = device;
-  await getButton(t('chat.startChat')).click();
+  await openLink(device, '/new-chat');
   await getButton(t('contacts.findContacts')).click();
   await expect(getButton('Mak Rohana')).toBeVisible();
   await captureScreen(device, 'contacts-new-chat');
@@ -32,6 +35,14 @@ test('contacts and search', async ({ backend, signInAs }) => {
     await expect(page.getByText(expectedText)).toBeVisible();
     await captureScreen(device, `contacts-search-${name}`);
   }
+
+  const searchRequests = await stallRequests(device, MATCH_URL_PATTERN);
+  await getButton(t('contacts.searchByNumber')).click();
+  await page.getByRole('searchbox', { name: t('contacts.numberPlaceholder') }).fill('0172345679');
+  await captureScreen(device, 'contacts-search-loading');
+  searchRequests.abortRequests();
+  await expect(page.getByText(t('contacts.searchFailedTitle'))).toBeVisible();
+  await captureScreen(device, 'contacts-search-failed');
 });
 
 test('contacts permission states', async ({ openDevice }) => {
@@ -53,11 +64,17 @@ test('contacts permission states', async ({ openDevice }) => {
   await captureScreen(device, 'contacts-denied');
 
   await device.setPreviewSetting('contacts', 'limited');
-  await device.setOnline(false);
+  const syncRequests = await stallRequests(device, MATCH_URL_PATTERN);
   await page.reload();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(device, 'contacts-loading');
+
+  await device.setOnline(false);
+  syncRequests.abortRequests();
   await expect(getButton(t('common.tryAgain'))).toBeVisible();
   await captureScreen(device, 'contacts-failed');
 
+  await syncRequests.allowRequests();
   await device.setOnline(true);
   await expect(getButton(t('contacts.chooseMore'))).toBeVisible();
   await captureScreen(device, 'contacts-limited');

@@ -2,13 +2,25 @@ import { createUser } from '../../dev/seed/factories';
 import { deleteAccount } from '../../functions/src/account/delete-account';
 import { suspendAccount } from '../../functions/src/safety/moderation';
 import { getBubble, openChat, sendText } from '../support/chat';
+import type { Device } from '../support/device';
 import { expect, test } from '../support/fixtures';
-import { pressDialogButton, seedUnreadMessage } from '../support/settings';
+import { openLink } from '../support/links';
+import { pressDialogButton, seedUnreadMessage, selectOption } from '../support/settings';
 import { captureScreen } from './capture';
+import { stallRequests } from './stall-requests';
 
 const LONGEST_NAME = 'Tengku Nur Aisyah Humaira binti Abdullah';
 
-test('settings', async ({ signInAs, colorScheme }) => {
+/** Replaces the device's stored block list with `json`, and restarts the app on its screen. */
+async function restartWithBlockList({ page }: Device, json: string) {
+  await page.evaluate((storedJson) => {
+    const storageKey = Object.keys(localStorage).find((key) => key.endsWith('blockedUsers'))!;
+    localStorage.setItem(storageKey, storedJson);
+  }, json);
+  await page.goto('/blocked');
+}
+
+test('settings', async ({ signInAs }) => {
   const device = await signInAs('Aisyah Rahman');
   const { page, t, getButton } = device;
   await device.openTab(t('common.settingsTab'));
@@ -37,14 +49,27 @@ test('settings', async ({ signInAs, colorScheme }) => {
   await getButton(t('common.back')).click();
   await captureScreen(device, 'settings-profile-discard');
   await pressDialogButton(device, t('forms.keepEditing'));
+
+  const saveRequests = await stallRequests(device, /documents:commit/);
+  await getButton(t('profile.save')).click();
+  await captureScreen(device, 'settings-profile-saving');
+  saveRequests.abortRequests();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(device, 'settings-profile-failed');
+  await expect(page.getByRole('alert')).toBeHidden();
+  await saveRequests.allowRequests();
   await getButton(t('profile.save')).click();
 
   await page.getByRole('switch', { name: t('settings.notifications') }).click();
   await page.getByRole('button', { name: t('settings.appearance') }).click();
   await captureScreen(device, 'settings-appearance');
-  const oppositeScheme = colorScheme === 'dark' ? 'light' : 'dark';
-  await page.getByRole('radio', { name: t(`settings.${oppositeScheme}Appearance`) }).click();
+  await page.getByRole('radio', { name: t('settings.darkAppearance') }).click();
   await captureScreen(device, 'settings-appearance-override');
+  await selectOption(device, t('settings.appearance'), t('settings.systemAppearance'));
+
+  await getButton(t('settings.signOut')).click();
+  await expect(page.getByRole('alertdialog')).toBeVisible();
+  await captureScreen(device, 'settings-sign-out');
 });
 
 test('safety', async ({ backend, signInAs }) => {
@@ -64,6 +89,7 @@ test('safety', async ({ backend, signInAs }) => {
   await captureScreen(device, 'safety-report-confirm');
   await pressDialogButton(device, t('safety.sendReport'));
   await expect(page.getByText(t('safety.reportSent'))).toBeVisible();
+  await expect(page.getByText(t('safety.reportSent'))).toBeHidden();
 
   await getButton(t('safety.block')).click();
   await captureScreen(device, 'safety-block-confirm');
@@ -79,6 +105,43 @@ test('safety', async ({ backend, signInAs }) => {
   await getButton(t('safety.blockedTitle')).click();
   await expect(page.getByText(t('chat.deletedUser'))).toBeVisible();
   await captureScreen(device, 'safety-blocked-list');
+  await getButton(t('safety.unblockUser', { name: LONGEST_NAME })).click();
+  await captureScreen(device, 'safety-unblock-confirm');
+  await pressDialogButton(device, t('common.cancel'));
+
+  await openLink(device, '/contacts');
+  await page.getByRole('searchbox', { name: t('contacts.searchPlaceholder') }).fill(peer.phone);
+  await expect(page.getByText(t('contacts.blockedTitle'))).toBeVisible();
+  await captureScreen(device, 'contacts-search-blocked');
+});
+
+test('failures', async ({ signInAs }) => {
+  const device = await signInAs('Aisyah Rahman');
+  const { page, t } = device;
+  await openLink(device, '/blocked');
+  await expect(page.getByText(t('safety.noBlocksTitle'))).toBeVisible();
+
+  await openLink(device, '/unknown');
+  await expect(page.getByText(t('common.notFoundTitle'))).toBeVisible();
+  await captureScreen(device, 'not-found');
+
+  await stallRequests(device, /Firestore\/Listen/);
+  await restartWithBlockList(device, 'null');
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await captureScreen(device, 'settings-blocked-loading');
+
+  await device.setOnline(false);
+  await expect(page.getByText(t('safety.blocksOfflineTitle'), { exact: true })).toBeVisible();
+  await captureScreen(device, 'settings-blocked-offline');
+
+  // A row throws while it renders a displayName that is not a string.
+  await restartWithBlockList(device, JSON.stringify([{ id: 'user-1', displayName: 1 }]));
+  await expect(page.getByText(t('common.renderErrorTitle'))).toBeVisible();
+  await captureScreen(device, 'render-error');
+
+  await restartWithBlockList(device, 'invalid JSON');
+  await expect(page.getByText(t('common.restoreFailedTitle'))).toBeVisible();
+  await captureScreen(device, 'restore-failed');
 });
 
 test('closed accounts', async ({ backend, signInAs }) => {
@@ -87,6 +150,7 @@ test('closed accounts', async ({ backend, signInAs }) => {
   const peer = await createUser(backend, { displayName: 'Arun Kumar' });
   await seedUnreadMessage(backend, peer, device.user, 'I am changing my number next week.');
   await openChat(device, 'Arun Kumar');
+  await expect(getBubble(device, 'I am changing')).toBeVisible();
   await device.setOnline(false);
   await sendText(device, 'Send me the new one');
   await deleteAccount(backend, {}, peer);
@@ -98,5 +162,6 @@ test('closed accounts', async ({ backend, signInAs }) => {
   await expect(page.getByText(t('account.suspendedTitle'))).toBeVisible();
   await captureScreen(device, 'safety-suspended');
   await getButton(t('settings.signOut')).click();
+  await expect(page.getByRole('alertdialog')).toBeVisible();
   await captureScreen(device, 'settings-sign-out-unsent');
 });

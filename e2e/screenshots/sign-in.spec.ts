@@ -3,12 +3,23 @@ import { LANGUAGE_NAMES } from '../../src/i18n/language-names';
 import { expect, test } from '../support/fixtures';
 import { createWrongCode, enterCode, requestCode } from '../support/sign-in';
 import { captureScreen } from './capture';
+import { stallRequests } from './stall-requests';
 
 test('welcome', async ({ openDevice, language }) => {
   const device = await openDevice();
   const { page, t, getButton } = device;
+  await expect(getButton(t('auth.sendCode'))).toBeVisible();
+  await captureScreen(device, 'welcome-empty');
   await page.getByRole('textbox').fill('123456789');
   await captureScreen(device, 'welcome');
+
+  const codeRequests = await stallRequests(device, /\/requestCode$/);
+  await page.getByRole('textbox').fill('01123456789');
+  await getButton(t('auth.sendCode')).click();
+  await captureScreen(device, 'welcome-sending');
+  codeRequests.abortRequests();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(device, 'welcome-offline');
 
   await page.getByRole('textbox').fill('1234');
   await getButton(t('auth.sendCode')).click();
@@ -35,9 +46,20 @@ test('code and profile setup', async ({ openDevice }) => {
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(device, 'code-wrong');
 
+  const verifyRequests = await stallRequests(device, /\/verifyCode$/);
   await enterCode(device, code);
+  await captureScreen(device, 'code-verifying');
+  verifyRequests.abortRequests();
+  await expect(getButton(t('common.tryAgain'))).toBeVisible();
+  await expect(getButton(t('auth.resendCode'))).toBeVisible();
+  await captureScreen(device, 'code-offline');
+
+  await verifyRequests.allowRequests();
+  await getButton(t('common.tryAgain')).click();
   await getButton(t('common.continue')).click();
   await captureScreen(device, 'profile-setup-invalid');
   await page.getByRole('textbox').fill('Aisyah Rahman');
   await captureScreen(device, 'profile-setup');
+  await page.getByRole('textbox').fill('Tengku Nur Aisyah Humaira binti Abdul Rahman');
+  await captureScreen(device, 'profile-setup-too-long');
 });
