@@ -31,6 +31,7 @@ async function openThread(backend, signInAs) {
   const messages = [{ sender: device.user, body: 'Can you come today?', createdAtMs: Date.now() }];
   const conversationId = await createConversation(backend, { user: device.user, peer, messages });
   await openChat(device, 'Hafiz Ismail');
+  await expect(getBubble(device, 'Can you come today?')).toBeVisible();
 
   const files = {
     image: { ...renderCover('plumbing', 0), fileName: 'photo.jpg', mime: 'image/jpeg' },
@@ -121,7 +122,12 @@ test('receiving attachments', async ({ backend, signInAs }) => {
   await expect(getButton(t('attachments.playVideo')).locator('img')).toBeVisible();
   await captureScreen(device, 'attachments-received');
 
-  await getButton(t('attachments.playVideo')).click();
+  await page.route(OBJECT_URL_PATTERN, () => {}, { times: 1 });
+  await Promise.all([page.waitForRequest(OBJECT_URL_PATTERN), getButton(t('attachments.playVideo')).click()]);
+  await captureScreen(device, 'media-viewer-downloading');
+  await getButton(t('attachments.cancelDownload')).click();
+  const downloadButton = getButton(new RegExp(`^${t('attachments.download')}`));
+  await downloadButton.click();
   await getButton(t('attachments.pause')).waitFor();
   await captureScreen(device, 'media-viewer-video');
   await getButton(t('media.previous')).click();
@@ -131,11 +137,14 @@ test('receiving attachments', async ({ backend, signInAs }) => {
   await page.route(OBJECT_URL_PATTERN, (route) => route.abort());
   await receiveAttachment('image', 'After the repair. '.repeat(14).trim());
   await getBubble(device, 'After the repair').getByRole('button').click();
-  await getButton(new RegExp(`^${t('attachments.download')}`)).waitFor();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await expect(page.getByRole('alert')).toBeHidden();
+  await downloadButton.click();
+  await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(device, 'media-viewer-offline');
 
   await removeAuthoredMedia(backend, peer.userId);
-  await getButton(new RegExp(`^${t('attachments.download')}`)).click();
+  await downloadButton.click();
   await expect(page.getByText(t('attachments.unavailable')).last()).toBeVisible();
   await captureScreen(device, 'media-viewer-removed');
   await getButton(t('common.close')).click();

@@ -1,9 +1,10 @@
 import type { MessageStatus } from '@domain/message';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
+import { TEXT_VARIANTS } from '@/constants/typography';
 
 import { Icon, type IconName } from '../ui/Icon';
 
@@ -18,9 +19,11 @@ const STATUS_ICONS: Record<MessageStatus, { name: IconName; color: ColorName }> 
 
 export function MessageStatusIcon({ status }: { status: MessageStatus }): ReactNode {
   const { t } = useTranslation();
+  const { lineHeight, maxScale } = TEXT_VARIANTS.caption;
+  const size = lineHeight * Math.min(useWindowDimensions().fontScale, maxScale);
   return (
     <View accessible role="img" aria-label={t(`messageStatus.${status}`)}>
-      <Icon {...STATUS_ICONS[status]} size={16} />
+      <Icon {...STATUS_ICONS[status]} size={size} />
     </View>
   );
 }

@@ -8,6 +8,8 @@ import { StyleSheet } from 'react-native-unistyles';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Gallery, type GalleryRefType, type VerticalPullOptions } from 'react-native-zoom-toolkit';
 
+import { SCREEN_MARGIN } from '@/constants/layout';
+
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 
@@ -123,6 +125,7 @@ const styles = StyleSheet.create((theme) => ({
     bottom: 0,
     justifyContent: 'center',
     left: 0,
+    padding: SCREEN_MARGIN,
     position: 'absolute',
     right: 0,
     top: 0,

@@ -88,7 +88,7 @@ export const chatList = defineTranslations({
     unmute: '取消免打扰',
     muted: '已开启免打扰',
     deleteChat: '删除聊天',
-    deleteTitle: '删除与{{name}}的聊天？',
+    deleteTitle: '删除与“{{name}}”的聊天？',
     deleteMessage: '其中的消息和文件将从你的所有设备上删除，且无法恢复。对方的记录不受影响。',
     searchPlaceholder: '搜索聊天',
     ownPrefix: '你：',

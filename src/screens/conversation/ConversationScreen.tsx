@@ -12,7 +12,7 @@ import { useApplication } from '@/state/application/application.context';
 import { ConversationFooter } from './components/ConversationFooter';
 import { ConversationHeader } from './components/ConversationHeader';
 import { MessageList } from './components/MessageList';
-import { ThreadSkeleton } from './components/ThreadSkeleton';
+import { PeerIdentitySkeleton, ThreadSkeleton } from './components/ThreadSkeleton';
 import { UnknownSenderNotice } from './components/UnknownSenderNotice';
 import { useOpenThread } from './conversation.flows';
 import { ThreadContext } from './thread.context';
@@ -48,19 +48,25 @@ function ConversationContent({ conversationId, messageId }: ConversationParamete
   const isLoaded = useValue(thread.state$.isLoaded);
   const membership = useValue(thread.getConversation)?.membership;
 
+  if (membership === undefined && isOnline && !isLoaded) {
+    return (
+      <>
+        <StackHeader hasBorder>
+          <PeerIdentitySkeleton />
+        </StackHeader>
+        <ThreadSkeleton />
+      </>
+    );
+  }
   if (membership === undefined) {
     return (
       <>
         <StackHeader />
-        {isOnline && !isLoaded ? (
-          <ThreadSkeleton />
-        ) : (
-          <EmptyView
-            icon="message-off-outline"
-            title={t('chat.notFoundTitle')}
-            message={t('chat.notFoundMessage')}
-          />
-        )}
+        <EmptyView
+          icon="message-off-outline"
+          title={t('chat.notFoundTitle')}
+          message={t('chat.notFoundMessage')}
+        />
       </>
     );
   }

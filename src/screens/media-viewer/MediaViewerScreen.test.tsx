@@ -1,3 +1,4 @@
+import Slider from '@react-native-community/slider';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createAttachmentFixture } from '@tests/support/attachment-fixture';
 import { advanceTime, renderApp } from '@tests/support/render-app';
@@ -118,9 +119,19 @@ describe('a downloaded video', () => {
   test('seeks to the position of the slider', () => {
     getPlayer().currentTime = 3;
 
-    fireEvent(screen.getByLabelText('Playback position'), 'slidingComplete', 12);
+    fireEvent(screen.UNSAFE_getByType(Slider), 'slidingComplete', 12);
 
     expect(getPlayer().currentTime).toBe(12);
+  });
+
+  test('seeks for a screen reader', () => {
+    act(() => getPlayer().emit('timeUpdate', { currentTime: 0 }));
+
+    fireEvent(screen.getByLabelText('Playback position'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'increment' },
+    });
+
+    expect(getPlayer().currentTime).toBe(5);
   });
 
   test('explains a playback error', () => {

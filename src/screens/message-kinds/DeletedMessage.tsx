@@ -2,6 +2,8 @@ import type { DeletedContent } from '@domain/message-content';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 
 import { TextWithFooter } from '@/components/chat/TextWithFooter';
 import { AppText } from '@/components/ui/AppText';
@@ -17,7 +19,7 @@ function DeletedBody({ isOwn, footer }: MessageBodyProps<DeletedContent>): React
   const { t } = useTranslation();
   return (
     <TextWithFooter footer={footer}>
-      <Icon name="cancel" size={15} color="foregroundMuted" />{' '}
+      <View style={styles.icon}><Icon name="cancel" size={15} color="foregroundMuted" /></View>{' '}
       <AppText color="foregroundMuted">{describeDeletion(t, isOwn)}</AppText>
     </TextWithFooter>
   );
@@ -31,3 +33,6 @@ export const deletedMessageKind: MessageKind<DeletedContent> = {
   }),
   isStatusHidden: true,
 };
+
+// An inline view ends at the baseline. The offset centers the icon on the letters.
+const styles = StyleSheet.create({ icon: { transform: [{ translateY: 2 }] } });

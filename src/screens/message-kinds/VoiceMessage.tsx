@@ -60,7 +60,7 @@ function VoiceBody({
           onSeek={seekPlayback}
         />
         <View style={styles.details}>
-          <AppText variant="caption" color="foregroundMuted">
+          <AppText variant="caption" weight="semibold">
             {isMissing
               ? t('attachments.unavailable')
               : formatDuration(positionSec || Math.round(durationSec))}

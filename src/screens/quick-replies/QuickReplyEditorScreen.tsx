@@ -8,6 +8,7 @@ import { FormScrollView } from '@/components/layout/FormScrollView';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { Button } from '@/components/ui/Button';
+import { FieldError } from '@/components/ui/FieldError';
 import { IconButton } from '@/components/ui/IconButton';
 import { TextField } from '@/components/ui/TextField';
 import { FILL_STYLE } from '@/constants/layout';
@@ -17,7 +18,7 @@ import { useQuickReplyEditorFlows } from './quick-reply-editor.flows';
 export function QuickReplyEditorScreen(): ReactNode {
   const { t } = useTranslation();
   const { replyId } = useLocalSearchParams<{ replyId: string }>();
-  const { text, isNew, isBusy, errorMessage, changeText, saveReply, deleteReply } =
+  const { text, isNew, isBusy, validationMessage, saveErrorMessage, changeText, saveReply, deleteReply } =
     useQuickReplyEditorFlows(replyId);
 
   return (
@@ -43,9 +44,10 @@ export function QuickReplyEditorScreen(): ReactNode {
           autoFocus={isNew}
           value={text}
           lengthLimit={MAX_QUICK_REPLY_LENGTH}
-          error={errorMessage}
+          error={validationMessage}
           onChangeText={changeText}
         />
+        {saveErrorMessage !== null && <FieldError message={saveErrorMessage} />}
       </FormScrollView>
       <ActionBar>
         <Button label={t('profile.save')} isBusy={isBusy} onPress={saveReply} style={FILL_STYLE} />

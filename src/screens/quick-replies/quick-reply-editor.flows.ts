@@ -12,7 +12,8 @@ interface QuickReplyEditorFlows {
   text: string;
   isNew: boolean;
   isBusy: boolean;
-  errorMessage: string | null;
+  validationMessage: string | null;
+  saveErrorMessage: string | null;
   changeText: (text: string) => void;
   saveReply: () => void;
   deleteReply: () => void;
@@ -53,17 +54,18 @@ export function useQuickReplyEditorFlows(replyId: string): QuickReplyEditorFlows
     if (isConfirmed) deleteAction.run();
   }).run;
 
-  function getErrorMessage(): string | null {
+  function getValidationMessage(): string | null {
     const issue = validation.error?.issues[0];
     if (issue?.code === 'too_big') return t('common.tooLong', { limit: MAX_QUICK_REPLY_LENGTH });
-    return issue && hasSubmitted ? t('quickReplies.textRequired') : saveAction.errorMessage;
+    return issue && hasSubmitted ? t('quickReplies.textRequired') : null;
   }
 
   return {
     text,
     isNew: savedText === '',
     isBusy: saveAction.isRunning || deleteAction.isRunning,
-    errorMessage: getErrorMessage(),
+    validationMessage: getValidationMessage(),
+    saveErrorMessage: saveAction.errorMessage,
     changeText: setText,
     saveReply: saveAction.run,
     deleteReply: confirmDeletion,

@@ -1,3 +1,4 @@
+import { MAX_COMPACT_TEXT_SCALE } from '@/components/chat/text-scale';
 import type { Membership } from '@domain/conversation';
 import type { ReactNode } from 'react';
 
@@ -16,10 +17,10 @@ export function RecipientHeader({ title, membership }: RecipientHeaderProps): Re
   const recipientName = useConversationTitle(membership);
   return (
     <StackHeader>
-      <AppText role="heading" variant="heading" numberOfLines={1}>
+      <AppText role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}>
         {title}
       </AppText>
-      <AppText variant="caption" color="foregroundMuted" numberOfLines={1}>
+      <AppText variant="caption" color="foregroundMuted" numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}>
         {recipientName}
       </AppText>
     </StackHeader>

@@ -1,3 +1,4 @@
+import { MAX_COMPACT_TEXT_SCALE } from '@/components/chat/text-scale';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -21,7 +22,7 @@ const TEXT_PROPS = {
   variant: 'secondary',
   color: 'accent',
   numberOfLines: 1,
-  maxFontSizeMultiplier: 1.4,
+  maxFontSizeMultiplier: MAX_COMPACT_TEXT_SCALE,
 } as const;
 
 /** The minimized call. It extends under the status bar, whose height is `topInset`. */

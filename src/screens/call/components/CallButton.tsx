@@ -1,3 +1,4 @@
+import { MAX_COMPACT_TEXT_SCALE } from '@/components/chat/text-scale';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -10,7 +11,6 @@ import { Touchable } from '@/components/ui/Touchable';
 import { CALL_COLORS } from '../call-colors';
 
 const BUTTON_SIZE = 72;
-const MAX_LABEL_SCALE = 1.4;
 
 const VARIANTS = {
   neutral: { background: CALL_COLORS.control, iconColor: 'onImage' },
@@ -55,7 +55,7 @@ export function CallButton({
           variant="secondary"
           color="onImage"
           isCentered
-          maxFontSizeMultiplier={MAX_LABEL_SCALE}
+          maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}
         >
           {label}
         </AppText>

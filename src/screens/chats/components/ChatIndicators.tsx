@@ -1,3 +1,4 @@
+import { MAX_COMPACT_TEXT_SCALE } from '@/components/chat/text-scale';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -19,7 +20,7 @@ export function ChatIndicators({ conversation }: { conversation: Conversation })
         <CountBadge
           count={unreadCount}
           label={t('chat.unreadMessages', { count: unreadCount })}
-          tone={membership.isMuted ? 'neutral' : 'brand'}
+          tone={membership.isMuted ? 'neutral' : 'brand'} maxTextScale={MAX_COMPACT_TEXT_SCALE}
         />
       )}
     </View>

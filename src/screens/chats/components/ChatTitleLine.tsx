@@ -1,3 +1,4 @@
+import { MAX_COMPACT_TEXT_SCALE } from '@/components/chat/text-scale';
 import { isEnquiry, type Membership } from '@domain/conversation';
 import { splitByMatches } from '@domain/message-search';
 import { type EpochMicros, toDate } from '@domain/time';
@@ -11,9 +12,6 @@ import { AppText } from '@/components/ui/AppText';
 import { Tag } from '@/components/ui/Tag';
 import { useConversationTitle } from '@/screens/shared/useConversationTitle';
 import { useDateFormatter } from '@/screens/shared/useDateFormatter';
-
-/** At a larger text scale, the tag and the time would leave no width for the name. */
-const MAX_DETAIL_SCALE = 1.3;
 
 interface ChatTitleLineProps {
   membership: Membership;
@@ -44,13 +42,13 @@ export function ChatTitleLine({
         numberOfLines={1}
         style={styles.title}
       />
-      {isEnquiry(membership) && <Tag label={t('chat.enquiry')} maxTextScale={MAX_DETAIL_SCALE} />}
+      {isEnquiry(membership) && <Tag label={t('chat.enquiry')} maxTextScale={MAX_COMPACT_TEXT_SCALE} />}
       {displayedAt !== undefined && (
         <AppText
           variant="caption"
           weight={hasUnread ? 'semibold' : 'regular'}
           color={hasUnread ? 'accent' : 'foregroundMuted'}
-          maxFontSizeMultiplier={MAX_DETAIL_SCALE}
+          maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}
           style={styles.time}
         >
           {formatRelativeTime(toDate(displayedAt))}

@@ -1,3 +1,4 @@
+import { MAX_COMPACT_TEXT_SCALE } from '@/components/chat/text-scale';
 import { getCategoryName } from '@domain/category';
 import { isEnquiry, type Membership } from '@domain/conversation';
 import { computeDistanceKm, formatDistance } from '@domain/geo';
@@ -26,11 +27,11 @@ export function PeerIdentity({ membership }: { membership: Membership }): ReactN
     <>
       <ConversationAvatar membership={membership} size={40} />
       <View style={styles.text}>
-        <AppText role="heading" weight="semibold" numberOfLines={1}>
+        <AppText role="heading" weight="semibold" numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}>
           {title}
         </AppText>
         {subtitle !== '' && (
-          <AppText variant="caption" color="foregroundMuted" numberOfLines={1}>
+          <AppText variant="caption" color="foregroundMuted" numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}>
             {subtitle}
           </AppText>
         )}

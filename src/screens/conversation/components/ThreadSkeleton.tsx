@@ -21,8 +21,19 @@ export function ThreadSkeleton(): ReactNode {
   );
 }
 
+/** Has no Skeleton of its own, so that a screen reader announces the loading state once. */
+export function PeerIdentitySkeleton(): ReactNode {
+  return (
+    <View style={styles.identity}>
+      <SkeletonBlock width={40} height={40} radius={RADII.pill} />
+      <SkeletonBlock width="45%" height={16} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  container: { flex: 1, justifyContent: 'flex-end' },
+  identity: { alignItems: 'center', flexDirection: 'row', gap: 10 },
+  container: { flex: 1, justifyContent: 'flex-end', paddingBottom: 8 },
   row: { paddingHorizontal: 14, paddingVertical: 4 },
   ownRow: { alignItems: 'flex-end' },
 });

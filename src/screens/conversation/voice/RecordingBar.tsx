@@ -1,3 +1,4 @@
+import { MAX_COMPACT_TEXT_SCALE } from '@/components/chat/text-scale';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,7 +14,8 @@ import type { Recording } from './useVoiceRecorder';
 import type { RecordingOutcome } from './voice-recording.flows';
 import { VoiceComposerLayout } from './VoiceComposerLayout';
 
-const METER_BAR_COUNT = 20;
+const METER_BAR_COUNT = 40;
+const METER_BAR_SPACING = 5;
 const SILENT_LEVELS = Array<number>(METER_BAR_COUNT).fill(0);
 
 interface RecordingBarProps {
@@ -36,13 +38,18 @@ export function RecordingBar({ recording, onFinish }: RecordingBarProps): ReactN
         style={styles.meter}
       >
         <Icon name="record" size={20} color={isActive ? 'error' : 'foregroundMuted'} />
-        <AppText weight="semibold" maxFontSizeMultiplier={1.4} style={styles.duration}>
+        <AppText weight="semibold" maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE} style={styles.duration}>
           {durationText}
         </AppText>
+        {/* A narrow screen clips the oldest bars. */}
+        <View style={styles.viewport}>
+        <View style={styles.bars}>
         <Waveform
           levels={[...SILENT_LEVELS, ...levels].slice(-METER_BAR_COUNT)}
           progress={isActive ? 1 : 0}
         />
+        </View>
+        </View>
       </View>
       <IconButton icon="stop" label={t('voice.stop')} onPress={() => onFinish('save')} />
     </VoiceComposerLayout>
@@ -52,4 +59,6 @@ export function RecordingBar({ recording, onFinish }: RecordingBarProps): ReactN
 const styles = StyleSheet.create({
   meter: { alignItems: 'center', flex: 1, flexDirection: 'row', gap: 4, paddingLeft: 8 },
   duration: { fontVariant: ['tabular-nums'], minWidth: 36 },
+  viewport: { alignItems: 'flex-end', flex: 1, marginLeft: 4, overflow: 'hidden' },
+  bars: { flexDirection: 'row', width: METER_BAR_COUNT * METER_BAR_SPACING },
 });

@@ -1,3 +1,4 @@
+import { MAX_COMPACT_TEXT_SCALE } from '@/components/chat/text-scale';
 import { decodeWaveform } from '@domain/waveform';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -58,7 +59,7 @@ export function VoiceDraftBar({ draft }: { draft: VoiceDraft }): ReactNode {
       <AppText
         variant="secondary"
         color="foregroundMuted"
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}
         style={styles.duration}
       >
         {formatDuration(positionSec || Math.round(durationSec))}

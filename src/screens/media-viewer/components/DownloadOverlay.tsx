@@ -6,7 +6,9 @@ import { StyleSheet } from 'react-native-unistyles';
 import { TransferControl } from '@/components/media/TransferControl';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { RADII } from '@/constants/layout';
+import { Icon } from '@/components/ui/Icon';
+import { RADII, SCREEN_MARGIN } from '@/constants/layout';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { formatFileSize } from '@/i18n/format-file-size';
 import { useAction } from '@/screens/shared/useAction';
 import type { AttachmentFile } from '@/screens/shared/useAttachmentFile';
@@ -20,17 +22,29 @@ interface DownloadOverlayProps {
 export function DownloadOverlay({ file, sizeBytes }: DownloadOverlayProps): ReactNode {
   const { t } = useTranslation();
   const { state, transfer, loadFile } = file;
-  const loadAction = useAction(loadFile);
+  const loadAction = useAction(loadFile, 'inline');
+  const { errorMessage } = loadAction;
+  useAnnouncement(errorMessage ?? '');
 
   if (transfer) return <TransferControl transfer={transfer} variant="onImage" />;
   if (state.status === 'remote') {
     const label = `${t('attachments.download')} · ${formatFileSize(t, sizeBytes)}`;
-    return <Button icon="arrow-down" label={label} onPress={loadAction.run} />;
+    return (
+      <View style={errorMessage !== null && styles.notice}>
+        {errorMessage !== null && (
+          <AppText role="alert" color="onImage" isCentered>
+            {errorMessage}
+          </AppText>
+        )}
+        <Button icon="arrow-down" label={label} onPress={loadAction.run} />
+      </View>
+    );
   }
   if (state.status !== 'missing') return null;
   return (
-    <View style={styles.notice}>
-      <AppText weight="medium" color="onImage">
+    <View pointerEvents="none" style={styles.notice}>
+      <Icon name="image-off-outline" size={56} color="onImage" />
+      <AppText weight="medium" color="onImage" isCentered>
         {t('attachments.unavailable')}
       </AppText>
     </View>
@@ -39,9 +53,10 @@ export function DownloadOverlay({ file, sizeBytes }: DownloadOverlayProps): Reac
 
 const styles = StyleSheet.create((theme) => ({
   notice: {
+    alignItems: 'center',
     backgroundColor: theme.colors.viewerBackground,
-    borderRadius: RADII.pill,
-    paddingHorizontal: 20,
-    paddingVertical: 16,
+    borderRadius: RADII.card,
+    gap: 16,
+    padding: SCREEN_MARGIN,
   },
 }));

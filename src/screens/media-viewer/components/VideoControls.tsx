@@ -6,13 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { useSeekAccessibilityProps } from '@/components/media/useSeekAccessibilityProps';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { darkColors } from '@/constants/colors';
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
 import { formatDuration } from '@/i18n/format-time';
 
-const SLIDER_STYLE = { flex: 1, height: MIN_TOUCH_SIZE };
+const SLIDER_STYLE = { height: MIN_TOUCH_SIZE };
 
 /** The pager's gestures cover the video, so the system's controls would receive no touches. */
 export function VideoControls({ player }: { player: VideoPlayer }): ReactNode {
@@ -28,6 +29,8 @@ export function VideoControls({ player }: { player: VideoPlayer }): ReactNode {
     setPositionSec(targetSec);
     setIsSliding(false);
   }
+
+  const seekAccessibilityProps = useSeekAccessibilityProps({ positionSec, durationSec, onSeek: seekTo });
 
   useEventListener(player, 'timeUpdate', ({ currentTime }) => {
     // The duration is NaN until the player has read it.
@@ -58,8 +61,10 @@ export function VideoControls({ player }: { player: VideoPlayer }): ReactNode {
       <AppText variant="caption" color="onImage" style={styles.time}>
         {formatDuration(positionSec)}
       </AppText>
+      {/* A screen reader's adjustment of the Slider itself does not call onSlidingComplete. */}
+      <View {...seekAccessibilityProps} style={styles.track}>
+      <View aria-hidden>
       <Slider
-        accessibilityLabel={t('attachments.playbackPosition')}
         value={positionSec}
         maximumValue={durationSec || 1}
         onSlidingStart={() => setIsSliding(true)}
@@ -67,8 +72,11 @@ export function VideoControls({ player }: { player: VideoPlayer }): ReactNode {
         minimumTrackTintColor={darkColors.brand}
         maximumTrackTintColor={darkColors.foregroundMuted}
         thumbTintColor={darkColors.onImage}
+        tapToSeek
         style={SLIDER_STYLE}
       />
+      </View>
+      </View>
       <AppText variant="caption" color="onImage" style={styles.time}>
         {formatDuration(Math.round(durationSec))}
       </AppText>
@@ -78,6 +86,7 @@ export function VideoControls({ player }: { player: VideoPlayer }): ReactNode {
 
 const styles = StyleSheet.create({
   controls: { alignItems: 'center', flexDirection: 'row', gap: 8, paddingRight: 14 },
+  track: { flex: 1 },
   time: { fontVariant: ['tabular-nums'], minWidth: 28 },
   error: { padding: 14 },
 });

@@ -1,3 +1,4 @@
+import { MAX_COMPACT_TEXT_SCALE } from '@/components/chat/text-scale';
 import type { Membership } from '@domain/conversation';
 import { toDate } from '@domain/time';
 import type { ReactNode } from 'react';
@@ -35,10 +36,10 @@ export function ViewerHeader({ membership, message, state }: ViewerHeaderProps):
   return (
     <>
       <View style={styles.text}>
-        <AppText role="heading" weight="semibold" color="onImage" numberOfLines={1}>
+        <AppText role="heading" weight="semibold" color="onImage" numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}>
           {message.senderId === membership.userId ? t('attachments.you') : peerName}
         </AppText>
-        <AppText variant="caption" color="onImage" numberOfLines={1}>
+        <AppText variant="caption" color="onImage" numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}>
           {formatRelativeDay(date)} · {formatTime(date)}
         </AppText>
       </View>

@@ -2,11 +2,11 @@ import { useValue } from '@legendapp/state/react';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { EmptyView } from '@/components/feedback/EmptyView';
-import { ListSkeleton } from '@/components/feedback/Skeleton';
+import { Skeleton, SkeletonBlock } from '@/components/feedback/Skeleton';
 import { ActionBar } from '@/components/layout/ActionBar';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -29,9 +29,7 @@ export function QuickReplyList(): ReactNode {
     onPress: () => openEditor(device.cryptography.createUuid()),
   };
 
-  if (replies === null && isOnline) {
-    return <ListSkeleton rowCount={3} avatarSize={24} avatarRadius={RADII.pill} />;
-  }
+  if (replies === null && isOnline) return <QuickReplySkeleton />;
   if (replies === null) {
     return (
       <EmptyView
@@ -68,6 +66,19 @@ export function QuickReplyList(): ReactNode {
         <Button {...addAction} icon="plus" style={FILL_STYLE} />
       </ActionBar>
     </>
+  );
+}
+
+function QuickReplySkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <View style={styles.content}>
+        <SkeletonBlock width="80%" height={16} />
+        <SkeletonBlock width="100%" height={60} radius={RADII.card} />
+        <SkeletonBlock width="100%" height={60} radius={RADII.card} />
+        <SkeletonBlock width="100%" height={60} radius={RADII.card} />
+      </View>
+    </Skeleton>
   );
 }
 
