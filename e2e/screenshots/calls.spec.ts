@@ -1,15 +1,34 @@
-import { RING_TIMEOUT_MS } from '@domain/call';
+import { randomUUID } from 'node:crypto';
+
+import { type EndReason, RING_TIMEOUT_MS } from '@domain/call';
 
 import { createConversation, createPublishedProvider, createUser } from '../../dev/seed/factories';
+import { answerCall } from '../../functions/src/calls/answer-call';
+import { createCall } from '../../functions/src/calls/create-call';
+import { endCall } from '../../functions/src/calls/end-call';
 import { expireRingingCall } from '../../functions/src/calls/ring-timeout';
 import { connectCall, getCallTimer, openSharedThread, placeCall } from '../support/calls';
-import { getBubble } from '../support/chat';
+import { getBubble, openChat } from '../support/chat';
 import type { Device } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from './capture';
 
 const LONGEST_NAME = 'Tengku Nur Aisyah Humaira binti Abdullah';
 const LONGEST_BUSINESS_NAME = 'Syarikat Paip dan Pemanas Air Hafiz Bersaudara Petaling Jaya';
+
+/** An ended call closes before all its variants are captured, so this postpones that timer. */
+function keepEndedCallsOpen({ page }: Device) {
+  return page.evaluate(() => {
+    window.setTimeout = new Proxy(setTimeout, {
+      apply: (original, _thisArgument, [callback, delayMs, ...callbackArguments]) =>
+        original(
+          callback,
+          callback.name === 'dismissEndedCall' ? 60_000 : delayMs,
+          ...callbackArguments,
+        ),
+    });
+  });
+}
 
 async function captureWithText(device: Device, text: string, name: string) {
   await expect(device.page.getByText(text, { exact: true }).last()).toBeVisible();
@@ -46,8 +65,10 @@ test('answered call', async ({ backend, signInAs }) => {
 
   await caller.getButton(t('calls.minimize')).click();
   await captureScreen(caller, 'call-bar');
+  await keepEndedCallsOpen(callee);
   await caller.getButton(t('calls.end')).click();
   await captureWithText(callee, t('calls.ended'), 'call-ended');
+  await callee.getButton(t('common.close')).click();
   await expect(page.getByText(t('calls.ended'))).toBeHidden();
   await expect(getBubble(caller, t('calls.voiceCall'))).toBeVisible();
   await captureScreen(caller, 'call-entries');
@@ -94,4 +115,48 @@ test('unanswered call', async ({ backend, signInAs }) => {
   await backend.firestore.doc(`users/${owner.userId}/blockedUsers/${caller.user.userId}`).set({});
   await caller.getButton(t('calls.callAgain')).click();
   await captureWithText(caller, t('calls.failed'), 'call-failed');
+});
+
+test('calls that end without the user', async ({ backend, signInAs }) => {
+  const device = await signInAs('Aisyah Rahman');
+  const { t, getButton, user } = device;
+  const peer = await createUser(backend, { displayName: LONGEST_NAME });
+  await keepEndedCallsOpen(device);
+
+  async function receiveCall() {
+    const callId = randomUUID();
+    await createCall(backend, { callId, peerId: user.userId, providerId: null }, peer);
+    await getButton(t('calls.accept')).waitFor();
+    return callId;
+  }
+
+  function endAsPeer(callId: string, reason: EndReason) {
+    return endCall(backend, { callId, reason, durationSeconds: null, answerId: null }, peer);
+  }
+
+  const answeredCallId = await receiveCall();
+  await answerCall(backend, { callId: answeredCallId, answerId: randomUUID() }, user);
+  await captureWithText(device, t('calls.answered-elsewhere'), 'call-answered-elsewhere');
+  await endAsPeer(answeredCallId, 'hang-up');
+  await getButton(t('common.close')).click();
+
+  const missedCallId = await receiveCall();
+  await getButton(t('calls.minimize')).click();
+  await captureScreen(device, 'call-bar-incoming');
+  await getButton(t('calls.returnToCall', { name: LONGEST_NAME })).click();
+  await endAsPeer(missedCallId, 'cancelled');
+  await getButton(t('common.close')).waitFor();
+  await captureScreen(device, 'call-missed');
+  await getButton(t('common.close')).click();
+
+  await openChat(device, LONGEST_NAME);
+  await getButton(t('calls.call')).click();
+  await expect(device.page.getByText(t('calls.ringing'))).toBeVisible();
+  const calls = backend.firestore.collection('callLogs').where('calleeId', '==', peer.userId);
+  await endAsPeer((await calls.get()).docs[0]!.id, 'busy');
+  await captureWithText(device, t('calls.busy'), 'call-busy');
+
+  await getButton(t('calls.callAgain')).click();
+  await getButton(t('calls.end')).click();
+  await captureWithText(device, t('calls.cancelled'), 'call-cancelled');
 });

@@ -3,8 +3,8 @@ import { HOUR_MS } from '@domain/time';
 import { createConversation, createPublishedProvider, createUser } from '../../dev/seed/factories';
 import { getChatRow, openChat } from '../support/chat';
 import { expect, test } from '../support/fixtures';
-import { suspendSearches } from '../support/search-fault';
 import { captureScreen } from './capture';
+import { suspendSearches } from './search-fault';
 
 const LONGEST_NAME = 'Tengku Nur Aisyah Humaira binti Abdullah';
 const LONG_PRESS = { delay: 700 };

@@ -8,16 +8,11 @@ import { createConversation, createUser } from '../../dev/seed/factories';
 import { PETALING_JAYA } from '../../dev/seed/locations';
 import { PEOPLE } from '../../dev/seed/people';
 import { getMembershipRef } from '../../functions/src/chat/membership-ref';
-import {
-  getChatRow,
-  getComposer,
-  getStatusIcon,
-  openChat,
-  sendText,
-} from '../support/chat';
+import { getChatRow, getComposer, getStatusIcon, openChat, sendText } from '../support/chat';
 import { expect, test } from '../support/fixtures';
 import { signIn } from '../support/sign-in';
 import { captureScreen } from './capture';
+import { stallRequests } from './stall-requests';
 
 const LONGEST_NAME = 'Tengku Nur Aisyah Humaira binti Abdullah';
 const LISTEN_URL_PATTERN = /Firestore\/Listen/;
@@ -41,6 +36,7 @@ test('seeded chats', async ({ backend, signInAs }) => {
 
   await device.setOnline(false);
   await sendText(device, 'Running ten minutes late');
+  await expect(getStatusIcon(device, 'ten minutes late', 'sending')).toBeInViewport();
   await getComposer(device).fill('The gate code is 1204');
   await captureScreen(device, 'conversation-offline');
 
@@ -52,8 +48,7 @@ test('before the first sync', async ({ backend, language, openDevice }) => {
   const { phone } = await createUser(backend, { displayName: 'Aisyah Rahman', language });
   const device = await openDevice();
   const { page, t, getButton } = device;
-  // A route that never responds keeps each listener waiting for its first snapshot.
-  await page.route(LISTEN_URL_PATTERN, () => {});
+  await stallRequests(device, LISTEN_URL_PATTERN);
   await signIn(device, backend, phone);
   await captureScreen(device, 'chats-loading');
 

@@ -123,19 +123,26 @@ test('receiving attachments', async ({ backend, signInAs }) => {
   await captureScreen(device, 'attachments-received');
 
   await page.route(OBJECT_URL_PATTERN, () => {}, { times: 1 });
-  await Promise.all([page.waitForRequest(OBJECT_URL_PATTERN), getButton(t('attachments.playVideo')).click()]);
+  await Promise.all([
+    page.waitForRequest(OBJECT_URL_PATTERN),
+    getButton(t('attachments.playVideo')).click(),
+  ]);
+  await getButton(t('attachments.share')).waitFor();
   await captureScreen(device, 'media-viewer-downloading');
   await getButton(t('attachments.cancelDownload')).click();
   const downloadButton = getButton(new RegExp(`^${t('attachments.download')}`));
   await downloadButton.click();
   await getButton(t('attachments.pause')).waitFor();
   await captureScreen(device, 'media-viewer-video');
+  await page.locator('video').dispatchEvent('error');
+  await expect(page.getByText(t('attachments.playbackFailed'))).toBeVisible();
+  await captureScreen(device, 'media-viewer-playback-error');
   await getButton(t('media.previous')).click();
   await captureScreen(device, 'media-viewer-photo');
   await getButton(t('common.close')).click();
 
   await page.route(OBJECT_URL_PATTERN, (route) => route.abort());
-  await receiveAttachment('image', 'After the repair. '.repeat(14).trim());
+  await receiveAttachment('image', 'After the repair. '.repeat(8).trim());
   await getBubble(device, 'After the repair').getByRole('button').click();
   await expect(page.getByRole('alert')).toBeVisible();
   await expect(page.getByRole('alert')).toBeHidden();
@@ -151,6 +158,13 @@ test('receiving attachments', async ({ backend, signInAs }) => {
   await getBubble(device, 'PDF').getByRole('button').click();
   await expect(getBubble(device, t('attachments.unavailable'))).toHaveCount(2);
   await captureScreen(device, 'attachments-removed');
+
+  await getButton(t('calls.call')).click();
+  await getButton(t('calls.minimize')).click();
+  await getButton(t('attachments.playVideo')).click();
+  await expect(page.getByText(t('attachments.playbackDuringCall'))).toBeVisible();
+  await expect(page.getByRole('alert')).toBeHidden();
+  await captureScreen(device, 'media-viewer-during-call');
 });
 
 test('profile photo', async ({ signInAs }) => {

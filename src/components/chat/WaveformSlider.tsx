@@ -44,7 +44,8 @@ export function WaveformSlider({ levels, ...seekProps }: WaveformSliderProps): R
   return (
     <GestureDetector gesture={Gesture.Race(dragGesture, tapGesture)} touchAction="pan-y">
       <View
-{...accessibilityProps} collapsable={false}
+        {...accessibilityProps}
+        collapsable={false}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         style={styles.slider}
       >

@@ -31,12 +31,14 @@ interface MediaPagerProps<Item> {
   /** Centered above the current page. */
   overlay?: ReactNode;
   footer?: ReactNode;
+  /** False while another view, such as the call bar, is the status bar's background. */
+  isUnderStatusBar?: boolean;
 }
 
 /** Full-screen pages with swipe, pinch and double-tap zoom. A tap hides or shows the bars. */
 export function MediaPager<Item>(props: MediaPagerProps<Item>): ReactNode {
   const { items, initialIndex, getKey, renderPage, onIndexChange, onClose } = props;
-  const { header, overlay, footer } = props;
+  const { header, overlay, footer, isUnderStatusBar = true } = props;
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const galleryRef = useRef<GalleryRefType>(null);
@@ -59,7 +61,7 @@ export function MediaPager<Item>(props: MediaPagerProps<Item>): ReactNode {
 
   return (
     <View accessibilityViewIsModal onAccessibilityEscape={onClose} style={styles.pager}>
-      <StatusBar style="light" />
+      {isUnderStatusBar && <StatusBar style="light" />}
       <View style={styles.pages}>
         <Gallery
           ref={galleryRef}

@@ -14,11 +14,16 @@ export interface SeekProps {
 }
 
 /** Returns the props that present a View to a screen reader as an adjustable playback position. */
-export function useSeekAccessibilityProps({ positionSec, durationSec, onSeek }: SeekProps): AccessibilityProps {
+export function useSeekAccessibilityProps({
+  positionSec,
+  durationSec,
+  onSeek,
+}: SeekProps): AccessibilityProps {
   const { t } = useTranslation();
   return {
     accessible: true,
-    role: 'slider',
+    // On iOS, role="slider" sets no trait, so VoiceOver could not adjust the value.
+    accessibilityRole: 'adjustable',
     'aria-label': t('attachments.playbackPosition'),
     'aria-valuemin': 0,
     'aria-valuemax': Math.round(durationSec),

@@ -56,7 +56,7 @@ export const calls = defineTranslations({
     'connection-lost': 'Sambungan terputus',
     'answered-elsewhere': 'Dijawab pada peranti lain',
     failed: 'Panggilan gagal',
-    enquiry: 'Tentang perniagaan anda',
+    enquiry: 'Tentang bisnes anda',
     accept: 'Jawab',
     decline: 'Tolak',
     mute: 'Senyap',

@@ -36,7 +36,7 @@ export const chatList = defineTranslations({
   ms: {
     filterLabel: 'Tapis sembang',
     allFilter: 'Semua',
-    unreadFilter: 'Belum dibaca',
+    unreadFilter: 'Belum baca',
     providersFilter: 'Penyedia',
     enquiriesFilter: 'Pertanyaan',
     unreadEmptyTitle: 'Semua sudah dibaca',
@@ -44,7 +44,7 @@ export const chatList = defineTranslations({
     providersEmptyTitle: 'Belum ada sembang dengan penyedia',
     providersEmptyMessage: 'Sembang yang anda mulakan dari direktori dipaparkan di sini.',
     enquiriesEmptyTitle: 'Belum ada pertanyaan',
-    enquiriesEmptyMessage: 'Mesej kepada profil perniagaan anda dipaparkan di sini.',
+    enquiriesEmptyMessage: 'Mesej kepada profil bisnes anda dipaparkan di sini.',
     showAll: 'Tunjuk semua sembang',
     unsyncedTitle: 'Menunggu sambungan',
     unsyncedMessage: 'Sembang anda akan dimuatkan apabila anda dalam talian.',
@@ -99,7 +99,7 @@ export const chatList = defineTranslations({
   id: {
     filterLabel: 'Filter chat',
     allFilter: 'Semua',
-    unreadFilter: 'Belum dibaca',
+    unreadFilter: 'Belum baca',
     providersFilter: 'Penyedia',
     enquiriesFilter: 'Pertanyaan',
     unreadEmptyTitle: 'Semua sudah dibaca',

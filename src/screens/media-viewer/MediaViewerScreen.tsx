@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { EmptyView } from '@/components/feedback/EmptyView';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
+import { Spinner } from '@/components/ui/Spinner';
 import { useRequest } from '@/screens/shared/useRequest';
 import { useSession } from '@/state/session/session.context';
 
@@ -24,7 +25,7 @@ export function MediaViewerScreen(): ReactNode {
     [request, subscribeToDeletions],
   );
 
-  if (request.status === 'loading') return <View style={styles.backdrop} />;
+  if (request.status === 'loading') return <LoadingView />;
   if (request.status === 'ready') return <MediaViewer gallery={request.value} />;
   return (
     <Screen>
@@ -38,6 +39,18 @@ export function MediaViewerScreen(): ReactNode {
   );
 }
 
+function LoadingView(): ReactNode {
+  return (
+    <View style={styles.loadingView}>
+      <Spinner color="onImage" />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create((theme) => ({
-  backdrop: { backgroundColor: theme.colors.viewerBackground, flex: 1 },
+  loadingView: {
+    backgroundColor: theme.colors.viewerBackground,
+    flex: 1,
+    justifyContent: 'center',
+  },
 }));

@@ -71,10 +71,10 @@ function CallBody({ content, isOwn, footer }: MessageBodyProps<CallContent>): Re
         <View style={styles.detail}>
           {detailText !== null && (
             <AppText variant="caption" color="foregroundMuted">
-              {detailText} ·
+              {detailText}
             </AppText>
           )}
-          {footer}
+          <View style={styles.footer}>{footer}</View>
         </View>
       </View>
     </Touchable>
@@ -104,5 +104,6 @@ const styles = StyleSheet.create((theme) => ({
     width: ICON_CIRCLE_SIZE,
   }),
   text: { flexShrink: 1 },
-  detail: { columnGap: 4, flexDirection: 'row', flexWrap: 'wrap' },
+  detail: { columnGap: 10, flexDirection: 'row', flexWrap: 'wrap' },
+  footer: { marginLeft: 'auto' },
 }));

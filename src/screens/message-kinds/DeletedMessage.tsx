@@ -19,7 +19,9 @@ function DeletedBody({ isOwn, footer }: MessageBodyProps<DeletedContent>): React
   const { t } = useTranslation();
   return (
     <TextWithFooter footer={footer}>
-      <View style={styles.icon}><Icon name="cancel" size={15} color="foregroundMuted" /></View>{' '}
+      <View style={styles.icon}>
+        <Icon name="cancel" size={15} color="foregroundMuted" />
+      </View>{' '}
       <AppText color="foregroundMuted">{describeDeletion(t, isOwn)}</AppText>
     </TextWithFooter>
   );

@@ -18,8 +18,16 @@ import { useQuickReplyEditorFlows } from './quick-reply-editor.flows';
 export function QuickReplyEditorScreen(): ReactNode {
   const { t } = useTranslation();
   const { replyId } = useLocalSearchParams<{ replyId: string }>();
-  const { text, isNew, isBusy, validationMessage, saveErrorMessage, changeText, saveReply, deleteReply } =
-    useQuickReplyEditorFlows(replyId);
+  const {
+    text,
+    isNew,
+    isBusy,
+    validationMessage,
+    saveErrorMessage,
+    changeText,
+    saveReply,
+    deleteReply,
+  } = useQuickReplyEditorFlows(replyId);
 
   return (
     <Screen>

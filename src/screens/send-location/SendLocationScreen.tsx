@@ -1,37 +1,25 @@
 import type { Membership } from '@domain/conversation';
 import { locationNoteSchema, MAX_LOCATION_NOTE_LENGTH } from '@domain/location-content';
-import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { ActionBar } from '@/components/layout/ActionBar';
-import { Screen } from '@/components/layout/Screen';
 import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';
 import { FILL_STYLE, SCREEN_MARGIN } from '@/constants/layout';
+import { ConversationFormScreen } from '@/screens/shared/ConversationFormScreen';
 import { PointSelectionMap } from '@/screens/shared/PointSelectionMap';
 import { RecipientHeader } from '@/screens/shared/RecipientHeader';
-import { RequestFallback } from '@/screens/shared/RequestFallback';
 import { useAction } from '@/screens/shared/useAction';
 import { useDiscardPrompt } from '@/screens/shared/useDiscardPrompt';
 import { usePointSelection } from '@/screens/shared/usePointSelection';
-import { useRequest } from '@/screens/shared/useRequest';
 import { useSession } from '@/state/session/session.context';
 
 export function SendLocationScreen(): ReactNode {
-  const { t } = useTranslation();
-  const { conversationId } = useLocalSearchParams<{ conversationId: string }>();
-  const request = useRequest(useSession().visits.fetchMembership, conversationId);
   return (
-    <Screen>
-      {request.status === 'ready' ? (
-        <LocationForm membership={request.value} />
-      ) : (
-        <RequestFallback request={request} errorTitle={t('chat.notFoundTitle')} />
-      )}
-    </Screen>
+    <ConversationFormScreen renderForm={(membership) => <LocationForm membership={membership} />} />
   );
 }
 

@@ -1,7 +1,7 @@
-import { MAX_COMPACT_TEXT_SCALE } from '@/components/chat/text-scale';
 import type { Membership } from '@domain/conversation';
 import type { ReactNode } from 'react';
 
+import { MAX_COMPACT_TEXT_SCALE } from '@/components/chat/text-scale';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { AppText } from '@/components/ui/AppText';
 
@@ -17,10 +17,20 @@ export function RecipientHeader({ title, membership }: RecipientHeaderProps): Re
   const recipientName = useConversationTitle(membership);
   return (
     <StackHeader>
-      <AppText role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}>
+      <AppText
+        role="heading"
+        variant="heading"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}
+      >
         {title}
       </AppText>
-      <AppText variant="caption" color="foregroundMuted" numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}>
+      <AppText
+        variant="caption"
+        color="foregroundMuted"
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}
+      >
         {recipientName}
       </AppText>
     </StackHeader>

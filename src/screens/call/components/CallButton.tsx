@@ -1,8 +1,8 @@
-import { MAX_COMPACT_TEXT_SCALE } from '@/components/chat/text-scale';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { MAX_COMPACT_TEXT_SCALE } from '@/components/chat/text-scale';
 import { AppText } from '@/components/ui/AppText';
 import { playHaptic } from '@/components/ui/haptics';
 import { Icon, type IconName } from '@/components/ui/Icon';

@@ -1,9 +1,9 @@
-import { MAX_COMPACT_TEXT_SCALE } from '@/components/chat/text-scale';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { MAX_COMPACT_TEXT_SCALE } from '@/components/chat/text-scale';
 import { CountBadge } from '@/components/ui/CountBadge';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import type { Conversation } from '@/lib/chat/conversation.repository';
@@ -20,7 +20,8 @@ export function ChatIndicators({ conversation }: { conversation: Conversation })
         <CountBadge
           count={unreadCount}
           label={t('chat.unreadMessages', { count: unreadCount })}
-          tone={membership.isMuted ? 'neutral' : 'brand'} maxTextScale={MAX_COMPACT_TEXT_SCALE}
+          tone={membership.isMuted ? 'neutral' : 'brand'}
+          maxTextScale={MAX_COMPACT_TEXT_SCALE}
         />
       )}
     </View>

@@ -1,4 +1,3 @@
-import { MAX_COMPACT_TEXT_SCALE } from '@/components/chat/text-scale';
 import { isEnquiry, type Membership } from '@domain/conversation';
 import { splitByMatches } from '@domain/message-search';
 import { type EpochMicros, toDate } from '@domain/time';
@@ -8,6 +7,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { HighlightedText } from '@/components/chat/HighlightedText';
+import { MAX_COMPACT_TEXT_SCALE } from '@/components/chat/text-scale';
 import { AppText } from '@/components/ui/AppText';
 import { Tag } from '@/components/ui/Tag';
 import { useConversationTitle } from '@/screens/shared/useConversationTitle';
@@ -42,7 +42,9 @@ export function ChatTitleLine({
         numberOfLines={1}
         style={styles.title}
       />
-      {isEnquiry(membership) && <Tag label={t('chat.enquiry')} maxTextScale={MAX_COMPACT_TEXT_SCALE} />}
+      {isEnquiry(membership) && (
+        <Tag label={t('chat.enquiry')} maxTextScale={MAX_COMPACT_TEXT_SCALE} />
+      )}
       {displayedAt !== undefined && (
         <AppText
           variant="caption"

@@ -1,4 +1,3 @@
-import { MAX_COMPACT_TEXT_SCALE } from '@/components/chat/text-scale';
 import { getCategoryName } from '@domain/category';
 import { isEnquiry, type Membership } from '@domain/conversation';
 import { computeDistanceKm, formatDistance } from '@domain/geo';
@@ -9,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { MAX_COMPACT_TEXT_SCALE } from '@/components/chat/text-scale';
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
@@ -27,11 +27,21 @@ export function PeerIdentity({ membership }: { membership: Membership }): ReactN
     <>
       <ConversationAvatar membership={membership} size={40} />
       <View style={styles.text}>
-        <AppText role="heading" weight="semibold" numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}>
+        <AppText
+          role="heading"
+          weight="semibold"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}
+        >
           {title}
         </AppText>
         {subtitle !== '' && (
-          <AppText variant="caption" color="foregroundMuted" numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}>
+          <AppText
+            variant="caption"
+            color="foregroundMuted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}
+          >
             {subtitle}
           </AppText>
         )}

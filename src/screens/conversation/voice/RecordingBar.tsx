@@ -1,9 +1,9 @@
-import { MAX_COMPACT_TEXT_SCALE } from '@/components/chat/text-scale';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { MAX_COMPACT_TEXT_SCALE } from '@/components/chat/text-scale';
 import { Waveform } from '@/components/chat/Waveform';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -38,17 +38,21 @@ export function RecordingBar({ recording, onFinish }: RecordingBarProps): ReactN
         style={styles.meter}
       >
         <Icon name="record" size={20} color={isActive ? 'error' : 'foregroundMuted'} />
-        <AppText weight="semibold" maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE} style={styles.duration}>
+        <AppText
+          weight="semibold"
+          maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}
+          style={styles.duration}
+        >
           {durationText}
         </AppText>
         {/* A narrow screen clips the oldest bars. */}
         <View style={styles.viewport}>
-        <View style={styles.bars}>
-        <Waveform
-          levels={[...SILENT_LEVELS, ...levels].slice(-METER_BAR_COUNT)}
-          progress={isActive ? 1 : 0}
-        />
-        </View>
+          <View style={styles.bars}>
+            <Waveform
+              levels={[...SILENT_LEVELS, ...levels].slice(-METER_BAR_COUNT)}
+              progress={isActive ? 1 : 0}
+            />
+          </View>
         </View>
       </View>
       <IconButton icon="stop" label={t('voice.stop')} onPress={() => onFinish('save')} />

@@ -1,10 +1,10 @@
-import { MAX_COMPACT_TEXT_SCALE } from '@/components/chat/text-scale';
 import { decodeWaveform } from '@domain/waveform';
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { MAX_COMPACT_TEXT_SCALE } from '@/components/chat/text-scale';
 import { WaveformSlider } from '@/components/chat/WaveformSlider';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';

@@ -24,18 +24,13 @@ export function DownloadOverlay({ file, sizeBytes }: DownloadOverlayProps): Reac
   const { state, transfer, loadFile } = file;
   const loadAction = useAction(loadFile, 'inline');
   const { errorMessage } = loadAction;
-  useAnnouncement(errorMessage ?? '');
 
   if (transfer) return <TransferControl transfer={transfer} variant="onImage" />;
   if (state.status === 'remote') {
     const label = `${t('attachments.download')} · ${formatFileSize(t, sizeBytes)}`;
     return (
       <View style={errorMessage !== null && styles.notice}>
-        {errorMessage !== null && (
-          <AppText role="alert" color="onImage" isCentered>
-            {errorMessage}
-          </AppText>
-        )}
+        {errorMessage !== null && <DownloadError message={errorMessage} />}
         <Button icon="arrow-down" label={label} onPress={loadAction.run} />
       </View>
     );
@@ -48,6 +43,15 @@ export function DownloadOverlay({ file, sizeBytes }: DownloadOverlayProps): Reac
         {t('attachments.unavailable')}
       </AppText>
     </View>
+  );
+}
+
+function DownloadError({ message }: { message: string }): ReactNode {
+  useAnnouncement(message);
+  return (
+    <AppText role="alert" color="onImage" isCentered>
+      {message}
+    </AppText>
   );
 }
 

@@ -1,3 +1,4 @@
+import { useValue } from '@legendapp/state/react';
 import { useIsFocused } from 'expo-router';
 import { useVideoPlayer } from 'expo-video';
 import { type ReactElement, type ReactNode, useState } from 'react';
@@ -12,6 +13,7 @@ import { AppText } from '@/components/ui/AppText';
 import { useAttachmentFile } from '@/screens/shared/useAttachmentFile';
 import { useCanPlayVideo } from '@/screens/shared/useCanPlayVideo';
 import type { Gallery, GalleryMessage } from '@/state/media/gallery.store';
+import { useSession } from '@/state/session/session.context';
 
 import { DownloadOverlay } from './DownloadOverlay';
 import { VideoControls } from './VideoControls';
@@ -26,6 +28,8 @@ export function MediaViewer({ gallery }: { gallery: Gallery }): ReactNode {
   const [message, setMessage] = useState(requestedMessage);
   const { kind, body, attachment } = message.content;
   const file = useAttachmentFile(attachment);
+  const { calls } = useSession();
+  const hasCallBar = useValue(() => calls.getCall() !== null);
   const canPlayVideo = useCanPlayVideo();
   // A screen that a notification opens covers the viewer without unmounting it.
   const hasPlayer = useIsFocused() && kind === 'video' && canPlayVideo;
@@ -70,6 +74,7 @@ export function MediaViewer({ gallery }: { gallery: Gallery }): ReactNode {
       header={<ViewerHeader membership={membership} message={message} state={file.state} />}
       overlay={<DownloadOverlay key={message.id} file={file} sizeBytes={attachment.sizeBytes} />}
       footer={footer}
+      isUnderStatusBar={!hasCallBar}
     />
   );
 }

@@ -30,7 +30,11 @@ export function VideoControls({ player }: { player: VideoPlayer }): ReactNode {
     setIsSliding(false);
   }
 
-  const seekAccessibilityProps = useSeekAccessibilityProps({ positionSec, durationSec, onSeek: seekTo });
+  const seekAccessibilityProps = useSeekAccessibilityProps({
+    positionSec,
+    durationSec,
+    onSeek: seekTo,
+  });
 
   useEventListener(player, 'timeUpdate', ({ currentTime }) => {
     // The duration is NaN until the player has read it.
@@ -63,19 +67,19 @@ export function VideoControls({ player }: { player: VideoPlayer }): ReactNode {
       </AppText>
       {/* A screen reader's adjustment of the Slider itself does not call onSlidingComplete. */}
       <View {...seekAccessibilityProps} style={styles.track}>
-      <View aria-hidden>
-      <Slider
-        value={positionSec}
-        maximumValue={durationSec || 1}
-        onSlidingStart={() => setIsSliding(true)}
-        onSlidingComplete={seekTo}
-        minimumTrackTintColor={darkColors.brand}
-        maximumTrackTintColor={darkColors.foregroundMuted}
-        thumbTintColor={darkColors.onImage}
-        tapToSeek
-        style={SLIDER_STYLE}
-      />
-      </View>
+        <View aria-hidden>
+          <Slider
+            value={positionSec}
+            maximumValue={durationSec || 1}
+            onSlidingStart={() => setIsSliding(true)}
+            onSlidingComplete={seekTo}
+            minimumTrackTintColor={darkColors.brand}
+            maximumTrackTintColor={darkColors.foregroundMuted}
+            thumbTintColor={darkColors.onImage}
+            tapToSeek
+            style={SLIDER_STYLE}
+          />
+        </View>
       </View>
       <AppText variant="caption" color="onImage" style={styles.time}>
         {formatDuration(Math.round(durationSec))}

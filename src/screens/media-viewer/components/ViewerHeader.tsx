@@ -1,4 +1,3 @@
-import { MAX_COMPACT_TEXT_SCALE } from '@/components/chat/text-scale';
 import type { Membership } from '@domain/conversation';
 import { toDate } from '@domain/time';
 import type { ReactNode } from 'react';
@@ -6,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { MAX_COMPACT_TEXT_SCALE } from '@/components/chat/text-scale';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { useAction } from '@/screens/shared/useAction';
@@ -36,10 +36,21 @@ export function ViewerHeader({ membership, message, state }: ViewerHeaderProps):
   return (
     <>
       <View style={styles.text}>
-        <AppText role="heading" weight="semibold" color="onImage" numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}>
+        <AppText
+          role="heading"
+          weight="semibold"
+          color="onImage"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}
+        >
           {message.senderId === membership.userId ? t('attachments.you') : peerName}
         </AppText>
-        <AppText variant="caption" color="onImage" numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}>
+        <AppText
+          variant="caption"
+          color="onImage"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}
+        >
           {formatRelativeDay(date)} · {formatTime(date)}
         </AppText>
       </View>
