@@ -8,8 +8,6 @@ import { StyleSheet } from 'react-native-unistyles';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Gallery, type GalleryRefType, type VerticalPullOptions } from 'react-native-zoom-toolkit';
 
-import { SCREEN_MARGIN } from '@/constants/layout';
-
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 
@@ -127,7 +125,7 @@ const styles = StyleSheet.create((theme) => ({
     bottom: 0,
     justifyContent: 'center',
     left: 0,
-    padding: SCREEN_MARGIN,
+    padding: 8,
     position: 'absolute',
     right: 0,
     top: 0,

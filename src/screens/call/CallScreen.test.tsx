@@ -26,6 +26,7 @@ async function renderMissedCall(role: 'caller' | 'callee') {
   const { caller, callee } = fixture;
   jest.useFakeTimers();
   caller.calls.startCall(callee.target);
+  await jest.advanceTimersByTimeAsync(0);
   caller.calls.endCall();
   await jest.advanceTimersByTimeAsync(5_000);
   const conversationId = getConversationId(caller.user.userId, callee.user.userId, null);
