@@ -10,7 +10,7 @@ import {
 } from '../support/business';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from './capture';
-import { FIRESTORE_LISTEN_PATTERN, getCallablePattern, stallRequests } from './network-faults';
+import { stallRequests } from './stall-requests';
 
 test('a new profile', async ({ signInAs }) => {
   const device = await signInAs('Roslan');
@@ -54,20 +54,20 @@ test('a photo upload and a publication in progress', async ({ backend, signInAs 
   await createProviderDraft(backend, device.user, createRandomCenter());
   await page.goto('/business');
 
-  const failUploadRequest = await stallRequests(device, getCallablePattern('createUpload'));
+  const uploadStall = await stallRequests(device, /createUpload$/);
   await addBusinessPhoto(device);
   await captureScreen(device, 'business-uploading');
 
   // Without its local file, the retry of the upload fails permanently.
   await page.evaluate(() => caches.delete('media'));
-  await failUploadRequest();
+  uploadStall.abortRequests();
   const failedTile = getButton(new RegExp(t('media.uploadFailedTitle', { count: 1 })));
   await expect(failedTile).toBeVisible();
   await captureScreen(device, 'business-upload-failed');
   await failedTile.click();
   await getButton(t('media.removePhoto')).click();
 
-  await stallRequests(device, getCallablePattern('publishProvider'));
+  await stallRequests(device, /publishProvider$/);
   await getButton(t('business.publish')).click();
   await captureScreen(device, 'business-publishing');
 });
@@ -139,7 +139,7 @@ test('a published profile', async ({ backend, signInAs }) => {
 test('a first load without a connection', async ({ signInAs }) => {
   const device = await signInAs('Roslan');
   const { page, t } = device;
-  await stallRequests(device, FIRESTORE_LISTEN_PATTERN);
+  await stallRequests(device, /google\.firestore/);
   await page.goto('/business');
   await expect(page.getByRole('heading', { name: t('business.title') })).toBeVisible();
   await captureScreen(device, 'business-loading');

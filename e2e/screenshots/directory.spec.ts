@@ -7,7 +7,7 @@ import type { Device } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { dragMap } from '../support/map';
 import { captureScreen } from './capture';
-import { getCallablePattern, stallRequests } from './network-faults';
+import { stallRequests } from './stall-requests';
 
 const LONGEST_NAME = 'Perkhidmatan Paip dan Pembaikan Rumah Haji Abdul Rahman Jaya';
 const LONGEST_AREA = 'Taman Perindustrian Bandar Baru Sultan Suleiman Seksyen Lima';
@@ -26,7 +26,11 @@ test('directory list and filters', async ({ signInAs, language }) => {
   const { page, t, getButton } = device;
   const searchField = page.getByRole('searchbox', { name: t('directory.searchProviders') });
   await device.openTab(t('common.directoryTab'));
-  await expect(getButton(/Hafiz Plumbing/)).toBeVisible();
+  await expect(
+    getButton(/Hafiz Plumbing/)
+      .locator('img')
+      .last(),
+  ).toBeVisible();
   await captureScreen(device, 'directory');
 
   await device.setOnline(false);
@@ -46,12 +50,13 @@ test('directory list and filters', async ({ signInAs, language }) => {
   await selectCategory(device, language, 'air-conditioning');
   await captureScreen(device, 'directory-filters-category');
 
-  const failPlacesRequest = await stallRequests(device, getCallablePattern('places'));
+  const placesStall = await stallRequests(device, /places$/);
   await getButton(t('directory.choosePlace')).click();
   await captureScreen(device, 'places-loading');
-  await failPlacesRequest();
+  placesStall.abortRequests();
   await expect(page.getByText(t('places.loadFailedTitle'))).toBeVisible();
   await captureScreen(device, 'places-error');
+  await placesStall.allowRequests();
   await getButton(t('common.tryAgain')).click();
   await getButton(/^Taman Paramount/).click();
   await getButton(t('directory.choosePlace')).click();
@@ -99,7 +104,7 @@ test('directory map', async ({ signInAs }) => {
   await getButton(t('directory.showList')).click();
   await captureScreen(device, 'directory-offline');
 
-  await stallRequests(device, getCallablePattern('searchProviders'));
+  await stallRequests(device, /searchProviders$/);
   await getButton(t('common.tryAgain')).click();
   await captureScreen(device, 'directory-loading');
 });

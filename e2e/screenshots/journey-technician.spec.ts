@@ -13,11 +13,7 @@ import {
 import { getBubble, getChatRow, getStatusIcon, openChat, sendText } from '../support/chat';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from './capture';
-import {
-  disconnectBeforeResponse,
-  FIRESTORE_COMMIT_PATTERN,
-  getCallablePattern,
-} from './network-faults';
+import { disconnectBeforeResponse } from './lost-response';
 
 const BUSINESS_NAME = 'Zul Aircond';
 const REPLY_TEXT = 'Yes, RM 80 per unit.';
@@ -58,7 +54,7 @@ test('a technician publishes and takes a job on an unreliable connection', async
   });
 
   await test.step('loses the response to Save draft', async () => {
-    await disconnectBeforeResponse(device, FIRESTORE_COMMIT_PATTERN);
+    await disconnectBeforeResponse(device, /documents:commit/);
     await getButton(t('business.saveDraft')).click();
     await expect(page.getByText(t('business.saveFailed'))).toBeVisible();
     await captureScreen(device, 'journey-technician-3-save-failed');
@@ -67,7 +63,7 @@ test('a technician publishes and takes a job on an unreliable connection', async
   });
 
   await test.step('loses the response to Publish', async () => {
-    await disconnectBeforeResponse(device, getCallablePattern('publishProvider'));
+    await disconnectBeforeResponse(device, /publishProvider$/);
     await getButton(t('business.publish')).click();
     await expect(page.getByText(t('business.publishFailed'))).toBeVisible();
     await captureScreen(device, 'journey-technician-4-publish-failed');
@@ -106,7 +102,7 @@ test('a technician publishes and takes a job on an unreliable connection', async
 
     await device.setOnline(true);
     await expect(page.getByText(t('visits.offline'))).toBeHidden();
-    await disconnectBeforeResponse(device, getCallablePattern('changeVisit'));
+    await disconnectBeforeResponse(device, /changeVisit$/);
     const failedRequest = page.waitForEvent('requestfailed', (request) =>
       request.url().endsWith('/changeVisit'),
     );

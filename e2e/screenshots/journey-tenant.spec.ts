@@ -34,7 +34,7 @@ test('a new tenant with location denied reaches a plumber', async ({ openDevice,
     await expect(page.getByText(t('places.popular'))).toBeVisible();
     await captureScreen(device, 'journey-tenant-3-places');
 
-    await placeField.fill('PJ');
+    await placeField.fill('Petaling Jaya');
     await expect(page.getByText(t('places.noMatch'))).toBeVisible();
     await captureScreen(device, 'journey-tenant-4-town');
 

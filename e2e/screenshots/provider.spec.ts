@@ -6,29 +6,31 @@ import { removeListing } from '../../functions/src/provider/remove-listing';
 import { createFillerText } from '../support/business';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from './capture';
-import { getCallablePattern, stallRequests } from './network-faults';
+import { stallRequests } from './stall-requests';
 
 test('a profile and the Saved list', async ({ signInAs }) => {
   const device = await signInAs('Aisyah Rahman');
   const { page, t, getButton } = device;
   await device.openTab(t('common.directoryTab'));
-  const failListRequest = await stallRequests(device, getCallablePattern('listSavedProviders'));
+  const listStall = await stallRequests(device, /listSavedProviders$/);
   await getButton(t('provider.savedTitle')).click();
   await captureScreen(device, 'saved-loading');
-  await failListRequest();
+  listStall.abortRequests();
   await expect(page.getByText(t('provider.savedLoadFailedTitle'))).toBeVisible();
   await captureScreen(device, 'saved-error');
+  await listStall.allowRequests();
   await getButton(t('common.tryAgain')).click();
   await expect(page.getByText(t('provider.savedEmptyTitle'))).toBeVisible();
   await captureScreen(device, 'saved-empty');
 
   await getButton(t('provider.browseDirectory')).click();
-  const failProfileRequest = await stallRequests(device, getCallablePattern('getProvider'));
+  const profileStall = await stallRequests(device, /getProvider$/);
   await getButton(/Hafiz Plumbing/).click();
   await captureScreen(device, 'provider-loading');
-  await failProfileRequest();
+  profileStall.abortRequests();
   await expect(page.getByText(t('provider.loadFailedTitle'))).toBeVisible();
   await captureScreen(device, 'provider-error');
+  await profileStall.allowRequests();
   await getButton(t('common.tryAgain')).click();
   await expect(getButton(t('provider.coverLabel')).locator('img').last()).toBeVisible();
   await captureScreen(device, 'provider-top');

@@ -7,7 +7,7 @@ import { createConfirmedVisit } from '../../dev/seed/visit-factories';
 import { createFillerText, getRelativeStartMs, getTextField } from '../support/business';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from './capture';
-import { getCallablePattern, stallRequests } from './network-faults';
+import { stallRequests } from './stall-requests';
 
 test('the first review of a provider', async ({ backend, signInAs }) => {
   const provider = await createUser(backend, { displayName: 'Hafiz' });
@@ -17,13 +17,14 @@ test('the first review of a provider', async ({ backend, signInAs }) => {
   const startMs = getRelativeStartMs(-1);
   const visit = await createConfirmedVisit(backend, { customer, provider, startMs });
 
-  const failListRequest = await stallRequests(device, getCallablePattern('listReviews'));
+  const listStall = await stallRequests(device, /listReviews$/);
   await page.goto(`/reviews/${provider.userId}`);
   await expect(page.getByRole('progressbar')).toBeVisible();
   await captureScreen(device, 'reviews-loading');
-  await failListRequest();
+  listStall.abortRequests();
   await expect(page.getByText(t('reviews.loadFailedTitle'))).toBeVisible();
   await captureScreen(device, 'reviews-error');
+  await listStall.allowRequests();
   await getButton(t('common.tryAgain')).click();
   await expect(page.getByText(t('reviews.none'))).toBeVisible();
   await captureScreen(device, 'reviews-empty');
@@ -37,10 +38,13 @@ test('the first review of a provider', async ({ backend, signInAs }) => {
 
   const comment = createFillerText(MAX_REVIEW_TEXT_LENGTH);
   await getTextField(device, t('reviews.commentLabel')).fill(comment);
-  const failSaveRequest = await stallRequests(device, getCallablePattern('saveReview'));
+  const saveStall = await stallRequests(device, /saveReview$/);
   await getButton(t('reviews.postReview')).click();
   await captureScreen(device, 'reviews-saving');
-  await failSaveRequest();
+  saveStall.abortRequests();
+  await expect(page.getByText(t('errors.unavailable'))).toBeVisible();
+  await captureScreen(device, 'reviews-save-failed');
+  await saveStall.allowRequests();
   await getButton(t('reviews.postReview')).click();
   await expect(getButton(t('reviews.editReview'))).toBeVisible();
 

@@ -17,7 +17,7 @@ import { expect, test } from '../support/fixtures';
 import { pressDialogButton } from '../support/settings';
 import { signIn } from '../support/sign-in';
 import { captureScreen } from './capture';
-import { FIRESTORE_LISTEN_PATTERN, getCallablePattern, stallRequests } from './network-faults';
+import { stallRequests } from './stall-requests';
 
 const LONGEST_NAME = 'Tengku Nur Aisyah Humaira binti Abdullah';
 
@@ -25,7 +25,7 @@ test('a first sync that times out', async ({ backend, openDevice, language }) =>
   const { phone } = await createUser(backend, { displayName: 'Aisyah Rahman', language });
   const device = await openDevice();
   const { page, t } = device;
-  const failListenRequests = await stallRequests(device, FIRESTORE_LISTEN_PATTERN);
+  const listenStall = await stallRequests(device, /google\.firestore/);
   await signIn(device, backend, phone);
 
   await device.getButton(t('visits.title')).click();
@@ -33,7 +33,7 @@ test('a first sync that times out', async ({ backend, openDevice, language }) =>
   await expect(page.getByText(t('visits.loadFailedTitle'))).toBeVisible();
   await captureScreen(device, 'visits-error');
 
-  await failListenRequests();
+  await listenStall.allowRequests();
   await page.goto(`/visits/${randomUUID()}`);
   await expect(page.getByText(t('visits.notFoundTitle'))).toBeVisible();
   await captureScreen(device, 'visits-not-found');
@@ -82,10 +82,10 @@ test('visits of a customer', async ({ backend, signInAs }) => {
   await getTextField(device, t('visits.jobLabel')).fill('Fix the sink');
   await getTextField(device, t('visits.addressLabel')).fill('B-12-3, Jalan SS 2/24');
   await expect(page.getByText(t('forms.invalid'))).toBeHidden();
-  const failVisitRequest = await stallRequests(device, getCallablePattern('requestVisit'));
+  const visitStall = await stallRequests(device, /requestVisit$/);
   await getButton(t('visits.sendRequest')).click();
   await captureScreen(device, 'visits-request-sending');
-  await failVisitRequest();
+  visitStall.abortRequests();
   await expect(page.getByText(t('errors.unavailable'))).toBeVisible();
   await captureScreen(device, 'visits-request-failed');
   await getButton(t('common.back')).click();

@@ -1,14 +1,13 @@
 import { type Category, getCategoryName } from '@domain/category';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
-import { StyleSheet } from 'react-native-unistyles';
+import { type ScrollView, View } from 'react-native';
 
-import { SCREEN_MARGIN } from '@/constants/layout';
 import { useLanguage } from '@/i18n/useLanguage';
 
 import { getCategoryIcon } from '../avatars/CategoryGradient';
 import { Chip } from '../ui/Chip';
+import { ChipRow } from '../ui/ChipRow';
 
 /** The distance from the left edge to the selected chip, which keeps the previous one visible. */
 const SCROLL_INSET = 104;
@@ -42,42 +41,29 @@ export function CategoryChipRow({
   }, [selectedOffset]);
 
   return (
-    <View>
-      <ScrollView
-        ref={scrollRef}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-      >
-        <View role="radiogroup" aria-label={label} style={styles.chips}>
-          {hasAllChip && (
-            <Chip
-              label={t('common.all')}
-              isSelected={selectedId === null}
-              onPress={() => onSelect(null)}
-            />
-          )}
-          {categories.map((category) => (
-            <View
-              key={category.id}
-              onLayout={({ nativeEvent: { layout } }) =>
-                setOffsetsById((offsets) => ({ ...offsets, [category.id]: layout.x }))
-              }
-            >
-              <Chip
-                icon={category.parentId === null ? getCategoryIcon(category) : undefined}
-                label={getCategoryName(category, language)}
-                isSelected={category.id === selectedId}
-                onPress={() => onSelect(category.id === selectedId ? null : category.id)}
-              />
-            </View>
-          ))}
+    <ChipRow ref={scrollRef} label={label}>
+      {hasAllChip && (
+        <Chip
+          label={t('common.all')}
+          isSelected={selectedId === null}
+          onPress={() => onSelect(null)}
+        />
+      )}
+      {categories.map((category) => (
+        <View
+          key={category.id}
+          onLayout={({ nativeEvent: { layout } }) =>
+            setOffsetsById((offsets) => ({ ...offsets, [category.id]: layout.x }))
+          }
+        >
+          <Chip
+            icon={category.parentId === null ? getCategoryIcon(category) : undefined}
+            label={getCategoryName(category, language)}
+            isSelected={category.id === selectedId}
+            onPress={() => onSelect(category.id === selectedId ? null : category.id)}
+          />
         </View>
-      </ScrollView>
-    </View>
+      ))}
+    </ChipRow>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', gap: 8, paddingHorizontal: SCREEN_MARGIN },
-});

@@ -76,7 +76,7 @@ export const provider = defineTranslations({
     moreOptions: 'Pilihan lain',
     ownerNotice: 'Beginilah pelanggan melihat profil anda.',
     previewNotice: 'Pratonton. Pelanggan melihatnya selepas diterbitkan.',
-    editProfile: 'Sunting profil',
+    editProfile: 'Sunting',
     continueEditing: 'Teruskan menyunting',
     previewIncompleteTitle: 'Belum sedia untuk pratonton',
     previewIncompleteMessage:

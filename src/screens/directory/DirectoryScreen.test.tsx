@@ -4,6 +4,7 @@ import { createDirectoryFixture, denyLocation } from '@tests/support/directory';
 import { offsetNorth } from '@tests/support/listings';
 import { pressControl } from '@tests/support/press-control';
 import { advanceTime, layOutLists, renderApp } from '@tests/support/render-app';
+import { AccessibilityInfo } from 'react-native';
 
 import { PETALING_JAYA } from '../../../dev/seed/locations';
 
@@ -12,6 +13,12 @@ test('shows each provider with its distance', async () => {
   await layOutLists();
 
   expect(screen.getByRole('button', { name: /Hafiz Plumbing/ })).toHaveTextContent(/0\.8 km/);
+});
+
+test('announces the number of results to the screen reader', async () => {
+  await renderApp((await createDirectoryFixture()).client, '/directory');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('1 provider');
 });
 
 test('shows the empty state when no provider matches', async () => {

@@ -14,10 +14,12 @@ import { DirectoryToolbar } from './components/DirectoryToolbar';
 import { ProviderSearchField } from './components/ProviderSearchField';
 import { useDirectoryFlows } from './directory.flows';
 import { DirectoryMap } from './map/DirectoryMap';
+import { useResultAnnouncement } from './useResultAnnouncement';
 
 export function DirectoryScreen(): ReactNode {
   const { t } = useTranslation();
   const { center, viewMode, setViewMode } = useDirectoryFlows();
+  useResultAnnouncement();
 
   if (viewMode === 'map' && center !== null) {
     return <DirectoryMap center={center} onShowList={() => setViewMode('list')} />;

@@ -37,7 +37,7 @@ function VisitDetails({ visit, membership }: { visit: Visit; membership: Members
   const { t } = useTranslation();
   const title = useConversationTitle(membership);
   const directionsAction = useDirectionsAction(visit.point ?? visit.address ?? '');
-  const { allowedActions, reviewButton, confirmAction, endAction, openReschedule } =
+  const { allowedActions, reviewButton, confirmAction, endVisit, isEnding, openReschedule } =
     useVisitFlows(visit);
   const terminalAction = (['decline', 'cancel'] as const).find((action) =>
     allowedActions.includes(action),
@@ -83,8 +83,8 @@ function VisitDetails({ visit, membership }: { visit: Visit; membership: Members
                 icon="calendar-remove-outline"
                 label={t(`visits.${terminalAction}`)}
                 isDestructive
-                trailing={endAction.isRunning && <Spinner color="error" />}
-                onPress={() => endAction.run(terminalAction)}
+                trailing={isEnding && <Spinner color="error" />}
+                onPress={() => endVisit(terminalAction)}
               />
             )}
           </ListGroup>

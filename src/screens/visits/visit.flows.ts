@@ -9,12 +9,16 @@ import { type Action, useAction } from '@/screens/shared/useAction';
 import { useApplication } from '@/state/application/application.context';
 import { useSession } from '@/state/session/session.context';
 
+type TerminalAction = 'decline' | 'cancel';
+
 interface VisitFlows {
   allowedActions: VisitAction[];
   /** Null unless the user can rate the visit's provider. */
   reviewButton: { label: string; isRated: boolean; onPress: () => void } | null;
   confirmAction: Action;
-  endAction: Action<[action: 'decline' | 'cancel']>;
+  /** Asks for a confirmation first. */
+  endVisit: (action: TerminalAction) => void;
+  isEnding: boolean;
   openReschedule: () => void;
 }
 
@@ -36,7 +40,8 @@ export function useVisitFlows(visit: Visit): VisitFlows {
     else await visits.changeVisit(visit, { action: 'confirm' });
   });
 
-  const endAction = useAction(async (action: 'decline' | 'cancel') => {
+  const endAction = useAction((action: TerminalAction) => visits.changeVisit(visit, { action }));
+  const promptAction = useAction(async (action: TerminalAction) => {
     const isConfirmed = await dialogs.confirm({
       title: t(`visits.${action}Title`),
       message: t('visits.endMessage'),
@@ -44,7 +49,7 @@ export function useVisitFlows(visit: Visit): VisitFlows {
       cancelLabel: t('visits.keep'),
       isDestructive: true,
     });
-    if (isConfirmed) await visits.changeVisit(visit, { action });
+    if (isConfirmed) endAction.run(action);
   });
 
   const isPeerAvailable = !isPeerBlocked && !isPeerDeleted;
@@ -59,7 +64,8 @@ export function useVisitFlows(visit: Visit): VisitFlows {
     ),
     reviewButton: canReviewVisit(visit, userId, nowMs) && !isPeerDeleted ? reviewButton : null,
     confirmAction,
-    endAction,
+    endVisit: promptAction.run,
+    isEnding: endAction.isRunning,
     openReschedule: () => router.navigate(`/visits/${visit.id}/reschedule`),
   };
 }

@@ -9,6 +9,7 @@ import { PhotoTile } from '@/components/directory/PhotoTile';
 import { ProgressRing } from '@/components/media/ProgressRing';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
+import { RADII } from '@/constants/layout';
 import { type MenuItem, useMenu } from '@/screens/shared/useMenu';
 import { useApplication } from '@/state/application/application.context';
 import type { QueuedPhoto } from '@/state/business/photo-upload-queue';
@@ -109,7 +110,7 @@ export function QueuedPhotoTile({ photo, label }: QueuedPhotoTileProps): ReactNo
       onPress={openMenu}
     >
       <View aria-hidden style={styles.scrim}>
-        {renderStatus()}
+        <View style={styles.status}>{renderStatus()}</View>
       </View>
     </PhotoTile>
   );
@@ -123,6 +124,7 @@ const styles = StyleSheet.create((theme) => ({
     position: 'absolute',
     width: '100%',
   },
+  status: { backgroundColor: theme.colors.viewerBar, borderRadius: RADII.pill, padding: 4 },
   scrim: {
     ...StyleSheet.absoluteFillObject,
     alignItems: 'center',

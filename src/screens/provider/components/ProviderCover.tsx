@@ -17,6 +17,8 @@ import { TOOLBAR_HEIGHT } from './ProviderToolbar';
 
 /** The height below the status bar. */
 export const COVER_HEIGHT = 200;
+/** The height of the cover that the profile's body overlaps. */
+export const COVER_OVERLAP = 44;
 
 interface ProviderCoverProps {
   provider: ProviderListing;

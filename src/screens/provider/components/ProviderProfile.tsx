@@ -15,12 +15,11 @@ import { useProviderRating } from '../provider.flows';
 import { OfferingList } from './OfferingList';
 import { PhotoGallery } from './PhotoGallery';
 import { PromotionCard } from './PromotionCard';
-import { COVER_HEIGHT, ProviderCover } from './ProviderCover';
+import { COVER_HEIGHT, COVER_OVERLAP, ProviderCover } from './ProviderCover';
 import { ProviderDetails } from './ProviderDetails';
 import { ProviderReviews } from './ProviderReviews';
 import { ProviderToolbar, TOOLBAR_HEIGHT, type ToolbarAction } from './ProviderToolbar';
 
-const COVER_OVERLAP = 44;
 /** The scroll offset at which the body reaches the toolbar. */
 const COLLAPSE_OFFSET = COVER_HEIGHT - COVER_OVERLAP - TOOLBAR_HEIGHT;
 

@@ -1,13 +1,17 @@
-import { useValue } from '@legendapp/state/react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
 
-import { Banner } from '@/components/feedback/Banner';
-import { useApplication } from '@/state/application/application.context';
+import { OfflineBanner } from '@/screens/shared/OfflineBanner';
 
 export function VisitsOfflineBanner(): ReactNode {
   const { t } = useTranslation();
-  const isOnline = useValue(useApplication().deviceStatus.isOnline$);
-  if (isOnline) return null;
-  return <Banner icon="cloud-off-outline" tone="warning" message={t('visits.offline')} />;
+  return (
+    <View style={styles.container}>
+      <OfflineBanner message={t('visits.offline')} />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ container: { paddingBottom: 6 } });
