@@ -74,7 +74,7 @@ test('directory list and filters', async ({ signInAs, language }) => {
 
   await getButton(/Sejuk Aircond/).click();
   await getButton(t('provider.chat')).click();
-  await expect(page.getByText(t('chat.emptyThreadTitle'))).toBeVisible();
+  await expect(page.getByRole('heading', { name: t('chat.emptyThreadTitle') })).toBeVisible();
   await captureScreen(device, 'conversation-empty');
 });
 

@@ -2,6 +2,7 @@ import { createRandomPhone } from '../../dev/seed/factories';
 import { getTextField } from '../support/business';
 import { getComposer, getStatusIcon, sendText } from '../support/chat';
 import { expect, test } from '../support/fixtures';
+import { dragMap } from '../support/map';
 import { enterCode, requestCode } from '../support/sign-in';
 import { captureScreen } from './capture';
 
@@ -38,17 +39,17 @@ test('a new tenant with location denied reaches a plumber', async ({ openDevice,
     await expect(page.getByText(t('places.noMatch'))).toBeVisible();
     await captureScreen(device, 'journey-tenant-4-town');
 
-    await placeField.fill('12 Jalan SS2/24, Petaling Jaya');
+    await placeField.fill('12 Jalan 21/12, Sea Park');
     await expect(page.getByText(t('places.results'), { exact: true })).toBeVisible();
     await captureScreen(device, 'journey-tenant-5-address');
-    await getButton(/^SS 2/).first().click();
+    await getButton(/^Sea Park/).click();
   });
 
   await test.step('opens a plumber', async () => {
     await expect(getButton(/Paip Kilat/)).toBeVisible();
     await captureScreen(device, 'journey-tenant-6-results');
     await getButton(/Paip Kilat/).click();
-    await expect(page.getByText(t('provider.servesPlace', { place: 'SS 2' }))).toBeVisible();
+    await expect(page.getByText(t('provider.servesPlace', { place: 'Sea Park' }))).toBeVisible();
     await captureScreen(device, 'journey-tenant-7-profile');
   });
 
@@ -62,6 +63,9 @@ test('a new tenant with location denied reaches a plumber', async ({ openDevice,
     await getButton(t('location.title')).click();
     await expect(page.getByText(t('location.noPosition'))).toBeVisible();
     await captureScreen(device, 'journey-tenant-9-location');
+    await dragMap(device, 40, 40);
+    await getButton(t('location.sendPin')).click();
+    await expect(getButton(t('location.openInMaps'))).toBeVisible();
   });
 });
 

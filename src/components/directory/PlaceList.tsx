@@ -46,6 +46,13 @@ export function PlaceList({
 }: PlaceListProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
+
+  function describePlace(place: Place): string {
+    const countText = t('places.providerCount', { count: place.providerCount });
+    if (origin === null) return countText;
+    return `${formatDistance(computeDistanceKm(origin, place), language)} · ${countText}`;
+  }
+
   if (places.length === 0) return null;
   return (
     <View style={styles.section}>
@@ -58,8 +65,7 @@ export function PlaceList({
           key={place.id}
           leading={<PlaceIcon name={icon} />}
           label={place.label}
-          description={t('places.providerCount', { count: place.providerCount })}
-          value={origin ? formatDistance(computeDistanceKm(origin, place), language) : undefined}
+          description={describePlace(place)}
           onPress={() => onSelect(place)}
         />
       ))}

@@ -49,7 +49,7 @@ export function ProviderRow({
             {provider.name}
           </AppText>
           {center && (
-            <AppText variant="secondary" weight="semibold" color="accent" style={styles.distance}>
+            <AppText variant="secondary" weight="semibold" color="accent">
               {formatDistance(computeDistanceKm(center, provider), language)}
             </AppText>
           )}
@@ -78,9 +78,9 @@ const styles = StyleSheet.create({
     paddingVertical: 11,
   },
   details: { flex: 1, gap: 3 },
-  line: { alignItems: 'baseline', flexDirection: 'row', gap: 8 },
-  name: { flex: 1 },
-  distance: { flexShrink: 0 },
+  line: { alignItems: 'baseline', columnGap: 8, flexDirection: 'row', flexWrap: 'wrap' },
+  // At a large text size the distance exceeds the remaining width, and moves below the name.
+  name: { flexGrow: 1, width: '68%' },
   highlights: {
     alignItems: 'center',
     columnGap: 8,

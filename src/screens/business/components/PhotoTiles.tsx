@@ -9,6 +9,7 @@ import { PhotoTile } from '@/components/directory/PhotoTile';
 import { ProgressRing } from '@/components/media/ProgressRing';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
+import { Spinner } from '@/components/ui/Spinner';
 import { RADII } from '@/constants/layout';
 import { type MenuItem, useMenu } from '@/screens/shared/useMenu';
 import { useApplication } from '@/state/application/application.context';
@@ -99,6 +100,7 @@ export function QueuedPhotoTile({ photo, label }: QueuedPhotoTileProps): ReactNo
   function renderStatus(): ReactNode {
     if (errorCode) return <Icon name="alert-circle-outline" size={32} color="onImage" />;
     if (!isOnline) return <Icon name="clock-outline" size={32} color="onImage" />;
+    if (progress === 0) return <Spinner color="onImage" />;
     return <ProgressRing progress={progress} label={statusText} size={36} />;
   }
 

@@ -15,6 +15,9 @@ import { MIN_TOUCH_SIZE, RADII } from '@/constants/layout';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useSession } from '@/state/session/session.context';
 
+/** The largest text scale at which the labels of adjacent columns stay apart. */
+const MAX_STATISTIC_LABEL_SCALE = 1.6;
+
 export function ProviderDetails({ provider }: { provider: ProviderListing }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -54,15 +57,27 @@ export function ProviderDetails({ provider }: { provider: ProviderListing }): Re
   );
 }
 
+function StatisticLabel({ text }: { text: string }): ReactNode {
+  return (
+    <AppText
+      variant="caption"
+      color="foregroundMuted"
+      isCentered
+      numberOfLines={3}
+      maxFontSizeMultiplier={MAX_STATISTIC_LABEL_SCALE}
+    >
+      {text}
+    </AppText>
+  );
+}
+
 function Statistic({ value, label }: { value: string; label: string }): ReactNode {
   return (
     <View accessible style={styles.statistic}>
       <AppText weight="semibold" isCentered>
         {value}
       </AppText>
-      <AppText variant="caption" color="foregroundMuted" isCentered numberOfLines={3}>
-        {label}
-      </AppText>
+      <StatisticLabel text={label} />
     </View>
   );
 }
@@ -84,9 +99,7 @@ function RatingStatistic({ provider: { id, rating } }: { provider: ProviderListi
         <Icon name="star" size={18} color="star" />
         <AppText weight="semibold">{average}</AppText>
       </View>
-      <AppText variant="caption" color="foregroundMuted" isCentered>
-        {t('reviews.count', { count })}
-      </AppText>
+      <StatisticLabel text={t('reviews.count', { count })} />
     </Touchable>
   );
 }

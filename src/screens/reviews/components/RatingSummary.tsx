@@ -43,6 +43,6 @@ const styles = StyleSheet.create((theme) => ({
     padding: 16,
   },
   totals: { alignItems: 'center', flexDirection: 'row', gap: 14 },
-  source: { flexDirection: 'row', gap: 8 },
+  source: { alignItems: 'center', flexDirection: 'row', gap: 8 },
   text: { flex: 1 },
 }));
