@@ -26,6 +26,7 @@ test('a technician publishes and takes a job on an unreliable connection', async
 }) => {
   const device = await signInAs('Zul', { settings: { location: createRandomCenter() } });
   const { page, t, getButton, user: provider } = device;
+  const reason = t('errors.unavailable');
   const customer = await createUser(backend, { displayName: 'Mei Ling' });
 
   await test.step('completes the profile after the connection drops', async () => {
@@ -56,16 +57,16 @@ test('a technician publishes and takes a job on an unreliable connection', async
   await test.step('loses the response to Save draft', async () => {
     await disconnectBeforeResponse(device, /documents:commit/);
     await getButton(t('business.saveDraft')).click();
-    await expect(page.getByText(t('business.saveFailed'))).toBeVisible();
+    await expect(page.getByText(t('business.saveFailed', { reason }))).toBeVisible();
     await captureScreen(device, 'journey-technician-3-save-failed');
     await device.setOnline(true);
-    await expect(page.getByText(t('business.saveFailed'))).toBeHidden();
+    await expect(page.getByText(t('business.saveFailed', { reason }))).toBeHidden();
   });
 
   await test.step('loses the response to Publish', async () => {
     await disconnectBeforeResponse(device, /publishProvider$/);
     await getButton(t('business.publish')).click();
-    await expect(page.getByText(t('business.publishFailed'))).toBeVisible();
+    await expect(page.getByText(t('business.publishFailed', { reason }))).toBeVisible();
     await captureScreen(device, 'journey-technician-4-publish-failed');
     await device.setOnline(true);
     await expect(getButton(t('business.viewProfile'))).toBeVisible();

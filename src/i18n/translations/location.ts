@@ -27,7 +27,7 @@ export const location = defineTranslations({
     title: '位置',
     sendTitle: '发送位置',
     moveMap: '移动地图以调整图钉位置。',
-    noPosition: '无法获取你的位置，请移动地图放置图钉。',
+    noPosition: '无法定位，请移动地图放置图钉。',
     noteLabel: '门牌或地标（选填）',
     notePlaceholder: '例如：B-12-3，便利店对面',
     sendPosition: '发送我的当前位置',

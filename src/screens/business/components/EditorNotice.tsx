@@ -31,8 +31,8 @@ function describeIssues(t: TFunction, issues: DraftIssue[]): string {
 }
 
 function describeFailure(t: TFunction, { operation, error }: SubmitFailure): string {
-  const summary = t(operation === 'save' ? 'business.saveFailed' : 'business.publishFailed');
-  return `${summary} ${describeError(t, error)}`;
+  const reason = describeError(t, error);
+  return t(operation === 'save' ? 'business.saveFailed' : 'business.publishFailed', { reason });
 }
 
 interface EditorNoticeProps {
