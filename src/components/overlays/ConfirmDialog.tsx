@@ -11,6 +11,9 @@ import { Backdrop } from './Backdrop';
 import { FadeInView } from './FadeInView';
 import { ModalLayer } from './ModalLayer';
 
+/** Keeps the message smaller than the title, whose own scale is limited. */
+const MAX_MESSAGE_SCALE = 1.75;
+
 export interface ConfirmDialogProps {
   title: string;
   message: string;
@@ -47,7 +50,9 @@ export function ConfirmDialog({
               <AppText role="heading" variant="heading">
                 {title}
               </AppText>
-              <AppText color="foregroundMuted">{message}</AppText>
+              <AppText color="foregroundMuted" maxFontSizeMultiplier={MAX_MESSAGE_SCALE}>
+                {message}
+              </AppText>
             </ScrollView>
             <Button
               label={confirmLabel}

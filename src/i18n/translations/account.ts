@@ -90,7 +90,7 @@ export const account = defineTranslations({
     delete: 'Hapus akun',
     removedTitle: 'Data ini akan dihapus selamanya',
     removedProfile: 'Nama, foto, dan nomor telepon Anda',
-    removedBusiness: 'Profil bisnis Anda, jika ada',
+    removedBusiness: 'Profil usaha Anda, jika ada',
     removedMedia: 'Foto, video, dan file yang Anda kirim',
     removedReviews: 'Ulasan, alamat kunjungan, dan lokasi yang Anda bagikan',
     removedChats: 'Riwayat chat di ponsel ini',

@@ -43,7 +43,7 @@ export const contacts = defineTranslations({
   ms: {
     title: 'Kenalan',
     newChatTitle: 'Sembang baharu',
-    searchPlaceholder: 'Nama atau nombor telefon',
+    searchPlaceholder: 'Nama atau nombor',
     numberPlaceholder: 'Nombor telefon',
     searchByName: 'Cari dengan nama',
     searchByNumber: 'Cari dengan nombor',
@@ -119,7 +119,7 @@ export const contacts = defineTranslations({
   id: {
     title: 'Kontak',
     newChatTitle: 'Chat baru',
-    searchPlaceholder: 'Nama atau nomor telepon',
+    searchPlaceholder: 'Nama atau nomor',
     numberPlaceholder: 'Nomor telepon',
     searchByName: 'Cari lewat nama',
     searchByNumber: 'Cari lewat nomor',

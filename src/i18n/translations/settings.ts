@@ -80,7 +80,7 @@ export const settings = defineTranslations({
     terms: 'Ketentuan layanan',
     privacy: 'Kebijakan privasi',
     notesTitle: 'Perlu diketahui',
-    numberNote: 'Dekat tidak pernah menampilkan nomor Anda kepada orang lain atau bisnis.',
+    numberNote: 'Dekat tidak pernah menampilkan nomor Anda kepada orang lain atau pemilik usaha.',
     safetyNote: 'Untuk memblokir atau melaporkan seseorang, gunakan menu di bagian atas chat.',
     version: 'Dekat versi {{version}}',
     signOut: 'Keluar',

@@ -23,7 +23,8 @@ export function DeleteAccountScreen(): ReactNode {
   return (
     <Screen>
       <StackHeader title={t('account.delete')} />
-      <ScrollView contentContainerStyle={styles.content}>
+      {/* The content has no control, so a hardware keyboard must be able to focus the view itself. */}
+      <ScrollView focusable contentContainerStyle={styles.content}>
         <View style={[styles.section, styles.warning]}>
           <AppText role="heading" weight="semibold" color="error">
             {t('account.removedTitle')}

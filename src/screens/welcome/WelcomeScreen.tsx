@@ -26,7 +26,9 @@ export function WelcomeScreen(): ReactNode {
       >
         <View style={styles.header}>
           <Logo />
-          <Chip icon="translate" label={LANGUAGE_NAMES[language]} onPress={openLanguagePicker} />
+          <View style={styles.language}>
+            <Chip icon="translate" label={LANGUAGE_NAMES[language]} onPress={openLanguagePicker} />
+          </View>
         </View>
         <WelcomeHero />
       </ScrollView>
@@ -46,7 +48,8 @@ const styles = StyleSheet.create({
   header: {
     alignItems: 'center',
     flexDirection: 'row',
-    flexWrap: 'wrap',
+    gap: 12,
     justifyContent: 'space-between',
   },
+  language: { flexShrink: 1 },
 });

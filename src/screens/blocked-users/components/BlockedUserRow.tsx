@@ -2,6 +2,7 @@ import type { BlockedUser } from '@domain/safety';
 import { useValue } from '@legendapp/state/react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { PersonAvatar } from '@/components/avatars/PersonAvatar';
@@ -14,6 +15,9 @@ import { useUnblockAction } from '@/screens/shared/useBlockActions';
 import { useSession } from '@/state/session/session.context';
 
 export const BLOCKED_AVATAR_SIZE = 46;
+
+/** The action label moves below a name that would otherwise be narrower than this. */
+const MIN_NAME_WIDTH = 104;
 
 export function BlockedUserRow({ user }: { user: BlockedUser }): ReactNode {
   const { t } = useTranslation();
@@ -30,10 +34,12 @@ export function BlockedUserRow({ user }: { user: BlockedUser }): ReactNode {
       style={styles.row}
     >
       <PersonAvatar id={user.id} name={isDeleted ? '' : name} size={BLOCKED_AVATAR_SIZE} />
-      <AppText weight="semibold" numberOfLines={2} style={styles.name}>
-        {name}
-      </AppText>
-      {unblockAction.isRunning ? <Spinner /> : <RowActionLabel label={t('safety.unblock')} />}
+      <View style={styles.content}>
+        <AppText weight="semibold" numberOfLines={2} style={styles.name}>
+          {name}
+        </AppText>
+        {unblockAction.isRunning ? <Spinner /> : <RowActionLabel label={t('safety.unblock')} />}
+      </View>
     </Touchable>
   );
 }
@@ -46,5 +52,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_MARGIN,
     paddingVertical: 9,
   },
-  name: { flex: 1 },
+  content: { alignItems: 'center', columnGap: 12, flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
+  name: { flexBasis: MIN_NAME_WIDTH, flexGrow: 1 },
 });

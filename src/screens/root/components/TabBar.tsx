@@ -20,7 +20,7 @@ const TABS = [
 ] as const;
 
 /** The largest text scale at which four labels fit a 320-point window. */
-const MAX_TEXT_SCALE = 1.3;
+const MAX_TEXT_SCALE = 1.2;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();

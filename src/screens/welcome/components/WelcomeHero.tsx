@@ -56,6 +56,5 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     justifyContent: 'space-between',
     marginTop: 8,
-    maxWidth: FULL_SIZE_WIDTH,
   },
 });
