@@ -45,15 +45,15 @@ export function startChatClient(scope: SessionScope, mediaClient: MediaClient): 
   const changes = createMessageChangeRepository(chatDatabase);
   const hiddenMessageSync = startCollectionSync(scope, {
     cursorName: 'hiddenMessages',
-    subscribe: backend.chat.subscribeToHiddenMessages,
-    store: (hiddenMessages) => changes.hideMessages(hiddenMessages, 'server'),
+    subscribeToChanges: backend.chat.subscribeToHiddenMessages,
+    storeDocuments: (hiddenMessages) => changes.hideMessages(hiddenMessages, 'server'),
   });
 
   /** A new device must know what the user deleted before it stores anything that could show it. */
   function deferStore<Document>(
-    store: (documents: Document[]) => Promise<void>,
+    storeDocuments: (documents: Document[]) => Promise<void>,
   ): (documents: Document[]) => Promise<void> {
-    return (documents) => hiddenMessageSync.initialSync.then(() => store(documents));
+    return (documents) => hiddenMessageSync.initialSync.then(() => storeDocuments(documents));
   }
 
   const messageRepository = createMessageRepository(chatDatabase);
@@ -80,14 +80,14 @@ export function startChatClient(scope: SessionScope, mediaClient: MediaClient): 
 
   const membershipSync = startCollectionSync(scope, {
     cursorName: 'memberships',
-    subscribe: backend.chat.subscribeToMemberships,
-    store: deferStore(conversations.upsertMemberships),
+    subscribeToChanges: backend.chat.subscribeToMemberships,
+    storeDocuments: deferStore(conversations.upsertMemberships),
   });
   const messageSync = startCollectionSync(scope, {
     cursorName: 'messages',
     getInitialCursor: history.getSyncStart,
-    subscribe: backend.chat.subscribeToMessages,
-    store: messages.upsertMessages,
+    subscribeToChanges: backend.chat.subscribeToMessages,
+    storeDocuments: messages.upsertMessages,
   });
   startReceiptSender(scope, chatDatabase, conversations);
   const outbox = startOutbox(scope, {

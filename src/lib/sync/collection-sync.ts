@@ -28,9 +28,9 @@ interface CollectionSyncOptions<Document> {
   cursorName: string;
   /** Where a device without a cursor starts. The default syncs every document. */
   getInitialCursor?: () => Promise<EpochMicros>;
-  subscribe: SubscribeToChanges<Document>;
+  subscribeToChanges: SubscribeToChanges<Document>;
   /** Must upsert, because the overlap delivers documents again. */
-  store: (documents: Document[]) => Promise<void>;
+  storeDocuments: (documents: Document[]) => Promise<void>;
 }
 
 interface CollectionSync {
@@ -43,7 +43,12 @@ interface CollectionSync {
 /** Copies the user's documents to SQLite as they change, resuming from a stored `updatedAt`. */
 export function startCollectionSync<Document extends { updatedAt: EpochMicros }>(
   { userId, backend, database, device, tasks }: SessionScope,
-  { cursorName, getInitialCursor, subscribe, store }: CollectionSyncOptions<Document>,
+  {
+    cursorName,
+    getInitialCursor,
+    subscribeToChanges,
+    storeDocuments,
+  }: CollectionSyncOptions<Document>,
 ): CollectionSync {
   const cursors = createCursorRepository(database);
   const isCurrent$ = observable(false);
@@ -64,10 +69,10 @@ export function startCollectionSync<Document extends { updatedAt: EpochMicros }>
         syncedUntil = storedCursor ?? (await getInitialCursor?.()) ?? 0;
         tokenIssuedAt = await backend.auth.getTokenIssueTime();
         const updatedAfter = Math.max(syncedUntil - SYNC_OVERLAP_MICROS, 0);
-        return (observer) => subscribe(userId, updatedAfter, observer);
+        return (observer) => subscribeToChanges(userId, updatedAfter, observer);
       },
       async handleValue({ documents, isServerConsistent }) {
-        if (documents.length > 0) await store(documents);
+        if (documents.length > 0) await storeDocuments(documents);
         for (const { updatedAt } of documents) syncedUntil = Math.max(syncedUntil, updatedAt);
         if (!isServerConsistent) return;
         // Any server time that precedes this snapshot is a valid cursor: syncedUntil and

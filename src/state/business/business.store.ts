@@ -1,4 +1,4 @@
-import { AppError, type ErrorCode, getErrorCode } from '@domain/errors';
+import { type ErrorCode, getErrorCode } from '@domain/errors';
 import {
   createEmptyDraft,
   type OwnedProfile,
@@ -117,7 +117,7 @@ export function createBusinessStore(
     try {
       await mutex.runExclusive(fetchProfile);
     } catch (error) {
-      if (!(error instanceof AppError)) tasks.reportError(error);
+      tasks.reportUnexpectedError(error);
       isCacheStale = true;
       loadErrorCode$.set(getErrorCode(error));
     }

@@ -1,4 +1,4 @@
-import { AppError, type ErrorCode, getErrorCode } from '@domain/errors';
+import { type ErrorCode, getErrorCode } from '@domain/errors';
 import { getObjectPath, IMAGE_MIME } from '@domain/media';
 import { batch, observable } from '@legendapp/state';
 
@@ -91,7 +91,7 @@ export function createPhotoUploadQueue(
         failureCount = 0;
       } catch (error) {
         if (getErrorCode(error) === 'unavailable') return scheduleRetry();
-        if (!(error instanceof AppError)) tasks.reportError(error);
+        tasks.reportUnexpectedError(error);
         setErrorCode(photo.objectPath, getErrorCode(error));
       }
     }

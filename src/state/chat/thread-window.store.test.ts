@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@domain/time';
+import { observe, when } from '@legendapp/state';
 import { createChatFixture, createFakeClient } from '@tests/support/fake-client';
 import { createBodies, openThread } from '@tests/support/thread';
 import { waitUntil } from '@tests/support/wait-until';
@@ -60,4 +61,30 @@ test('showMessage rejects an id that the conversation does not have', async () =
   const thread = await openThread(client, conversationId);
 
   await expect(thread.showMessage('missing')).rejects.toMatchObject({ code: 'not-found' });
+});
+
+test('a reply removes the unread divider', async () => {
+  const { client, conversationId, receiveText } = await createChatFixture();
+  receiveText('Hi');
+  await when(() => client.session.chats.getConversation(conversationId)?.unreadCount === 1);
+  const thread = await openThread(client, conversationId);
+  const observedCounts = [];
+  observe(() => observedCounts.push(thread.state$.unreadDivider.get()?.unreadCount ?? 0));
+
+  await thread.sendText('Hello');
+
+  expect(observedCounts).toEqual([1, 0]);
+});
+
+test('a reply that is sent while the thread loads leaves no unread divider', async () => {
+  const { client, conversationId, receiveText } = await createChatFixture();
+  receiveText('Hi');
+  await when(() => client.session.chats.getConversation(conversationId)?.unreadCount === 1);
+  const thread = client.session.createThread(conversationId);
+
+  thread.start();
+  await thread.sendMessage({ kind: 'text', body: 'Hello' });
+  await when(thread.state$.isLoaded);
+
+  expect(thread.state$.unreadDivider.get()).toBeNull();
 });

@@ -58,6 +58,8 @@ export interface ThreadWindowStore {
   /** Anchors and highlights a message. Rejects with "not-found" if the user cannot see it. */
   showMessage: (messageId: string) => Promise<void>;
   showLatest: () => Promise<void>;
+  /** Also applies to a divider that a pending load would add. */
+  dismissUnreadDivider: () => void;
 }
 
 /** Holds the part of one conversation that its list can scroll through. */
@@ -85,6 +87,7 @@ export function createThreadWindowStore(
   const messageCache = createRecordCache(messages.getMessages, ({ id }) => id);
   const refreshMutex = new Mutex();
   let messageWindow = createMessageWindow(scope, client, conversationId);
+  let isDividerDismissed = false;
 
   /** Publishes the window, and `changes` in the same render. */
   function refreshWindow(changes: Partial<ThreadState> = {}): Promise<void> {
@@ -183,7 +186,7 @@ export function createThreadWindowStore(
     await refreshWindow();
     if (messageId !== undefined) await showMessage(messageId).catch(tasks.reportUnexpectedError);
     // Only a thread with nothing to show waits for the server.
-    if (state$.messageIds.peek().length === 0) await loadOlderPage();
+    if (wasOnline && state$.messageIds.peek().length === 0) await loadOlderPage();
     setUnreadDivider(conversation, true);
     state$.isLoaded.set(true);
     if (state$.messageIds.peek().length < MESSAGE_PAGE_SIZE) await loadOlderPage();
@@ -200,6 +203,7 @@ export function createThreadWindowStore(
 
   /** `conversation` is the record from the time of opening, before markRead changed it. */
   function setUnreadDivider(conversation: Conversation | undefined, canScroll: boolean): void {
+    if (isDividerDismissed) return;
     const listedMessages = state$.messageIds
       .peek()
       .flatMap((id) => messageCache.getRecord(id) ?? []);
@@ -241,5 +245,9 @@ export function createThreadWindowStore(
     loadNewerPage,
     showMessage,
     showLatest,
+    dismissUnreadDivider() {
+      isDividerDismissed = true;
+      state$.unreadDivider.set(null);
+    },
   };
 }

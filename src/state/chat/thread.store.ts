@@ -49,7 +49,7 @@ export function createThreadStore(
 
   function recordSentMessage(lastSentMessageId: string): string {
     composer$.assign({ lastSentMessageId, replyToId: undefined });
-    windowStore.state$.unreadDivider.set(null);
+    windowStore.dismissUnreadDivider();
     if (windowStore.state$.hasNewerMessages.peek()) scope.tasks.run(windowStore.showLatest);
     return lastSentMessageId;
   }

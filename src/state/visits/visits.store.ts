@@ -78,8 +78,8 @@ export function createVisitsStore(scope: SessionScope, chatClient: ChatClient): 
 
   const { initialSync } = startCollectionSync(scope, {
     cursorName: 'visits',
-    subscribe: backend.visits.subscribeToVisits,
-    store: storeVisits,
+    subscribeToChanges: backend.visits.subscribeToVisits,
+    storeDocuments: storeVisits,
   });
   tasks.run(async () => {
     await initialSync;
