@@ -134,6 +134,7 @@ test('receiving attachments', async ({ backend, signInAs }) => {
   await downloadButton.click();
   await getButton(t('attachments.pause')).waitFor();
   await captureScreen(device, 'media-viewer-video');
+  await page.locator('video').evaluate((video: HTMLVideoElement) => video.pause());
   await page.locator('video').dispatchEvent('error');
   await expect(page.getByText(t('attachments.playbackFailed'))).toBeVisible();
   await captureScreen(device, 'media-viewer-playback-error');

@@ -92,7 +92,7 @@ export const attachments = defineTranslations({
     openPhoto: '查看照片',
     openDocument: '打开文件',
     playVideo: '播放视频',
-    unavailable: '内容已失效',
+    unavailable: '内容已不存在',
     notFoundMessage: '你的聊天中没有这张照片或这段视频。',
     you: '你',
     share: '分享',
@@ -100,7 +100,7 @@ export const attachments = defineTranslations({
     pause: '暂停',
     playbackDuringCall: '通话期间无法播放视频。',
     playbackPosition: '播放进度',
-    playbackFailed: '此手机无法播放该视频，可分享到其他应用打开。',
+    playbackFailed: '无法播放此视频，可分享到其他应用打开。',
   },
   id: {
     attach: 'Lampirkan',

@@ -133,7 +133,7 @@ export const calls = defineTranslations({
     'connection-lost': 'Koneksi terputus',
     'answered-elsewhere': 'Dijawab di perangkat lain',
     failed: 'Panggilan gagal',
-    enquiry: 'Tentang bisnis Anda',
+    enquiry: 'Tentang usaha Anda',
     accept: 'Terima',
     decline: 'Tolak',
     mute: 'Bisukan',

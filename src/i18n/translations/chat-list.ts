@@ -107,7 +107,7 @@ export const chatList = defineTranslations({
     providersEmptyTitle: 'Belum ada chat dengan penyedia',
     providersEmptyMessage: 'Chat yang Anda mulai dari direktori muncul di sini.',
     enquiriesEmptyTitle: 'Belum ada pertanyaan',
-    enquiriesEmptyMessage: 'Pesan ke profil bisnis Anda muncul di sini.',
+    enquiriesEmptyMessage: 'Pesan ke profil usaha Anda muncul di sini.',
     showAll: 'Tampilkan semua chat',
     unsyncedTitle: 'Menunggu koneksi',
     unsyncedMessage: 'Chat akan dimuat setelah Anda terhubung.',

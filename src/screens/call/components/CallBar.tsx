@@ -16,10 +16,9 @@ import { CALL_COLORS } from '../call-colors';
 import { openCallScreen } from '../open-call-screen';
 import { useCallStatus } from '../useCallStatus';
 
-export const CALL_BAR_HEIGHT = 48;
+export const CALL_BAR_HEIGHT = 52;
 
 const TEXT_PROPS = {
-  variant: 'secondary',
   color: 'accent',
   numberOfLines: 1,
   maxFontSizeMultiplier: MAX_COMPACT_TEXT_SCALE,
@@ -39,12 +38,14 @@ export function CallBar({ call, topInset }: { call: Call; topInset: number }): R
         style={styles.summary}
       >
         <Icon name={call.isMuted ? 'microphone-off' : 'phone-in-talk'} size={20} color="accent" />
-        <AppText {...TEXT_PROPS} weight="semibold" style={styles.title}>
-          {title}
-        </AppText>
-        <AppText {...TEXT_PROPS} style={styles.status}>
-          {status}
-        </AppText>
+        <View style={styles.text}>
+          <AppText {...TEXT_PROPS} variant="secondary" weight="semibold">
+            {title}
+          </AppText>
+          <AppText {...TEXT_PROPS} variant="caption" style={styles.status}>
+            {status}
+          </AppText>
+        </View>
       </Touchable>
       {call.phase !== 'ended' && (
         <Touchable
@@ -74,9 +75,9 @@ const styles = StyleSheet.create((theme) => ({
     right: 0,
     top: 0,
   }),
-  summary: { alignItems: 'center', flex: 1, flexDirection: 'row', gap: 8 },
-  title: { flex: 1, minWidth: 48 },
-  status: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  summary: { alignItems: 'center', flex: 1, flexDirection: 'row', gap: 12 },
+  text: { flex: 1 },
+  status: { fontVariant: ['tabular-nums'] },
   endButton: { justifyContent: 'center' },
   endPill: {
     alignItems: 'center',
