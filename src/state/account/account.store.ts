@@ -83,8 +83,10 @@ export function createAccountStore(
   startListener<Account | null>(tasks, {
     createSubscriber: () => (observer) => backend.account.subscribeToAccount(userId, observer),
     handleValue(account) {
-      if (account === null || account.status === 'deleted') onRevoked();
-      else serverAccount$.set(account);
+      if (account === null || account.status === 'deleted') return onRevoked();
+      // A snapshot from before Profile setup can arrive after its save. A name is never removed.
+      const displayName = account.displayName ?? serverAccount$.displayName.peek();
+      serverAccount$.set({ ...account, displayName });
     },
   });
   reconcileLanguage();
