@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { languageSchema } from './language';
 import { userIdSchema } from './schemas';
-import { normalizeInput } from './text';
+import { normalizeTypedText } from './text';
 import { MINUTE_MS, SECOND_MS } from './time';
 import { accountSchema } from './user';
 
@@ -14,7 +14,7 @@ export const MAX_CODE_ATTEMPTS = 5;
 
 /** Returns the code, or its first digits, from typed input or from a pasted SMS. */
 export function extractVerificationCode(input: string): string {
-  const text = normalizeInput(input);
+  const text = normalizeTypedText(input);
   const wholeCode = text.match(/\d+/g)?.find((digits) => digits.length === CODE_LENGTH);
   return wholeCode ?? text.replace(/\D/g, '').slice(0, CODE_LENGTH);
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { ProviderSummary } from './directory';
 import { coordinatesSchema } from './geo';
-import { snippetSchema } from './message-content';
+import { rawContentSchema } from './message-content';
 import { timestampSchema, userIdSchema } from './schemas';
 import { publicProfileSchema } from './user';
 
@@ -50,7 +50,7 @@ export const membershipSchema = z.object({
   /** Set only on the seeker's membership of an enquiry. */
   business: businessProfileSchema.nullable(),
   lastMessage: z
-    .object({ senderId: userIdSchema, createdAt: timestampSchema, snippet: snippetSchema })
+    .object({ senderId: userIdSchema, createdAt: timestampSchema, snippet: rawContentSchema })
     .nullable(),
   unreadCount: z.number().int(),
   /** The later of `lastReadAt` and `clearedAt` when `unreadCount` was computed. */
@@ -70,7 +70,7 @@ export const membershipSchema = z.object({
 export type Membership = z.infer<typeof membershipSchema>;
 
 /** Returns true on the provider's side of a conversation about the provider's business. */
-export function isEnquiry({ userId, providerId }: Membership): boolean {
+export function isReceivedEnquiry({ userId, providerId }: Membership): boolean {
   return providerId === userId;
 }
 

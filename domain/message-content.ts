@@ -50,8 +50,6 @@ export function parseMessageContent(content: RawContent): MessageContent | null 
 }
 
 /** A snippet is content with a one-line body. The reader's device translates its kind. */
-export const snippetSchema = rawContentSchema;
-
 export function createSnippet(content: RawContent): RawContent {
   return { ...content, body: truncateText(collapseWhitespace(content.body), MAX_SNIPPET_LENGTH) };
 }

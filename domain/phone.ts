@@ -9,7 +9,7 @@ import {
   parsePhoneNumberFromString,
 } from 'libphonenumber-js/max';
 
-import { normalizeInput } from './text';
+import { normalizeTypedText } from './text';
 
 export type Region = CountryCode;
 
@@ -23,7 +23,7 @@ export function resolveRegion(regionCode: string | null | undefined): Region | u
 /** Returns `input` in E.164 format, or null if it is not a valid number. */
 export function normalizePhoneNumber(input: string, defaultRegion?: string): string | null {
   const phoneNumber = parsePhoneNumberFromString(
-    normalizeInput(input),
+    normalizeTypedText(input),
     resolveRegion(defaultRegion),
   );
   return phoneNumber?.isValid() ? phoneNumber.number : null;
@@ -31,7 +31,7 @@ export function normalizePhoneNumber(input: string, defaultRegion?: string): str
 
 /** Returns each valid number of an address-book field in E.164 format. A field can hold several. */
 export function extractPhoneNumbers(field: string, defaultRegion: Region): string[] {
-  const text = normalizeInput(field);
+  const text = normalizeTypedText(field);
   const phones = text
     .split(/[/,;|&\n、]/)
     .flatMap((part) => normalizePhoneNumber(part, defaultRegion) ?? []);
@@ -62,7 +62,7 @@ export interface PhoneInput {
  * A complete international number replaces `region`.
  */
 export function formatPhoneInput({ region, text }: PhoneInput): PhoneInput {
-  const digits = parseIncompletePhoneNumber(normalizeInput(text));
+  const digits = parseIncompletePhoneNumber(normalizeTypedText(text));
   if (digits.startsWith('+')) {
     const phoneNumber = parsePhoneNumberFromString(digits);
     return phoneNumber?.country && phoneNumber.isValid()

@@ -4,7 +4,7 @@ import { categoryIdSchema } from './category';
 import { type Coordinates, coordinatesSchema } from './geo';
 import { promotionSchema, timeZoneSchema } from './promotion';
 import { emptyObjectSchema, singleLineSchema } from './schemas';
-import { normalizeInput } from './text';
+import { normalizeTypedText } from './text';
 
 export const PROVIDER_LIMITS = {
   minNameLength: 2,
@@ -38,7 +38,7 @@ export type Offering = z.infer<typeof offeringSchema>;
 /** The conditions that an owner's working copy must meet to be published. */
 export const publishableProviderSchema = z.object({
   name: singleLineSchema
-    .overwrite((name) => (normalizeInput(name).trim() === '' ? '' : name))
+    .overwrite((name) => (normalizeTypedText(name).trim() === '' ? '' : name))
     .min(PROVIDER_LIMITS.minNameLength)
     .max(PROVIDER_LIMITS.maxNameLength),
   categoryId: categoryIdSchema,

@@ -1,5 +1,5 @@
 /** Converts full-width forms to ASCII and removes invisible format characters. */
-export function normalizeInput(text: string): string {
+export function normalizeTypedText(text: string): string {
   return text.normalize('NFKC').replace(/\p{Cf}/gu, '');
 }
 
@@ -9,7 +9,7 @@ export function collapseWhitespace(text: string): string {
 
 /** Produces a form for comparison that ignores case, accents, width and repeated whitespace. */
 export function foldText(text: string): string {
-  const withoutAccents = normalizeInput(text).normalize('NFD').replace(/\p{M}/gu, '');
+  const withoutAccents = normalizeTypedText(text).normalize('NFD').replace(/\p{M}/gu, '');
   return collapseWhitespace(withoutAccents).toLowerCase();
 }
 

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { abuseReasonSchema } from './abuse-reason';
 import { languageSchema } from './language';
 import { emptyObjectSchema, userIdSchema } from './schemas';
-import { collapseWhitespace, normalizeInput } from './text';
+import { collapseWhitespace, normalizeTypedText } from './text';
 
 export const MAX_DISPLAY_NAME_LENGTH = 40;
 
@@ -11,7 +11,7 @@ export const displayNameSchema = z
   .string()
   .overwrite(collapseWhitespace)
   .max(MAX_DISPLAY_NAME_LENGTH)
-  .refine((name) => normalizeInput(name).trim() !== '', 'displayName has no visible character');
+  .refine((name) => normalizeTypedText(name).trim() !== '', 'displayName has no visible character');
 
 /** The fields of `users/{userId}` that the owner's app uses. */
 export const accountSchema = z.object({

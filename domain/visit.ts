@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { conversationIdSchema } from './conversation';
 import { coordinatesSchema } from './geo';
 import { singleLineSchema, timestampSchema, userIdSchema } from './schemas';
-import { normalizeInput } from './text';
+import { normalizeTypedText } from './text';
 import { DAY_MS } from './time';
 import { visitStatusSchema } from './visit-content';
 
@@ -16,7 +16,7 @@ export const VISIT_LIMITS = {
 } as const;
 
 const requiredLineSchema = singleLineSchema.refine(
-  (text) => normalizeInput(text).trim() !== '',
+  (text) => normalizeTypedText(text).trim() !== '',
   'The text has no visible character',
 );
 

@@ -1,4 +1,9 @@
-import { decodeWaveform, encodeWaveform, toLevel, WAVEFORM_BAR_COUNT } from './waveform';
+import {
+  convertDecibelsToLevel,
+  decodeWaveform,
+  encodeWaveform,
+  WAVEFORM_BAR_COUNT,
+} from './waveform';
 
 test.each([0, 1, 31, 3000])('encodes %i levels with a fixed number of bars', (levelCount) => {
   expect(encodeWaveform(Array(levelCount).fill(0.5))).toHaveLength(WAVEFORM_BAR_COUNT);
@@ -16,5 +21,5 @@ test.each([
   [-25, 0.5],
   [3, 1],
 ])('maps %s dBFS to the level %d', (decibels, expected) => {
-  expect(toLevel(decibels)).toBe(expected);
+  expect(convertDecibelsToLevel(decibels)).toBe(expected);
 });

@@ -6,7 +6,7 @@ const MAX_DIGIT = RADIX - 1;
 const SILENCE_DECIBELS = -50;
 
 /** Maps a recorder's metering in dBFS to a level from 0 to 1. */
-export function toLevel(decibels = SILENCE_DECIBELS): number {
+export function convertDecibelsToLevel(decibels = SILENCE_DECIBELS): number {
   return Math.min(Math.max(1 - decibels / SILENCE_DECIBELS, 0), 1);
 }
 

@@ -6,7 +6,7 @@ import type { Session } from '@/state/session/session';
 /** Opens a thread as the Conversation screen does, and adds accessors for assertions. */
 export async function openThread({ session }: { session: Session }, conversationId: string) {
   const thread = session.createThread(conversationId);
-  thread.start();
+  thread.startThread();
   await when(
     () => thread.state$.isLoaded.get() && thread.state$.olderPageStatus.get() !== 'loading',
   );

@@ -1,4 +1,4 @@
-import { foldText, normalizeInput } from '@domain/text';
+import { foldText, normalizeTypedText } from '@domain/text';
 import type { PublicProfile } from '@domain/user';
 import { uniqBy } from 'es-toolkit/array';
 
@@ -40,7 +40,7 @@ export function groupContacts(contacts: Contact[]): ContactSections {
 export function filterContacts(sections: ContactSections, query: string): ContactSections {
   const words = foldText(query).split(' ');
   // E.164 has no trunk prefix and no international prefix, so leading zeros are removed.
-  const numberPart = normalizeInput(query)
+  const numberPart = normalizeTypedText(query)
     .replace(/[\s().\p{Pd}]/gu, '')
     .replace(/^0+/, '');
 

@@ -22,7 +22,7 @@ export function useOpenThread(conversationId: string, messageId: string | undefi
   const receivedAt = useValue(() => thread.getConversation()?.receivedAt ?? 0);
   const readAt = useValue(() => thread.getConversation()?.readAt ?? 0);
 
-  useEffect(() => thread.start(messageId), [thread, messageId]);
+  useEffect(() => thread.startThread(messageId), [thread, messageId]);
 
   useEffect(() => {
     if (canMarkRead && receivedAt > readAt) thread.markRead();

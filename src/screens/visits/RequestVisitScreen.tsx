@@ -1,4 +1,4 @@
-import { isEnquiry, type Membership } from '@domain/conversation';
+import { isReceivedEnquiry, type Membership } from '@domain/conversation';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -75,7 +75,7 @@ function RequestVisitForm({ membership }: { membership: Membership }): ReactNode
           error={errors.schedule}
           onChange={(schedule) => editForm({ schedule })}
         />
-        {isEnquiry(membership) && (
+        {isReceivedEnquiry(membership) && (
           <PriceField
             priceText={form.priceText}
             onChange={(priceText) => editForm({ priceText })}

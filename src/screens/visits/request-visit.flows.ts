@@ -1,4 +1,4 @@
-import { isEnquiry, type Membership } from '@domain/conversation';
+import { isReceivedEnquiry, type Membership } from '@domain/conversation';
 import { type VisitDetails, visitDetailsSchema } from '@domain/visit';
 import { isSchedulable } from '@domain/visit-state';
 import { isEqual } from 'es-toolkit/predicate';
@@ -37,7 +37,7 @@ export function useRequestVisitFlows(
     const ownVisits = visits
       .listVisits()
       .filter(({ customerId, address }) => customerId === userId && address !== null);
-    const lastVisit = isEnquiry(membership) ? undefined : ownVisits.at(-1);
+    const lastVisit = isReceivedEnquiry(membership) ? undefined : ownVisits.at(-1);
     return {
       job: '',
       schedule: createDefaultSchedule(nowMs),

@@ -31,7 +31,7 @@ export interface ChatsStore {
   getConversation: (conversationId: string) => Conversation | undefined;
   hasNoChats: () => boolean;
   selectFilter: (filter: ChatFilter) => void;
-  loadMore: () => void;
+  loadNextPage: () => void;
   setPinned: (conversationId: string, isPinned: boolean) => Promise<void>;
   setMuted: (conversationId: string, isMuted: boolean) => Promise<void>;
   /** Deletes the messages for this user only. */
@@ -91,7 +91,7 @@ export function createChatsStore(
     scheduleRefresh();
   }
 
-  function loadMore(): void {
+  function loadNextPage(): void {
     if (state$.conversationIds.peek().length < windowSize) return;
     windowSize += CHATS_PAGE_SIZE;
     scheduleRefresh();
@@ -127,7 +127,7 @@ export function createChatsStore(
     getConversation: cache.getRecord,
     hasNoChats,
     selectFilter,
-    loadMore,
+    loadNextPage,
     // The device time orders a pin only until the server's time replaces it.
     setPinned: (conversationId, isPinned) =>
       settings.updateSettings(conversationId, { pinnedAt: isPinned ? Date.now() * 1_000 : 0 }),

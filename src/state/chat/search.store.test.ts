@@ -87,7 +87,7 @@ describe('messages', () => {
     bodies.forEach((body) => receiveText(body));
     const search = await runSearch(client, 'message');
 
-    search.loadMore();
+    search.loadNextPage();
     await runPendingWork();
 
     expect(search.listBodies()).toEqual(bodies.slice(-2 * SEARCH_PAGE_SIZE).reverse());

@@ -45,7 +45,7 @@ export interface ChatSearchStore {
   /** Searches for `query`, and again after each change until the returned function is called. */
   startSearch: (query: string) => Unsubscribe;
   retrySearch: () => void;
-  loadMore: () => void;
+  loadNextPage: () => void;
 }
 
 interface ChatSearchDependencies {
@@ -129,7 +129,7 @@ export function createChatSearchStore(
       return chatClient.subscribe(scheduleSearch);
     },
     retrySearch: scheduleSearch,
-    loadMore() {
+    loadNextPage() {
       const state = getState();
       if (state.status !== 'ready' || !state.results.hasMore) return;
       request = { ...request, maxCount: request.maxCount + SEARCH_PAGE_SIZE };

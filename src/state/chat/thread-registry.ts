@@ -13,8 +13,8 @@ export function createThreadRegistry(createStore: ThreadRegistry['createThread']
       const thread = createStore(conversationId);
       return {
         ...thread,
-        start(messageId) {
-          const stopThread = thread.start(messageId);
+        startThread(messageId) {
+          const stopThread = thread.startThread(messageId);
           startedThreads.add(thread);
           return () => {
             startedThreads.delete(thread);

@@ -82,7 +82,7 @@ test('a reply that is sent while the thread loads leaves no unread divider', asy
   await when(() => client.session.chats.getConversation(conversationId)?.unreadCount === 1);
   const thread = client.session.createThread(conversationId);
 
-  thread.start();
+  thread.startThread();
   await thread.sendMessage({ kind: 'text', body: 'Hello' });
   await when(thread.state$.isLoaded);
 

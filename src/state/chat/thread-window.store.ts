@@ -52,7 +52,7 @@ export interface ThreadWindowStore {
    * Loads the newest messages, or those around `messageId`, and follows changes until the returned
    * function is called.
    */
-  start: (messageId?: string) => Unsubscribe;
+  startThread: (messageId?: string) => Unsubscribe;
   loadOlderPage: () => Promise<void>;
   loadNewerPage: () => Promise<void>;
   /** Anchors and highlights a message. Rejects with "not-found" if the user cannot see it. */
@@ -212,7 +212,7 @@ export function createThreadWindowStore(
     state$.assign({ unreadDivider, ...(shouldScroll && createAnchor(unreadDivider.messageId)) });
   }
 
-  function start(messageId?: string): Unsubscribe {
+  function startThread(messageId?: string): Unsubscribe {
     const scheduleRefresh = createWorker(tasks, refreshWindow);
     const subscriptions = [
       client.subscribe(({ conversationIds, messageIds }) => {
@@ -240,7 +240,7 @@ export function createThreadWindowStore(
         messageIds[messageIds.lastIndexOf(messageId) - 1] ?? state$.precedingMessageId.get();
       return previousId === undefined ? undefined : messageCache.getRecord(previousId);
     },
-    start,
+    startThread,
     loadOlderPage,
     loadNewerPage,
     showMessage,

@@ -60,9 +60,9 @@ export function createThreadStore(
     conversationId,
     composer$,
     quotes: createQuotesStore(scope, client),
-    start(initialMessageId) {
+    startThread(initialMessageId) {
       const subscriptions = [
-        windowStore.start(initialMessageId),
+        windowStore.startThread(initialMessageId),
         outbox.subscribeToUploadProgress((messageId, uploadedBytes) => {
           uploadedBytes$.set(messageId, uploadedBytes);
         }),

@@ -1,4 +1,4 @@
-import { isEnquiry } from '@domain/conversation';
+import { isReceivedEnquiry } from '@domain/conversation';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,7 +21,7 @@ const UNANSWERED_PHASES: CallPhase[] = ['calling', 'ringing', 'incoming'];
 function getDetailText(t: TFunction, { ending, durationSeconds, membership }: Call): string | null {
   if (ending?.reason === 'failed') return t(`errors.${ending.errorCode}`);
   if (durationSeconds !== null) return formatCallTimer(durationSeconds);
-  return isEnquiry(membership) ? t('calls.enquiry') : null;
+  return isReceivedEnquiry(membership) ? t('calls.enquiry') : null;
 }
 
 export function CallIdentity({ call }: { call: Call }): ReactNode {

@@ -52,7 +52,7 @@ export function ChatList(): ReactNode {
         renderItem={({ item }) => <ChatRow conversationId={item} />}
         estimatedItemSize={76}
         recycleItems
-        onEndReached={chats.loadMore}
+        onEndReached={chats.loadNextPage}
         contentContainerStyle={LIST_CONTENT_STYLE}
       />
       <Touchable

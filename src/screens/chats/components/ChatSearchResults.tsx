@@ -51,7 +51,7 @@ export function ChatSearchResults({ query }: { query: string }): ReactNode {
       />
     );
   }
-  return <ResultList results={state.results} onEndReached={search.loadMore} />;
+  return <ResultList results={state.results} onEndReached={search.loadNextPage} />;
 }
 
 function countResults({ conversations, messages }: SearchResults): number {

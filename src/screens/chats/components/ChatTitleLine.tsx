@@ -1,4 +1,4 @@
-import { isEnquiry, type Membership } from '@domain/conversation';
+import { isReceivedEnquiry, type Membership } from '@domain/conversation';
 import { splitByMatches } from '@domain/message-search';
 import { type EpochMicros, toDate } from '@domain/time';
 import type { ReactNode } from 'react';
@@ -42,7 +42,7 @@ export function ChatTitleLine({
         numberOfLines={1}
         style={styles.title}
       />
-      {isEnquiry(membership) && (
+      {isReceivedEnquiry(membership) && (
         <Tag label={t('chat.enquiry')} maxTextScale={MAX_COMPACT_TEXT_SCALE} />
       )}
       {displayedAt !== undefined && (

@@ -1,5 +1,5 @@
 import { getCategoryName } from '@domain/category';
-import { isEnquiry, type Membership } from '@domain/conversation';
+import { isReceivedEnquiry, type Membership } from '@domain/conversation';
 import { computeDistanceKm, formatDistance } from '@domain/geo';
 import { useValue } from '@legendapp/state/react';
 import { router } from 'expo-router';
@@ -67,7 +67,7 @@ function useSubtitle(membership: Membership): string {
   const category = useValue(() => categories.getCategory(business?.categoryId));
   const position = useValue(location.state$.position);
 
-  if (isEnquiry(membership)) return t('chat.enquiry');
+  if (isReceivedEnquiry(membership)) return t('chat.enquiry');
   if (business === null || membership.peer.isDeleted) return '';
   const categoryName = category && getCategoryName(category, language);
   const distance = position && formatDistance(computeDistanceKm(position, business), language);

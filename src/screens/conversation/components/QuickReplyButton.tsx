@@ -1,4 +1,4 @@
-import { isEnquiry } from '@domain/conversation';
+import { isReceivedEnquiry } from '@domain/conversation';
 import { useValue } from '@legendapp/state/react';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +17,9 @@ export function QuickReplyButton({ onSelect }: { onSelect: (text: string) => voi
   const openPicker = useQuickReplyPicker(onSelect);
   const isVisible = useValue(() => {
     const membership = getConversation()?.membership;
-    return (quickReplies.listReplies() ?? []).length > 0 || (membership && isEnquiry(membership));
+    return (
+      (quickReplies.listReplies() ?? []).length > 0 || (membership && isReceivedEnquiry(membership))
+    );
   });
 
   if (!isVisible) return null;

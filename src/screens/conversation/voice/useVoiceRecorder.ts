@@ -1,6 +1,6 @@
 import { MEDIA_KINDS } from '@domain/media';
 import { SECOND_MS } from '@domain/time';
-import { encodeWaveform, toLevel } from '@domain/waveform';
+import { convertDecibelsToLevel, encodeWaveform } from '@domain/waveform';
 import { noop } from 'es-toolkit/function';
 import {
   type RecorderState,
@@ -49,7 +49,7 @@ function applyRecorderState(recording: Recording, state: RecorderState): Recordi
   return {
     ...recording,
     durationSec: state.durationMillis / SECOND_MS,
-    levels: [...recording.levels, toLevel(state.metering)],
+    levels: [...recording.levels, convertDecibelsToLevel(state.metering)],
   };
 }
 
