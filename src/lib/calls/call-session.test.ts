@@ -1,4 +1,4 @@
-import { RECONNECT_TIMEOUT_MS } from '@domain/call';
+import { RECONNECT_TIMEOUT_MS, RING_TIMEOUT_MS } from '@domain/call';
 import {
   advanceTime,
   type CallParty,
@@ -7,7 +7,7 @@ import {
 } from '@tests/support/call-fixture';
 import { noop } from 'es-toolkit';
 
-import { CONNECT_TIMEOUT_MS } from './call-session';
+import { CONNECT_TIMEOUT_MS, MAX_ANSWER_REQUEST_DELAY_MS } from './call-session';
 
 const dropRoute = ({ device }: CallParty) => device.webRtc.connections.at(-1)!.dropRoute();
 
@@ -72,6 +72,38 @@ test.each(['request-lost', 'response-lost'] as const)(
   },
 );
 
+test('recovers from a route change although the first write of the offer stalls', async () => {
+  const { caller, listPhases } = await createActiveFixture();
+  caller.client.connection.injectFaults('createSignalingMessage', 'request-stalled');
+
+  dropRoute(caller);
+  await advanceTime(RECONNECT_TIMEOUT_MS);
+
+  expect(listPhases()).toEqual(['active', 'active']);
+});
+
+test('repeats a stalled answerCall before the ring deadline', async () => {
+  const { server, callee } = await createRingingFixture();
+  await advanceTime(RING_TIMEOUT_MS - 5_000);
+  callee.client.connection.injectFaults('answerCall', 'request-stalled');
+
+  callee.calls.acceptCall();
+  await advanceTime(5_000);
+
+  expect(server.calls.callLogs.listDocuments()).toMatchObject([{ state: 'active' }]);
+});
+
+test('sends answerCall while audio is still connecting', async () => {
+  const { callee, listPhases } = await createRingingFixture();
+  callee.device.webRtc.connections[0]!.peerConnection.addIceCandidate = async () => undefined;
+  callee.client.connection.injectFaults('createSignalingMessage', 'request-stalled');
+
+  callee.calls.acceptCall();
+  await advanceTime(MAX_ANSWER_REQUEST_DELAY_MS);
+
+  expect(listPhases()).toEqual(['connecting', 'connecting']);
+});
+
 test('ends an answered call whose audio never connects', async () => {
   const { callee, listEntries } = await createRingingFixture();
   callee.device.webRtc.connections[0]!.peerConnection.addIceCandidate = async () => undefined;
@@ -111,29 +143,41 @@ test('a hang-up while offline reaches the server later, with the talk time', asy
   expect(listEntries()).toMatchObject([{ outcome: 'ended', durationSeconds: 30 }]);
 });
 
-describe('after an app is killed in a call', () => {
-  test('the other side ends the call and can receive the next one', async () => {
-    const { caller, callee, thirdParty, listEntries } = await createActiveFixture();
-    await caller.client.application.dispose();
-    dropRoute(callee);
-    await advanceTime(RECONNECT_TIMEOUT_MS);
+describe.each([
+  {
+    name: 'its peer’s app is killed',
+    async killApps({ caller, callee }) {
+      await caller.client.application.dispose();
+      dropRoute(callee);
+      await advanceTime(RECONNECT_TIMEOUT_MS);
+    },
+    durationSeconds: 10,
+  },
+  {
+    name: 'both apps are killed and one launches',
+    async killApps({ caller, callee }) {
+      await caller.client.application.dispose();
+      await callee.client.restart();
+      await advanceTime();
+    },
+    durationSeconds: null,
+  },
+])('after $name, the device', ({ killApps, durationSeconds }) => {
+  test('closes the call', async () => {
+    const fixture = await createActiveFixture();
 
-    thirdParty.calls.startCall(callee.target);
-    await advanceTime();
+    await killApps(fixture);
 
-    expect(listEntries()).toMatchObject([{ outcome: 'ended' }]);
-    expect(callee.getPhase()).toBe('incoming');
+    expect(fixture.listEntries()).toMatchObject([{ outcome: 'ended', durationSeconds }]);
   });
 
-  test('its next launch closes the call and can receive the next one', async () => {
-    const { caller, callee, thirdParty, listEntries } = await createActiveFixture();
-    await callee.client.application.dispose();
-    await caller.client.restart();
+  test('can receive the next call', async () => {
+    const fixture = await createActiveFixture();
+    await killApps(fixture);
 
-    thirdParty.calls.startCall(caller.target);
+    fixture.thirdParty.calls.startCall(fixture.callee.target);
     await advanceTime();
 
-    expect(listEntries()).toMatchObject([{ outcome: 'ended', durationSeconds: null }]);
-    expect(caller.getPhase()).toBe('incoming');
+    expect(fixture.callee.getPhase()).toBe('incoming');
   });
 });

@@ -1,7 +1,8 @@
 import { type CallLog, type EndReason, RECONNECT_TIMEOUT_MS, RING_TIMEOUT_MS } from '@domain/call';
 import { getErrorCode } from '@domain/errors';
 import { SECOND_MS } from '@domain/time';
-import { noop, once } from 'es-toolkit/function';
+import { observable, when } from '@legendapp/state';
+import { once } from 'es-toolkit/function';
 
 import { startListener } from '../backend/listener';
 import type { SessionScope } from '../session/session-scope';
@@ -13,6 +14,7 @@ import { retryRequest } from './retry-request';
 import { openSignalingChannel } from './signaling-channel';
 
 export const CONNECT_TIMEOUT_MS = 20 * SECOND_MS;
+export const MAX_ANSWER_REQUEST_DELAY_MS = 200;
 
 // The server ends an unanswered call. The ring timeouts here cover a device that is offline.
 const PHASE_TIMEOUTS: Partial<Record<CallPhase, { timeoutMs: number; reason: EndReason }>> = {
@@ -57,10 +59,8 @@ export function startCallSession(
   /** Resolves after any startCall request, to false if the server cannot have the call. */
   let mayExistOnServer = Promise.resolve(call.role === 'callee');
   let answerId: string | null = null;
-  let resolveAcceptance = noop;
-  const acceptance = new Promise<void>((resolve) => {
-    resolveAcceptance = resolve;
-  });
+  const isAccepted$ = observable(false);
+  const hasConnected$ = observable(false);
 
   const ensureSignalingChannel = once(() => openSignalingChannel(scope, call.id, peer.userId));
   const ensureIceConfiguration = once(() =>
@@ -126,6 +126,7 @@ export function startCallSession(
       // On iOS, WebRTC configures the audio session as it connects, which resets the route.
       if (call.isSpeakerOn) device.callAudio.setSpeakerOn(true);
       updateCall({ phase: 'active', connectedAtMs: call.connectedAtMs ?? Date.now() });
+      hasConnected$.set(true);
     } else if (call.phase === 'active') {
       updateCall({ phase: 'reconnecting' });
     }
@@ -148,7 +149,7 @@ export function startCallSession(
       role: call.role,
       channel: ensureSignalingChannel(),
       iceConfiguration,
-      acceptance,
+      acceptance: when(isAccepted$),
       onConnectionChange: handleConnectionChange,
       onError: failCall,
     });
@@ -181,14 +182,16 @@ export function startCallSession(
     startSignaling();
   }
 
-  /** Audio connects in parallel with the request, so that a slow function does not delay it. */
+  /** Audio does not wait for the request, so that a slow function does not delay it. */
   function answerCall(): void {
     answerId = device.cryptography.createUuid();
     const input = { callId: call.id, answerId };
     endRequests.storeFallbackRequest(input);
-    resolveAcceptance();
+    isAccepted$.set(true);
     updateCall({ phase: 'connecting' });
     runStep(async () => {
+      // The function locks the call log, which the rules read for each signaling message.
+      await Promise.race([when(hasConnected$), tasks.delay(MAX_ANSWER_REQUEST_DELAY_MS)]);
       const { endReason } = await retryRequest(tasks, () =>
         backend.callFunction('answerCall', input),
       );

@@ -13,7 +13,7 @@ interface CallTransportOptions {
   channel: SignalingChannel;
   iceConfiguration: IceConfiguration;
   /** Resolves when the callee accepts on this device. */
-  acceptance: Promise<void>;
+  acceptance: Promise<unknown>;
   /** Can be called again with an unchanged value. */
   onConnectionChange: (isConnected: boolean) => void;
   onError: (error: unknown) => void;

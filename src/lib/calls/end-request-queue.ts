@@ -3,6 +3,7 @@ import type { CallableInput } from '@domain/callables';
 import { getErrorCode } from '@domain/errors';
 import { SECOND_MS } from '@domain/time';
 import { observable, when } from '@legendapp/state';
+import { union, without } from 'es-toolkit/array';
 
 import type { SessionScope } from '../session/session-scope';
 import { createPrefixedStorage } from '../storage/prefixed-storage';
@@ -21,7 +22,7 @@ export interface EndRequestQueue {
   /** Stores `request` at once. When `shouldSend` resolves, sends or removes it. */
   enqueueRequest: (request: EndRequest, shouldSend?: Promise<boolean>) => void;
   isRequestQueued: (callId: string) => boolean;
-  /** Resolves when no stored request remains, or after FLUSH_TIMEOUT_MS. */
+  /** Resolves when the server has responded to each stored request, or after FLUSH_TIMEOUT_MS. */
   flushRequests: () => Promise<void>;
 }
 
@@ -29,18 +30,22 @@ export function startEndRequestQueue(scope: SessionScope): EndRequestQueue {
   const { backend, device, tasks, userStorage } = scope;
   const storage = createPrefixedStorage(userStorage, 'endCallRequests/');
   const queuedAtMsByCallId = new Map(storage.getAllKeys().map((callId) => [callId, Date.now()]));
-  const isEmpty$ = observable(queuedAtMsByCallId.size === 0);
+  const unacknowledgedCallIds$ = observable(storage.getAllKeys());
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   function storeRequest(request: EndRequest): void {
     storage.set(request.callId, JSON.stringify(request));
-    isEmpty$.set(false);
+    unacknowledgedCallIds$.set((callIds) => union(callIds, [request.callId]));
+  }
+
+  function markAcknowledged(callId: string): void {
+    unacknowledgedCallIds$.set((callIds) => without(callIds, callId));
   }
 
   function removeRequest(callId: string): void {
     queuedAtMsByCallId.delete(callId);
     storage.remove(callId);
-    isEmpty$.set(storage.getAllKeys().length === 0);
+    markAcknowledged(callId);
   }
 
   async function sendRequest(callId: string, queuedAtMs: number): Promise<void> {
@@ -49,6 +54,7 @@ export function startEndRequestQueue(scope: SessionScope): EndRequestQueue {
       if (requestJson) await backend.callFunction('endCall', JSON.parse(requestJson) as EndRequest);
     } catch (error) {
       if (getErrorCode(error) === 'unavailable') return;
+      markAcknowledged(callId);
       // A startCall whose connection broke can still create the call.
       if (getErrorCode(error) === 'not-found' && Date.now() - queuedAtMs < RING_TIMEOUT_MS) return;
     }
@@ -70,7 +76,11 @@ export function startEndRequestQueue(scope: SessionScope): EndRequestQueue {
   scheduleSend();
 
   return {
-    storeFallbackRequest: (call) => storeRequest({ ...call, reason: 'connection-lost' }),
+    storeFallbackRequest(call) {
+      // A call back to the caller joins a declined call that the server still has as ringing.
+      queuedAtMsByCallId.delete(call.callId);
+      storeRequest({ ...call, reason: 'connection-lost' });
+    },
     removeRequest,
     enqueueRequest(request, shouldSend = Promise.resolve(true)) {
       storeRequest(request);
@@ -82,8 +92,9 @@ export function startEndRequestQueue(scope: SessionScope): EndRequestQueue {
     },
     isRequestQueued: (callId) => queuedAtMsByCallId.has(callId),
     async flushRequests() {
-      if (isEmpty$.peek() || !device.connectivity.isOnline()) return;
-      await Promise.race([when(isEmpty$), tasks.delay(FLUSH_TIMEOUT_MS)]);
+      const isFlushed = (): boolean => unacknowledgedCallIds$.get().length === 0;
+      if (isFlushed() || !device.connectivity.isOnline()) return;
+      await Promise.race([when(isFlushed), tasks.delay(FLUSH_TIMEOUT_MS)]);
     },
   };
 }

@@ -10,7 +10,7 @@ interface NegotiationOptions {
   role: CallRole;
   channel: SignalingChannel;
   /** Until it resolves, the callee only prepares its answer, which sends no packet. */
-  acceptance: Promise<void>;
+  acceptance: Promise<unknown>;
   /** Runs as each offer or answer is sent. The audio transceiver exists by then. */
   ensureMicrophone: () => Promise<void>;
   onError: (error: unknown) => void;

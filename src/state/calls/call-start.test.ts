@@ -1,6 +1,6 @@
 import { AppError } from '@domain/errors';
 import { observe } from '@legendapp/state';
-import { advanceTime, createIdleFixture } from '@tests/support/call-fixture';
+import { advanceTime, createIdleFixture, createRingingFixture } from '@tests/support/call-fixture';
 import { delay } from 'es-toolkit';
 
 describe('starting a call', () => {
@@ -50,6 +50,30 @@ describe('starting a call', () => {
     await advanceTime(7_000);
 
     expect(server.calls.callLogs.listDocuments()).toMatchObject([{ endReason: 'cancelled' }]);
+  });
+
+  test('a redial does not wait for a call that never reached the server', async () => {
+    const { caller, callee } = await createIdleFixture();
+    caller.client.connection.injectFaults('startCall', 'request-lost');
+    caller.calls.startCall(callee.target);
+    await advanceTime();
+
+    caller.calls.startCall(callee.target);
+    await advanceTime();
+
+    expect(caller.getPhase()).toBe('ringing');
+  });
+
+  test('a call back survives the retry of an unsent decline', async () => {
+    const { caller, callee, listPhases } = await createRingingFixture();
+    callee.client.connection.injectFaults('endCall', 'request-lost', 'request-lost');
+    callee.calls.endCall();
+    await advanceTime(1_000);
+
+    callee.calls.startCall(caller.target);
+    await advanceTime(10_000);
+
+    expect(listPhases()).toEqual(['active', 'active']);
   });
 
   test('a refused call sends no endCall', async () => {

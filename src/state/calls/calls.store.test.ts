@@ -7,17 +7,27 @@ import {
 import { delay } from 'es-toolkit';
 
 describe('while ringing', () => {
-  test('the caller hears ringback and the callee hears the ringtone', async () => {
-    const { caller, callee } = await createRingingFixture();
+  test('the caller hears ringback', async () => {
+    const { caller } = await createRingingFixture();
 
     expect(caller.device.callAudio.listRunningEffects()).toEqual(['voiceSession', 'ringback']);
+  });
+
+  test('the callee hears the ringtone', async () => {
+    const { callee } = await createRingingFixture();
+
     expect(callee.device.callAudio.listRunningEffects()).toEqual(['ringtone']);
   });
 
-  test('the callee opens no microphone and sends no signaling message', async () => {
+  test('the callee opens no microphone', async () => {
     const { callee } = await createRingingFixture();
 
     expect(callee.device.webRtc.isMicrophoneOpen()).toBe(false);
+  });
+
+  test('the callee sends no signaling message', async () => {
+    const { callee } = await createRingingFixture();
+
     expect(callee.client.connection.listRequests('createSignalingMessage')).toEqual([]);
   });
 
@@ -39,20 +49,30 @@ describe('while ringing', () => {
     expect(callee.client.connection.listRequests('createSignalingMessage')).toEqual([]);
   });
 
-  test.each([
+  describe.each([
     { role: 'callee', reason: 'declined', outcome: 'declined' },
     { role: 'caller', reason: 'cancelled', outcome: 'missed' },
-  ])('an end by the $role is "$reason" on both sides', async ({ role, reason, outcome }) => {
-    const fixture = await createRingingFixture();
+  ])('an end by the $role', ({ role, reason, outcome }) => {
+    test(`is "${reason}" on both sides`, async () => {
+      const fixture = await createRingingFixture();
 
-    fixture[role].calls.endCall();
-    await advanceTime();
+      fixture[role].calls.endCall();
+      await advanceTime();
 
-    expect([fixture.caller.getEndReason(), fixture.callee.getEndReason()]).toEqual([
-      reason,
-      reason,
-    ]);
-    expect(fixture.listEntries()).toMatchObject([{ outcome }]);
+      expect([fixture.caller.getEndReason(), fixture.callee.getEndReason()]).toEqual([
+        reason,
+        reason,
+      ]);
+    });
+
+    test(`adds a "${outcome}" entry`, async () => {
+      const fixture = await createRingingFixture();
+
+      fixture[role].calls.endCall();
+      await advanceTime();
+
+      expect(fixture.listEntries()).toMatchObject([{ outcome }]);
+    });
   });
 
   test('both devices stop after 45 seconds without a message from the server', async () => {
@@ -167,13 +187,21 @@ describe('in an answered call', () => {
     expect(callee.getEndReason()).toBe('hang-up');
   });
 
-  test('a second caller gets "busy", and the call continues', async () => {
+  test('a second caller gets "busy"', async () => {
     const { caller, thirdParty } = await createActiveFixture();
 
     thirdParty.calls.startCall(caller.target);
     await advanceTime();
 
     expect(thirdParty.getEndReason()).toBe('busy');
+  });
+
+  test('a second caller does not interrupt the call', async () => {
+    const { caller, thirdParty } = await createActiveFixture();
+
+    thirdParty.calls.startCall(caller.target);
+    await advanceTime();
+
     expect(caller.getPhase()).toBe('active');
   });
 

@@ -1,8 +1,9 @@
 import { AppError } from '@domain/errors';
+import { noop } from 'es-toolkit/function';
 
 import type { Connectivity } from '@/platform/connectivity/connectivity';
 
-type Fault = 'request-lost' | 'response-lost';
+type Fault = 'request-lost' | 'request-stalled' | 'response-lost';
 
 export type FakeConnection = ReturnType<typeof createFakeConnection>;
 
@@ -36,6 +37,7 @@ export function createFakeConnection(connectivity: Connectivity) {
     ): Promise<Awaited<Result>> {
       const fault = connectivity.isOnline() ? faults.get(name)?.shift() : 'request-lost';
       if (fault === 'request-lost') throw new AppError('unavailable', `${name}: ${fault}`);
+      if (fault === 'request-stalled') return new Promise(noop);
       requests.push({ name, input });
       const result = await handleRequest();
       if (fault === 'response-lost') throw new AppError('unavailable', `${name}: ${fault}`);
