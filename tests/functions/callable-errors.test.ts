@@ -124,12 +124,13 @@ test.each([
   ['createUpload', 'attachmentId', { purpose: 'profile-photo', conversationId: null }],
   ['startCall', 'callId', {}],
 ])("%s rejects the %s of another user's document", async (name, idField, fields) => {
-  const { sendRequest } = await createCallableFixture();
+  const { sendRequest, exportDocuments, initialDocuments } = await createCallableFixture();
   const input = { ...createValidRequest(name).input, ...fields, [idField]: STORED_ID };
 
   const { errorCode } = await sendRequest(name, { userId: 'other', input });
 
   expect(errorCode).toMatch(/not-found|permission-denied/);
+  expect(await exportDocuments()).toEqual(initialDocuments);
 });
 
 test.each(SIGNED_IN_CALLABLES)(
@@ -145,7 +146,7 @@ test.each(SIGNED_IN_CALLABLES)(
   },
 );
 
-test.each(CALLABLE_NAMES)(
+test.each(CALLABLE_NAMES.filter((name) => Object.keys(createValidRequest(name).input).length > 0))(
   '%s accepts or rejects a boundary value in any field without a database error',
   async (name) => {
     const results = await sendVariants(await createCallableFixture(), name, listBoundaryValues);

@@ -82,7 +82,7 @@ describe('suspending a deleted account', () => {
   });
 });
 
-test('resolves a phone number as people write it', async () => {
+test('resolves a formatted phone number', async () => {
   const { firestore, user } = await createFixture();
 
   expect(await resolveUserId(firestore, '+60 12-345 6789')).toBe(user.userId);

@@ -203,6 +203,13 @@ describe('listReviews', () => {
     expect(JSON.stringify(page)).not.toContain(customer.userId);
   });
 
+  test('skips a malformed review', async () => {
+    const { context, providerId, fetchPage } = await createReviewFixture();
+    await context.firestore.collection('reviews').add({ providerId, updatedAtMs: 1 });
+
+    expect((await fetchPage()).reviews).toHaveLength(1);
+  });
+
   test('pages through reviews that have the same time', async () => {
     const { context, customer, providerId, fetchPage } = await createReviewFixture();
     for (let index = 0; index < REVIEW_PAGE_SIZE; index += 1) {

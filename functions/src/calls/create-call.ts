@@ -20,21 +20,23 @@ export async function createCall(
 ): Promise<CallLog> {
   const { firestore, getNowMs } = context;
   const { userId } = caller;
-  const [{ conversationId }, peerAccount] = await Promise.all([
-    openConversation(context, { peerId, providerId }, caller),
+  const callRef = getCallRef(firestore, callId);
+  const [storedCall, peerAccount] = await Promise.all([
+    callRef.get(),
     getAccount(firestore, peerId),
   ]);
+  if (storedCall.exists) return parseOwnCall(storedCall, userId);
   if (peerAccount?.status !== 'active') {
     // The message equals the one for a block, so that the caller cannot detect a block.
     throw new AppError('recipient-unavailable', `peerId ${peerId} cannot receive messages`);
   }
 
+  const { conversationId } = await openConversation(context, { peerId, providerId }, caller);
   const calleeMembership = await getMembershipRef(firestore, conversationId, peerId).get();
   const { peer, business } = membershipSchema.parse(calleeMembership.data());
 
-  const callRef = getCallRef(firestore, callId);
-
   return firestore.runTransaction(async (transaction) => {
+    // A parallel repeat of this request can have created the call by now.
     const existingCall = await transaction.get(callRef);
     if (existingCall.exists) return parseOwnCall(existingCall, userId);
 

@@ -1,13 +1,17 @@
 import type { CallableOutput, ParsedCallableInput } from '@domain/callables';
 import { AppError } from '@domain/errors';
 import { type Review, REVIEW_PAGE_SIZE } from '@domain/review';
-import { FieldPath, type Firestore, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { FieldPath, type Firestore } from 'firebase-admin/firestore';
+import { z } from 'zod';
 
 import { getVisibleListing } from '../directory/listings';
 import { getAccount } from '../shared/accounts';
 import type { AuthenticatedUser } from '../shared/callable';
 import type { BackendContext } from '../shared/context';
+import { parseDocuments } from '../shared/documents';
 import { getRatingRef, parseRating, reviewRecordSchema } from './review-record';
+
+const storedReviewSchema = reviewRecordSchema.extend({ id: z.string() });
 
 /** Lists reviews for the provider, and for any user who can see the provider's listing. */
 export async function listReviews(
@@ -32,9 +36,8 @@ export async function listReviews(
     remainingReviews.limit(REVIEW_PAGE_SIZE + 1).get(),
     getRatingRef(firestore, providerId).get(),
   ]);
-  const reviews = await Promise.all(
-    docs.slice(0, REVIEW_PAGE_SIZE).map((document) => toReview(firestore, document, userId)),
-  );
+  const records = parseDocuments(docs.slice(0, REVIEW_PAGE_SIZE), storedReviewSchema);
+  const reviews = await Promise.all(records.map((record) => toReview(firestore, record, userId)));
   const lastReview = docs.length > REVIEW_PAGE_SIZE ? reviews.at(-1) : undefined;
   return {
     rating: parseRating(rating),
@@ -45,13 +48,18 @@ export async function listReviews(
 
 async function toReview(
   firestore: Firestore,
-  document: QueryDocumentSnapshot,
+  {
+    id,
+    authorId,
+    stars,
+    comment,
+    reply,
+    isEdited,
+    updatedAtMs,
+  }: z.infer<typeof storedReviewSchema>,
   userId: string,
 ): Promise<Review> {
-  const { authorId, stars, comment, reply, isEdited, updatedAtMs } = reviewRecordSchema.parse(
-    document.data(),
-  );
   const authorName = (await getAccount(firestore, authorId))?.displayName ?? '';
   const isOwn = authorId === userId;
-  return { id: document.id, authorName, isOwn, stars, comment, reply, isEdited, updatedAtMs };
+  return { id, authorName, isOwn, stars, comment, reply, isEdited, updatedAtMs };
 }
