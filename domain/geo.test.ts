@@ -5,7 +5,7 @@ describe('computeDistanceKm', () => {
     expect(computeDistanceKm({ lat: 3, lng: 101 }, { lat: 4, lng: 101 })).toBeCloseTo(111.195, 3);
   });
 
-  test('takes the short way across the antimeridian', () => {
+  test('returns the shortest distance across the antimeridian', () => {
     expect(computeDistanceKm({ lat: 0, lng: 179.5 }, { lat: 0, lng: -179.5 })).toBeCloseTo(
       111.195,
       3,

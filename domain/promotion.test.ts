@@ -43,6 +43,6 @@ test('rejects endsOn before startsOn', () => {
   expect(promotionSchema.safeParse({ ...PROMOTION, endsOn: '2027-01-09' }).success).toBe(false);
 });
 
-test('keeps the promotions if the runtime does not know the time zone', () => {
+test('keeps the promotions if the runtime does not support the time zone', () => {
   expect(filterActivePromotions([PROMOTION], 'Asia/Unknown', new Date(0))).toEqual([PROMOTION]);
 });

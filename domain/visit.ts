@@ -64,7 +64,7 @@ export const visitDocumentSchema = visitSchema.extend({ updatedAt: timestampSche
 export type VisitDocument = z.infer<typeof visitDocumentSchema>;
 
 /** Only the provider sends `priceText`. Without it, the price stays as it is. */
-const visitChangeSchema = z.discriminatedUnion('action', [
+export const visitChangeSchema = z.discriminatedUnion('action', [
   z.strictObject({ action: z.literal('confirm'), priceText: priceTextSchema.nullish() }),
   z.strictObject({
     action: z.literal('reschedule'),

@@ -20,7 +20,7 @@ async function fetchCallLog({ firestore }: BackendContext, conversationId: strin
 
 test.slow();
 
-test('check 7: the server marks a call missed after 45 seconds, with the caller’s app closed', async ({
+test('the server marks a call missed after 45 seconds, with the caller’s app closed', async ({
   backend,
   signInAs,
 }) => {

@@ -96,7 +96,10 @@ test('deleting an account signs it out and shows its peer "Deleted user"', async
   await expect(getComposer(aisyah)).toBeHidden();
 });
 
-test('the next user of the device sees nothing of the last', async ({ backend, signInAs }) => {
+test('the next user of the device sees no data of the previous user', async ({
+  backend,
+  signInAs,
+}) => {
   const device = await signInAs('Aisyah');
   const peer = await createUser(backend, { displayName: 'Arun' });
   await seedUnreadMessage(backend, peer, device.user, 'Private message');

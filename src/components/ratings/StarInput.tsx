@@ -43,7 +43,7 @@ export function StarInput({ stars, onChange }: StarInputProps): ReactNode {
         })}
       </View>
       <AppText weight="semibold" color={stars === null ? 'foregroundMuted' : 'foreground'}>
-        {t(stars === null ? 'reviews.tapToRate' : `reviews.meaning${stars}`)}
+        {t(stars === null ? 'reviews.tapToRate' : `reviews.starLabel${stars}`)}
       </AppText>
     </View>
   );

@@ -25,7 +25,7 @@ export function createCallableClient(functions: Functions): CallFunction {
 
 function toAppError(name: CallableName, error: FunctionsError): AppError {
   const serializedError = serializedErrorSchema.safeParse(error.details).data;
-  // The SDK reports a network failure and a server crash alike, and both are worth a retry.
+  // The SDK reports a network failure and a server crash alike, and both are retryable.
   if (!serializedError) return new AppError('unavailable', `${name} failed with ${error.code}`);
   const { code, ...details } = serializedError;
   return new AppError(code, error.message, details);

@@ -6,14 +6,14 @@ import { MESSAGE_PAGE_SIZE } from './history';
 
 beforeEach(() => jest.useFakeTimers());
 
-const runPendingWork = () => jest.advanceTimersByTimeAsync(MINUTE_MS);
+const runRetries = () => jest.advanceTimersByTimeAsync(MINUTE_MS);
 
 async function listAllBodies(client, conversationId) {
-  await runPendingWork();
+  await runRetries();
   const thread = await openThread(client, conversationId);
   while (thread.state$.hasOlderMessages.peek()) {
     await thread.loadOlderPage();
-    await runPendingWork();
+    await runRetries();
   }
   return thread.listBodies();
 }
@@ -23,7 +23,7 @@ describe('sync', () => {
     const { server, client, conversationId, receiveText } = await createChatFixture();
     const bodies = createBodies(3 * MESSAGE_PAGE_SIZE + 1);
     receiveText(bodies[0]);
-    await runPendingWork();
+    await runRetries();
     client.device.connectivity.setOnline(false);
     for (const body of bodies.slice(1)) {
       server.advanceServerTime(MINUTE_MS);
@@ -40,7 +40,7 @@ describe('sync', () => {
     const { server, client, conversationId, receiveText } = await createChatFixture();
     const earlierRequestTime = server.getServerTime();
     receiveText('Second');
-    await runPendingWork();
+    await runRetries();
     client.connection.stallListeners();
     receiveText('First', earlierRequestTime);
 
@@ -50,7 +50,7 @@ describe('sync', () => {
     expect(await listAllBodies(client, conversationId)).toEqual(['First', 'Second']);
   });
 
-  test('catches up when the app returns to the foreground', async () => {
+  test('syncs missed messages when the app returns to the foreground', async () => {
     const { client, conversationId, receiveText } = await createChatFixture();
     client.device.lifecycle.setForeground(false);
     client.connection.stallListeners();
@@ -63,10 +63,10 @@ describe('sync', () => {
 
   test('stores a message that arrived while the disk was full', async () => {
     const { server, client, conversationId, receiveText } = await createChatFixture();
-    await runPendingWork();
+    await runRetries();
     client.device.databaseFiles.setDiskFull(true);
     receiveText('First');
-    await runPendingWork();
+    await runRetries();
 
     client.device.databaseFiles.setDiskFull(false);
     server.advanceServerTime(MINUTE_MS);
@@ -93,11 +93,11 @@ describe('receipts', () => {
   test('reads 200 messages with one write', async () => {
     const { client, conversationId, receiveText } = await createChatFixture();
     createBodies(200).forEach((body) => receiveText(body));
-    await runPendingWork();
+    await runRetries();
     const earlierWriteCount = client.connection.listRequests('writeWatermarks').length;
 
     (await openThread(client, conversationId)).markRead();
-    await runPendingWork();
+    await runRetries();
 
     expect(client.connection.listRequests('writeWatermarks')).toHaveLength(earlierWriteCount + 1);
   });
@@ -105,15 +105,15 @@ describe('receipts', () => {
   test('sends a read receipt from before an offline restart', async () => {
     const { server, client, peer, conversationId, receiveText } = await createChatFixture();
     receiveText('Hi');
-    await runPendingWork();
+    await runRetries();
     client.device.connectivity.setOnline(false);
     (await openThread(client, conversationId)).markRead();
-    await runPendingWork();
+    await runRetries();
 
     await client.restart();
     client.device.connectivity.setOnline(true);
     const sender = await createFakeClient(server, peer);
-    await runPendingWork();
+    await runRetries();
 
     expect((await openThread(sender, conversationId)).listStatuses()).toEqual(['read']);
   });

@@ -38,7 +38,7 @@ describe('mute and pin', () => {
     expect(getServerMembership().isMuted).toBe(true);
   });
 
-  test('an acknowledged change stays while the listener is behind', async () => {
+  test('an acknowledged change stays while the listener is stalled', async () => {
     const { client, conversationId, getConversation } = await createChatSettingsFixture();
     client.connection.stallListeners();
 

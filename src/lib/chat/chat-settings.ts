@@ -35,9 +35,10 @@ export function startChatSettingsClient(
     updateSettings: repository.updateSettings,
     async clearConversation(conversationId) {
       const unsyncedMessages = await repository.listUnsyncedMessages(conversationId);
-      // Discarding a message also aborts its upload.
-      await Promise.all(unsyncedMessages.map(outbox.discardMessage));
       await repository.clearConversation(conversationId, unsyncedMessages);
+      // This aborts their uploads. Before the clear, it could also delete one for the peer.
+      const unsentMessages = unsyncedMessages.filter(({ sendState }) => sendState !== 'sent');
+      await Promise.all(unsentMessages.map(outbox.discardMessage));
     },
   };
 }

@@ -109,7 +109,7 @@ export function createChatApi(firestore: Firestore, crashReporter: CrashReporter
     query(messages, where('memberIds', 'array-contains', userId));
   const queryMemberships = (userId: string): Query =>
     query(memberships, where('userId', '==', userId));
-  const getHiddenMessages = (userId: string): CollectionReference =>
+  const getHiddenMessagesRef = (userId: string): CollectionReference =>
     collection(firestore, 'users', userId, 'hiddenMessages');
 
   async function fetchPage(
@@ -128,11 +128,11 @@ export function createChatApi(firestore: Firestore, crashReporter: CrashReporter
         limit(pageSize),
       ),
     );
-    const last = documents[pageSize - 1];
+    const lastDocument = documents[pageSize - 1];
     return {
       messages: parseDocuments(documents, serverMessageSchema, crashReporter),
-      lastKey: last
-        ? { createdAt: timestampSchema.parse(last.get('createdAt')), id: last.id }
+      lastKey: lastDocument
+        ? { createdAt: timestampSchema.parse(lastDocument.get('createdAt')), id: lastDocument.id }
         : null,
     };
   }
@@ -145,7 +145,7 @@ export function createChatApi(firestore: Firestore, crashReporter: CrashReporter
     ),
     subscribeToMessages: createChangeSubscriber(queryMessages, serverMessageSchema, crashReporter),
     subscribeToHiddenMessages: createChangeSubscriber(
-      getHiddenMessages,
+      getHiddenMessagesRef,
       hiddenMessageSchema,
       crashReporter,
     ),
@@ -207,7 +207,7 @@ export function createChatApi(firestore: Firestore, crashReporter: CrashReporter
 
     hideMessage: (userId, { id, conversationId, createdAt }) =>
       commitWrites(firestore, (writes) =>
-        writes.set(doc(getHiddenMessages(userId), id), {
+        writes.set(doc(getHiddenMessagesRef(userId), id), {
           conversationId,
           createdAt: toTimestamp(createdAt),
           updatedAt: serverTimestamp(),

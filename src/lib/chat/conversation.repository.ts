@@ -166,15 +166,17 @@ function selectLastMessage(
   row: ConversationRow,
   summary: Membership['lastMessage'],
 ): LastMessage | null {
-  const synced = row.last_synced_message ? (JSON.parse(row.last_synced_message) as Message) : null;
-  const syncedAt = synced?.createdAt ?? 0;
+  const syncedMessage = row.last_synced_message
+    ? (JSON.parse(row.last_synced_message) as Message)
+    : null;
+  const syncedAt = syncedMessage?.createdAt ?? 0;
   const summaryAt = summary?.createdAt ?? 0;
 
   // Only queueing a message moves activity_at past every server time.
   if (row.last_unsynced_message && row.activity_at > Math.max(syncedAt, summaryAt)) {
     return JSON.parse(row.last_unsynced_message) as Message;
   }
-  if (summary === null || syncedAt >= summaryAt) return synced;
+  if (summary === null || syncedAt >= summaryAt) return syncedMessage;
   const { senderId, snippet, createdAt } = summary;
   return { senderId, content: snippet, sendState: 'sent', createdAt, displayedAt: createdAt };
 }

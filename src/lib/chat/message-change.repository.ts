@@ -44,13 +44,15 @@ export function createMessageChangeRepository(database: ChatDatabase): MessageCh
     },
 
     deleteChange: (change) =>
-      commitChange(change, [sql`DELETE FROM message_changes WHERE ${matchChange(change)}`]),
+      commitChange(change, [
+        sql`DELETE FROM message_changes WHERE ${buildChangeCondition(change)}`,
+      ]),
 
     rejectChange: (change, serverContent) =>
       commitChange(change, [
-        sql`UPDATE message_changes SET status = 'rejected' WHERE ${matchChange(change)}`,
+        sql`UPDATE message_changes SET status = 'rejected' WHERE ${buildChangeCondition(change)}`,
         sql`UPDATE messages SET content = ${JSON.stringify(serverContent)}
-          WHERE id = (SELECT message_id FROM message_changes WHERE ${matchChange(change)})`,
+          WHERE id = (SELECT message_id FROM message_changes WHERE ${buildChangeCondition(change)})`,
       ]),
 
     hideMessages(messages, source) {
@@ -78,6 +80,6 @@ export function createMessageChangeRepository(database: ChatDatabase): MessageCh
   };
 }
 
-function matchChange({ id, content }: MessageChange): Sql {
+function buildChangeCondition({ id, content }: MessageChange): Sql {
   return sql`message_id = ${id} AND message_changes.content = ${JSON.stringify(content)}`;
 }

@@ -6,7 +6,7 @@ import { openThread } from '@tests/support/thread';
 
 beforeEach(() => jest.useFakeTimers());
 
-const flushTasks = () => jest.advanceTimersByTimeAsync(0);
+const runPendingWork = () => jest.advanceTimersByTimeAsync(0);
 const runRetries = () => jest.advanceTimersByTimeAsync(MINUTE_MS);
 
 async function createFixture() {
@@ -20,11 +20,11 @@ async function createFixture() {
       const file = filePicker.createFile(fields);
       await thread.sendAttachment(file, caption);
       await fileStorage.removeTemporaryFile(file.uri);
-      await flushTasks();
+      await runPendingWork();
     },
     async discardFirstMessage() {
       await thread.discardMessage(thread.listMessages()[0]);
-      await flushTasks();
+      await runPendingWork();
     },
     getServerAttachment: () => server.chat.listThread(conversationId)[0].content.attachment,
   };
@@ -36,7 +36,7 @@ test('sends later text while an upload is in progress', async () => {
   await sendFile();
 
   await thread.sendText('Hi');
-  await flushTasks();
+  await runPendingWork();
 
   expect(listServerBodies()).toEqual(['Hi']);
 });
@@ -47,7 +47,7 @@ test('sends attachments that were queued offline in order', async () => {
   for (const kind of ['video', 'image', 'document']) await sendFile({ kind }, kind);
 
   connectivity.setOnline(true);
-  await flushTasks();
+  await runPendingWork();
 
   expect(listServerBodies()).toEqual(['video', 'image', 'document']);
 });
@@ -141,7 +141,7 @@ describe('an upload that the server refuses', () => {
     const { server, thread, getServerAttachment } = await createRefusedFixture();
 
     await thread.retryMessage(thread.listMessages()[0].id);
-    await flushTasks();
+    await runPendingWork();
 
     expect([...server.media.verifiedPaths]).toEqual([getServerAttachment().objectPath]);
   });

@@ -98,7 +98,7 @@ test('sends a failed message on a manual retry', async () => {
   expect(listServerBodies()).toEqual(['Hi']);
 });
 
-test('changes "failed" to "sent" when the last attempt turns out to have committed', async () => {
+test('changes "failed" to "sent" when the last attempt had committed', async () => {
   const { thread, connection } = await createOutboxFixture();
   connection.stallListeners();
   connection.injectFaults('createMessage', 'request-lost', 'request-lost', 'response-lost');

@@ -16,8 +16,11 @@ export function startReceiptSender(
   const writtenReceipts = new Map<string, PendingReceipt>();
 
   function isUnwritten({ conversationId, lastDeliveredAt, lastReadAt }: PendingReceipt): boolean {
-    const written = writtenReceipts.get(conversationId);
-    return written?.lastDeliveredAt !== lastDeliveredAt || written.lastReadAt !== lastReadAt;
+    const writtenReceipt = writtenReceipts.get(conversationId);
+    return (
+      writtenReceipt?.lastDeliveredAt !== lastDeliveredAt ||
+      writtenReceipt.lastReadAt !== lastReadAt
+    );
   }
 
   async function writeReceipt(receipt: PendingReceipt): Promise<void> {

@@ -50,7 +50,8 @@ export function createMediaStore(scope: SessionScope, localMedia: LocalMedia): M
     mime: string,
     { urlExpiresAtMs, ...options }: TransferOptions & { urlExpiresAtMs: number },
   ): Promise<void> {
-    if (options.signal.aborted) throw new AppError('unavailable', 'The upload was aborted');
+    if (options.signal.aborted)
+      throw new AppError('unavailable', 'options.signal was aborted before the upload');
     try {
       await fileStorage.uploadFile(uri, url, mime, options);
     } catch (error) {

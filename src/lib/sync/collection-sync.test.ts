@@ -4,19 +4,19 @@ import { openThread } from '@tests/support/thread';
 
 beforeEach(() => jest.useFakeTimers());
 
-const runPendingWork = () => jest.advanceTimersByTimeAsync(MINUTE_MS);
+const runRetries = () => jest.advanceTimersByTimeAsync(MINUTE_MS);
 
 /** The client holds one message, and its ID token has expired. */
 async function createSyncedFixture() {
   const fixture = await createChatFixture();
   const { server, client } = fixture;
   const messageId = fixture.receiveText('First');
-  await runPendingWork();
+  await runRetries();
   server.advanceServerTime(HOUR_MS);
 
   async function relaunchApp() {
     await client.restart();
-    await runPendingWork();
+    await runRetries();
   }
   return { ...fixture, message: server.chat.messages.getDocument(messageId)!, relaunchApp };
 }
@@ -45,7 +45,7 @@ test('stores a message that was requested before a launch and commits after it',
 
   await relaunchApp();
   await client.connection.reconnect();
-  await runPendingWork();
+  await runRetries();
 
   const thread = await openThread(client, conversationId);
   expect(thread.listBodies()).toEqual(['First', 'Second', 'Third']);

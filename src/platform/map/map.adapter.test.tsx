@@ -118,7 +118,7 @@ test('reports the camera when a movement ends', async () => {
   expect(onCameraIdle).toHaveBeenCalledWith(CAMERA);
 });
 
-test('reports no camera if the native view is gone', async () => {
+test('reports no camera if the native view is unmounted', async () => {
   const onCameraIdle = jest.fn();
   const { nativeMap } = renderMap({ onCameraIdle });
   nativeMap.getCamera.mockRejectedValue(new Error('Invalid view'));

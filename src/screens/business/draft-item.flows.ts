@@ -67,7 +67,7 @@ export function useDraftItemFlows<Item extends { id: string; title: string }>({
   }
 
   const removeAction = useAction(async () => {
-    const isConfirmed = await dialogs.confirm({
+    const isConfirmed = await dialogs.showConfirmation({
       title: t('businessItems.removeItemTitle', {
         title: item.title.trim() || t('businessItems.untitled'),
       }),

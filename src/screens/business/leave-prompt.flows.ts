@@ -15,7 +15,7 @@ export function useLeavePrompt(saveDraft: (onSaved: () => void) => void): void {
   const { business } = useSession();
 
   const promptAction = useAction(async (leaveAction: NavigationAction) => {
-    const choice = await dialogs.choose({
+    const choice = await dialogs.showChoiceSheet({
       title: t('business.unsavedChanges'),
       choices: [
         { value: 'save', icon: 'content-save-outline', label: t('business.saveDraft') },

@@ -27,7 +27,7 @@ export function useBusinessMenu(): { openMenu: () => void; isChangingStatus: boo
     void directory.reloadResults();
   });
   const confirmAction = useAction(async (command: DestructiveCommand, onConfirm: () => void) => {
-    const isConfirmed = await dialogs.confirm({
+    const isConfirmed = await dialogs.showConfirmation({
       title: t(`business.${command}Title`),
       message: t(`business.${command}Message`),
       confirmLabel: t(`business.${command}`),

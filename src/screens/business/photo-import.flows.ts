@@ -1,6 +1,5 @@
 import { PROVIDER_LIMITS } from '@domain/provider';
 import { useValue } from '@legendapp/state/react';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { describeError } from '@/i18n/describe-error';
@@ -11,7 +10,6 @@ import { useSession } from '@/state/session/session.context';
 
 export interface PhotoImport {
   pickPhotos: () => void;
-  /** True while selected photos are being encoded, before they enter the upload queue. */
   isImporting: boolean;
 }
 
@@ -20,17 +18,12 @@ export function usePhotoImport(): PhotoImport {
   const { toasts } = useApplication();
   const { getPhotoCount, photoQueue } = useSession().business;
   const photoCount = useValue(getPhotoCount);
-  const [isImporting, setIsImporting] = useState(false);
+  const isImporting = useValue(photoQueue.isImporting);
 
   /** An unreadable file does not prevent the import of the others. */
   async function importFiles(files: PickedFile[]): Promise<void> {
-    setIsImporting(true);
-    for (const file of files) {
-      await photoQueue
-        .enqueuePhoto(file)
-        .catch((error: unknown) => toasts.showToast(describeError(t, error)));
-    }
-    setIsImporting(false);
+    const showError = (error: unknown): void => toasts.showToast(describeError(t, error));
+    await Promise.all(files.map((file) => photoQueue.enqueuePhoto(file).catch(showError)));
   }
 
   const pickAction = usePhotoPicker({

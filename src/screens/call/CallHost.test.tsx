@@ -40,7 +40,7 @@ describe('an incoming call', () => {
     const { client, receiveCall } = await renderConversation();
     const handleAnswer = jest.fn();
     const request = { title: 'Delete?', message: 'This can’t be undone.', confirmLabel: 'Delete' };
-    act(() => void client.application.dialogs.confirm(request).then(handleAnswer));
+    act(() => void client.application.dialogs.showConfirmation(request).then(handleAnswer));
 
     await receiveCall();
 

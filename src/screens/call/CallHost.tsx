@@ -14,9 +14,9 @@ export function CallHost({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
   const { dialogs } = useApplication();
   const { calls } = useSession();
-  const call = useValue(calls.getCall);
-  const isBarVisible = usePathname() !== CALL_PATH && call !== null;
-  const callId = call?.id;
+  const isCallScreenOpen = usePathname() === CALL_PATH;
+  const minimizedCall = useValue(() => (isCallScreenOpen ? null : calls.getCall()));
+  const callId = useValue(() => calls.getCall()?.id);
 
   useEffect(() => {
     if (callId === undefined) return;
@@ -29,11 +29,11 @@ export function CallHost({ children }: { children: ReactNode }): ReactNode {
   useEffect(() => () => calls.endCall(), [calls]);
 
   // The bar counts as part of the top inset, so screens start below it with correct keyboard offsets.
-  const top = isBarVisible ? insets.top + CALL_BAR_HEIGHT : insets.top;
+  const top = minimizedCall ? insets.top + CALL_BAR_HEIGHT : insets.top;
   return (
     <>
       <SafeAreaInsetsContext value={{ ...insets, top }}>{children}</SafeAreaInsetsContext>
-      {isBarVisible && <CallBar call={call} topInset={insets.top} />}
+      {minimizedCall && <CallBar call={minimizedCall} topInset={insets.top} />}
     </>
   );
 }

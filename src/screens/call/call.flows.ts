@@ -9,7 +9,7 @@ import { useSession } from '@/state/session/session.context';
 
 export function useAcceptCall(): Action {
   const { calls } = useSession();
-  const requestMicrophonePermission = useMicrophonePermission();
+  const requestMicrophonePermission = useMicrophonePermission('calls');
   return useAction(async () => {
     const callId = calls.getCall()?.id;
     const isGranted = await requestMicrophonePermission();

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { playHaptic } from '@/components/ui/haptics';
@@ -25,9 +25,8 @@ export function useComposerFlows(onRecord: () => void): ComposerFlows {
   const { t } = useTranslation();
   const { device, toasts } = useApplication();
   const { drafts } = useSession();
-  const { conversationId, sendMessage } = useThread();
+  const { conversationId, composer$, sendMessage } = useThread();
   const [text, setText] = useState(() => drafts.readDraft(conversationId));
-  const lastTapAtMsRef = useRef(0);
 
   useEffect(() => () => drafts.publishDraft(conversationId), [drafts, conversationId]);
 
@@ -44,7 +43,6 @@ export function useComposerFlows(onRecord: () => void): ComposerFlows {
     // Unlike `text`, the stored draft is cleared synchronously, so a repeated tap finds it empty.
     const body = drafts.readDraft(conversationId).trim();
     if (body === '' || getExcessLength(body) > 0) return;
-    lastTapAtMsRef.current = Date.now();
     changeText('');
     playHaptic('impact');
     sendMessage({ kind: 'text', body }).catch((error: unknown) => {
@@ -55,8 +53,9 @@ export function useComposerFlows(onRecord: () => void): ComposerFlows {
   }
 
   function requestRecording(): void {
-    const isRepeatedTap = Date.now() - lastTapAtMsRef.current < REPEATED_TAP_INTERVAL_MS;
-    if (isRepeatedTap) lastTapAtMsRef.current = Date.now();
+    const isRepeatedTap =
+      Date.now() - composer$.sendRequestedAtMs.peek() < REPEATED_TAP_INTERVAL_MS;
+    if (isRepeatedTap) composer$.sendRequestedAtMs.set(Date.now());
     else onRecord();
   }
 

@@ -49,7 +49,7 @@ export function useMessageMenuItems(message: Message): MenuItem[] {
 
   const discardAction = useAction(() => thread.discardMessage(message));
   const deleteAction = useAction(async (operation: 'deleteForMe' | 'deleteForEveryone') => {
-    const isConfirmed = await dialogs.confirm({
+    const isConfirmed = await dialogs.showConfirmation({
       title: t(`messageActions.${operation}Title`),
       message: t(`messageActions.${operation}Message`),
       confirmLabel: t('messageActions.delete'),

@@ -18,7 +18,7 @@ export function useDeleteAccountAction(): Action {
 
   const confirmAction = useAction(async () => {
     const phone = formatNonBreakingPhone(account.getAccount().phone ?? '');
-    const isConfirmed = await dialogs.confirm({
+    const isConfirmed = await dialogs.showConfirmation({
       title: t('account.confirmTitle'),
       message: t('account.confirmMessage', { phone }),
       confirmLabel: t('account.confirmDelete'),

@@ -36,9 +36,14 @@ function formatTalkTime(t: TFunction, seconds: number): string {
   return t('calls.hours', { hours: Math.floor(minutes / 60), minutes: minutes % 60 });
 }
 
-function getDetailText(t: TFunction, content: CallContent, canCallBack: boolean): string | null {
+function getDetailText(
+  t: TFunction,
+  content: CallContent,
+  { isOwn, canCall }: { isOwn: boolean; canCall: boolean },
+): string | null {
   if (content.outcome === 'missed') {
-    return t(canCallBack ? 'calls.tapToCallBack' : 'calls.no-answer');
+    if (isOwn) return t('calls.no-answer');
+    return canCall ? t('calls.tapToCallBack') : null;
   }
   return content.durationSeconds === null ? null : formatTalkTime(t, content.durationSeconds);
 }
@@ -49,7 +54,7 @@ function CallBody({ content, isOwn, footer }: MessageBodyProps<CallContent>): Re
   const canCall = useCanWriteMessages();
   const startCall = useStartCall();
   const { text, icon, iconColor = 'accent' } = summarizeCall(content, { t, isOwn });
-  const detailText = getDetailText(t, content, canCall && !isOwn);
+  const detailText = getDetailText(t, content, { isOwn, canCall });
 
   function callPeer(): void {
     const conversation = thread.getConversation();

@@ -45,7 +45,7 @@ export function useQuickReplyEditorFlows(replyId: string): QuickReplyEditorFlows
   });
 
   const confirmDeletion = useAction(async () => {
-    const isConfirmed = await dialogs.confirm({
+    const isConfirmed = await dialogs.showConfirmation({
       title: t('quickReplies.deleteTitle'),
       message: t('quickReplies.deleteMessage'),
       confirmLabel: t('quickReplies.delete'),

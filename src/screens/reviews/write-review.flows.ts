@@ -47,7 +47,7 @@ export function useWriteReviewFlows(
   });
 
   const deleteAction = useAction(async () => {
-    const isConfirmed = await dialogs.confirm({
+    const isConfirmed = await dialogs.showConfirmation({
       title: t('reviews.deleteTitle'),
       message: t('reviews.deleteMessage'),
       confirmLabel: t('reviews.deleteReview'),

@@ -9,7 +9,7 @@ export function useAppearancePicker(): () => void {
   const { t } = useTranslation();
   const { dialogs, preferences } = useApplication();
   return useAction(async () => {
-    const mode = await dialogs.choose<AppearanceMode>({
+    const mode = await dialogs.showChoiceSheet<AppearanceMode>({
       title: t('settings.appearance'),
       choices: [
         { value: 'system', icon: 'cellphone-cog', label: t('settings.systemAppearance') },

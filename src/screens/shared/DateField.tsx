@@ -1,12 +1,12 @@
 import { parseISO } from 'date-fns/parseISO';
-import { type ReactNode, useState } from 'react';
-import { Keyboard } from 'react-native';
+import type { ReactNode } from 'react';
 import { useUnistyles } from 'react-native-unistyles';
 
 import { PickerField } from '@/components/ui/PickerField';
 import { useLanguage } from '@/i18n/useLanguage';
 import type { DatePickerProps } from '@/platform/date-picker/date-picker';
 import { useDateFormatter } from '@/screens/shared/useDateFormatter';
+import { usePickerToggle } from '@/screens/shared/usePickerToggle';
 import { useApplication } from '@/state/application/application.context';
 
 type DateFieldProps = Pick<DatePickerProps, 'label' | 'date' | 'minimumDate' | 'onChange'>;
@@ -16,12 +16,7 @@ export function DateField(props: DateFieldProps): ReactNode {
   const { theme } = useUnistyles();
   const language = useLanguage();
   const { formatDate } = useDateFormatter();
-  const [isOpen, setIsOpen] = useState(false);
-
-  function togglePicker(): void {
-    Keyboard.dismiss();
-    setIsOpen(!isOpen);
-  }
+  const { isOpen, togglePicker, closePicker } = usePickerToggle();
 
   return (
     <>
@@ -31,9 +26,7 @@ export function DateField(props: DateFieldProps): ReactNode {
         value={formatDate(parseISO(props.date))}
         onPress={togglePicker}
       />
-      {isOpen && (
-        <DatePicker {...props} language={language} theme={theme} onClose={() => setIsOpen(false)} />
-      )}
+      {isOpen && <DatePicker {...props} language={language} theme={theme} onClose={closePicker} />}
     </>
   );
 }

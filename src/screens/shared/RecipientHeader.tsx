@@ -1,9 +1,9 @@
 import type { Membership } from '@domain/conversation';
 import type { ReactNode } from 'react';
 
-import { MAX_COMPACT_TEXT_SCALE } from '@/components/chat/text-scale';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { AppText } from '@/components/ui/AppText';
+import { MAX_COMPACT_TEXT_SCALE } from '@/constants/typography';
 
 import { useConversationTitle } from './useConversationTitle';
 

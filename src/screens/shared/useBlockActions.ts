@@ -19,7 +19,7 @@ export function useBlockAction(
 
   return useAction(async (user: BlockedUser, localName?: string) => {
     const name = localName ?? user.displayName;
-    const isConfirmed = await dialogs.confirm({
+    const isConfirmed = await dialogs.showConfirmation({
       title: t('safety.blockTitle', { name }),
       message: t('safety.blockMessage'),
       confirmLabel: t('safety.block'),
@@ -47,7 +47,7 @@ export function useUnblockAction(): Action<[userId: string, name: string]> {
   });
 
   const confirmAction = useAction(async (userId: string, name: string) => {
-    const isConfirmed = await dialogs.confirm({
+    const isConfirmed = await dialogs.showConfirmation({
       title: t('safety.unblockTitle', { name }),
       message: t('safety.unblockMessage'),
       confirmLabel: t('safety.unblock'),

@@ -23,7 +23,7 @@ export function useChatMenuItems(
   const togglePinned = useAction(() => chats.setPinned(conversationId, !isPinned)).run;
   const toggleMuted = useAction(() => chats.setMuted(conversationId, !isMuted)).run;
   const deleteChat = useAction(async () => {
-    const isConfirmed = await dialogs.confirm({
+    const isConfirmed = await dialogs.showConfirmation({
       title: t('chatList.deleteTitle', { name }),
       message: t('chatList.deleteMessage'),
       confirmLabel: t('chatList.deleteChat'),

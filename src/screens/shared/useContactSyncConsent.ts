@@ -13,7 +13,7 @@ export function useContactSyncConsent(): () => Promise<AddressBookPermission | n
   const { dialogs } = useApplication();
   const { sync } = useSession().contacts;
   return async () => {
-    const isConfirmed = await dialogs.confirm({
+    const isConfirmed = await dialogs.showConfirmation({
       title: t('contacts.explainerTitle'),
       message: t('contacts.explainerMessage'),
       confirmLabel: t('contacts.findContacts'),

@@ -19,7 +19,7 @@ export function useDiscardPrompt(hasChanges: boolean): () => void {
   const [isClosing, setIsClosing] = useState(false);
 
   const discardAction = useAction(async (leaveAction: NavigationAction) => {
-    const isConfirmed = await dialogs.confirm({
+    const isConfirmed = await dialogs.showConfirmation({
       title: t('forms.discardTitle'),
       message: t('forms.discardMessage'),
       confirmLabel: t('forms.discard'),

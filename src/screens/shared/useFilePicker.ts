@@ -29,7 +29,7 @@ export function useFilePicker(): Omit<FilePicker, 'requestCameraPermission'> {
     );
     if (rejectedFiles.length === 0) return acceptedFiles;
     await Promise.all(rejectedFiles.map(({ uri }) => fileStorage.removeTemporaryFile(uri)));
-    await dialogs.confirm({
+    await dialogs.showConfirmation({
       title: t('media.rejectedTitle', { count: rejectedFiles.length }),
       message: rejectedFiles.map(describeRejection).join('\n\n'),
       confirmLabel: t('media.acknowledge'),

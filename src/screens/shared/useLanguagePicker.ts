@@ -11,7 +11,7 @@ export function useLanguagePicker(): () => void {
   const { t } = useTranslation();
   const { dialogs, preferences } = useApplication();
   return useAction(async () => {
-    const language = await dialogs.choose({
+    const language = await dialogs.showChoiceSheet({
       title: t('common.language'),
       choices: LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] })),
       selectedValue: preferences.getLanguage(),

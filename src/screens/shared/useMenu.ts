@@ -11,7 +11,7 @@ export interface MenuItem extends Choice<string> {
 export function useMenu(title: string, items: MenuItem[]): () => void {
   const { dialogs } = useApplication();
   return useAction(async () => {
-    const selectedValue = await dialogs.choose({ title, choices: items });
+    const selectedValue = await dialogs.showChoiceSheet({ title, choices: items });
     items.find(({ value }) => value === selectedValue)?.onSelect();
   }).run;
 }

@@ -5,14 +5,14 @@ import { useApplication } from '@/state/application/application.context';
 import { useSystemSettingsDialog } from './useSystemSettingsDialog';
 
 /** Returns a function that requests the permission, and shows the explainer if it is denied. */
-export function useMicrophonePermission(): () => Promise<boolean> {
+export function useMicrophonePermission(feature: 'calls' | 'voice'): () => Promise<boolean> {
   const { t } = useTranslation();
   const { device } = useApplication();
-  const offerSystemSettings = useSystemSettingsDialog();
+  const showSettingsDialog = useSystemSettingsDialog();
 
   return async () => {
     if (await device.webRtc.requestMicrophonePermission()) return true;
-    await offerSystemSettings(t('calls.microphoneTitle'), t('calls.microphoneMessage'));
+    await showSettingsDialog(t('calls.microphoneTitle'), t(`${feature}.microphoneMessage`));
     return false;
   };
 }

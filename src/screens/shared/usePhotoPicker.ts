@@ -37,7 +37,7 @@ export function usePhotoPicker(options: PhotoPickerOptions): Action {
   }
 
   return useAction(async () => {
-    const choice = await dialogs.choose({ title, choices: listChoices() });
+    const choice = await dialogs.showChoiceSheet({ title, choices: listChoices() });
     if (choice === null) return;
     if (choice === 'remove') return onRemove?.();
 

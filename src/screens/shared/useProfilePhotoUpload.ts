@@ -26,7 +26,7 @@ export function useProfilePhotoUpload(): ProfilePhotoUpload {
 
   function confirmRetry(error: unknown): Promise<boolean> {
     if (!(error instanceof AppError)) device.crashReporter.recordError(error);
-    return dialogs.confirm({
+    return dialogs.showConfirmation({
       title: t('media.uploadFailedTitle', { count: 1 }),
       message: describeError(t, error),
       confirmLabel: t('common.tryAgain'),

@@ -23,7 +23,7 @@ export function useReportAction(): Action<[target: ReportTarget, name: string]> 
   const { reports } = useSession();
 
   return useAction(async (target: ReportTarget, name: string) => {
-    const reason = await dialogs.choose({
+    const reason = await dialogs.showChoiceSheet({
       title: t('safety.reasonTitle'),
       choices: ABUSE_REASONS.map((value) => ({
         value,
@@ -33,7 +33,7 @@ export function useReportAction(): Action<[target: ReportTarget, name: string]> 
     });
     if (reason === null) return;
 
-    const isConfirmed = await dialogs.confirm({
+    const isConfirmed = await dialogs.showConfirmation({
       title: t('safety.reportTitle', { name }),
       message: t(`safety.${target.kind}ReportMessage`, { messageCount: REPORTED_MESSAGE_COUNT }),
       confirmLabel: t('safety.sendReport'),

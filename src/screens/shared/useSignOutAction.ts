@@ -13,7 +13,7 @@ export function useSignOutAction(): Action {
 
   return useAction(async () => {
     const unsentCount = await chats.countUnsentMessages();
-    const isConfirmed = await dialogs.confirm({
+    const isConfirmed = await dialogs.showConfirmation({
       title: t('settings.signOutTitle'),
       message:
         unsentCount > 0

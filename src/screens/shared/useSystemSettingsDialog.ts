@@ -9,6 +9,7 @@ export function useSystemSettingsDialog(): (title: string, message: string) => P
   const { dialogs } = useApplication();
   return async (title, message) => {
     const confirmLabel = t('common.openSettings');
-    if (await dialogs.confirm({ title, message, confirmLabel })) await Linking.openSettings();
+    if (await dialogs.showConfirmation({ title, message, confirmLabel }))
+      await Linking.openSettings();
   };
 }

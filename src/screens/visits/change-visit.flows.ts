@@ -1,4 +1,6 @@
-import type { Visit, VisitChange } from '@domain/visit';
+import { type Visit, type VisitChange, visitChangeSchema } from '@domain/visit';
+import { applyVisitChange } from '@domain/visit-state';
+import { isEqual } from 'es-toolkit/predicate';
 import { useEffect, useState } from 'react';
 
 import { type Action, useAction } from '@/screens/shared/useAction';
@@ -22,13 +24,15 @@ interface ChangeVisitFlows {
 export function useChangeVisitFlows(options: ChangeVisitOptions): ChangeVisitFlows {
   const { displayedVisit, latestVisit, change, hasEdits } = options;
   const { userId, visits } = useSession();
-  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [submittedChange, setSubmittedChange] = useState<VisitChange>();
   const closeScreen = useDiscardPrompt(hasEdits);
   const hasLaterVersion = latestVisit.version !== displayedVisit.version;
-  const isApplied = hasSubmitted && hasLaterVersion && latestVisit.changedBy === userId;
+  const isApplied =
+    submittedChange !== undefined &&
+    isEqual(applyVisitChange(displayedVisit, submittedChange, userId), latestVisit);
 
   const submitAction = useAction(async () => {
-    setHasSubmitted(true);
+    setSubmittedChange(visitChangeSchema.safeParse(change).data);
     await visits.changeVisit(displayedVisit, change);
     closeScreen();
   }, 'inline');

@@ -42,7 +42,7 @@ export function useVisitFlows(visit: Visit): VisitFlows {
 
   const endAction = useAction((action: TerminalAction) => visits.changeVisit(visit, { action }));
   const promptAction = useAction(async (action: TerminalAction) => {
-    const isConfirmed = await dialogs.confirm({
+    const isConfirmed = await dialogs.showConfirmation({
       title: t(`visits.${action}Title`),
       message: t('visits.endMessage'),
       confirmLabel: t(`visits.${action}`),

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { denyLocation } from '@tests/support/directory';
 import { createFakeClient } from '@tests/support/fake-client';
 import { createFakeServer } from '@tests/support/fake-server';
@@ -173,6 +173,23 @@ test('closes the form when a confirmation is applied but its response is lost', 
   await pressControl('Confirm visit');
 
   expect(screen).toHavePathname(`/visits/${id}`);
+});
+
+test('keeps the form open when an earlier confirmation was applied with another price', async () => {
+  const { client, createRequest } = await createVisitFixture('provider');
+  const { id } = createRequest();
+  await renderApp(client, `/visits/${id}`);
+  await pressControl('Confirm');
+  client.connection.stallListeners();
+  client.connection.injectFaults('changeVisit', 'response-lost');
+  await pressControl('Confirm visit');
+  fireEvent.changeText(screen.getByLabelText(/Price/), 'RM 90');
+  await pressControl('Confirm visit');
+
+  await act(client.connection.reconnect);
+  await advanceTime();
+
+  expect(screen).toHavePathname(`/visits/${id}/confirm`);
 });
 
 test.each([

@@ -30,6 +30,8 @@ export interface BusinessStore {
   getStatus: () => ProviderStatus | null;
   /** Returns the server's working copy with this device's unsaved edits applied. */
   getDraft: () => ProviderDraft;
+  /** True if `saveDraft` has something to write. */
+  hasFieldEdits: () => boolean;
   /** A queued photo is an unsaved edit. */
   hasUnsavedEdits: () => boolean;
   hasUnpublishedChanges: () => boolean;
@@ -103,7 +105,7 @@ export function createBusinessStore(
   }
 
   function discardEdits(): void {
-    for (const { objectPath } of photoQueue.listPhotos()) photoQueue.cancelUpload(objectPath);
+    photoQueue.cancelAllUploads();
     edits$.set({});
   }
 
@@ -181,6 +183,7 @@ export function createBusinessStore(
     getLoadErrorCode: () => loadErrorCode$.get(),
     getStatus,
     getDraft,
+    hasFieldEdits,
     hasUnsavedEdits,
     hasUnpublishedChanges() {
       const profile = getProfile();

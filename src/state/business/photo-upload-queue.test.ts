@@ -14,7 +14,12 @@ async function createQueueFixture() {
     server,
     getQueue,
     listDraftPaths: () => client.session.business.getDraft().photoPaths,
-    waitUntilIdle: () => when(() => !getQueue().isUploading()),
+    waitUntilIdle: () =>
+      when(() =>
+        getQueue()
+          .listPhotos()
+          .every(({ errorCode }) => errorCode !== null),
+      ),
     async enqueuePhoto() {
       await getQueue().enqueuePhoto(client.device.filePicker.createFile({ kind: 'image' }));
       return getQueue().listPhotos().at(-1)!.objectPath;
@@ -31,6 +36,17 @@ test('adds uploaded photos to the draft in the order of selection', async () => 
   await waitUntilIdle();
 
   expect(listDraftPaths()).toEqual(objectPaths);
+});
+
+test('discarding the edits cancels the photos that are still being imported', async () => {
+  const { client, getQueue } = await createQueueFixture();
+  const files = [1, 2].map(() => client.device.filePicker.createFile({ kind: 'image' }));
+  const imports = files.map(getQueue().enqueuePhoto);
+
+  client.session.business.discardEdits();
+  await Promise.all(imports);
+
+  expect(client.session.business.getPhotoCount()).toBe(0);
 });
 
 test('resumes an upload that a restart interrupted', async () => {

@@ -1,6 +1,7 @@
 import { type ErrorCode, getErrorCode } from '@domain/errors';
 import { getObjectPath, IMAGE_MIME } from '@domain/media';
 import { batch, observable } from '@legendapp/state';
+import { Mutex } from 'async-mutex';
 
 import type { MediaClient } from '@/lib/media/media-client';
 import type { SessionScope } from '@/lib/session/session-scope';
@@ -25,12 +26,14 @@ export interface PhotoUploadQueue {
   listPhotos: () => QueuedPhoto[];
   /** Returns the uploaded fraction, from 0 to 1. */
   getProgress: (objectPath: string) => number;
-  /** True while any queued photo has not failed. */
-  isUploading: () => boolean;
-  /** Resolves once `file` is in private storage, and rejects if it cannot be read. */
+  /** True while selected photos are being encoded, before they enter the queue. */
+  isImporting: () => boolean;
+  /** Imports one file at a time. Rejects if `file` cannot be read. */
   enqueuePhoto: (file: PickedFile) => Promise<void>;
   retryUpload: (objectPath: string) => void;
   cancelUpload: (objectPath: string) => void;
+  /** Also cancels the imports that are pending. */
+  cancelAllUploads: () => void;
 }
 
 interface PhotoUploadQueueOptions {
@@ -47,6 +50,9 @@ export function createPhotoUploadQueue(
   const { importFile, localMedia, mediaStore } = mediaClient;
   const photos$ = createPersistedObservable<QueuedPhoto[]>(userStorage, 'businessPhotoQueue', []);
   const progressByPath$ = observable(new Map<string, number>());
+  const pendingImportCount$ = observable(0);
+  const importMutex = new Mutex();
+  let importController = new AbortController();
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
 
@@ -103,6 +109,20 @@ export function createPhotoUploadQueue(
     failureCount += 1;
   }
 
+  async function importPhoto(file: PickedFile, signal: AbortSignal): Promise<void> {
+    if (signal.aborted) return;
+    const objectPath = getObjectPath(PURPOSE, userId, device.cryptography.createUuid());
+    const { sizeBytes } = await importFile(file, objectPath);
+    if (signal.aborted) return localMedia.removeFiles(objectPath);
+    photos$.set([...photos$.peek(), { objectPath, sizeBytes, errorCode: null }]);
+    scheduleUploads();
+  }
+
+  function cancelUpload(objectPath: string): void {
+    dequeuePhoto(objectPath);
+    tasks.run(() => localMedia.removeFiles(objectPath));
+  }
+
   const scheduleUploads = createWorker(tasks, processQueue);
   tasks.onDispose(() => clearTimeout(retryTimer));
   tasks.onDispose(deviceStatus.onResume(scheduleUploads));
@@ -111,20 +131,23 @@ export function createPhotoUploadQueue(
   return {
     listPhotos: () => photos$.get(),
     getProgress: (objectPath) => progressByPath$.get(objectPath).get() ?? 0,
-    isUploading: () => findNextPhoto() !== undefined,
-    async enqueuePhoto(file) {
-      const objectPath = getObjectPath(PURPOSE, userId, device.cryptography.createUuid());
-      const { sizeBytes } = await importFile(file, objectPath);
-      photos$.set([...photos$.peek(), { objectPath, sizeBytes, errorCode: null }]);
-      scheduleUploads();
+    isImporting: () => pendingImportCount$.get() > 0,
+    enqueuePhoto(file) {
+      const { signal } = importController;
+      pendingImportCount$.set((count) => count + 1);
+      return importMutex
+        .runExclusive(() => importPhoto(file, signal))
+        .finally(() => pendingImportCount$.set((count) => count - 1));
     },
     retryUpload(objectPath) {
       setErrorCode(objectPath, null);
       scheduleUploads();
     },
-    cancelUpload(objectPath) {
-      dequeuePhoto(objectPath);
-      tasks.run(() => localMedia.removeFiles(objectPath));
+    cancelUpload,
+    cancelAllUploads() {
+      importController.abort();
+      importController = new AbortController();
+      for (const { objectPath } of photos$.peek()) cancelUpload(objectPath);
     },
   };
 }

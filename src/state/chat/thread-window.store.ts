@@ -92,12 +92,12 @@ export function createThreadWindowStore(
   /** Publishes the window, and `changes` in the same render. */
   function refreshWindow(changes: Partial<ThreadState> = {}): Promise<void> {
     return refreshMutex.runExclusive(async () => {
-      const { messageIds: loadedIds, ...edges } = await messageWindow.readContents();
+      const { messageIds: loadedIds, ...pagingFlags } = await messageWindow.readContents();
       const publishMessages = await messageCache.loadRecords(loadedIds);
       const publishConversation = await conversationCache.loadRecords([conversationId]);
       const [oldestId] = loadedIds;
       const isOldestUnlisted =
-        edges.hasOlderMessages &&
+        pagingFlags.hasOlderMessages &&
         loadedIds.length >= MESSAGE_PAGE_SIZE &&
         oldestId !== (changes.anchorMessageId ?? state$.anchorMessageId.peek());
       const precedingMessageId = isOldestUnlisted ? oldestId : undefined;
@@ -105,7 +105,7 @@ export function createThreadWindowStore(
       batch(() => {
         publishMessages();
         publishConversation();
-        state$.assign({ ...edges, ...changes, precedingMessageId });
+        state$.assign({ ...pagingFlags, ...changes, precedingMessageId });
         if (!isEqual(messageIds, state$.messageIds.peek())) state$.messageIds.set(messageIds);
       });
     });
@@ -115,7 +115,7 @@ export function createThreadWindowStore(
     return { anchorMessageId, anchorVersion: state$.anchorVersion.peek() + 1 };
   }
 
-  async function attemptPage(extendWindow: () => Promise<void>): Promise<PageStatus> {
+  async function tryExtendWindow(extendWindow: () => Promise<void>): Promise<PageStatus> {
     try {
       await extendWindow();
       return 'idle';
@@ -131,7 +131,7 @@ export function createThreadWindowStore(
   ): Promise<void> {
     if (status$.peek() === 'loading') return;
     status$.set('loading');
-    status$.set(await attemptPage(() => extendWindow().then(() => refreshWindow())));
+    status$.set(await tryExtendWindow(() => extendWindow().then(() => refreshWindow())));
   }
 
   async function loadOlderPage(): Promise<void> {
@@ -154,8 +154,8 @@ export function createThreadWindowStore(
     if (message.createdAt === null) await nextWindow.moveToLatest(MESSAGE_PAGE_SIZE);
     else nextWindow.moveToMessage({ createdAt: message.createdAt, id: messageId });
     const [olderPageStatus, newerPageStatus] = await Promise.all([
-      attemptPage(nextWindow.extendOlder),
-      attemptPage(nextWindow.extendNewer),
+      tryExtendWindow(nextWindow.extendOlder),
+      tryExtendWindow(nextWindow.extendNewer),
     ]);
     messageWindow = nextWindow;
     await refreshWindow({ ...createAnchor(messageId), olderPageStatus, newerPageStatus });

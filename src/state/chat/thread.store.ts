@@ -16,6 +16,8 @@ interface ComposerState {
   editedMessageId: string | undefined;
   /** The last message that the user sent since the thread opened. */
   lastSentMessageId: string | null;
+  /** The device time of the user's last request to send. */
+  sendRequestedAtMs: number;
 }
 
 export interface ThreadStore extends ThreadWindowStore, MessageChangeQueue {
@@ -44,10 +46,15 @@ export function createThreadStore(
     replyToId: undefined,
     editedMessageId: undefined,
     lastSentMessageId: null,
+    sendRequestedAtMs: 0,
   });
   const uploadedBytes$ = observable(new Map<string, number>());
 
-  function recordSentMessage(lastSentMessageId: string): string {
+  async function submitMessage(
+    enqueueMessage: (replyToId: string | undefined) => Promise<string>,
+  ): Promise<string> {
+    composer$.sendRequestedAtMs.set(Date.now());
+    const lastSentMessageId = await enqueueMessage(composer$.replyToId.peek());
     composer$.assign({ lastSentMessageId, replyToId: undefined });
     windowStore.dismissUnreadDivider();
     if (windowStore.state$.hasNewerMessages.peek()) scope.tasks.run(windowStore.showLatest);
@@ -74,13 +81,11 @@ export function createThreadStore(
       composer$.assign({ replyToId, editedMessageId: undefined });
     },
     sendMessage: (content) =>
-      outbox
-        .enqueueMessage(conversationId, content, composer$.replyToId.peek())
-        .then(recordSentMessage),
+      submitMessage((replyToId) => outbox.enqueueMessage(conversationId, content, replyToId)),
     sendAttachment: (file, caption) =>
-      outbox
-        .enqueueAttachment(conversationId, file, caption, composer$.replyToId.peek())
-        .then(recordSentMessage),
+      submitMessage((replyToId) =>
+        outbox.enqueueAttachment(conversationId, file, caption, replyToId),
+      ),
     getUploadedBytes: (messageId) => uploadedBytes$.get(messageId).get() ?? 0,
     retryMessage: (id) => outbox.retryMessage({ id, conversationId }),
     discardMessage: outbox.discardMessage,

@@ -93,7 +93,7 @@ export function createContactSyncStore(
     if (!isEnabled$.peek()) return;
     await storeContacts(contacts);
     const errorCode = failure?.code ?? null;
-    // Only a network failure is worth a retry before the next interval.
+    // Only a network failure is retried before the next interval.
     if (errorCode !== 'unavailable') lastSync$.set({ timeMs: Date.now(), permission, errorCode });
     if (failure) throw failure;
   }

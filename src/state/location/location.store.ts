@@ -51,10 +51,13 @@ export function createLocationStore(
     isPositionStale$.set(measuredPosition === null);
     const position = measuredPosition ?? (await location.getLastKnownPosition());
 
-    const previous = state$.position.peek();
+    const previousPosition = state$.position.peek();
     const minMovementKm = canPrompt ? MIN_REQUESTED_MOVEMENT_KM : MIN_AUTOMATIC_MOVEMENT_KM;
-    if (previous && (position === null || computeDistanceKm(previous, position) < minMovementKm)) {
-      return { status: 'ready', position: previous };
+    if (
+      previousPosition &&
+      (position === null || computeDistanceKm(previousPosition, position) < minMovementKm)
+    ) {
+      return { status: 'ready', position: previousPosition };
     }
     return { status: position ? 'ready' : 'unavailable', position };
   }

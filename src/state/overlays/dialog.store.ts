@@ -12,9 +12,9 @@ export type Dialog = { id: number } & (
 export interface DialogStore {
   getTopDialog: () => Dialog | undefined;
   /** Resolves to false if the user cancels or dismisses the dialog. */
-  confirm: (request: Omit<ConfirmDialogProps, 'onClose'>) => Promise<boolean>;
+  showConfirmation: (request: Omit<ConfirmDialogProps, 'onClose'>) => Promise<boolean>;
   /** Resolves to null if the user dismisses the sheet. */
-  choose: <Value extends string>(
+  showChoiceSheet: <Value extends string>(
     request: Omit<ChoiceSheetProps<Value>, 'onClose'>,
   ) => Promise<Value | null>;
   /** Closes every dialog as if the user had dismissed it. */
@@ -44,8 +44,8 @@ export function createDialogStore(): DialogStore {
 
   return {
     getTopDialog: () => stack$.get().dialogs.at(-1),
-    confirm: (request) => openDialog('confirm', request),
-    choose: (request) => openDialog('choice', request),
+    showConfirmation: (request) => openDialog('confirm', request),
+    showChoiceSheet: (request) => openDialog('choice', request),
     dismissDialogs() {
       for (const dialog of stack$.peek().dialogs) {
         if (dialog.kind === 'confirm') dialog.props.onClose(false);

@@ -43,7 +43,7 @@ test('restores the conversation after unblocking', async () => {
   expect(client.session.chats.state$.conversationIds.get()).toEqual([conversationId]);
 });
 
-test('knows the blocks after an offline cold start', async () => {
+test('restores the block list after an offline cold start', async () => {
   const { client, peer } = await createBlockFixture();
   client.device.connectivity.setOnline(false);
 

@@ -33,12 +33,13 @@ export function BusinessEditor(): ReactNode {
   const { t } = useTranslation();
   const { userId, business } = useSession();
   const status = useValue(business.getStatus) ?? 'draft';
-  const hasUnsavedEdits = useValue(business.hasUnsavedEdits);
+  const hasFieldEdits = useValue(business.hasFieldEdits);
   const hasUnpublishedChanges = useValue(business.hasUnpublishedChanges);
   const formRef = useRef<BusinessFormHandle>(null);
   const { issues, failure, saveAction, publishAction } = useSubmitFlows(formRef);
   const photoImport = usePhotoImport();
-  const hasPendingPhotos = useValue(business.photoQueue.isUploading) || photoImport.isImporting;
+  const hasPendingPhotos =
+    useValue(() => business.photoQueue.listPhotos().length > 0) || photoImport.isImporting;
   const menu = useBusinessMenu();
   useLeavePrompt(saveAction.run);
 
@@ -77,7 +78,7 @@ export function BusinessEditor(): ReactNode {
             secondary={{
               label: t('business.saveDraft'),
               isBusy: saveAction.isRunning,
-              isDisabled: !hasUnsavedEdits || publishAction.isRunning,
+              isDisabled: !hasFieldEdits || publishAction.isRunning,
               onPress: saveAction.run,
             }}
             primary={{

@@ -22,7 +22,7 @@ export function CategoryField({ isInvalid }: { isInvalid: boolean }): ReactNode 
   /** A null `parent` offers the top level. */
   async function chooseChildCategory(parent: Category | null): Promise<Category | undefined> {
     const children = listChildCategories(categories.getCategories(), parent?.id ?? null);
-    const categoryId = await dialogs.choose({
+    const categoryId = await dialogs.showChoiceSheet({
       title: parent ? getCategoryName(parent, language) : t('businessForm.categoryLabel'),
       choices: children.map((child) => ({
         value: child.id,

@@ -95,3 +95,15 @@ test('repeats a refused upload on request', async () => {
 
   expect(getDraft().photoPaths).toHaveLength(1);
 });
+
+test('a refused upload disables Publish', async () => {
+  const { client, server } = await openEditor('draft');
+  jest
+    .spyOn(server.callables, 'createUpload')
+    .mockRejectedValueOnce(new AppError('rate-limited', 'The upload quota is exhausted'));
+
+  await addPhotos(client, 1);
+  await screen.findByText(/A photo wasn’t uploaded/);
+
+  expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
+});

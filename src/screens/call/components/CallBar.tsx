@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { MAX_COMPACT_TEXT_SCALE } from '@/components/chat/text-scale';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, RADII, SCREEN_MARGIN } from '@/constants/layout';
+import { MAX_COMPACT_TEXT_SCALE } from '@/constants/typography';
 import type { Call } from '@/lib/calls/call';
 import { useConversationTitle } from '@/screens/shared/useConversationTitle';
 import { useSession } from '@/state/session/session.context';

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { MAX_COMPACT_TEXT_SCALE } from '@/components/chat/text-scale';
 import { CountBadge } from '@/components/ui/CountBadge';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { MAX_COMPACT_TEXT_SCALE } from '@/constants/typography';
 import type { Conversation } from '@/lib/chat/conversation.repository';
 
 /** The muted and pinned icons and the unread count of a Chats row. */

@@ -7,9 +7,9 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { HighlightedText } from '@/components/chat/HighlightedText';
-import { MAX_COMPACT_TEXT_SCALE } from '@/components/chat/text-scale';
 import { AppText } from '@/components/ui/AppText';
 import { Tag } from '@/components/ui/Tag';
+import { MAX_COMPACT_TEXT_SCALE } from '@/constants/typography';
 import { useConversationTitle } from '@/screens/shared/useConversationTitle';
 import { useDateFormatter } from '@/screens/shared/useDateFormatter';
 

@@ -55,7 +55,7 @@ export function useAttachmentPreviewFlows(
     if (sendAction.isRunning) return;
     const canClose =
       files.every((file) => getCaption(file).trim() === '') ||
-      (await dialogs.confirm({
+      (await dialogs.showConfirmation({
         title: t('attachments.discardTitle'),
         message: t('attachments.discardMessage'),
         confirmLabel: t('attachments.discard'),

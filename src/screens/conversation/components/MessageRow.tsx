@@ -10,7 +10,7 @@ import { DaySeparator } from './DaySeparator';
 import { InteractiveBubble } from './InteractiveBubble';
 import { RejectedChangeNotice } from './RejectedChangeNotice';
 import { RetryControl } from './RetryControl';
-import { UnreadSeparator } from './UnreadSeparator';
+import { UnreadDividerRow } from './UnreadDividerRow';
 
 const ROW_PADDING = 14;
 
@@ -36,7 +36,7 @@ export const MessageRow = memo(function MessageRow({
   return (
     <View style={position === 'continues-group' ? styles.groupedRow : styles.row}>
       {position === 'starts-day' && <DaySeparator date={toDate(message.displayedAt)} />}
-      {unreadCount > 0 && <UnreadSeparator unreadCount={unreadCount} />}
+      {unreadCount > 0 && <UnreadDividerRow unreadCount={unreadCount} />}
       <View>
         {isHighlighted && <View style={styles.highlight} />}
         <InteractiveBubble

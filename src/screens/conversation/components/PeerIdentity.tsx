@@ -8,10 +8,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { MAX_COMPACT_TEXT_SCALE } from '@/components/chat/text-scale';
 import { AppText } from '@/components/ui/AppText';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
+import { MAX_COMPACT_TEXT_SCALE } from '@/constants/typography';
 import { useLanguage } from '@/i18n/useLanguage';
 import { ConversationAvatar } from '@/screens/shared/ConversationAvatar';
 import { useConversationTitle } from '@/screens/shared/useConversationTitle';

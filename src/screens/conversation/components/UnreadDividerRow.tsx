@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from '@/components/ui/AppText';
 
-export function UnreadSeparator({ unreadCount }: { unreadCount: number }): ReactNode {
+export function UnreadDividerRow({ unreadCount }: { unreadCount: number }): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={styles.separator}>

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { MAX_COMPACT_TEXT_SCALE } from '@/components/chat/text-scale';
 import { Waveform } from '@/components/chat/Waveform';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
+import { MAX_COMPACT_TEXT_SCALE } from '@/constants/typography';
 import { formatDuration } from '@/i18n/format-time';
 
 import type { Recording } from './useVoiceRecorder';

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { MAX_COMPACT_TEXT_SCALE } from '@/components/chat/text-scale';
 import { WaveformSlider } from '@/components/chat/WaveformSlider';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
+import { MAX_COMPACT_TEXT_SCALE } from '@/constants/typography';
 import { formatDuration } from '@/i18n/format-time';
 import { useAction } from '@/screens/shared/useAction';
 import type { VoiceDraft } from '@/state/chat/voice-drafts.store';

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import { playHaptic } from '@/components/ui/haptics';
 import { useAction } from '@/screens/shared/useAction';
-import { useSystemSettingsDialog } from '@/screens/shared/useSystemSettingsDialog';
+import { useMicrophonePermission } from '@/screens/shared/useMicrophonePermission';
 import { useApplication } from '@/state/application/application.context';
 import { useSession } from '@/state/session/session.context';
 
@@ -27,23 +27,22 @@ interface VoiceRecordingFlows {
 
 export function useVoiceRecordingFlows(): VoiceRecordingFlows {
   const { t } = useTranslation();
-  const { device, deviceStatus, toasts } = useApplication();
+  const { device, deviceStatus, dialogs, toasts } = useApplication();
   const { calls, voiceDrafts } = useSession();
   const { conversationId, sendAttachment } = useThread();
   const navigation = useNavigation();
   const player = useVoicePlayer();
-  const showSettingsDialog = useSystemSettingsDialog();
+  const requestMicrophonePermission = useMicrophonePermission('voice');
   const { recording, startRecording, stopRecording, clearRecording } = useVoiceRecorder();
   const isFocused = useIsFocused();
   const isForeground = useValue(deviceStatus.isForeground$);
   const hasLiveCall = useValue(calls.hasLiveCall);
+  const hasDialog = useValue(() => dialogs.getTopDialog() !== undefined);
   const { status, durationSec = 0 } = recording ?? {};
   const hasRecording = recording !== null;
 
   const startAction = useAction(async () => {
-    if (!(await device.webRtc.requestMicrophonePermission())) {
-      return showSettingsDialog(t('calls.microphoneTitle'), t('voice.microphoneMessage'));
-    }
+    if (!(await requestMicrophonePermission())) return;
     if (calls.hasLiveCall()) return toasts.showToast(t('voice.unavailableDuringCall'));
     player.interruptPlayback();
     playHaptic('impact');
@@ -65,8 +64,8 @@ export function useVoiceRecordingFlows(): VoiceRecordingFlows {
     onFinished?.();
   });
 
-  const canContinue =
-    !hasLiveCall && isFocused && isForeground && durationSec < MAX_VOICE_DURATION_SEC;
+  const isVisible = isFocused && isForeground && !hasDialog;
+  const canContinue = !hasLiveCall && isVisible && durationSec < MAX_VOICE_DURATION_SEC;
   const isInterrupted = status === 'paused-by-system' || (status === 'active' && !canContinue);
   const saveDraft = useEffectEvent(() => finishAction.run('save'));
   useEffect(() => {

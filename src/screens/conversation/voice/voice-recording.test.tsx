@@ -64,6 +64,25 @@ describe('recording', () => {
     expect(fakeRecorder.isRecording).toBe(false);
   });
 
+  test('does not start on a second tap on the Send of a recording', async () => {
+    await renderVoiceConversation();
+    await recordVoice();
+    await pressControl('Send');
+
+    await recordVoice();
+
+    expect(fakeRecorder.isRecording).toBe(false);
+  });
+
+  test('stops when the chat’s menu opens', async () => {
+    await renderVoiceConversation();
+    await recordVoice();
+
+    await pressControl('Chat options');
+
+    expect(fakeRecorder.isRecording).toBe(false);
+  });
+
   test('explains a denied microphone', async () => {
     const { webRtc } = await renderVoiceConversation();
     webRtc.hasMicrophonePermission = false;

@@ -7,13 +7,13 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { ProviderRow } from '@/components/directory/ProviderRow';
 import { useSession } from '@/state/session/session.context';
 
-interface ResultRowProps {
+interface ListingRowProps {
   provider: ProviderSummary;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A ProviderRow that measures from the directory's center and opens the profile. */
-export function ListingRow({ provider, style }: ResultRowProps): ReactNode {
+export function ListingRow({ provider, style }: ListingRowProps): ReactNode {
   const { categories, directory } = useSession();
   const category = useValue(() => categories.getCategory(provider.categoryId));
   const center = useValue(directory.getCenter);

@@ -58,7 +58,7 @@ export function useProviderMarkers(
       return { value: id, label: name, description, icon: getCategoryIcon(category) };
     });
     const title = t('places.providerCount', { count: members.length });
-    selectProvider(await dialogs.choose({ title, choices }));
+    selectProvider(await dialogs.showChoiceSheet({ title, choices }));
   }).run;
 
   function createPinMarker(provider: ProviderSummary): MapMarker {

@@ -40,7 +40,7 @@ export function CategoryFilter({ categoryId, onChange }: CategoryFilterProps): R
 
   const chooseCategory = useAction(async () => {
     const selectedValue = parent?.id ?? ALL_CATEGORIES;
-    const choice = await dialogs.choose({
+    const choice = await dialogs.showChoiceSheet({
       title: t('directory.category'),
       choices: [
         { value: ALL_CATEGORIES, label: t('directory.allCategories'), icon: 'view-grid-outline' },

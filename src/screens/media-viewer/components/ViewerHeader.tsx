@@ -5,9 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { MAX_COMPACT_TEXT_SCALE } from '@/components/chat/text-scale';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
+import { MAX_COMPACT_TEXT_SCALE } from '@/constants/typography';
 import { useAction } from '@/screens/shared/useAction';
 import { useConversationTitle } from '@/screens/shared/useConversationTitle';
 import { useDateFormatter } from '@/screens/shared/useDateFormatter';

@@ -1,7 +1,7 @@
 import { useValue } from '@legendapp/state/react';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 
 import { AppText } from '@/components/ui/AppText';
@@ -10,6 +10,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { DateField } from '@/screens/shared/DateField';
 import { useDateFormatter } from '@/screens/shared/useDateFormatter';
+import { usePickerToggle } from '@/screens/shared/usePickerToggle';
 import { useApplication } from '@/state/application/application.context';
 
 import { type Schedule, toCalendarDate, toTimeWindow } from '../schedule';
@@ -30,14 +31,9 @@ export function ScheduleFields({ schedule, error, onChange }: ScheduleFieldsProp
   const { TimePicker } = device;
   const { formatTime } = useDateFormatter();
   const todayMs = useValue(deviceStatus.todayMs$);
-  const [isTimePickerOpen, setIsTimePickerOpen] = useState(false);
+  const timePicker = usePickerToggle();
   const timeWindow = toTimeWindow(schedule);
   const timeWindowText = useTimeWindowText(timeWindow);
-
-  function toggleTimePicker(): void {
-    Keyboard.dismiss();
-    setIsTimePickerOpen(!isTimePickerOpen);
-  }
 
   return (
     <>
@@ -52,16 +48,16 @@ export function ScheduleFields({ schedule, error, onChange }: ScheduleFieldsProp
         icon="clock-outline"
         value={formatTime(new Date(timeWindow.startMs))}
         error={error}
-        onPress={toggleTimePicker}
+        onPress={timePicker.togglePicker}
       />
-      {isTimePickerOpen && (
+      {timePicker.isOpen && (
         <TimePicker
           label={t('visits.startTimeLabel')}
           time={schedule.startTime}
           uses24HourClock={device.locale.uses24HourClock}
           theme={theme}
           onChange={(startTime) => onChange({ ...schedule, startTime })}
-          onClose={() => setIsTimePickerOpen(false)}
+          onClose={timePicker.closePicker}
         />
       )}
       <View style={styles.duration}>
