@@ -18,8 +18,8 @@ const DATA_DIRECTORY = '.dev-data';
 
 function printInstructions(): void {
   const logins = TEST_LOGINS.map(
-    ({ phone, displayName, role }) =>
-      `  ${formatPhoneNumber(phone).padEnd(20)}${displayName}, ${role}`,
+    ({ phone, displayName, description }) =>
+      `  ${formatPhoneNumber(phone).padEnd(20)}${displayName}, ${description}`,
   );
   console.log(`
 Dekat is ready.

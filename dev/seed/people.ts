@@ -14,8 +14,8 @@ export const PEOPLE = {
 export type PersonKey = keyof typeof PEOPLE;
 
 export const TEST_LOGINS = [
-  { ...PEOPLE.aisyah, role: 'a seeker with family and provider chats' },
-  { ...PEOPLE.hafiz, role: 'the owner of Hafiz Plumbing' },
-  { ...PEOPLE.weiLing, role: 'who uses the app in Chinese' },
-  { ...PEOPLE.dewi, role: 'who uses the app in Indonesian' },
+  { ...PEOPLE.aisyah, description: 'a seeker with family and provider chats' },
+  { ...PEOPLE.hafiz, description: 'the owner of Hafiz Plumbing' },
+  { ...PEOPLE.weiLing, description: 'who uses the app in Chinese' },
+  { ...PEOPLE.dewi, description: 'who uses the app in Indonesian' },
 ];

@@ -22,7 +22,7 @@ const CITIES = [
 const REVIEW_COUNTS = [6, 3, 1, 0, 2];
 
 /** About 300 m. It separates the providers of one area. */
-const SCATTER_DEGREES = 0.0027;
+const JITTER_DEGREES = 0.0027;
 
 export async function seedProviders(context: BackendContext): Promise<void> {
   const people: Record<string, UserSeed> = PEOPLE;
@@ -70,8 +70,8 @@ function toProviderSeed(record: ProviderRecord, index: number, timeZone: string)
     radiusKm,
     hours,
     areaLabel: area,
-    lat: AREAS[area].lat + Math.sin(index * 2.4) * SCATTER_DEGREES,
-    lng: AREAS[area].lng + Math.sin(index * 1.7) * SCATTER_DEGREES,
+    lat: AREAS[area].lat + Math.sin(index * 2.4) * JITTER_DEGREES,
+    lng: AREAS[area].lng + Math.sin(index * 1.7) * JITTER_DEGREES,
     offerings: [
       ...toOfferings('service', record.services),
       ...toOfferings('product', record.products),

@@ -48,7 +48,7 @@ const INVARIANTS: Record<string, Invariant> = {
     }
   },
 
-  'the unread count is right'({ userId, thread, conversation }, { log }) {
+  'the unread count is correct'({ userId, thread, conversation }, { log }) {
     const unreadMessages = thread.filter(
       ({ id, senderId, createdAt }) =>
         senderId !== userId && createdAt > log.readAt[userId] && !log.messages.get(id)!.isDeleted,

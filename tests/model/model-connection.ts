@@ -24,7 +24,7 @@ export function createModelConnection(
 ) {
   const lostAttemptCounts = new Map<string, number>();
 
-  /** A request that the client has given up on still reaches the server. */
+  /** A request that timed out on the client still reaches the server. */
   function sendRequest<Result>(handleRequest: (commitDelayMs: number) => Result) {
     return new Promise<Awaited<Result>>((resolve, reject) => {
       const failRequest = () => reject(new AppError('unavailable', 'The request has no response'));

@@ -86,12 +86,12 @@ function createActions(
       device.connectivity.setOnline(false);
       setTimeout(() => device.connectivity.setOnline(true), durationMs);
     },
-    async fullDisk({ durationMs }) {
+    async simulateFullDisk({ durationMs }) {
       device.databaseFiles.setDiskFull(true);
       setTimeout(() => device.databaseFiles.setDiskFull(false), durationMs);
     },
-    clockError: async ({ offsetMs }) => jest.setSystemTime(Date.now() + offsetMs),
-    idle: ({ durationMs }) => jest.advanceTimersByTimeAsync(durationMs),
+    offsetClock: async ({ offsetMs }) => jest.setSystemTime(Date.now() + offsetMs),
+    advanceTime: ({ durationMs }) => jest.advanceTimersByTimeAsync(durationMs),
   };
 }
 

@@ -10,30 +10,30 @@ type GeneratedValue<Arbitrary> = Arbitrary extends fc.Arbitrary<infer Value> ? V
 export const NO_FAULT = { requestDelayMs: 0, commitDelayMs: 0, responseDelayMs: 0, loss: null };
 
 /** Is 0 in two of three values. The longest values exceed the client's request timeout. */
-const faultDelayMs = fc.oneof(
+const faultDelayMsArbitrary = fc.oneof(
   { weight: 2, arbitrary: fc.constant(0) },
   { weight: 1, arbitrary: fc.constantFrom(500, 4_000, 12_000, MAX_COMMIT_DELAY_MS) },
 );
 
-const requestFault = fc.record({
-  requestDelayMs: faultDelayMs,
+const requestFaultArbitrary = fc.record({
+  requestDelayMs: faultDelayMsArbitrary,
   /** The time between a write's server timestamp and its commit. */
   commitDelayMs: fc.constantFrom(0, 0, 4_000, MAX_COMMIT_DELAY_MS),
-  responseDelayMs: faultDelayMs,
+  responseDelayMs: faultDelayMsArbitrary,
   loss: fc.constantFrom(null, null, null, 'request', 'response'),
 });
-export type RequestFault = GeneratedValue<typeof requestFault>;
+export type RequestFault = GeneratedValue<typeof requestFaultArbitrary>;
 
 /** The runs of the trigger of one event. Their delays reorder them with those of other events. */
-const triggerRuns = fc.array(
-  fc.record({ startDelayMs: faultDelayMs, writeDelayMs: faultDelayMs }),
+const triggerRunsArbitrary = fc.array(
+  fc.record({ startDelayMs: faultDelayMsArbitrary, writeDelayMs: faultDelayMsArbitrary }),
   { minLength: 1, maxLength: 3 },
 );
-export type TriggerRuns = GeneratedValue<typeof triggerRuns>;
+export type TriggerRuns = GeneratedValue<typeof triggerRunsArbitrary>;
 
-const durationMs = fc.constantFrom(0, 30, 300, 3_000, 12_000, 40_000);
+const durationMsArbitrary = fc.constantFrom(0, 30, 300, 3_000, 12_000, 40_000);
 
-const action = fc.oneof(
+const actionArbitrary = fc.oneof(
   { weight: 10, arbitrary: fc.constant({ type: 'send' }) },
   { weight: 4, arbitrary: fc.record({ type: fc.constantFrom('read', 'retry') }) },
   {
@@ -47,28 +47,32 @@ const action = fc.oneof(
   {
     weight: 8,
     arbitrary: fc.record({
-      type: fc.constantFrom('restart', 'restart', 'outage', 'fullDisk'),
-      durationMs,
+      type: fc.constantFrom('restart', 'restart', 'simulateOutage', 'simulateFullDisk'),
+      durationMs: durationMsArbitrary,
     }),
   },
   {
     weight: 2,
     arbitrary: fc.record({
-      type: fc.constant('clockError'),
+      type: fc.constant('offsetClock'),
       offsetMs: fc.integer({ min: -2 * DAY_MS, max: 2 * DAY_MS }),
     }),
   },
-  { weight: 1, arbitrary: fc.constant({ type: 'idle', durationMs: EDIT_WINDOW_MS }) },
+  { weight: 1, arbitrary: fc.constant({ type: 'advanceTime', durationMs: EDIT_WINDOW_MS }) },
 );
 
-const step = fc.record({ clientIndex: fc.nat(1), action, pauseMs: durationMs });
-export type Step = GeneratedValue<typeof step>;
+const stepArbitrary = fc.record({
+  clientIndex: fc.nat(1),
+  action: actionArbitrary,
+  pauseMs: durationMsArbitrary,
+});
+export type Step = GeneratedValue<typeof stepArbitrary>;
 
 /** Each request, event and snapshot takes the next entry of its list, and has no fault after it. */
 export const scheduleArbitrary = fc.record({
-  steps: fc.array(step, { minLength: 1, maxLength: 24, size: 'max' }),
-  requestFaults: fc.array(requestFault, { maxLength: 40, size: 'max' }),
-  triggerRuns: fc.array(triggerRuns, { maxLength: 20, size: 'max' }),
-  snapshotDelaysMs: fc.array(faultDelayMs, { maxLength: 40, size: 'max' }),
+  steps: fc.array(stepArbitrary, { minLength: 1, maxLength: 24, size: 'max' }),
+  requestFaults: fc.array(requestFaultArbitrary, { maxLength: 40, size: 'max' }),
+  triggerRuns: fc.array(triggerRunsArbitrary, { maxLength: 20, size: 'max' }),
+  snapshotDelaysMs: fc.array(faultDelayMsArbitrary, { maxLength: 40, size: 'max' }),
 });
 export type Schedule = GeneratedValue<typeof scheduleArbitrary>;

@@ -22,7 +22,7 @@ const subscribeToNothing = () => () => {};
 async function startClient({ projectId, userId, customToken, firestorePort }: ClientOptions) {
   const recordedErrors: string[] = [];
   const device = {
-    // The device is never told of an outage, so each cut connection costs a send attempt.
+    // `connectivity` reports no outage, so each cut connection costs a send attempt.
     connectivity: { isOnline: () => true, subscribe: subscribeToNothing },
     lifecycle: { isForeground: () => true, subscribe: subscribeToNothing },
     crashReporter: { recordError: (error: unknown) => void recordedErrors.push(String(error)) },
@@ -43,6 +43,8 @@ async function startClient({ projectId, userId, customToken, firestorePort }: Cl
   return {
     recordedErrors,
     listThread: (conversationId: string) => client.listThread(conversationId),
+    hasConversation: async (conversationId: string) =>
+      (await client.chat.conversations.getConversations([conversationId])).length > 0,
     async restart() {
       await client.stop();
       client = await launchChatClient(userId, device, backend);

@@ -13,7 +13,7 @@ import { createConversation, createUser } from '../../dev/seed/factories';
 import { startFaultProxy } from './fault-proxy';
 
 const CLIENT_COUNT = 6;
-const CUT_PROBABILITY = 0.01;
+const DROP_PROBABILITY = 0.01;
 
 // The emulator stalls once a cut listener has 10,000 undelivered messages. Sending in rounds, and
 // restarting the listeners between them, keeps each listener's result and backlog small.
@@ -60,6 +60,13 @@ async function createMembers(clients: Awaited<ReturnType<typeof launchClient>>[]
       user: client.user,
       peer: peer.user,
     });
+    for (const { handle } of [client, peer]) {
+      await expect
+        .poll(() => handle.evaluate((member, id) => member.hasConversation(id), conversationId), {
+          timeout: ROUND_TIMEOUT_MS,
+        })
+        .toBe(true);
+    }
     members.push({ ...client, conversationId }, { ...peer, conversationId });
   }
   return members.map(({ user, handle, conversationId }, memberIndex) => {
@@ -93,8 +100,8 @@ test('no message is lost, duplicated or reordered while connections are cut', as
   browser,
 }) => {
   const getRandomValue = randomLcg(1);
-  const shouldCut = () => getRandomValue() < CUT_PROBABILITY;
-  const proxy = await startFaultProxy(PORTS.firestore, shouldCut);
+  const shouldDrop = () => getRandomValue() < DROP_PROBABILITY;
+  const proxy = await startFaultProxy(PORTS.firestore, shouldDrop);
   const pageUrl = await startPageServer();
   const clients = await Promise.all(
     range(CLIENT_COUNT).map(() => launchClient(browser, pageUrl, proxy.port)),
@@ -115,16 +122,16 @@ test('no message is lost, duplicated or reordered while connections are cut', as
   for (const roundIndex of range(ROUND_COUNT)) {
     await Promise.all(clients.map(({ handle }) => handle.evaluate((client) => client.restart())));
     await Promise.all(members.map(({ sendTexts }) => sendTexts(roundIndex)));
-    if (roundIndex % 4 === 0) proxy.cutOpenConnections();
+    if (roundIndex % 4 === 0) proxy.dropOpenConnections();
     // Both members of a conversation store each message.
     await expect
       .poll(retryAndCountSyncedMessages, { timeout: ROUND_TIMEOUT_MS, intervals: [SECOND_MS] })
       .toBe(2 * (roundIndex + 1) * MESSAGES_PER_ROUND);
-    console.log({ roundIndex, retriedCount: retriedBodies.size, ...proxy.cutCounts });
+    console.log({ roundIndex, retriedCount: retriedBodies.size, ...proxy.dropCounts });
   }
   proxy.close();
 
-  expect(proxy.cutCounts.response).toBeGreaterThan(0);
+  expect(proxy.dropCounts.response).toBeGreaterThan(0);
   for (const { userId, conversationId, bodies, listThread } of members) {
     const serverThread = await fetchServerThread(conversationId);
     const sentMessages = serverThread.filter(({ senderId }) => senderId === userId);

@@ -3,28 +3,28 @@ import { connect, createServer, type Socket } from 'node:net';
 
 import { LOOPBACK_HOST } from '../../dev/endpoints';
 
-/** A TCP proxy to a loopback port. `shouldCut` decides for each request and for its response. */
-export async function startFaultProxy(targetPort: number, shouldCut: () => boolean) {
+/** A TCP proxy to a loopback port. `shouldDrop` decides for each request and for its response. */
+export async function startFaultProxy(targetPort: number, shouldDrop: () => boolean) {
   const clientSockets = new Set<Socket>();
-  const cutCounts = { request: 0, response: 0, open: 0 };
+  const dropCounts = { request: 0, response: 0, open: 0 };
 
-  function cutConnection(client: Socket, kind: keyof typeof cutCounts) {
-    if (!client.destroyed) cutCounts[kind] += 1;
+  function dropConnection(client: Socket, kind: keyof typeof dropCounts) {
+    if (!client.destroyed) dropCounts[kind] += 1;
     client.destroy();
   }
 
   const server = createServer({ noDelay: true }, (client) => {
     const upstream = connect({ port: targetPort, host: LOOPBACK_HOST, noDelay: true });
-    let shouldCutResponse = false;
+    let shouldDropResponse = false;
     clientSockets.add(client);
 
     client.on('data', (chunk) => {
-      shouldCutResponse = shouldCut();
-      if (shouldCut()) cutConnection(client, 'request');
+      shouldDropResponse = shouldDrop();
+      if (shouldDrop()) dropConnection(client, 'request');
       else upstream.write(chunk);
     });
     upstream.on('data', (chunk) => {
-      if (shouldCutResponse) cutConnection(client, 'response');
+      if (shouldDropResponse) dropConnection(client, 'response');
       else client.write(chunk);
     });
     client.on('error', () => upstream.destroy());
@@ -39,9 +39,9 @@ export async function startFaultProxy(targetPort: number, shouldCut: () => boole
 
   return {
     port: server.address().port as number,
-    cutCounts,
-    /** Unlike `shouldCut`, this also cuts the streams of running listeners. */
-    cutOpenConnections: () => clientSockets.forEach((client) => cutConnection(client, 'open')),
+    dropCounts,
+    /** Unlike `shouldDrop`, this also cuts the streams of running listeners. */
+    dropOpenConnections: () => clientSockets.forEach((client) => dropConnection(client, 'open')),
     close() {
       server.close();
       clientSockets.forEach((client) => client.destroy());
