@@ -1,3 +1,5 @@
+import { isEqual } from 'es-toolkit/predicate';
+
 import {
   type TimeWindow,
   type Visit,
@@ -65,6 +67,15 @@ export function applyVisitChange(visit: Visit, change: VisitChange, userId: stri
     changedBy: userId,
     version: visit.version + 1,
   };
+}
+
+/** True if `visit` is the result of applying `change` to its version `expectedVersion`. */
+export function isChangeApplied(
+  visit: Visit,
+  { change, expectedVersion }: { change: VisitChange; expectedVersion: number },
+  userId: string,
+): boolean {
+  return isEqual(applyVisitChange({ ...visit, version: expectedVersion }, change, userId), visit);
 }
 
 export function getVisitEntryId({ id, version }: Visit): string {

@@ -1,7 +1,6 @@
 import type { CallableOutput, ParsedCallableInput } from '@domain/callables';
 import { AppError } from '@domain/errors';
-import { applyVisitChange, listAllowedActions } from '@domain/visit-state';
-import { isEqual } from 'es-toolkit';
+import { applyVisitChange, isChangeApplied, listAllowedActions } from '@domain/visit-state';
 
 import type { AuthenticatedUser } from '../shared/callable';
 import type { BackendContext } from '../shared/context';
@@ -26,9 +25,7 @@ export function changeVisit(
       isEndingVisit: change.action === 'cancel' || change.action === 'decline',
     });
 
-    const nextVisit = applyVisitChange({ ...visit, version: expectedVersion }, change, userId);
-    const isRepeat = isEqual(nextVisit, visit);
-    if (isRepeat) return visit;
+    if (isChangeApplied(visit, { change, expectedVersion }, userId)) return visit;
     if (visit.version !== expectedVersion) {
       throw new AppError(
         'visit-changed',
@@ -40,6 +37,7 @@ export function changeVisit(
     if (!listAllowedActions(visit, userId, nowMs).includes(change.action)) {
       throw new AppError('visit-closed', `visitId ${visitId} does not allow "${change.action}"`);
     }
+    const nextVisit = applyVisitChange(visit, change, userId);
     if (nextVisit.priceText !== visit.priceText && !isProvider) {
       throw new AppError('permission-denied', 'Only the provider sets priceText');
     }

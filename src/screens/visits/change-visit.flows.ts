@@ -1,6 +1,5 @@
 import { type Visit, type VisitChange, visitChangeSchema } from '@domain/visit';
-import { applyVisitChange } from '@domain/visit-state';
-import { isEqual } from 'es-toolkit/predicate';
+import { isChangeApplied } from '@domain/visit-state';
 import { useEffect, useState } from 'react';
 
 import { type Action, useAction } from '@/screens/shared/useAction';
@@ -29,7 +28,11 @@ export function useChangeVisitFlows(options: ChangeVisitOptions): ChangeVisitFlo
   const hasLaterVersion = latestVisit.version !== displayedVisit.version;
   const isApplied =
     submittedChange !== undefined &&
-    isEqual(applyVisitChange(displayedVisit, submittedChange, userId), latestVisit);
+    isChangeApplied(
+      latestVisit,
+      { change: submittedChange, expectedVersion: displayedVisit.version },
+      userId,
+    );
 
   const submitAction = useAction(async () => {
     setSubmittedChange(visitChangeSchema.safeParse(change).data);
