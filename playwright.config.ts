@@ -17,7 +17,13 @@ const STEP_TIMEOUT_MS = 90_000;
 
 export default defineConfig({
   projects: [
-    { name: 'e2e', testDir: 'e2e', testIgnore: ['interop/**', 'screenshots/**'] },
+    { name: 'long-threads', testDir: 'e2e', testMatch: 'long-threads.setup.ts' },
+    {
+      name: 'e2e',
+      testDir: 'e2e',
+      testIgnore: ['interop/**', 'screenshots/**'],
+      dependencies: ['long-threads'],
+    },
     { name: 'interop', testDir: 'e2e/interop' },
     { name: 'seed', testDir: 'e2e/screenshots', testMatch: 'seed.setup.ts' },
     ...(

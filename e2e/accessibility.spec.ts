@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { readdirSync } from 'node:fs';
 
+import { listAppRoutes } from '@tests/support/app-routes';
 import { uniq } from 'es-toolkit/array';
 
 import { createRandomPhone, type SeededUser } from '../dev/seed/factories';
@@ -121,14 +121,6 @@ const SESSION_SCREENS: ScreenCase<SessionFixture>[] = [
     openScreen: ({ backend, user }) => suspendAccount(backend.firestore, user.userId, 'spam'),
   },
 ];
-
-function listAppRoutes() {
-  return readdirSync('src/app', { recursive: true, encoding: 'utf8' })
-    .filter((filePath) => filePath.endsWith('.tsx') && !filePath.endsWith('_layout.tsx'))
-    .map(
-      (filePath) => `/${filePath.replaceAll(/\(\w+\)\//g, '').replace(/(\/?index)?\.tsx$/, '')}`,
-    );
-}
 
 async function auditScreens<Fixture extends ScreenFixture>(
   fixture: Fixture,

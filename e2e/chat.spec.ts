@@ -1,10 +1,8 @@
-import { MINUTE_MS } from '@domain/time';
-import { createBodies } from '@tests/support/thread';
-
 import { createConversation, createUser } from '../dev/seed/factories';
 import { getBubble, getChatRow, getStatusIcon, openChat, sendText } from './support/chat';
 import { expect, test } from './support/fixtures';
 import { listTextsTopToBottom } from './support/lists';
+import { getLongThreadUser } from './support/long-threads';
 
 async function startChatByNumber(device, { phone, account }) {
   await device.getButton('Start chat').click();
@@ -18,9 +16,11 @@ test('a message arrives within 3 seconds, and is "read" once the thread opens', 
 }) => {
   const sender = await signInAs('Aisyah');
   const recipient = await signInAs('Wei Ling');
-  // The 3 seconds must not include the emulator's start of an openConversation process.
-  await createConversation(backend, { user: sender.user, peer: recipient.user });
-  await startChatByNumber(sender, recipient.user);
+  // A new thread would need openConversation, which the emulator queues behind other tests' work.
+  const messages = [{ sender: recipient.user, body: 'Good morning', createdAtMs: Date.now() }];
+  await createConversation(backend, { user: sender.user, peer: recipient.user, messages });
+  await expect(getChatRow(recipient, 'Aisyah')).toContainText('Good morning');
+  await openChat(sender, 'Wei Ling');
 
   await sendText(sender, 'Hi');
 
@@ -63,20 +63,10 @@ test('messages queued before an offline restart arrive once and in order', async
 });
 
 test.describe('a long thread', () => {
-  async function openLongThread(backend, signInAs, messageCount) {
-    const user = await createUser(backend, { displayName: 'Aisyah' });
-    const peer = await createUser(backend, { displayName: 'Wei Ling' });
-    const messages = createBodies(messageCount).map((body, index) => ({
-      sender: peer,
-      body: `${body}.`,
-      createdAtMs: Date.parse('2026-03-02T09:00:00+08:00') + index * MINUTE_MS,
-    }));
-    await createConversation(backend, { user, peer, messages });
-    const device = await signInAs(user);
+  async function openLongThread(device, messageCount) {
     await openChat(device, 'Wei Ling');
     await expect(getBubble(device, `Message ${messageCount}.`)).toBeInViewport();
     await getBubble(device, `Message ${messageCount}.`).hover();
-    return device;
   }
 
   /** The list itself moves when the offline banner above it closes. */
@@ -88,8 +78,8 @@ test.describe('a long thread', () => {
   }
 
   test('loads an older page without moving the visible messages', async ({ backend, signInAs }) => {
-    // Opening the thread loads one or two pages, so a third is always left to load.
-    const device = await openLongThread(backend, signInAs, 125);
+    const device = await signInAs(await getLongThreadUser(backend, 'paging'));
+    await openLongThread(device, 125);
     const loadButton = device.getButton('Load earlier messages');
     await device.setOnline(false);
     await expect(async () => {
@@ -108,7 +98,8 @@ test.describe('a long thread', () => {
   });
 
   test('jumps to the latest message', async ({ backend, signInAs }) => {
-    const device = await openLongThread(backend, signInAs, 70);
+    const device = await signInAs(await getLongThreadUser(backend, 'scrolling'));
+    await openLongThread(device, 70);
     await device.page.mouse.wheel(0, -900);
 
     await device.getButton('Jump to latest').click();

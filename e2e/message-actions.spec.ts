@@ -1,6 +1,4 @@
-import { MINUTE_MS } from '@domain/time';
-
-import { createConversation, createUser } from '../dev/seed/factories';
+import { createConversation } from '../dev/seed/factories';
 import {
   getBubble,
   getChatRow,
@@ -10,6 +8,7 @@ import {
   sendText,
 } from './support/chat';
 import { expect, test } from './support/fixtures';
+import { getLongThreadUser } from './support/long-threads';
 import { recordVoice, selectMessageAction, swipeToReply } from './support/message-actions';
 
 test('voice, reply, edit and delete between two users', async ({ backend, signInAs }) => {
@@ -77,17 +76,7 @@ test('search and a quote reach an old message until it is deleted', async ({
   backend,
   signInAs,
 }) => {
-  const device = await signInAs('Aisyah');
-  const peer = await createUser(backend, { displayName: 'Wei Ling' });
-  const bodies = Array.from({ length: 200 }, (_, index) => `Message ${index + 1}`);
-  bodies.splice(60, 2, '星期六 50% deposit', 'RM 50 deposit');
-  const messages = bodies.map((body, index) => ({
-    sender: peer,
-    body,
-    createdAtMs: Date.now() - (bodies.length - index) * MINUTE_MS,
-  }));
-  await expect(device.page.getByText('No chats yet')).toBeVisible();
-  await createConversation(backend, { user: device.user, peer, messages });
+  const device = await signInAs(await getLongThreadUser(backend, 'search'));
   await openChat(device, 'Wei Ling');
   await expect(getBubble(device, 'Message 200')).toBeVisible();
   await device.getButton('Back').click();
