@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const {
   nodeProject,
   moduleNameMapper,
@@ -12,12 +14,21 @@ const REACT_NATIVE_PACKAGES = [
   'standard-navigation',
 ];
 
+// Android renders every route, and repeats the flows whose code depends on the platform.
+const SCREEN_TESTS = {
+  ios: '*',
+  android: '{routes,attachments,message-actions,DirectoryMap,ProviderScreen,SendLocationScreen}',
+};
+
 /** Screens and phone adapters run under the preset of each platform. */
 function createPhoneProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/src/**/*.test.tsx', '<rootDir>/src/platform/**/*.test.ts'],
+    testMatch: [
+      `<rootDir>/src/**/${SCREEN_TESTS[platform]}.test.tsx`,
+      '<rootDir>/src/platform/**/*.test.{ts,tsx}',
+    ],
     roots: ['<rootDir>/src'],
     moduleNameMapper,
     setupFilesAfterEnv: ['<rootDir>/tests/support/phone-setup.ts'],
@@ -28,6 +39,8 @@ function createPhoneProject(platform) {
 }
 
 module.exports = {
+  // The default leaves one core unused. A worker that renders screens takes about 2 GB.
+  maxWorkers: Math.min(availableParallelism(), 4),
   testTimeout: 120_000,
   projects: [
     {

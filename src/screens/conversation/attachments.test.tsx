@@ -4,6 +4,8 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { createAttachmentFixture } from '@tests/support/attachment-fixture';
 import { advanceTime, layOutLists, renderApp } from '@tests/support/render-app';
 
+import { AttachmentPreview } from './attachment-preview/AttachmentPreview';
+
 async function renderConversation() {
   const fixture = await createAttachmentFixture();
   await renderApp(fixture.client, `/conversation/${fixture.conversationId}`);
@@ -20,7 +22,7 @@ async function attachFrom(source: string) {
   await pressButton(source);
 }
 
-const getPreview = () => within(screen.getByLabelText('Preview'));
+const getPreview = () => within(screen.UNSAFE_getByType(AttachmentPreview));
 const typeCaption = (text: string) =>
   fireEvent.changeText(screen.getByLabelText('Add a caption'), text);
 
