@@ -1,13 +1,7 @@
+import { withTimeout } from 'es-toolkit';
 import { context as createBuildContext } from 'esbuild';
-import waitOn from 'wait-on';
 
-import {
-  FIREBASE_CONFIG_FILE,
-  FUNCTIONS_REGION,
-  LOOPBACK_HOST,
-  PORTS,
-  PROJECT_ID,
-} from './endpoints';
+import { FIREBASE_CONFIG_FILE, PORTS, PROJECT_ID } from './endpoints';
 import { type FakesOptions, startFakesServer } from './fakes/server';
 import type { ProcessGroup } from './processes.mjs';
 
@@ -41,12 +35,6 @@ export async function startBackend(group: ProcessGroup, options: BackendOptions)
     `--project=${PROJECT_ID}`,
     ...options.emulatorArguments,
   ]);
-  await waitOn({
-    resources: [
-      `tcp:${LOOPBACK_HOST}:${PORTS.auth}`,
-      `http-get://${LOOPBACK_HOST}:${PORTS.functions}/${PROJECT_ID}/${FUNCTIONS_REGION}/checkHealth`,
-    ],
-    simultaneous: 1,
-    timeout: STARTUP_TIMEOUT_MS,
-  });
+  // An earlier request would make the Functions emulator start a second runtime.
+  await withTimeout(() => group.waitForOutput('All emulators ready'), STARTUP_TIMEOUT_MS);
 }

@@ -1,27 +1,39 @@
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 
 import { execa } from 'execa';
 
 const SHUTDOWN_TIMEOUT_MS = 60_000;
 
+/** Expected output that would hide the sign-in codes and real warnings. */
+const OMITTED_LINE_PATTERNS = [
+  // The Functions SDK logs every callable request.
+  /"severity":"DEBUG"/,
+  // `engines.node` selects the production runtime, and the emulator uses the installed Node.
+  /Your requested "node" version/,
+  /Debugger listening on|For help, see: .*inspector|^Serving at port/,
+];
+
 /** Child processes that stop together: on a signal, or when one of them exits. */
 export interface ProcessGroup {
   startProcess: (command: string, commandArguments: string[]) => void;
+  /** Resolves when a process prints a line that contains `text`. */
+  waitForOutput: (text: string) => Promise<void>;
   signal: AbortSignal;
   /** Resolves when every process has exited. */
   stopProcesses: () => Promise<void>;
 }
 
-/** The Functions SDK logs a line for every callable request, which would hide the sign-in codes. */
-function* omitDebugLines(line: unknown): Generator<unknown, void> {
-  if (!String(line).includes('"severity":"DEBUG"')) yield line;
-}
-
 function createProcessGroup(): ProcessGroup {
   const controller = new AbortController();
   const exits: Promise<void>[] = [];
+  const output = new EventEmitter<{ line: [string] }>();
   for (const signalName of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
     process.on(signalName, () => controller.abort());
+  }
+
+  function* processLine(line: unknown): Generator<unknown, void> {
+    output.emit('line', String(line));
+    if (!OMITTED_LINE_PATTERNS.some((pattern) => pattern.test(String(line)))) yield line;
   }
 
   async function runProcess(command: string, commandArguments: string[]): Promise<void> {
@@ -36,7 +48,7 @@ function createProcessGroup(): ProcessGroup {
       env: { npm_config_offline: 'true' },
       preferLocal: true,
       reject: false,
-      stdio: ['ignore', [omitDebugLines, 'inherit'], 'inherit'],
+      stdio: ['ignore', [processLine, 'inherit'], 'inherit'],
     });
     if (controller.signal.aborted) return;
     console.error(result.shortMessage ?? `${command} exited unexpectedly`);
@@ -46,6 +58,8 @@ function createProcessGroup(): ProcessGroup {
 
   return {
     startProcess: (command, commandArguments) => exits.push(runProcess(command, commandArguments)),
+    waitForOutput: (text) =>
+      new Promise((resolve) => output.on('line', (line) => line.includes(text) && resolve())),
     signal: controller.signal,
     async stopProcesses() {
       controller.abort();

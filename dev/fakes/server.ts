@@ -18,7 +18,7 @@ export interface FakesOptions {
 export async function startFakesServer(options: FakesOptions): Promise<Server> {
   const server = express()
     .use(cors())
-    .get('/health', (_request, response) => response.sendStatus(204))
+    .get('/health', (_request, response) => response.sendStatus(200))
     .use('/push', createPushRouter())
     .use('/objects', createObjectStoreRouter(options))
     .use('/sms', createSmsRouter(options))
