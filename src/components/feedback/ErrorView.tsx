@@ -2,6 +2,7 @@ import type { ErrorCode } from '@domain/errors';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { navigateBack } from '../layout/navigate-back';
 import { EmptyView } from './EmptyView';
 
 interface ErrorViewProps {
@@ -18,7 +19,11 @@ export function ErrorView({ title, errorCode, onRetry }: ErrorViewProps): ReactN
       tone="warning"
       title={title}
       message={t(`errors.${errorCode}`)}
-      primaryAction={{ label: t('common.tryAgain'), onPress: onRetry }}
+      primaryAction={
+        errorCode === 'not-found'
+          ? { label: t('common.goBack'), onPress: navigateBack }
+          : { label: t('common.tryAgain'), onPress: onRetry }
+      }
     />
   );
 }

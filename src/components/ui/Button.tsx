@@ -30,6 +30,11 @@ export interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
+function getColors(variant: keyof typeof VARIANTS, isDisabled: boolean): ColorPair {
+  if (!isDisabled) return VARIANTS[variant];
+  return { content: 'foregroundMuted', container: variant === 'text' ? 'transparent' : 'border' };
+}
+
 export function Button({
   label,
   onPress,
@@ -39,14 +44,14 @@ export function Button({
   isBusy = false,
   style,
 }: ButtonProps): ReactNode {
-  const { content, container } = VARIANTS[variant];
+  const { content, container } = getColors(variant, isDisabled);
   return (
     <Touchable
       onPress={() => onPress()}
       disabled={isDisabled || isBusy}
       aria-label={label}
       aria-busy={isBusy}
-      style={[styles.button(container), isDisabled && styles.disabled, style]}
+      style={[styles.button(container), style]}
     >
       {isBusy ? (
         <Spinner color={content} />
@@ -72,6 +77,5 @@ const styles = StyleSheet.create((theme) => ({
     paddingHorizontal: 20,
     paddingVertical: 8,
   }),
-  disabled: { opacity: 0.45 },
   label: { flexShrink: 1 },
 }));

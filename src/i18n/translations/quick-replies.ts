@@ -29,7 +29,7 @@ export const quickReplies = defineTranslations({
     offlineTitle: 'Anda di luar talian',
     offlineMessage: 'Balasan pantas akan dimuatkan apabila anda dalam talian.',
     newTitle: 'Balasan baharu',
-    editTitle: 'Edit balasan',
+    editTitle: 'Sunting balasan',
     textLabel: 'Teks balasan',
     placeholder: 'Terima kasih atas mesej anda. Anda di kawasan mana?',
     textRequired: 'Taip balasan dahulu.',

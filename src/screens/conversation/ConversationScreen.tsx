@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyView } from '@/components/feedback/EmptyView';
+import { navigateBack } from '@/components/layout/navigate-back';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { OfflineBanner } from '@/screens/shared/OfflineBanner';
@@ -66,6 +67,7 @@ function ConversationContent({ conversationId, messageId }: ConversationParamete
           icon="message-off-outline"
           title={t('chat.notFoundTitle')}
           message={t('chat.notFoundMessage')}
+          primaryAction={{ label: t('common.goBack'), onPress: navigateBack }}
         />
       </>
     );

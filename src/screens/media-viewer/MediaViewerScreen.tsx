@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { EmptyView } from '@/components/feedback/EmptyView';
+import { navigateBack } from '@/components/layout/navigate-back';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { Spinner } from '@/components/ui/Spinner';
@@ -34,6 +35,7 @@ export function MediaViewerScreen(): ReactNode {
         icon="image-off-outline"
         title={t('attachments.unavailable')}
         message={t('attachments.notFoundMessage')}
+        primaryAction={{ label: t('common.goBack'), onPress: navigateBack }}
       />
     </Screen>
   );

@@ -7,18 +7,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { ActionBar } from '@/components/layout/ActionBar';
 import { FormScrollView } from '@/components/layout/FormScrollView';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { StarInput } from '@/components/ratings/StarInput';
 import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { TextField } from '@/components/ui/TextField';
-import { FILL_STYLE } from '@/constants/layout';
 import { ConversationAvatar } from '@/screens/shared/ConversationAvatar';
 import { RequestFallback } from '@/screens/shared/RequestFallback';
+import { SubmitBar } from '@/screens/shared/SubmitBar';
 import { useConversationTitle } from '@/screens/shared/useConversationTitle';
 import { useRequest } from '@/screens/shared/useRequest';
 import { useSession } from '@/state/session/session.context';
@@ -80,15 +78,11 @@ function ReviewForm({ providerId, savedContent }: ReviewFormProps): ReactNode {
           onChangeText={flows.setComment}
         />
       </FormScrollView>
-      <ActionBar>
-        <Button
-          label={t('reviews.postReview')}
-          isBusy={flows.saveAction.isRunning}
-          isDisabled={!flows.isValid}
-          onPress={flows.saveAction.run}
-          style={FILL_STYLE}
-        />
-      </ActionBar>
+      <SubmitBar
+        label={t('reviews.postReview')}
+        action={flows.saveAction}
+        isDisabled={!flows.isValid}
+      />
     </>
   );
 }

@@ -44,7 +44,7 @@ export function useWriteReviewFlows(
     await reviews.saveReview(providerId, parsedContent.data);
     toasts.showToast(t('reviews.posted'));
     closeScreen();
-  });
+  }, 'inline');
 
   const deleteAction = useAction(async () => {
     const isConfirmed = await dialogs.showConfirmation({

@@ -2,13 +2,11 @@ import { MAX_DISPLAY_NAME_LENGTH } from '@domain/user';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionBar } from '@/components/layout/ActionBar';
 import { FormScrollView } from '@/components/layout/FormScrollView';
-import { Button } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';
-import { FILL_STYLE } from '@/constants/layout';
 
 import { ProfilePhotoField } from './ProfilePhotoField';
+import { SubmitBar } from './SubmitBar';
 import type { ProfileFormState } from './useProfileForm';
 
 interface ProfileFormProps {
@@ -41,14 +39,7 @@ export function ProfileForm({ form, submitLabel, header, children }: ProfileForm
         />
         {children}
       </FormScrollView>
-      <ActionBar>
-        <Button
-          label={submitLabel}
-          isBusy={saveAction.isRunning}
-          onPress={saveAction.run}
-          style={FILL_STYLE}
-        />
-      </ActionBar>
+      <SubmitBar label={submitLabel} action={saveAction} />
     </>
   );
 }

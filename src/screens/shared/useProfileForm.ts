@@ -31,7 +31,7 @@ export function useProfileForm(): ProfileFormState {
     if (!parsedName.success) return;
     if (hasChanges) await account.saveChanges({ displayName: parsedName.data });
     setIsSaved(true);
-  });
+  }, 'inline');
 
   function getNameError(): string | null {
     if (parsedName.error?.issues[0]?.code === 'too_big') {

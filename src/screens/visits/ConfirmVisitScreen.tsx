@@ -7,8 +7,8 @@ import { useSession } from '@/state/session/session.context';
 
 import { useChangeVisitFlows } from './change-visit.flows';
 import { PriceField } from './components/PriceField';
-import { SubmitActionBar } from './components/SubmitActionBar';
 import { VisitLayout } from './components/VisitLayout';
+import { VisitSubmitBar } from './components/VisitSubmitBar';
 import { VisitSummary } from './components/VisitSummary';
 
 export function ConfirmVisitScreen(): ReactNode {
@@ -42,7 +42,7 @@ function ConfirmForm({ latestVisit }: { latestVisit: Visit }): ReactNode {
           <PriceField priceText={priceText} onChange={setPriceText} />
         )}
       </FormScrollView>
-      <SubmitActionBar
+      <VisitSubmitBar
         label={t('visits.confirmVisit')}
         action={submitAction}
         isValid={priceTextSchema.safeParse(priceText).success}

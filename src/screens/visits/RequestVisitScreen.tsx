@@ -11,8 +11,8 @@ import { RecipientHeader } from '@/screens/shared/RecipientHeader';
 import { PinStep } from './components/PinStep';
 import { PriceField } from './components/PriceField';
 import { ScheduleFields } from './components/ScheduleFields';
-import { SubmitActionBar } from './components/SubmitActionBar';
 import { VisitsOfflineBanner } from './components/VisitsOfflineBanner';
+import { VisitSubmitBar } from './components/VisitSubmitBar';
 import { useRequestVisitFlows } from './request-visit.flows';
 
 export function RequestVisitScreen(): ReactNode {
@@ -82,7 +82,7 @@ function RequestVisitForm({ membership }: { membership: Membership }): ReactNode
           />
         )}
       </FormScrollView>
-      <SubmitActionBar label={t('visits.sendRequest')} action={sendAction} />
+      <VisitSubmitBar label={t('visits.sendRequest')} action={sendAction} />
     </>
   );
 }

@@ -11,8 +11,8 @@ import { useSession } from '@/state/session/session.context';
 import { useChangeVisitFlows } from './change-visit.flows';
 import { PriceField } from './components/PriceField';
 import { ScheduleFields } from './components/ScheduleFields';
-import { SubmitActionBar } from './components/SubmitActionBar';
 import { VisitLayout } from './components/VisitLayout';
+import { VisitSubmitBar } from './components/VisitSubmitBar';
 import { VisitSummary } from './components/VisitSummary';
 import { createDefaultSchedule, toSchedule, toTimeWindow } from './schedule';
 
@@ -60,7 +60,7 @@ function RescheduleForm({ latestVisit }: { latestVisit: Visit }): ReactNode {
         />
         {isProvider && <PriceField priceText={priceText} onChange={setPriceText} />}
       </FormScrollView>
-      <SubmitActionBar
+      <VisitSubmitBar
         label={t('visits.sendProposal')}
         action={submitAction}
         isValid={isNewTime && isTimeValid && priceTextSchema.safeParse(priceText).success}

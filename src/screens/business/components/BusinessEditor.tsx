@@ -23,6 +23,8 @@ import { useSubmitFlows } from '../submit.flows';
 import { BusinessForm, type BusinessFormHandle } from './BusinessForm';
 import { EditorNotice } from './EditorNotice';
 
+const MAX_STATUS_TEXT_SCALE = 1.2;
+
 const STATUS_TONES: Record<ProviderStatus, Tone> = {
   draft: 'warning',
   published: 'accent',
@@ -52,7 +54,11 @@ export function BusinessEditor(): ReactNode {
             {menu.isChangingStatus ? (
               <Spinner />
             ) : (
-              <Tag label={t(`business.${status}Status`)} tone={STATUS_TONES[status]} />
+              <Tag
+                label={t(`business.${status}Status`)}
+                tone={STATUS_TONES[status]}
+                maxTextScale={MAX_STATUS_TEXT_SCALE}
+              />
             )}
             <IconButton
               icon="dots-vertical"

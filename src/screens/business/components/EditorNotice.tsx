@@ -46,7 +46,11 @@ export function EditorNotice(props: EditorNoticeProps): ReactNode {
   const { issues, failure, hasPendingPhotos } = props;
   const { t } = useTranslation();
   const isOnline = useValue(useApplication().deviceStatus.isOnline$);
-  const hasUnpublishedChanges = useValue(useSession().business.hasUnpublishedChanges);
+  const { business } = useSession();
+  const hasUnpublishedChanges = useValue(business.hasUnpublishedChanges);
+  const hasFailedPhoto = useValue(() =>
+    business.photoQueue.listPhotos().some(({ errorCode }) => errorCode !== null),
+  );
 
   function renderNotice(): ReactNode {
     if (issues.length > 0) {
@@ -57,6 +61,9 @@ export function EditorNotice(props: EditorNoticeProps): ReactNode {
     }
     if (!isOnline) {
       return <Notice icon="cloud-off-outline" tone="warning" message={t('business.offline')} />;
+    }
+    if (hasFailedPhoto) {
+      return <Notice icon="image-off-outline" tone="warning" message={t('business.failedPhoto')} />;
     }
     if (hasPendingPhotos) {
       return (

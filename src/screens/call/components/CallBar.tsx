@@ -12,11 +12,17 @@ import type { Call } from '@/lib/calls/call';
 import { useConversationTitle } from '@/screens/shared/useConversationTitle';
 import { useSession } from '@/state/session/session.context';
 
+import { useAcceptCall } from '../call.flows';
 import { CALL_COLORS } from '../call-colors';
 import { openCallScreen } from '../open-call-screen';
 import { useCallStatus } from '../useCallStatus';
 
-export const CALL_BAR_HEIGHT = 52;
+export const CALL_BAR_HEIGHT = 56;
+
+const BUTTON_ICONS = {
+  accept: { name: 'phone', color: 'onBrand' },
+  end: { name: 'phone-hangup', color: 'onImage' },
+} as const;
 
 const TEXT_PROPS = {
   color: 'accent',
@@ -30,6 +36,7 @@ export function CallBar({ call, topInset }: { call: Call; topInset: number }): R
   const { calls } = useSession();
   const title = useConversationTitle(call.membership);
   const status = useCallStatus(call);
+  const acceptAction = useAcceptCall();
   return (
     <View style={styles.bar(topInset)}>
       <Touchable
@@ -48,17 +55,32 @@ export function CallBar({ call, topInset }: { call: Call; topInset: number }): R
         </View>
       </Touchable>
       {call.phase !== 'ended' && (
-        <Touchable
-          aria-label={call.phase === 'incoming' ? t('calls.decline') : t('calls.end')}
+        <BarButton
+          variant="end"
+          label={call.phase === 'incoming' ? t('calls.decline') : t('calls.end')}
           onPress={calls.endCall}
-          style={styles.endButton}
-        >
-          <View style={styles.endPill}>
-            <Icon name="phone-hangup" size={20} color="onImage" />
-          </View>
-        </Touchable>
+        />
+      )}
+      {call.phase === 'incoming' && (
+        <BarButton variant="accept" label={t('calls.accept')} onPress={acceptAction.run} />
       )}
     </View>
+  );
+}
+
+interface BarButtonProps {
+  variant: keyof typeof BUTTON_ICONS;
+  label: string;
+  onPress: () => void;
+}
+
+function BarButton({ variant, label, onPress }: BarButtonProps): ReactNode {
+  return (
+    <Touchable aria-label={label} onPress={() => onPress()} style={styles.button}>
+      <View style={styles.pill(CALL_COLORS[variant])}>
+        <Icon {...BUTTON_ICONS[variant]} size={20} />
+      </View>
+    </Touchable>
   );
 }
 
@@ -78,13 +100,13 @@ const styles = StyleSheet.create((theme) => ({
   summary: { alignItems: 'center', flex: 1, flexDirection: 'row', gap: 12 },
   text: { flex: 1 },
   status: { fontVariant: ['tabular-nums'] },
-  endButton: { justifyContent: 'center' },
-  endPill: {
+  button: { justifyContent: 'center' },
+  pill: (backgroundColor: string) => ({
     alignItems: 'center',
-    backgroundColor: CALL_COLORS.end,
+    backgroundColor,
     borderRadius: RADII.pill,
     height: 32,
     justifyContent: 'center',
     width: MIN_TOUCH_SIZE + 4,
-  },
+  }),
 }));

@@ -1,5 +1,6 @@
 import type { PublicProfile } from '@domain/user';
 import { useValue } from '@legendapp/state/react';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -66,6 +67,10 @@ export function NumberSearchResult({ phone, onSelect }: NumberSearchResultProps)
         icon="cancel"
         title={t('contacts.blockedTitle')}
         message={t('contacts.blockedMessage')}
+        primaryAction={{
+          label: t('safety.blockedTitle'),
+          onPress: () => router.navigate('/blocked'),
+        }}
       />
     );
   }

@@ -33,6 +33,7 @@ function useSafetyMenuItems(membership: Membership): MenuItem[] {
       value: 'report',
       icon: 'flag-outline',
       label: t('safety.report'),
+      isDestructive: true,
       onSelect: reportPeer,
     },
     peerStatus === 'available' && {

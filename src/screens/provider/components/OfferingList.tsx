@@ -28,7 +28,11 @@ export function OfferingList({ kind, offerings }: OfferingListProps): ReactNode 
             <AppText weight="semibold" style={WRAPPING_FILL_STYLE}>
               {title}
             </AppText>
-            {priceText !== null && <AppText weight="semibold">{priceText}</AppText>}
+            {priceText !== null && (
+              <AppText weight="semibold" color="accent">
+                {priceText}
+              </AppText>
+            )}
           </View>
           {detail !== '' && (
             <AppText variant="secondary" color="foregroundMuted">
