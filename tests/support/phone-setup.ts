@@ -18,3 +18,6 @@ jest.mock('react-native-reanimated/mock', () => ({
 }));
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// React captures a stack for each element, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;
