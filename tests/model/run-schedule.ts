@@ -82,7 +82,7 @@ function createActions(
       await client.stopApp();
       setTimeout(client.launchAppIfStopped, durationMs);
     },
-    async outage({ durationMs }) {
+    async simulateOutage({ durationMs }) {
       device.connectivity.setOnline(false);
       setTimeout(() => device.connectivity.setOnline(true), durationMs);
     },

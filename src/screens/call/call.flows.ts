@@ -9,7 +9,7 @@ import { useSession } from '@/state/session/session.context';
 
 export function useAcceptCall(): Action {
   const { calls } = useSession();
-  const requestMicrophonePermission = useMicrophonePermission('calls');
+  const requestMicrophonePermission = useMicrophonePermission('calls.microphoneMessage');
   return useAction(async () => {
     const callId = calls.getCall()?.id;
     const isGranted = await requestMicrophonePermission();

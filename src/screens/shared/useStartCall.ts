@@ -13,7 +13,7 @@ export function useStartCall(): Action<[target: CallTarget]> {
   const { t } = useTranslation();
   const { toasts } = useApplication();
   const { calls } = useSession();
-  const requestMicrophonePermission = useMicrophonePermission('calls');
+  const requestMicrophonePermission = useMicrophonePermission('calls.microphoneMessage');
 
   return useAction(async (target: CallTarget) => {
     if (!calls.hasLiveCall()) {

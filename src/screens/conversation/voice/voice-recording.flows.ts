@@ -32,7 +32,7 @@ export function useVoiceRecordingFlows(): VoiceRecordingFlows {
   const { conversationId, sendAttachment } = useThread();
   const navigation = useNavigation();
   const player = useVoicePlayer();
-  const requestMicrophonePermission = useMicrophonePermission('voice');
+  const requestMicrophonePermission = useMicrophonePermission('voice.microphoneMessage');
   const { recording, startRecording, stopRecording, clearRecording } = useVoiceRecorder();
   const isFocused = useIsFocused();
   const isForeground = useValue(deviceStatus.isForeground$);
