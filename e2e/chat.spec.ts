@@ -100,6 +100,8 @@ test.describe('a long thread', () => {
   test('jumps to the latest message', async ({ backend, signInAs }) => {
     const device = await signInAs(await getLongThreadUser(backend, 'scrolling'));
     await openLongThread(device, 70);
+    await expect(getBubble(device, 'Message 69.')).toBeInViewport();
+    await expect(device.getButton('Jump to latest')).toBeHidden();
     await device.page.mouse.wheel(0, -900);
 
     await device.getButton('Jump to latest').click();

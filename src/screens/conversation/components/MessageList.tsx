@@ -2,7 +2,7 @@ import type { LegendListRef } from '@legendapp/list/react-native';
 import { useValue } from '@legendapp/state/react';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type NativeScrollEvent, type NativeSyntheticEvent, View } from 'react-native';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { EmptyView } from '@/components/feedback/EmptyView';
@@ -14,8 +14,6 @@ import { useThread } from '../thread.context';
 import { MessageRow } from './MessageRow';
 import { NewerPageIndicator, OlderPageIndicator } from './PageIndicators';
 
-/** The distance from the end, in points, beyond which the jump button appears. */
-const JUMP_BUTTON_THRESHOLD = 240;
 const LIST_CONTENT_STYLE = { paddingBottom: 8 };
 
 /** A new anchor comes with different rows, so it mounts a new list. */
@@ -32,7 +30,7 @@ function AnchoredList(): ReactNode {
   const hasNewerMessages = useValue(state$.hasNewerMessages);
   const lastSentMessageId = useValue(composer$.lastSentMessageId);
   const listRef = useRef<LegendListRef>(null);
-  const [isJumpButtonVisible, setIsJumpButtonVisible] = useState(false);
+  const [isNearEnd, setIsNearEnd] = useState(true);
   const [initialPosition] = useState(() => {
     const { anchorMessageId, unreadDivider } = state$.peek();
     const index = messageIds.findIndex((id) => id === anchorMessageId);
@@ -52,10 +50,11 @@ function AnchoredList(): ReactNode {
     if (isSentMessageListed) void listRef.current?.scrollToEnd({ animated: true });
   }, [isSentMessageListed, lastSentMessageId]);
 
-  function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
-    const { contentSize, contentOffset, layoutMeasurement } = nativeEvent;
-    const distanceFromEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
-    setIsJumpButtonVisible(distanceFromEnd > JUMP_BUTTON_THRESHOLD);
+  // A scroll event can report a content size from before the list has measured a new page.
+  function handleLoad(): void {
+    const listState = listRef.current?.getState();
+    setIsNearEnd(listState?.isNearEnd ?? true);
+    listState?.listen('isNearEnd', setIsNearEnd);
   }
 
   if (messageIds.length === 0 && !hasOlderMessages && !hasNewerMessages) {
@@ -83,12 +82,12 @@ function AnchoredList(): ReactNode {
         initialScrollIndex={initialPosition}
         maintainScrollAtEnd={!hasNewerMessages}
         maintainVisibleContentPosition
-        onScroll={handleScroll}
+        onLoad={handleLoad}
         onStartReached={() => void loadOlderPage()}
         onEndReached={() => void loadNewerPage()}
         contentContainerStyle={LIST_CONTENT_STYLE}
       />
-      {(isJumpButtonVisible || hasNewerMessages) && (
+      {(!isNearEnd || hasNewerMessages) && (
         <IconButton
           icon="chevron-double-down"
           label={t('chat.jumpToLatest')}
