@@ -1,5 +1,7 @@
 import { toPublicProfile } from '@domain/user';
 
+import { ANSWER_REQUEST_DELAY_MS } from '@/lib/calls/call-session';
+
 import { createFakeClient } from './fake-client';
 import { createFakeServer, type FakeServer } from './fake-server';
 
@@ -57,6 +59,6 @@ export async function createRingingFixture() {
 export async function createActiveFixture() {
   const fixture = await createRingingFixture();
   fixture.callee.calls.acceptCall();
-  await advanceTime();
+  await advanceTime(ANSWER_REQUEST_DELAY_MS);
   return fixture;
 }

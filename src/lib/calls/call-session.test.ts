@@ -7,7 +7,7 @@ import {
 } from '@tests/support/call-fixture';
 import { noop } from 'es-toolkit';
 
-import { CONNECT_TIMEOUT_MS, MAX_ANSWER_REQUEST_DELAY_MS } from './call-session';
+import { CONNECT_TIMEOUT_MS, ANSWER_REQUEST_DELAY_MS } from './call-session';
 
 const dropRoute = ({ device }: CallParty) => device.webRtc.connections.at(-1)!.dropRoute();
 
@@ -99,7 +99,7 @@ test('sends answerCall while audio is still connecting', async () => {
   callee.client.connection.injectFaults('createSignalingMessage', 'request-stalled');
 
   callee.calls.acceptCall();
-  await advanceTime(MAX_ANSWER_REQUEST_DELAY_MS);
+  await advanceTime(ANSWER_REQUEST_DELAY_MS);
 
   expect(listPhases()).toEqual(['connecting', 'connecting']);
 });

@@ -14,7 +14,7 @@ import { retryRequest } from './retry-request';
 import { openSignalingChannel } from './signaling-channel';
 
 export const CONNECT_TIMEOUT_MS = 20 * SECOND_MS;
-export const MAX_ANSWER_REQUEST_DELAY_MS = 200;
+export const ANSWER_REQUEST_DELAY_MS = 200;
 
 // The server ends an unanswered call. The ring timeouts here cover a device that is offline.
 const PHASE_TIMEOUTS: Partial<Record<CallPhase, { timeoutMs: number; reason: EndReason }>> = {
@@ -60,7 +60,6 @@ export function startCallSession(
   let mayExistOnServer = Promise.resolve(call.role === 'callee');
   let answerId: string | null = null;
   const isAccepted$ = observable(false);
-  const hasConnected$ = observable(false);
 
   const ensureSignalingChannel = once(() => openSignalingChannel(scope, call.id, peer.userId));
   const ensureIceConfiguration = once(() =>
@@ -126,7 +125,6 @@ export function startCallSession(
       // On iOS, WebRTC configures the audio session as it connects, which resets the route.
       if (call.isSpeakerOn) device.callAudio.setSpeakerOn(true);
       updateCall({ phase: 'active', connectedAtMs: call.connectedAtMs ?? Date.now() });
-      hasConnected$.set(true);
     } else if (call.phase === 'active') {
       updateCall({ phase: 'reconnecting' });
     }
@@ -191,7 +189,8 @@ export function startCallSession(
     updateCall({ phase: 'connecting' });
     runStep(async () => {
       // The function locks the call log, which the rules read for each signaling message.
-      await Promise.race([when(hasConnected$), tasks.delay(MAX_ANSWER_REQUEST_DELAY_MS)]);
+      await tasks.delay(ANSWER_REQUEST_DELAY_MS);
+      if (tasks.isDisposed()) return;
       const { endReason } = await retryRequest(tasks, () =>
         backend.callFunction('answerCall', input),
       );

@@ -3,6 +3,8 @@ import { observe } from '@legendapp/state';
 import { advanceTime, createIdleFixture, createRingingFixture } from '@tests/support/call-fixture';
 import { delay } from 'es-toolkit';
 
+import { ANSWER_REQUEST_DELAY_MS } from '@/lib/calls/call-session';
+
 describe('starting a call', () => {
   test('is refused while offline', async () => {
     const { caller, callee } = await createIdleFixture();
@@ -104,7 +106,7 @@ describe('starting a call', () => {
 
     caller.calls.startCall(callee.target);
     callee.calls.startCall(caller.target);
-    await advanceTime();
+    await advanceTime(ANSWER_REQUEST_DELAY_MS);
 
     expect([caller.getPhase(), callee.getPhase()]).toEqual(['active', 'active']);
     expect(server.calls.callLogs.listDocuments()).toMatchObject([{ state: 'active' }]);

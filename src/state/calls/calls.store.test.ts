@@ -6,6 +6,8 @@ import {
 } from '@tests/support/call-fixture';
 import { delay } from 'es-toolkit';
 
+import { ANSWER_REQUEST_DELAY_MS } from '@/lib/calls/call-session';
+
 describe('while ringing', () => {
   test('the caller hears ringback', async () => {
     const { caller } = await createRingingFixture();
@@ -84,9 +86,9 @@ describe('while ringing', () => {
     expect([caller.getEndReason(), callee.getEndReason()]).toEqual(['no-answer', 'no-answer']);
   });
 
-  test('an answer just before the deadline connects', async () => {
+  test('an answer that reaches the server just before the deadline connects', async () => {
     const { caller, callee } = await createRingingFixture();
-    await advanceTime(RING_TIMEOUT_MS - 1);
+    await advanceTime(RING_TIMEOUT_MS - ANSWER_REQUEST_DELAY_MS - 1);
 
     callee.calls.acceptCall();
     await advanceTime(1_000);
@@ -96,7 +98,7 @@ describe('while ringing', () => {
 
   test('an answer that reaches the server after the deadline is missed on both sides', async () => {
     const { caller, callee, listEntries } = await createRingingFixture();
-    await advanceTime(RING_TIMEOUT_MS - 1);
+    await advanceTime(RING_TIMEOUT_MS - ANSWER_REQUEST_DELAY_MS - 1);
     callee.client.connection.injectFaults('answerCall', 'request-lost');
 
     callee.calls.acceptCall();
