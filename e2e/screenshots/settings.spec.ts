@@ -56,9 +56,9 @@ test('settings', async ({ signInAs }) => {
   saveRequests.abortRequests();
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(device, 'settings-profile-failed');
-  await expect(page.getByRole('alert')).toBeHidden();
   await saveRequests.allowRequests();
   await getButton(t('profile.save')).click();
+  await expect(page.getByRole('alert')).toBeHidden();
 
   await page.getByRole('switch', { name: t('settings.notifications') }).click();
   await page.getByRole('button', { name: t('settings.appearance') }).click();

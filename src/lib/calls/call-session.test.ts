@@ -7,7 +7,7 @@ import {
 } from '@tests/support/call-fixture';
 import { noop } from 'es-toolkit';
 
-import { ANSWER_REQUEST_DELAY_MS,CONNECT_TIMEOUT_MS } from './call-session';
+import { ANSWER_REQUEST_DELAY_MS, CONNECT_TIMEOUT_MS } from './call-session';
 
 const dropRoute = ({ device }: CallParty) => device.webRtc.connections.at(-1)!.dropRoute();
 
