@@ -69,8 +69,11 @@ export function createDownloadsStore(
       if (!signal.aborted) setState(reference, { status: 'downloading', transferredBytes });
     }
     onProgress(0);
-    const url = await mediaStore.urlFor(reference.objectPath, reference.variant);
-    if (signal.aborted) throw new Error('The download was aborted');
+    const { objectPath, variant } = reference;
+    const url = await mediaStore.urlFor(objectPath, variant);
+    if (signal.aborted) {
+      throw new Error(`signal is aborted for objectPath ${objectPath}, variant ${variant}`);
+    }
     return localMedia.downloadFile(url, reference, fileName, { signal, onProgress });
   }
 
