@@ -1,15 +1,15 @@
 import { RING_TIMEOUT_MS } from '@domain/call';
 import type { CallableInput } from '@domain/callables';
-import { getErrorCode } from '@domain/errors';
+import { AppError, getErrorCode } from '@domain/errors';
 import { SECOND_MS } from '@domain/time';
 import { observable, when } from '@legendapp/state';
 import { union, without } from 'es-toolkit/array';
 
 import type { SessionScope } from '../session/session-scope';
 import { createPrefixedStorage } from '../storage/prefixed-storage';
-import { createWorker } from '../tasks/worker';
+import { createWorker, type RetryPolicy } from '../tasks/worker';
 
-const RETRY_DELAY_MS = 3 * SECOND_MS;
+const RETRY_POLICY: RetryPolicy = { getDelayMs: () => 3 * SECOND_MS };
 const FLUSH_TIMEOUT_MS = 3 * SECOND_MS;
 
 type EndRequest = CallableInput<'endCall'>;
@@ -31,7 +31,6 @@ export function startEndRequestQueue(scope: SessionScope): EndRequestQueue {
   const storage = createPrefixedStorage(userStorage, 'endCallRequests/');
   const queuedAtMsByCallId = new Map(storage.getAllKeys().map((callId) => [callId, Date.now()]));
   const unacknowledgedCallIds$ = observable(storage.getAllKeys());
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   function storeRequest(request: EndRequest): void {
     storage.set(request.callId, JSON.stringify(request));
@@ -61,17 +60,16 @@ export function startEndRequestQueue(scope: SessionScope): EndRequestQueue {
     removeRequest(callId);
   }
 
-  const scheduleSend = createWorker(tasks, async () => {
-    clearTimeout(retryTimer);
+  async function sendQueuedRequests(): Promise<void> {
     if (!device.connectivity.isOnline()) return;
     await Promise.all(
       [...queuedAtMsByCallId].map(([callId, queuedAtMs]) => sendRequest(callId, queuedAtMs)),
     );
-    if (queuedAtMsByCallId.size === 0 || tasks.isDisposed()) return;
-    retryTimer = setTimeout(scheduleSend, RETRY_DELAY_MS);
-  });
+    if (queuedAtMsByCallId.size === 0) return;
+    throw new AppError('unavailable', `${queuedAtMsByCallId.size} endCall requests remain queued`);
+  }
 
-  tasks.onDispose(() => clearTimeout(retryTimer));
+  const scheduleSend = createWorker(tasks, sendQueuedRequests, RETRY_POLICY);
   tasks.onDispose(device.connectivity.subscribe(scheduleSend));
   scheduleSend();
 

@@ -1,6 +1,5 @@
 import { attachmentContentSchema } from '@domain/attachment';
 import { getErrorCode } from '@domain/errors';
-import { MINUTE_MS, SECOND_MS } from '@domain/time';
 import { memoize } from 'es-toolkit/function';
 import { createNanoEvents } from 'nanoevents';
 
@@ -8,11 +7,14 @@ import type { Unsubscribe } from '@/platform/subscription';
 
 import type { MediaStore } from '../media/media-store';
 import type { SessionScope } from '../session/session-scope';
-import { createWorker } from '../tasks/worker';
+import { computeBackoffMs } from '../tasks/backoff';
+import { createWorker, type RetryPolicy } from '../tasks/worker';
 import type { MessageReference, OutboxEntry, OutboxRepository } from './outbox.repository';
 
-const INITIAL_BACKOFF_MS = 2 * SECOND_MS;
-const MAX_BACKOFF_MS = MINUTE_MS;
+/** The backoff starts at two seconds. */
+const RETRY_POLICY: RetryPolicy = {
+  getDelayMs: (earlierFailureCount) => computeBackoffMs(earlierFailureCount + 1),
+};
 
 type ProgressListener = (messageId: string, transferredBytes: number) => void;
 
@@ -38,38 +40,25 @@ export function createOutboxUploader(
 ): OutboxUploader {
   const events = createNanoEvents<{ progress: ProgressListener }>();
   const controllersByMessageId = new Map<string, AbortController>();
-  const backoffResolvers = new Map<string, () => void>();
 
   const getWorker = memoize((conversationId: string) =>
-    createWorker(tasks, () => drainQueue(conversationId)),
+    createWorker(tasks, () => uploadNextEntry(conversationId), RETRY_POLICY),
   );
 
   function scheduleUploads(conversationId: string): void {
-    const endBackoff = backoffResolvers.get(conversationId);
     const scheduleWorker = getWorker(conversationId);
-    endBackoff?.();
     scheduleWorker();
   }
 
-  function waitForBackoff(conversationId: string, failureCount: number): Promise<void> {
-    return Promise.race([
-      tasks.delay(Math.min(INITIAL_BACKOFF_MS * 2 ** (failureCount - 1), MAX_BACKOFF_MS)),
-      new Promise<void>((resolve) => backoffResolvers.set(conversationId, resolve)),
-    ]);
+  /** Each entry is a run of its own, so that a finished upload resets the backoff. */
+  async function uploadNextEntry(conversationId: string): Promise<void> {
+    const entry = await repository.getNextEntry(conversationId, 'upload');
+    if (entry === null || !device.connectivity.isOnline()) return;
+    await uploadEntry(entry);
+    scheduleUploads(conversationId);
   }
 
-  async function drainQueue(conversationId: string): Promise<void> {
-    let failureCount = 0;
-    while (!tasks.isDisposed()) {
-      const entry = await repository.getNextEntry(conversationId, 'upload');
-      if (entry === null || !device.connectivity.isOnline()) return;
-      const result = await processEntry(entry);
-      failureCount = result === 'transient-failure' ? failureCount + 1 : 0;
-      if (failureCount > 0) await waitForBackoff(conversationId, failureCount);
-    }
-  }
-
-  async function processEntry({ message }: OutboxEntry): Promise<'settled' | 'transient-failure'> {
+  async function uploadEntry({ message }: OutboxEntry): Promise<void> {
     const { id, conversationId, content } = message;
     const { kind, attachment } = attachmentContentSchema.parse(content);
     const { objectPath, mime } = attachment;
@@ -85,16 +74,15 @@ export function createOutboxUploader(
       await repository.markUploaded(message);
       onUploaded(conversationId);
     } catch (error) {
-      if (controller.signal.aborted) return 'settled';
+      if (controller.signal.aborted) return;
       events.emit('progress', id, 0);
       // An unreachable store costs no attempt, so the message stays "sending".
-      if (getErrorCode(error) === 'unavailable') return 'transient-failure';
+      if (getErrorCode(error) === 'unavailable') throw error;
       tasks.reportUnexpectedError(error);
       await repository.setSendState(message, 'failed', 0);
     } finally {
       controllersByMessageId.delete(id);
     }
-    return 'settled';
   }
 
   tasks.onDispose(() => controllersByMessageId.forEach((controller) => controller.abort()));

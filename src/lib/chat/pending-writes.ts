@@ -2,10 +2,11 @@ import { AppError, getErrorCode } from '@domain/errors';
 import { SECOND_MS } from '@domain/time';
 
 import type { SessionScope } from '../session/session-scope';
-import { createWorker } from '../tasks/worker';
+import { createWorker, type RetryPolicy } from '../tasks/worker';
 import type { ChatDatabase } from './chat-database';
 
-const RETRY_DELAY_MS = 5 * SECOND_MS;
+// Each commit can request a flush, so a request must not shorten the delay.
+const RETRY_POLICY: RetryPolicy = { getDelayMs: () => 5 * SECOND_MS, defersRequests: true };
 
 interface PendingWriteSource<Write> {
   listWrites: () => Promise<Write[]>;
@@ -18,7 +19,7 @@ export function startPendingWriteSender<Write>(
   chatDatabase: ChatDatabase,
   { listWrites, sendWrite }: PendingWriteSource<Write>,
 ): void {
-  const scheduleFlush = createWorker(tasks, async () => {
+  async function flushWrites(): Promise<void> {
     if (!device.connectivity.isOnline()) return;
     const results = await Promise.allSettled((await listWrites()).map(sendWrite));
     const errors = results.flatMap((result) =>
@@ -27,12 +28,11 @@ export function startPendingWriteSender<Write>(
     const unexpectedError = errors.find((error) => !(error instanceof AppError));
     if (unexpectedError) throw unexpectedError;
     // A denial means that another device is ahead. Its update schedules the next flush.
-    if (errors.some((error) => getErrorCode(error) === 'unavailable')) {
-      await tasks.delay(RETRY_DELAY_MS);
-      scheduleFlush();
-    }
-  });
+    const transientError = errors.find((error) => getErrorCode(error) === 'unavailable');
+    if (transientError) throw transientError;
+  }
 
+  const scheduleFlush = createWorker(tasks, flushWrites, RETRY_POLICY);
   tasks.onDispose(chatDatabase.subscribe(scheduleFlush));
   tasks.onDispose(device.connectivity.subscribe(scheduleFlush));
   scheduleFlush();

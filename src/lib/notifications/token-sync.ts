@@ -1,17 +1,16 @@
-import { AppError, getErrorCode } from '@domain/errors';
+import { AppError } from '@domain/errors';
 import { MINUTE_MS, SECOND_MS } from '@domain/time';
-import { debounce } from 'es-toolkit/function';
 import pTimeout from 'p-timeout';
 
 import type { DeviceServices } from '@/platform/services';
 
 import type { Backend } from '../backend/backend';
 import type { TaskScope } from '../tasks/task-scope';
-import { createWorker } from '../tasks/worker';
+import { createWorker, type RetryPolicy } from '../tasks/worker';
 import { createPushGateway } from './push-gateway';
 
 const TOKEN_TIMEOUT_MS = 10 * SECOND_MS;
-const RETRY_DELAY_MS = MINUTE_MS;
+const RETRY_POLICY: RetryPolicy = { getDelayMs: () => MINUTE_MS };
 
 interface TokenSyncOptions {
   device: DeviceServices;
@@ -46,16 +45,5 @@ export function createTokenSync(options: TokenSyncOptions): () => void {
     registration = { userId, token: deviceToken.token };
   }
 
-  const scheduleSync = createWorker(tasks, async () => {
-    try {
-      await syncToken();
-    } catch (error) {
-      if (getErrorCode(error) !== 'unavailable') throw error;
-      if (!tasks.isDisposed()) scheduleRetry();
-    }
-  });
-  const scheduleRetry = debounce(scheduleSync, RETRY_DELAY_MS);
-  tasks.onDispose(scheduleRetry.cancel);
-
-  return scheduleSync;
+  return createWorker(tasks, syncToken, RETRY_POLICY);
 }

@@ -1,4 +1,3 @@
-import { getErrorCode } from '@domain/errors';
 import { SECOND_MS } from '@domain/time';
 import type { Account, AccountChanges } from '@domain/user';
 import { batch } from '@legendapp/state';
@@ -6,12 +5,12 @@ import { omitBy } from 'es-toolkit/object';
 
 import { startListener } from '@/lib/backend/listener';
 import type { SessionScope } from '@/lib/session/session-scope';
-import { createWorker } from '@/lib/tasks/worker';
+import { createWorker, type RetryPolicy } from '@/lib/tasks/worker';
 
 import type { PreferencesStore } from '../preferences/preferences.store';
 import { createPersistedObservable } from '../shared/persisted-observable';
 
-const RETRY_DELAY_MS = 10 * SECOND_MS;
+const RETRY_POLICY: RetryPolicy = { getDelayMs: () => 10 * SECOND_MS, defersRequests: true };
 
 export interface AccountStore {
   /** Returns the server's account with the queued changes applied. */
@@ -50,17 +49,13 @@ export function createAccountStore(
     });
   }
 
-  const scheduleFlush = createWorker(tasks, async () => {
+  async function flushChanges(): Promise<void> {
     const changes = { ...queuedChanges$.peek() };
     if (Object.keys(changes).length === 0 || !device.connectivity.isOnline()) return;
-    try {
-      await saveChanges(changes);
-    } catch (error) {
-      if (getErrorCode(error) !== 'unavailable') throw error;
-      await tasks.delay(RETRY_DELAY_MS);
-      scheduleFlush();
-    }
-  });
+    await saveChanges(changes);
+  }
+
+  const scheduleFlush = createWorker(tasks, flushChanges, RETRY_POLICY);
 
   function queueChanges(changes: AccountChanges): void {
     queuedChanges$.assign(changes);

@@ -53,8 +53,6 @@ export function createPhotoUploadQueue(
   const pendingImportCount$ = observable(0);
   const importMutex = new Mutex();
   let importController = new AbortController();
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
-  let failureCount = 0;
 
   function findNextPhoto(): QueuedPhoto | undefined {
     return photos$.get().find(({ errorCode }) => errorCode === null);
@@ -89,24 +87,18 @@ export function createPhotoUploadQueue(
     });
   }
 
-  async function processQueue(): Promise<void> {
-    clearTimeout(retryTimer);
-    for (let photo = findNextPhoto(); photo && !tasks.isDisposed(); photo = findNextPhoto()) {
-      try {
-        await uploadPhoto(photo);
-        failureCount = 0;
-      } catch (error) {
-        if (getErrorCode(error) === 'unavailable') return scheduleRetry();
-        tasks.reportUnexpectedError(error);
-        setErrorCode(photo.objectPath, getErrorCode(error));
-      }
+  /** Each photo is a run of its own, so that a finished upload resets the backoff. */
+  async function uploadNextPhoto(): Promise<void> {
+    const photo = findNextPhoto();
+    if (!photo) return;
+    try {
+      await uploadPhoto(photo);
+    } catch (error) {
+      if (getErrorCode(error) === 'unavailable') throw error;
+      tasks.reportUnexpectedError(error);
+      setErrorCode(photo.objectPath, getErrorCode(error));
     }
-  }
-
-  function scheduleRetry(): void {
-    if (tasks.isDisposed()) return;
-    retryTimer = setTimeout(scheduleUploads, computeBackoffMs(failureCount));
-    failureCount += 1;
+    scheduleUploads();
   }
 
   async function importPhoto(file: PickedFile, signal: AbortSignal): Promise<void> {
@@ -123,8 +115,7 @@ export function createPhotoUploadQueue(
     tasks.run(() => localMedia.removeFiles(objectPath));
   }
 
-  const scheduleUploads = createWorker(tasks, processQueue);
-  tasks.onDispose(() => clearTimeout(retryTimer));
+  const scheduleUploads = createWorker(tasks, uploadNextPhoto, { getDelayMs: computeBackoffMs });
   tasks.onDispose(deviceStatus.onResume(scheduleUploads));
   scheduleUploads();
 
