@@ -1,4 +1,4 @@
-import type { Message } from '@domain/message';
+import type { Message, ServerMessage } from '@domain/message';
 
 import type { MediaClient } from '../media/media-client';
 import type { SessionScope } from '../session/session-scope';
@@ -39,10 +39,11 @@ export interface ChatClient {
 
 /** Starts the work that keeps SQLite and the server in agreement: sync, outbox and receipts. */
 export function startChatClient(scope: SessionScope, mediaClient: MediaClient): ChatClient {
-  const { backend } = scope;
+  const { userId, backend } = scope;
   const chatDatabase = createChatDatabase(scope.database);
   const conversations = createConversationRepository(chatDatabase);
   const changes = createMessageChangeRepository(chatDatabase);
+  const { scheduleFlush, ...changeQueue } = startMessageChangeQueue(scope, changes);
   const hiddenMessageSync = startCollectionSync(scope, {
     cursorName: 'hiddenMessages',
     subscribeToChanges: backend.chat.subscribeToHiddenMessages,
@@ -56,11 +57,14 @@ export function startChatClient(scope: SessionScope, mediaClient: MediaClient): 
     return (documents) => hiddenMessageSync.initialSync.then(() => storeDocuments(documents));
   }
 
+  async function storeMessages(serverMessages: ServerMessage[]): Promise<void> {
+    await messageRepository.upsertMessages(serverMessages);
+    // An SQLite trigger queues a deletion if an own message syncs after the user removed it.
+    if (serverMessages.some(({ senderId }) => senderId === userId)) scheduleFlush();
+  }
+
   const messageRepository = createMessageRepository(chatDatabase);
-  const messages = {
-    ...messageRepository,
-    upsertMessages: deferStore(messageRepository.upsertMessages),
-  };
+  const messages = { ...messageRepository, upsertMessages: deferStore(storeMessages) };
   const history = createMessageHistory(scope, messages);
 
   async function ensureConversation(conversationId: string): Promise<void> {
@@ -103,7 +107,7 @@ export function startChatClient(scope: SessionScope, mediaClient: MediaClient): 
     outbox,
     settings: startChatSettingsClient(scope, chatDatabase, outbox),
     ensureConversation,
-    changeQueue: startMessageChangeQueue(scope, chatDatabase, changes),
+    changeQueue,
     loadMessage,
     initialSync: membershipSync.initialSync,
     waitUntilCurrent: () =>

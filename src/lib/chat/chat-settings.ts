@@ -19,10 +19,10 @@ export function startChatSettingsClient(
   chatDatabase: ChatDatabase,
   outbox: Outbox,
 ): ChatSettingsClient {
-  const { userId, backend } = scope;
+  const { userId, backend, tasks } = scope;
   const repository = createChatSettingsRepository(chatDatabase);
 
-  startPendingWriteSender(scope, chatDatabase, {
+  const scheduleFlush = startPendingWriteSender(scope, {
     listWrites: repository.listPendingWrites,
     async sendWrite(write) {
       const { conversationId, settings, clearedAt } = write;
@@ -30,6 +30,7 @@ export function startChatSettingsClient(
       await repository.acknowledgeWrite(write);
     },
   });
+  tasks.onDispose(chatDatabase.subscribe(scheduleFlush));
 
   return {
     updateSettings: repository.updateSettings,

@@ -3,7 +3,6 @@ import type { HiddenMessage, Message } from '@domain/message';
 import { TOMBSTONE } from '@domain/message-change';
 
 import type { SessionScope } from '../session/session-scope';
-import type { ChatDatabase } from './chat-database';
 import type { MessageChange, MessageChangeRepository } from './message-change.repository';
 import { startPendingWriteSender } from './pending-writes';
 
@@ -15,11 +14,15 @@ export interface MessageChangeQueue {
   dismissRejectedChange: (message: Message) => Promise<void>;
 }
 
+interface RunningChangeQueue extends MessageChangeQueue {
+  /** Sends the deletions that an SQLite trigger has queued. */
+  scheduleFlush: () => void;
+}
+
 export function startMessageChangeQueue(
   scope: SessionScope,
-  chatDatabase: ChatDatabase,
   repository: MessageChangeRepository,
-): MessageChangeQueue {
+): RunningChangeQueue {
   const { userId, backend } = scope;
 
   async function sendChange(change: MessageChange): Promise<void> {
@@ -42,11 +45,11 @@ export function startMessageChangeQueue(
     await repository.hideMessages([message], 'server');
   }
 
-  startPendingWriteSender(scope, chatDatabase, {
+  const scheduleChangeFlush = startPendingWriteSender(scope, {
     listWrites: repository.listPendingChanges,
     sendWrite: sendChange,
   });
-  startPendingWriteSender(scope, chatDatabase, {
+  const scheduleHiddenMessageFlush = startPendingWriteSender(scope, {
     listWrites: repository.listUnsyncedHiddenMessages,
     sendWrite: sendHiddenMessage,
   });
@@ -55,20 +58,28 @@ export function startMessageChangeQueue(
     async editMessage({ id, conversationId, content }, body) {
       const editedContent = { ...content, body, editCount: (content.editCount ?? 0) + 1 };
       await repository.insertChange({ id, conversationId, content: editedContent });
+      scheduleChangeFlush();
     },
 
     async deleteForEveryone({ id, conversationId }) {
       await repository.insertChange({ id, conversationId, content: TOMBSTONE });
+      scheduleChangeFlush();
     },
 
     async deleteForMe({ id, conversationId, createdAt }) {
       if (createdAt === null) throw new Error(`Message ${id} has no createdAt`);
       await repository.hideMessages([{ id, conversationId, createdAt }], 'device');
+      scheduleHiddenMessageFlush();
     },
 
     async dismissRejectedChange({ id, conversationId, localChange }) {
       if (localChange?.status !== 'rejected') return;
       await repository.deleteChange({ id, conversationId, content: localChange.content });
+    },
+
+    scheduleFlush() {
+      scheduleChangeFlush();
+      scheduleHiddenMessageFlush();
     },
   };
 }

@@ -3,7 +3,6 @@ import { SECOND_MS } from '@domain/time';
 
 import type { SessionScope } from '../session/session-scope';
 import { createWorker, type RetryPolicy } from '../tasks/worker';
-import type { ChatDatabase } from './chat-database';
 
 // Each commit can request a flush, so a request must not shorten the delay.
 const RETRY_POLICY: RetryPolicy = { getDelayMs: () => 5 * SECOND_MS, defersRequests: true };
@@ -13,12 +12,14 @@ interface PendingWriteSource<Write> {
   sendWrite: (write: Write) => Promise<void>;
 }
 
-/** Sends the writes that SQLite lists as pending, after each commit and when the network returns. */
+/**
+ * Sends the writes that SQLite lists as pending, at once and when the network returns. Returns a
+ * function that schedules a flush, to call after each commit that can add a write.
+ */
 export function startPendingWriteSender<Write>(
   { device, tasks }: SessionScope,
-  chatDatabase: ChatDatabase,
   { listWrites, sendWrite }: PendingWriteSource<Write>,
-): void {
+): () => void {
   async function flushWrites(): Promise<void> {
     if (!device.connectivity.isOnline()) return;
     const results = await Promise.allSettled((await listWrites()).map(sendWrite));
@@ -33,7 +34,7 @@ export function startPendingWriteSender<Write>(
   }
 
   const scheduleFlush = createWorker(tasks, flushWrites, RETRY_POLICY);
-  tasks.onDispose(chatDatabase.subscribe(scheduleFlush));
   tasks.onDispose(device.connectivity.subscribe(scheduleFlush));
   scheduleFlush();
+  return scheduleFlush;
 }

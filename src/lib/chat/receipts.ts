@@ -28,8 +28,9 @@ export function startReceiptSender(
     writtenReceipts.set(receipt.conversationId, receipt);
   }
 
-  startPendingWriteSender(scope, chatDatabase, {
+  const scheduleFlush = startPendingWriteSender(scope, {
     listWrites: async () => (await conversations.listPendingReceipts()).filter(isUnwritten),
     sendWrite: writeReceipt,
   });
+  scope.tasks.onDispose(chatDatabase.subscribe(scheduleFlush));
 }
