@@ -62,7 +62,7 @@ function ReviewList({ providerId, page }: { providerId: string; page: ReviewPage
   const { t } = useTranslation();
   const { reviews } = useSession();
   const refreshAction = useAction(() => reviews.loadReviews(providerId));
-  const loadMoreAction = useAction(() => reviews.loadMoreReviews(providerId));
+  const nextPageAction = useAction(() => reviews.loadNextPage(providerId));
   return (
     <AppList
       data={page.reviews}
@@ -82,8 +82,8 @@ function ReviewList({ providerId, page }: { providerId: string; page: ReviewPage
           <Button
             label={t('reviews.showMore')}
             variant="text"
-            isBusy={loadMoreAction.isRunning}
-            onPress={loadMoreAction.run}
+            isBusy={nextPageAction.isRunning}
+            onPress={nextPageAction.run}
           />
         )
       }
@@ -91,7 +91,7 @@ function ReviewList({ providerId, page }: { providerId: string; page: ReviewPage
       recycleItems={false}
       refreshing={refreshAction.isRunning}
       onRefresh={refreshAction.run}
-      onEndReached={() => loadMoreAction.run()}
+      onEndReached={() => nextPageAction.run()}
     />
   );
 }

@@ -12,7 +12,7 @@ export interface ReviewsStore {
   getReviews: (providerId: string) => ReviewPage | undefined;
   /** Replaces the loaded reviews with the first page. */
   loadReviews: (providerId: string) => Promise<void>;
-  loadMoreReviews: (providerId: string) => Promise<void>;
+  loadNextPage: (providerId: string) => Promise<void>;
   /** Returns the user's own rating as this device last saw it. It is observable. */
   getOwnStars: (providerId: string) => Stars | null;
   fetchOwnReview: (providerId: string) => Promise<ReviewContent | null>;
@@ -49,7 +49,7 @@ export function createReviewsStore(
     storeReviews(providerId, await backend.callFunction('listReviews', { providerId }));
   }
 
-  async function loadMoreReviews(providerId: string): Promise<void> {
+  async function loadNextPage(providerId: string): Promise<void> {
     const cursor = getReviews(providerId)?.nextCursor;
     if (!cursor) return;
     const nextPage = await backend.callFunction('listReviews', { providerId, cursor });
@@ -69,7 +69,7 @@ export function createReviewsStore(
   return {
     getReviews,
     loadReviews,
-    loadMoreReviews,
+    loadNextPage,
     getOwnStars: (providerId) => ownStars$.get()[providerId] ?? null,
     async fetchOwnReview(providerId) {
       const { content } = await backend.callFunction('getOwnReview', { providerId });
