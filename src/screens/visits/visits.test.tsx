@@ -6,7 +6,7 @@ import { pressControl } from '@tests/support/press-control';
 import { advanceTime, layOutLists, renderApp } from '@tests/support/render-app';
 import { createLocalTimeWindow, createVisitFixture } from '@tests/support/visit-fixture';
 
-import { SYNC_TIMEOUT_MS } from '@/state/visits/visits.store';
+import { SYNC_TIMEOUT_MS } from '@/state/shared/first-sync';
 
 import { PETALING_JAYA } from '../../../dev/seed/locations';
 

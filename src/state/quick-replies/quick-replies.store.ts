@@ -5,10 +5,11 @@ import { sortBy } from 'es-toolkit/array';
 import { startListener } from '@/lib/backend/listener';
 import type { SessionScope } from '@/lib/session/session-scope';
 
+import { createFirstSync, type FirstSync } from '../shared/first-sync';
 import { createPersistedObservable } from '../shared/persisted-observable';
 
 /** Reading works offline. A change needs the network. */
-export interface QuickRepliesStore {
+export interface QuickRepliesStore extends FirstSync {
   /** Sorted by text. Returns null until this device has a copy of the list. */
   listReplies: () => QuickReply[] | null;
   /** Adds `reply`, or replaces the one with its id. */
@@ -38,6 +39,7 @@ export function createQuickRepliesStore(scope: SessionScope): QuickRepliesStore 
   });
 
   return {
+    ...createFirstSync(scope, 'quickReplies', () => replies$.get() !== null),
     listReplies: () => replies$.get(),
     async saveReply(reply) {
       await backend.quickReplies.setReply(userId, reply);

@@ -5,10 +5,11 @@ import { startListener } from '@/lib/backend/listener';
 import type { SessionScope } from '@/lib/session/session-scope';
 import type { Unsubscribe } from '@/platform/subscription';
 
+import { createFirstSync, type FirstSync } from '../shared/first-sync';
 import { createPersistedObservable } from '../shared/persisted-observable';
 
 /** The users that the signed-in user has blocked. The getters are observable and work offline. */
-export interface BlocksStore {
+export interface BlocksStore extends FirstSync {
   /** Sorted by name. Null until this device has received the list for the first time. */
   listBlockedUsers: () => BlockedUser[] | null;
   listBlockedUserIds: () => string[];
@@ -19,12 +20,8 @@ export interface BlocksStore {
   subscribe: (listener: () => void) => Unsubscribe;
 }
 
-export function createBlocksStore({
-  userId: ownerId,
-  backend,
-  userStorage,
-  tasks,
-}: SessionScope): BlocksStore {
+export function createBlocksStore(scope: SessionScope): BlocksStore {
+  const { userId: ownerId, backend, userStorage, tasks } = scope;
   const blockedUsers$ = createPersistedObservable<BlockedUser[] | null>(
     userStorage,
     'blockedUsers',
@@ -44,6 +41,7 @@ export function createBlocksStore({
   });
 
   return {
+    ...createFirstSync(scope, 'blockedUsers', () => blockedUsers$.get() !== null),
     listBlockedUsers: () => blockedUsers$.get(),
     listBlockedUserIds,
     isBlocked: (userId) => listBlockedUserIds().includes(userId),

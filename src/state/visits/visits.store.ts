@@ -1,11 +1,9 @@
 import type { CallableInput } from '@domain/callables';
 import type { Membership } from '@domain/conversation';
 import { AppError } from '@domain/errors';
-import { SECOND_MS } from '@domain/time';
 import type { Visit, VisitChange } from '@domain/visit';
-import { batch, observable, when } from '@legendapp/state';
+import { batch, observable } from '@legendapp/state';
 import { Mutex } from 'async-mutex';
-import pTimeout from 'p-timeout';
 
 import type { ChatClient } from '@/lib/chat/chat-client';
 import type { SessionScope } from '@/lib/session/session-scope';
@@ -13,18 +11,13 @@ import { startCollectionSync } from '@/lib/sync/collection-sync';
 import { createWorker } from '@/lib/tasks/worker';
 import { createVisitRepository } from '@/lib/visits/visit.repository';
 
+import { createFirstSync, type FirstSync } from '../shared/first-sync';
 import { createRecordCache } from '../shared/record-cache';
 
-export const SYNC_TIMEOUT_MS = 8 * SECOND_MS;
-
 /** The user's visits in both roles. The getters are observable and work offline. */
-export interface VisitsStore {
+export interface VisitsStore extends FirstSync {
   /** While this is false, the user may have visits that the store lacks. */
   hasSynced: () => boolean;
-  /** Rejects with "unavailable" if `hasSynced` is still false after SYNC_TIMEOUT_MS. */
-  waitUntilSynced: () => Promise<void>;
-  /** Reopens the connection, which skips the listener's backoff delay. */
-  restartSync: () => void;
   getVisit: (visitId: string) => Visit | undefined;
   /** Sorted by start time. */
   listVisits: () => Visit[];
@@ -42,6 +35,7 @@ export function createVisitsStore(scope: SessionScope, chatClient: ChatClient): 
   const { getConversations } = chatClient.conversations;
   const repository = createVisitRepository(database);
   const state$ = observable({ hasSynced: false, visitIds: [] as string[] });
+  const hasSynced = (): boolean => state$.hasSynced.get();
   const visitCache = createRecordCache(repository.getVisits, ({ id }) => id);
   const membershipCache = createRecordCache(
     async (ids) => (await getConversations(ids)).map(({ membership }) => membership),
@@ -94,14 +88,8 @@ export function createVisitsStore(scope: SessionScope, chatClient: ChatClient): 
   );
 
   return {
-    hasSynced: () => state$.hasSynced.get(),
-    async waitUntilSynced() {
-      await pTimeout(when(state$.hasSynced), {
-        milliseconds: SYNC_TIMEOUT_MS,
-        message: new AppError('unavailable', `Visits did not sync in ${SYNC_TIMEOUT_MS} ms`),
-      });
-    },
-    restartSync: () => tasks.run(backend.reconnect),
+    ...createFirstSync(scope, 'visits', hasSynced),
+    hasSynced,
     getVisit: visitCache.getRecord,
     listVisits: () => state$.visitIds.get().flatMap((id) => visitCache.getRecord(id) ?? []),
     getMembership: membershipCache.getRecord,
