@@ -67,15 +67,17 @@ describe('finishDeletion', () => {
     });
   });
 
-  test('deletes the provider profile and its listing', async () => {
-    const { user, deleteUser, publishProfile, readDocument } = await createFixture();
-    await publishProfile();
+  test.each(['providers', 'providerListings'])(
+    "deletes the user's document in %s",
+    async (collectionName) => {
+      const { user, deleteUser, publishProfile, readDocument } = await createFixture();
+      await publishProfile();
 
-    await deleteUser();
+      await deleteUser();
 
-    expect(await readDocument(`providers/${user.userId}`)).toBeUndefined();
-    expect(await readDocument(`providerListings/${user.userId}`)).toBeUndefined();
-  });
+      expect(await readDocument(`${collectionName}/${user.userId}`)).toBeUndefined();
+    },
+  );
 
   test('deletes the device tokens', async () => {
     const { context, user, deleteUser } = await createFixture();
@@ -144,17 +146,29 @@ describe('finishDeletion', () => {
 });
 
 describe('finishPendingDeletions', () => {
-  test('finishes a deletion that a failure interrupted', async () => {
+  async function createInterruptedFixture() {
     const { context, owner, uploadFile, hasObject } = await createMediaFixture();
     const objectPath = await uploadFile('message');
     const objectStore = { remove: () => Promise.reject(new Error('Unreachable')) };
     const failingContext = { ...context, gateways: { objectStore } };
     await expect(finishDeletion(failingContext, owner.userId)).rejects.toThrow('Unreachable');
+    return { context, owner, objectPath, hasObject };
+  }
+
+  test('repeats the failed step of an interrupted deletion', async () => {
+    const { context, objectPath, hasObject } = await createInterruptedFixture();
+
+    await finishPendingDeletions(context);
+
+    expect(await hasObject(objectPath)).toBe(false);
+  });
+
+  test('clears isDeletionPending of an interrupted deletion', async () => {
+    const { context, owner } = await createInterruptedFixture();
 
     await finishPendingDeletions(context);
 
     const tombstone = await context.firestore.doc(`users/${owner.userId}`).get();
-    expect(await hasObject(objectPath)).toBe(false);
     expect(tombstone.data()).not.toHaveProperty('isDeletionPending');
   });
 

@@ -182,7 +182,10 @@ test('removes a token that the push gateway reports as invalid', async () => {
   expect(await listTokens(recipient)).toEqual([]);
 });
 
-test('an incoming call has high priority and expires when the ringing ends', async () => {
+test.each([
+  ['has high priority', { priority: 'high' }],
+  ['expires with the ring timeout', { ttlSeconds: 45 }],
+])('the push of an incoming call %s', async (_description, expectedFields) => {
   const { context, sendPush, recipient, conversationId } = await createFixture();
 
   await notifyUser(context, recipient.userId, {
@@ -193,7 +196,7 @@ test('an incoming call has high priority and expires when the ringing ends', asy
     createText: () => ({ title: 'Hafiz', body: 'Incoming call' }),
   });
 
-  expect(sendPush.mock.lastCall[1]).toMatchObject({ priority: 'high', ttlSeconds: 45 });
+  expect(sendPush.mock.lastCall[1]).toMatchObject(expectedFields);
 });
 
 test.each([

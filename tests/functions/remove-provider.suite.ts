@@ -16,13 +16,21 @@ describe.each([
   ['removeListing', removeListing],
   ['deleteProviderProfile', deleteProviderProfile],
 ])('%s', (_name, removeProfile) => {
-  test('hides the profile from other users', async () => {
-    const { context, owner, searchDirectory, fetchListing } = await createProviderHandlerFixture();
+  test('removes the profile from the search results', async () => {
+    const { context, owner, searchDirectory } = await createProviderHandlerFixture();
     await createPublishedProvider(context, owner);
 
     await removeProfile(context, owner.userId);
 
     expect(await searchDirectory()).toEqual([]);
+  });
+
+  test('makes getProvider reject with "not-found"', async () => {
+    const { context, owner, fetchListing } = await createProviderHandlerFixture();
+    await createPublishedProvider(context, owner);
+
+    await removeProfile(context, owner.userId);
+
     await expect(fetchListing()).rejects.toMatchObject({ code: 'not-found' });
   });
 
@@ -78,7 +86,16 @@ test('removeListing keeps the status of a draft', async () => {
   expect(await getStatus()).toBe('draft');
 });
 
-test('deleteProviderProfile removes the working copy with its offerings and promotions', async () => {
+test('deleteProviderProfile removes the working copy', async () => {
+  const { context, owner, providerRef } = await createProviderHandlerFixture();
+  await createPublishedProvider(context, owner);
+
+  await deleteProviderProfile(context, owner.userId);
+
+  expect((await providerRef.get()).exists).toBe(false);
+});
+
+test('deleteProviderProfile removes the subcollections of the working copy', async () => {
   const { context, owner, providerRef } = await createProviderHandlerFixture();
   await createPublishedProvider(context, owner, {
     offerings: [createOffering()],
@@ -87,7 +104,6 @@ test('deleteProviderProfile removes the working copy with its offerings and prom
 
   await deleteProviderProfile(context, owner.userId);
 
-  expect((await providerRef.get()).exists).toBe(false);
   expect(await providerRef.listCollections()).toEqual([]);
 });
 

@@ -162,7 +162,7 @@ describe('the totals', () => {
     expect(await readListedRating()).toEqual({ reviewCount: 1, starSum: 4 });
   });
 
-  test('survive deleting and republishing the profile', async () => {
+  test('persist when a deleted profile is published again', async () => {
     const { context, provider, providerId, readListedRating } = await createReviewFixture();
 
     await deleteProviderProfile(context, providerId);

@@ -45,14 +45,18 @@ test('the attachment of a tombstone is removed', async () => {
   expect(await hasObject(objectPath)).toBe(false);
 });
 
-test("a tombstone clears the recipient's snippet and unread count", async () => {
-  const { context, member, conversationId } = await createTombstoneFixture();
+describe("in the recipient's summary, a tombstone", () => {
+  async function fetchRefreshedMembership() {
+    const { context, member, conversationId } = await createTombstoneFixture();
+    await refreshSummary(context.firestore, conversationId);
+    return getMembershipRef(context.firestore, conversationId, member.userId).get();
+  }
 
-  await refreshSummary(context.firestore, conversationId);
+  test('replaces the snippet', async () => {
+    expect((await fetchRefreshedMembership()).get('lastMessage.snippet')).toEqual(TOMBSTONE);
+  });
 
-  const membership = await getMembershipRef(context.firestore, conversationId, member.userId).get();
-  expect([membership.get('lastMessage.snippet'), membership.get('unreadCount')]).toEqual([
-    TOMBSTONE,
-    0,
-  ]);
+  test('does not count as unread', async () => {
+    expect((await fetchRefreshedMembership()).get('unreadCount')).toBe(0);
+  });
 });

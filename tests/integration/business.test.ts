@@ -51,22 +51,40 @@ test('deletes the documents of removed offerings and promotions', async () => {
   expect(await emulatorContext.firestore.doc(`providers/${userId}`).listCollections()).toEqual([]);
 });
 
-test('keeps a saved change out of the listing until it is published', async () => {
-  const { userId, business, directory } = await createSession();
-  async function fetchState() {
-    await business.refreshProfile();
-    const { name } = await directory.fetchProvider(userId);
-    return { publicName: name, hasUnpublishedChanges: business.hasUnpublishedChanges() };
+describe('a saved change to a published profile', () => {
+  async function createSavedChangeFixture() {
+    const { userId, business, directory } = await createSession();
+    async function fetchState() {
+      await business.refreshProfile();
+      const { name } = await directory.fetchProvider(userId);
+      return { publicName: name, hasUnpublishedChanges: business.hasUnpublishedChanges() };
+    }
+    business.editDraft(createCompleteDraft(createRandomCenter()));
+    await business.publishProfile();
+    business.editDraft({ name: 'Hafiz & Sons' });
+    await business.saveDraft();
+    return { business, fetchState };
   }
-  business.editDraft(createCompleteDraft(createRandomCenter()));
-  await business.publishProfile();
 
-  business.editDraft({ name: 'Hafiz & Sons' });
-  await business.saveDraft();
-  expect(await fetchState()).toEqual({ publicName: 'Hafiz Plumbing', hasUnpublishedChanges: true });
+  test('stays out of the listing', async () => {
+    const { fetchState } = await createSavedChangeFixture();
 
-  await business.publishProfile();
-  expect(await fetchState()).toEqual({ publicName: 'Hafiz & Sons', hasUnpublishedChanges: false });
+    expect(await fetchState()).toEqual({
+      publicName: 'Hafiz Plumbing',
+      hasUnpublishedChanges: true,
+    });
+  });
+
+  test('reaches the listing when it is published', async () => {
+    const { business, fetchState } = await createSavedChangeFixture();
+
+    await business.publishProfile();
+
+    expect(await fetchState()).toEqual({
+      publicName: 'Hafiz & Sons',
+      hasUnpublishedChanges: false,
+    });
+  });
 });
 
 test.each(['unpublishProfile', 'deleteProfile'] as const)(

@@ -19,17 +19,27 @@ async function createFixture() {
   return { user, peer, conversationId, session, getMembership };
 }
 
-test("a pin and a mute reach the user's other device", async () => {
+test("a pin reaches the user's other device", async () => {
   const { user, conversationId, session } = await createFixture();
   const otherClient = await createEmulatorClient(user);
 
   await session.chats.setPinned(conversationId, true);
+
+  await waitUntil(() => {
+    const { membership } = otherClient.session.chats.getConversation(conversationId);
+    expect(membership.pinnedAt).toBeGreaterThan(0);
+  });
+});
+
+test("a mute reaches the user's other device", async () => {
+  const { user, conversationId, session } = await createFixture();
+  const otherClient = await createEmulatorClient(user);
+
   await session.chats.setMuted(conversationId, true);
 
   await waitUntil(() => {
     const { membership } = otherClient.session.chats.getConversation(conversationId);
     expect(membership.isMuted).toBe(true);
-    expect(membership.pinnedAt).toBeGreaterThan(0);
   });
 });
 

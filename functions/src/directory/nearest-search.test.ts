@@ -142,19 +142,26 @@ test('text search pages equal a brute-force prefix match', async () => {
   expect(continuationCount).toBeGreaterThan(0);
 });
 
-test('stops near the scan limit with a continuation cursor when nothing matches', async () => {
-  const offsets = Array.from({ length: 5_000 }, (_, index) => [index * 1e-5, 0]);
-  const index = createMemoryIndex(createEntries(CENTER, offsets));
+describe('a search that matches none of 5,000 entries', () => {
+  async function searchWithoutMatches() {
+    const offsets = Array.from({ length: 5_000 }, (_, index) => [index * 1e-5, 0]);
+    const index = createMemoryIndex(createEntries(CENTER, offsets));
+    const page = await findNearest(index, {
+      center: CENTER,
+      radiusKm: 50,
+      cursor: null,
+      isMatch: () => false,
+    });
+    return { page, readCount: index.usage.readCount };
+  }
 
-  const page = await findNearest(index, {
-    center: CENTER,
-    radiusKm: 50,
-    cursor: null,
-    isMatch: () => false,
+  test('stops near the scan limit', async () => {
+    expect((await searchWithoutMatches()).readCount).toBeLessThan(2.5 * SCAN_LIMIT);
   });
 
-  expect(page.nextCursor).not.toBeNull();
-  expect(index.usage.readCount).toBeLessThan(2.5 * SCAN_LIMIT);
+  test('returns a continuation cursor', async () => {
+    expect((await searchWithoutMatches()).page.nextCursor).not.toBeNull();
+  });
 });
 
 test('reports truncation at the maximum depth', async () => {

@@ -58,17 +58,28 @@ describe.each(['caller', 'callee'] as const)('when the network of the %s drops',
   });
 });
 
-test.each(['request-lost', 'response-lost'] as const)(
-  'connects after the fault "%s" on the write of the answer',
-  async (fault) => {
-    const { callee, listPhases } = await createRingingFixture();
-    callee.client.connection.injectFaults('createSignalingMessage', fault);
+describe.each(['request-lost', 'response-lost'] as const)(
+  'after the fault "%s" on the write of the answer',
+  (fault) => {
+    async function acceptWithFault() {
+      const fixture = await createRingingFixture();
+      fixture.callee.client.connection.injectFaults('createSignalingMessage', fault);
+      fixture.callee.calls.acceptCall();
+      await advanceTime(1_000);
+      return fixture;
+    }
 
-    callee.calls.acceptCall();
-    await advanceTime(1_000);
+    test('the call connects', async () => {
+      const { listPhases } = await acceptWithFault();
 
-    expect(listPhases()).toEqual(['active', 'active']);
-    expect(callee.device.crashReporter.recordedErrors).toEqual([]);
+      expect(listPhases()).toEqual(['active', 'active']);
+    });
+
+    test('no error is reported', async () => {
+      const { callee } = await acceptWithFault();
+
+      expect(callee.device.crashReporter.recordedErrors).toEqual([]);
+    });
   },
 );
 
@@ -104,15 +115,26 @@ test('sends answerCall while audio is still connecting', async () => {
   expect(listPhases()).toEqual(['connecting', 'connecting']);
 });
 
-test('ends an answered call whose audio never connects', async () => {
-  const { callee, listEntries } = await createRingingFixture();
-  callee.device.webRtc.connections[0]!.peerConnection.addIceCandidate = async () => undefined;
+describe('an answered call whose audio never connects', () => {
+  async function acceptWithoutAudio() {
+    const { callee, listEntries } = await createRingingFixture();
+    callee.device.webRtc.connections[0]!.peerConnection.addIceCandidate = async () => undefined;
+    callee.calls.acceptCall();
+    await advanceTime(CONNECT_TIMEOUT_MS);
+    return { callee, listEntries };
+  }
 
-  callee.calls.acceptCall();
-  await advanceTime(CONNECT_TIMEOUT_MS);
+  test('ends with "connection-lost"', async () => {
+    const { callee } = await acceptWithoutAudio();
 
-  expect(callee.getEndReason()).toBe('connection-lost');
-  expect(listEntries()).toMatchObject([{ outcome: 'ended', durationSeconds: null }]);
+    expect(callee.getEndReason()).toBe('connection-lost');
+  });
+
+  test('adds an entry without a duration', async () => {
+    const { listEntries } = await acceptWithoutAudio();
+
+    expect(listEntries()).toMatchObject([{ outcome: 'ended', durationSeconds: null }]);
+  });
 });
 
 test.each(['caller', 'callee'] as const)(

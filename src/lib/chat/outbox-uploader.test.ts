@@ -148,7 +148,7 @@ describe('an upload that the server refuses', () => {
 });
 
 describe('discarding', () => {
-  test('removes the message and its files', async () => {
+  test('removes the message', async () => {
     const { thread, fileStorage, sendFile, discardFirstMessage } = await createFixture();
     fileStorage.transferMode = 'stall';
     await sendFile({ kind: 'image' });
@@ -156,6 +156,15 @@ describe('discarding', () => {
     await discardFirstMessage();
 
     expect(thread.listMessages()).toEqual([]);
+  });
+
+  test("removes the message's files", async () => {
+    const { fileStorage, sendFile, discardFirstMessage } = await createFixture();
+    fileStorage.transferMode = 'stall';
+    await sendFile({ kind: 'image' });
+
+    await discardFirstMessage();
+
     expect(fileStorage.listUris()).toEqual([]);
   });
 

@@ -25,11 +25,18 @@ const callAudio = createCallAudio(crashReporter);
 
 beforeEach(() => jest.clearAllMocks());
 
-test('limits the ringtone and the vibration to 45 seconds', () => {
+test('limits the ringtone to 45 seconds', () => {
   callAudio.startRingtone();
 
-  const [, vibrationPattern, , seconds] = jest.mocked(InCallManager.startRingtone).mock.lastCall;
-  expect([sum(vibrationPattern), seconds]).toEqual([45_000, 45]);
+  const [, , , durationSeconds] = jest.mocked(InCallManager.startRingtone).mock.lastCall;
+  expect(durationSeconds).toBe(45);
+});
+
+test('limits the vibration to 45 seconds', () => {
+  callAudio.startRingtone();
+
+  const [, vibrationPattern] = jest.mocked(InCallManager.startRingtone).mock.lastCall;
+  expect(sum(vibrationPattern)).toBe(45_000);
 });
 
 test.each([

@@ -114,14 +114,23 @@ describe('the menu', () => {
 });
 
 describe('leaving with unsaved edits', () => {
-  test('closes the editor and keeps the edits on "Finish later"', async () => {
-    const { getDraft } = await openEditor();
+  test('closes the editor on "Finish later"', async () => {
+    await openEditor();
     enterText('Business name', 'Hafiz');
 
     await pressControl('Back');
     await pressControl(/Finish later/);
 
     expect(screen.queryByLabelText('Business name')).toBeNull();
+  });
+
+  test('keeps the edits on "Finish later"', async () => {
+    const { getDraft } = await openEditor();
+    enterText('Business name', 'Hafiz');
+
+    await pressControl('Back');
+    await pressControl(/Finish later/);
+
     expect(getDraft().name).toBe('Hafiz');
   });
 

@@ -73,20 +73,32 @@ test('does not send a file that was removed from the preview', async () => {
   expect(connection.listRequests('createUpload')).toMatchObject([{ kind: 'video' }]);
 });
 
-test('sends no file twice when Send is repeated after a failure', async () => {
-  const { connection, filePicker, imageEncoder } = await renderConversation();
-  jest.spyOn(imageEncoder, 'encodeImage').mockRejectedValueOnce(new Error('The disk is full'));
-  filePicker.selectFiles({ kind: 'video' }, { kind: 'image' });
-  await attachFrom('Photos and videos');
-  await pressButton('Send', getPreview());
-  expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t be used/);
+describe('when the second of two files cannot be imported', () => {
+  async function sendWithImportFailure() {
+    const { connection, filePicker, imageEncoder } = await renderConversation();
+    jest.spyOn(imageEncoder, 'encodeImage').mockRejectedValueOnce(new Error('The disk is full'));
+    filePicker.selectFiles({ kind: 'video' }, { kind: 'image' });
+    await attachFrom('Photos and videos');
+    await pressButton('Send', getPreview());
+    return connection;
+  }
 
-  await pressButton('Send', getPreview());
+  test('the preview shows an error', async () => {
+    await sendWithImportFailure();
 
-  expect(connection.listRequests('createUpload')).toMatchObject([
-    { kind: 'video' },
-    { kind: 'image' },
-  ]);
+    expect(screen.getByRole('alert')).toHaveTextContent(/couldn’t be used/);
+  });
+
+  test('a repeated Send sends no file twice', async () => {
+    const connection = await sendWithImportFailure();
+
+    await pressButton('Send', getPreview());
+
+    expect(connection.listRequests('createUpload')).toMatchObject([
+      { kind: 'video' },
+      { kind: 'image' },
+    ]);
+  });
 });
 
 test('disables Send for an oversize caption', async () => {

@@ -50,7 +50,7 @@ test('loads the providers on a retry', async () => {
   expect(screen.getByText('Hafiz Plumbing')).toBeOnTheScreen();
 });
 
-test('keeps the rows when a user who has moved refreshes offline', async () => {
+test('keeps the rows beside the error when a user who has moved refreshes offline', async () => {
   const { client } = await createDirectoryFixture();
   await renderApp(client, '/directory');
   await layOutLists();

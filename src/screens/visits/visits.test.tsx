@@ -153,12 +153,19 @@ describe('a proposal that arrives while the provider is confirming', () => {
     expect(screen.getByRole('button', { name: 'Confirm visit' })).toBeDisabled();
   });
 
-  test('can be confirmed once the provider has asked to see it', async () => {
+  test('appears on "Show the latest"', async () => {
     await renderOutdatedForm();
 
     await pressControl('Show the latest');
 
     expect(screen.getByText(/, 15:00–/)).toBeOnTheScreen();
+  });
+
+  test('can be confirmed after "Show the latest"', async () => {
+    await renderOutdatedForm();
+
+    await pressControl('Show the latest');
+
     expect(screen.getByRole('button', { name: 'Confirm visit' })).toBeEnabled();
   });
 });

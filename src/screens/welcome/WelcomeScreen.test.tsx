@@ -113,15 +113,26 @@ test('verifies the code of a pasted SMS', async () => {
   ]);
 });
 
-test('repeats the same attempt after a failed token exchange', async () => {
-  const { client } = await renderWelcome();
-  await submitPhone();
-  client.connection.injectFaults('signIn', 'request-lost');
-  await enterCode('481907');
+describe('"Try again" after a failed token exchange', () => {
+  async function retrySignIn() {
+    const { client } = await renderWelcome();
+    await submitPhone();
+    client.connection.injectFaults('signIn', 'request-lost');
+    await enterCode('481907');
+    await pressControl('Try again');
+    return client;
+  }
 
-  await pressControl('Try again');
+  test('signs in', async () => {
+    await retrySignIn();
 
-  expect(await screen.findByText('Set up your profile')).toBeOnTheScreen();
-  const [firstRequest, secondRequest] = client.connection.listRequests('verifyCode');
-  expect(secondRequest).toEqual(firstRequest);
+    expect(await screen.findByText('Set up your profile')).toBeOnTheScreen();
+  });
+
+  test('repeats the same verifyCode request', async () => {
+    const client = await retrySignIn();
+
+    const [firstRequest, secondRequest] = client.connection.listRequests('verifyCode');
+    expect(secondRequest).toEqual(firstRequest);
+  });
 });

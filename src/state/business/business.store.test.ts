@@ -40,16 +40,30 @@ test('shows the stored profile after a restart without a connection', async () =
   expect(client.session.business.getDraft().name).toBe('Hafiz Plumbing');
 });
 
-test('does not repeat a save whose response was lost', async () => {
-  const { business, client } = await createLoadedFixture();
-  business.editDraft({ name: 'Hafiz Plumbing' });
-  client.connection.injectFaults('saveDraft', 'response-lost');
-  await business.saveDraft().catch(() => {});
+describe('the retry of a save whose response was lost', () => {
+  async function createLostResponseFixture() {
+    const { business, client } = await createLoadedFixture();
+    business.editDraft({ name: 'Hafiz Plumbing' });
+    client.connection.injectFaults('saveDraft', 'response-lost');
+    await business.saveDraft().catch(() => {});
+    return { business, client };
+  }
 
-  await business.saveDraft();
+  test('sends no second request', async () => {
+    const { business, client } = await createLostResponseFixture();
 
-  expect(client.connection.listRequests('saveDraft')).toHaveLength(1);
-  expect(business.hasUnsavedEdits()).toBe(false);
+    await business.saveDraft();
+
+    expect(client.connection.listRequests('saveDraft')).toHaveLength(1);
+  });
+
+  test('leaves no unsaved edits', async () => {
+    const { business } = await createLostResponseFixture();
+
+    await business.saveDraft();
+
+    expect(business.hasUnsavedEdits()).toBe(false);
+  });
 });
 
 test('saves text without its extra whitespace', async () => {
@@ -59,6 +73,14 @@ test('saves text without its extra whitespace', async () => {
   await business.saveDraft();
 
   expect(getServerProfile()?.draft.name).toBe('Hafiz Plumbing');
+});
+
+test('has no unsaved edits after a save that removed whitespace', async () => {
+  const { business } = await createLoadedFixture();
+  business.editDraft({ name: ' Hafiz   Plumbing ' });
+
+  await business.saveDraft();
+
   expect(business.hasUnsavedEdits()).toBe(false);
 });
 

@@ -49,21 +49,33 @@ test('discarding the edits cancels the photos that are still being imported', as
   expect(client.session.business.getPhotoCount()).toBe(0);
 });
 
-test('resumes an upload that a restart interrupted', async () => {
-  const { client, getQueue, enqueuePhoto, waitUntilIdle, listDraftPaths } =
-    await createQueueFixture();
-  client.device.fileStorage.transferMode = 'stall';
-  const objectPath = await enqueuePhoto();
-  await waitUntil(() => expect(client.connection.listRequests('createUpload')).toHaveLength(1));
-  client.device.connectivity.setOnline(false);
+describe('an upload that an offline restart interrupted', () => {
+  async function createInterruptedFixture() {
+    const fixture = await createQueueFixture();
+    const { client, enqueuePhoto } = fixture;
+    client.device.fileStorage.transferMode = 'stall';
+    const objectPath = await enqueuePhoto();
+    await waitUntil(() => expect(client.connection.listRequests('createUpload')).toHaveLength(1));
+    client.device.connectivity.setOnline(false);
+    await client.restart();
+    return { ...fixture, objectPath };
+  }
 
-  await client.restart();
-  expect(getQueue().listPhotos()).toMatchObject([{ objectPath }]);
-  client.device.fileStorage.transferMode = 'complete';
-  client.device.connectivity.setOnline(true);
-  await waitUntilIdle();
+  test('stays in the queue', async () => {
+    const { getQueue, objectPath } = await createInterruptedFixture();
 
-  expect(listDraftPaths()).toEqual([objectPath]);
+    expect(getQueue().listPhotos()).toMatchObject([{ objectPath }]);
+  });
+
+  test('resumes when the connection returns', async () => {
+    const { client, objectPath, waitUntilIdle, listDraftPaths } = await createInterruptedFixture();
+    client.device.fileStorage.transferMode = 'complete';
+
+    client.device.connectivity.setOnline(true);
+    await waitUntilIdle();
+
+    expect(listDraftPaths()).toEqual([objectPath]);
+  });
 });
 
 test('uploads a photo that was selected offline when the connection returns', async () => {

@@ -13,19 +13,6 @@ describe('starting a call', () => {
     expect(() => caller.calls.startCall(callee.target)).toThrow('offline');
   });
 
-  test('fails for a blocked caller before the microphone opens', async () => {
-    const { server, caller, callee } = await createIdleFixture();
-    server.callables.startCall = () => {
-      throw new AppError('recipient-unavailable', 'peerId has blocked the caller');
-    };
-
-    caller.calls.startCall(callee.target);
-    await advanceTime();
-
-    expect(caller.calls.getCall()?.ending).toMatchObject({ errorCode: 'recipient-unavailable' });
-    expect(caller.device.webRtc.connections).toEqual([]);
-  });
-
   test('a cancellation waits for a slow startCall, so that the call stops ringing', async () => {
     const { server, caller, callee } = await createIdleFixture();
     server.callables.startCall = async (input, userId) => {
@@ -66,7 +53,7 @@ describe('starting a call', () => {
     expect(caller.getPhase()).toBe('ringing');
   });
 
-  test('a call back survives the retry of an unsent decline', async () => {
+  test('the retry of an unsent decline does not end a call back', async () => {
     const { caller, callee, listPhases } = await createRingingFixture();
     callee.client.connection.injectFaults('endCall', 'request-lost', 'request-lost');
     callee.calls.endCall();
@@ -76,18 +63,6 @@ describe('starting a call', () => {
     await advanceTime(10_000);
 
     expect(listPhases()).toEqual(['active', 'active']);
-  });
-
-  test('a refused call sends no endCall', async () => {
-    const { server, caller, callee } = await createIdleFixture();
-    server.callables.startCall = () => {
-      throw new AppError('recipient-unavailable', 'peerId has blocked the caller');
-    };
-
-    caller.calls.startCall(callee.target);
-    await advanceTime();
-
-    expect(caller.client.connection.listRequests('endCall')).toEqual([]);
   });
 
   test('notifies an observer of hasLiveCall', async () => {
@@ -120,5 +95,35 @@ describe('starting a call', () => {
     await advanceTime();
 
     expect(caller.device.webRtc.connections).toMatchObject([{ isMuted: true }]);
+  });
+});
+
+describe('a call that the server refuses', () => {
+  async function startRefusedCall() {
+    const { server, caller, callee } = await createIdleFixture();
+    server.callables.startCall = () => {
+      throw new AppError('recipient-unavailable', 'peerId has blocked the caller');
+    };
+    caller.calls.startCall(callee.target);
+    await advanceTime();
+    return caller;
+  }
+
+  test("ends with the server's error code", async () => {
+    const caller = await startRefusedCall();
+
+    expect(caller.calls.getCall()?.ending).toMatchObject({ errorCode: 'recipient-unavailable' });
+  });
+
+  test('opens no audio connection', async () => {
+    const caller = await startRefusedCall();
+
+    expect(caller.device.webRtc.connections).toEqual([]);
+  });
+
+  test('sends no endCall', async () => {
+    const caller = await startRefusedCall();
+
+    expect(caller.client.connection.listRequests('endCall')).toEqual([]);
   });
 });

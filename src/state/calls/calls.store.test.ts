@@ -96,16 +96,27 @@ describe('while ringing', () => {
     expect([caller.getPhase(), callee.getPhase()]).toEqual(['active', 'active']);
   });
 
-  test('an answer that reaches the server after the deadline is missed on both sides', async () => {
-    const { caller, callee, listEntries } = await createRingingFixture();
-    await advanceTime(RING_TIMEOUT_MS - ANSWER_REQUEST_DELAY_MS - 1);
-    callee.client.connection.injectFaults('answerCall', 'request-lost');
+  describe('an answer that reaches the server after the deadline', () => {
+    async function acceptAfterDeadline() {
+      const { caller, callee, listEntries } = await createRingingFixture();
+      await advanceTime(RING_TIMEOUT_MS - ANSWER_REQUEST_DELAY_MS - 1);
+      callee.client.connection.injectFaults('answerCall', 'request-lost');
+      callee.calls.acceptCall();
+      await advanceTime(1_000);
+      return { caller, callee, listEntries };
+    }
 
-    callee.calls.acceptCall();
-    await advanceTime(1_000);
+    test('is "no-answer" on both sides', async () => {
+      const { caller, callee } = await acceptAfterDeadline();
 
-    expect([caller.getEndReason(), callee.getEndReason()]).toEqual(['no-answer', 'no-answer']);
-    expect(listEntries()).toMatchObject([{ outcome: 'missed' }]);
+      expect([caller.getEndReason(), callee.getEndReason()]).toEqual(['no-answer', 'no-answer']);
+    });
+
+    test('adds a "missed" entry', async () => {
+      const { listEntries } = await acceptAfterDeadline();
+
+      expect(listEntries()).toMatchObject([{ outcome: 'missed' }]);
+    });
   });
 
   test('the call rings again after the callee’s app restarts', async () => {
@@ -119,7 +130,7 @@ describe('while ringing', () => {
 });
 
 describe('in an answered call', () => {
-  test('the tones stop and the voice session runs', async () => {
+  test('the voice session is the only audio on both sides', async () => {
     const { caller, callee } = await createActiveFixture();
 
     expect(caller.device.callAudio.listRunningEffects()).toEqual(['voiceSession']);
@@ -207,14 +218,23 @@ describe('in an answered call', () => {
     expect(caller.getPhase()).toBe('active');
   });
 
-  test('hanging up records the talk time', async () => {
-    const { caller, callee, listEntries } = await createActiveFixture();
+  test('a hang-up shows the duration to the peer', async () => {
+    const { caller, callee } = await createActiveFixture();
     await advanceTime(134_000);
 
     callee.calls.endCall();
     await advanceTime();
 
     expect(caller.calls.getCall()).toMatchObject({ phase: 'ended', durationSeconds: 134 });
+  });
+
+  test('a hang-up adds an entry with the duration', async () => {
+    const { callee, listEntries } = await createActiveFixture();
+    await advanceTime(134_000);
+
+    callee.calls.endCall();
+    await advanceTime();
+
     expect(listEntries()).toMatchObject([{ outcome: 'ended', durationSeconds: 134 }]);
   });
 });

@@ -138,12 +138,19 @@ describe('chats', () => {
   });
 });
 
-test('omits the chat and the messages of a blocked user', async () => {
-  const { client, peer, receiveText } = await createChatFixture();
-  receiveText('This is Wei Ling');
-  await client.session.blocks.blockUser({ id: peer.userId, displayName: 'Wei Ling' });
+describe('a blocked user', () => {
+  async function searchBlockedUser() {
+    const { client, peer, receiveText } = await createChatFixture();
+    receiveText('This is Wei Ling');
+    await client.session.blocks.blockUser({ id: peer.userId, displayName: 'Wei Ling' });
+    return runSearch(client, 'wei');
+  }
 
-  const search = await runSearch(client, 'wei');
+  test('has no chat in the results', async () => {
+    expect((await searchBlockedUser()).listPeerIds()).toEqual([]);
+  });
 
-  expect([...search.listPeerIds(), ...search.listBodies()]).toEqual([]);
+  test('has no message in the results', async () => {
+    expect((await searchBlockedUser()).listBodies()).toEqual([]);
+  });
 });

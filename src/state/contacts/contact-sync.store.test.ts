@@ -70,7 +70,7 @@ test('a refresh moves a deleted account to the invitees', async () => {
   expect(listNames()).toEqual({ members: [], invitees: ['Farah Aziz', 'Mak'] });
 });
 
-test('the contacts survive an offline restart', async () => {
+test('the contacts persist across an offline restart', async () => {
   const { client, restartApp, listNames } = await createContactsFixture(addFullBatch);
   const expectedNames = listNames();
   client.device.connectivity.setOnline(false);

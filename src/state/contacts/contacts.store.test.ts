@@ -45,10 +45,14 @@ test('hides a blocked member from both sections', async () => {
   expect(listNames()).toEqual({ members: [], invitees: ['Farah Aziz'] });
 });
 
-test('isContact is true only for a user in the address book', async () => {
-  const { client, server, member } = await createContactsFixture();
-  const { isContact } = client.session.contacts;
+test('isContact is true for a user in the address book', async () => {
+  const { client, member } = await createContactsFixture();
 
-  expect(isContact(member.userId)).toBe(true);
-  expect(isContact(server.createUser('Hafiz').userId)).toBe(false);
+  expect(client.session.contacts.isContact(member.userId)).toBe(true);
+});
+
+test('isContact is false for any other user', async () => {
+  const { client, server } = await createContactsFixture();
+
+  expect(client.session.contacts.isContact(server.createUser('Hafiz').userId)).toBe(false);
 });

@@ -1,18 +1,29 @@
 import { when } from '@legendapp/state';
 import { createVisitFixture } from '@tests/support/visit-fixture';
 
-test('lists the visits and their memberships after an offline restart', async () => {
-  const { client, conversationId, createRequest } = await createVisitFixture('customer');
-  const { id } = createRequest();
-  await when(() => client.session.visits.getVisit(id));
-  client.device.connectivity.setOnline(false);
+describe('after an offline restart', () => {
+  async function createRestartedFixture() {
+    const { client, conversationId, createRequest } = await createVisitFixture('customer');
+    const { id } = createRequest();
+    await when(() => client.session.visits.getVisit(id));
+    client.device.connectivity.setOnline(false);
+    await client.restart();
+    const { visits } = client.session;
+    await when(visits.hasSynced);
+    return { visits, visitId: id, conversationId };
+  }
 
-  await client.restart();
+  test('lists the visits', async () => {
+    const { visits, visitId } = await createRestartedFixture();
 
-  const { visits } = client.session;
-  await when(visits.hasSynced);
-  expect(visits.listVisits()).toMatchObject([{ id, job: 'Fix the sink' }]);
-  expect(visits.getMembership(conversationId)?.business?.name).toBe('Hafiz Plumbing');
+    expect(visits.listVisits()).toMatchObject([{ id: visitId, job: 'Fix the sink' }]);
+  });
+
+  test("has the membership of a visit's conversation", async () => {
+    const { visits, conversationId } = await createRestartedFixture();
+
+    expect(visits.getMembership(conversationId)?.business?.name).toBe('Hafiz Plumbing');
+  });
 });
 
 test("shows the user's change before the listener delivers it", async () => {

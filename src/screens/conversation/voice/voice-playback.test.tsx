@@ -56,7 +56,7 @@ describe('playback', () => {
     expect(fakePlayers[1].currentTime).toBe(expectedSec);
   });
 
-  test('ends for a call without pause(), which would deactivate its audio session', async () => {
+  test('ends for an outgoing call without pause(), which would deactivate its audio session', async () => {
     const { startCall } = await renderVoiceConversation(1);
     await pressControl('Play voice message');
 
