@@ -4,6 +4,7 @@ import {
   type Firestore,
   type FirestoreError,
   getDocsFromServer,
+  onSnapshot,
   type Query,
   type QueryDocumentSnapshot,
   runTransaction,
@@ -14,6 +15,9 @@ import pTimeout from 'p-timeout';
 import type { z } from 'zod';
 
 import type { CrashReporter } from '@/platform/crash-reporter/crash-reporter';
+import type { Unsubscribe } from '@/platform/subscription';
+
+import type { Observer } from './listener';
 
 const REQUEST_TIMEOUT_MS = 10 * SECOND_MS;
 
@@ -56,6 +60,24 @@ export function commitWrites(
 /** Rejects while offline, where `getDocs` would resolve with an empty cached result. */
 export async function fetchDocuments(query: Query): Promise<QueryDocumentSnapshot[]> {
   return (await awaitRequest(getDocsFromServer(query))).docs;
+}
+
+/** Emits the complete result of `query` each time that the server changes it. */
+export function subscribeToDocuments<Value>(
+  query: Query,
+  schema: z.ZodType<Value>,
+  crashReporter: CrashReporter,
+  observer: Observer<Value[]>,
+): Unsubscribe {
+  return onSnapshot(
+    query,
+    { includeMetadataChanges: true },
+    ({ docs, metadata }) => {
+      // While offline, the SDK's empty cache reports that there are no documents.
+      if (!metadata.fromCache) observer.next(parseDocuments(docs, schema, crashReporter));
+    },
+    observer.error,
+  );
 }
 
 /** Parses each document with its id. A malformed one is reported and skipped. */

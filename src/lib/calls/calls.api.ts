@@ -9,7 +9,7 @@ import { collection, doc, type Firestore, onSnapshot, query, where } from 'fireb
 import type { CrashReporter } from '@/platform/crash-reporter/crash-reporter';
 import type { Unsubscribe } from '@/platform/subscription';
 
-import { commitWrites, parseDocuments } from '../backend/firestore.api';
+import { commitWrites, parseDocuments, subscribeToDocuments } from '../backend/firestore.api';
 import type { Observer } from '../backend/listener';
 
 export interface CallsApi {
@@ -30,14 +30,11 @@ export function createCallsApi(firestore: Firestore, crashReporter: CrashReporte
 
   return {
     subscribeToRingingCalls: (calleeId, observer) =>
-      onSnapshot(
+      subscribeToDocuments(
         query(callLogs, where('calleeId', '==', calleeId), where('state', '==', 'ringing')),
-        { includeMetadataChanges: true },
-        ({ docs, metadata }) => {
-          if (metadata.fromCache) return;
-          observer.next(parseDocuments(docs, callLogSchema, crashReporter));
-        },
-        observer.error,
+        callLogSchema,
+        crashReporter,
+        observer,
       ),
 
     subscribeToCall: (callId, observer) =>

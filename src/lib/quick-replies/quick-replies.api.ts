@@ -1,16 +1,10 @@
 import { type QuickReply, quickReplySchema } from '@domain/quick-reply';
-import {
-  collection,
-  type CollectionReference,
-  doc,
-  type Firestore,
-  onSnapshot,
-} from 'firebase/firestore';
+import { collection, type CollectionReference, doc, type Firestore } from 'firebase/firestore';
 
 import type { CrashReporter } from '@/platform/crash-reporter/crash-reporter';
 import type { Unsubscribe } from '@/platform/subscription';
 
-import { commitWrites, parseDocuments } from '../backend/firestore.api';
+import { commitWrites, subscribeToDocuments } from '../backend/firestore.api';
 import type { Observer } from '../backend/listener';
 
 export interface QuickRepliesApi {
@@ -29,16 +23,7 @@ export function createQuickRepliesApi(
 
   return {
     subscribeToReplies: (userId, observer) =>
-      onSnapshot(
-        getRepliesRef(userId),
-        { includeMetadataChanges: true },
-        (snapshot) => {
-          // While offline, the SDK's empty cache reports that there are no replies.
-          if (snapshot.metadata.fromCache) return;
-          observer.next(parseDocuments(snapshot.docs, quickReplySchema, crashReporter));
-        },
-        observer.error,
-      ),
+      subscribeToDocuments(getRepliesRef(userId), quickReplySchema, crashReporter, observer),
     setReply: (userId, { id, text }) =>
       commitWrites(firestore, (writes) => writes.set(doc(getRepliesRef(userId), id), { text })),
     deleteReply: (userId, replyId) =>

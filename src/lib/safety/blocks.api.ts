@@ -4,14 +4,13 @@ import {
   type CollectionReference,
   doc,
   type Firestore,
-  onSnapshot,
   serverTimestamp,
 } from 'firebase/firestore';
 
 import type { CrashReporter } from '@/platform/crash-reporter/crash-reporter';
 import type { Unsubscribe } from '@/platform/subscription';
 
-import { commitWrites, parseDocuments } from '../backend/firestore.api';
+import { commitWrites, subscribeToDocuments } from '../backend/firestore.api';
 import type { Observer } from '../backend/listener';
 
 export interface BlocksApi {
@@ -27,16 +26,7 @@ export function createBlocksApi(firestore: Firestore, crashReporter: CrashReport
 
   return {
     subscribeToBlocks: (userId, observer) =>
-      onSnapshot(
-        getBlocksRef(userId),
-        { includeMetadataChanges: true },
-        (snapshot) => {
-          // While offline, the SDK's empty cache reports that there are no blocks.
-          if (snapshot.metadata.fromCache) return;
-          observer.next(parseDocuments(snapshot.docs, blockedUserSchema, crashReporter));
-        },
-        observer.error,
-      ),
+      subscribeToDocuments(getBlocksRef(userId), blockedUserSchema, crashReporter, observer),
     createBlock: (userId, { id, displayName }) =>
       commitWrites(firestore, (writes) =>
         writes.set(doc(getBlocksRef(userId), id), {

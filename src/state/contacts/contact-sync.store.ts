@@ -132,9 +132,7 @@ export function createContactSyncStore(
 
   /** The Contacts screen shows an expected failure, from `errorCode`. */
   function reconcileInBackground(): void {
-    reconcileWithRetry().catch((error: unknown) => {
-      tasks.reportUnexpectedError(error);
-    });
+    reconcileWithRetry().catch(tasks.reportUnexpectedError);
   }
 
   async function loadStoredContacts(): Promise<void> {
