@@ -48,11 +48,16 @@ function buildDerivedColumnsUpdate(conversationIds: string[]): Sql {
   const serverUnreadCount = sql`IIF(
     membership ->> 'unreadSince' = MAX(read_at, cleared_at), membership ->> 'unreadCount', 0)`;
 
+  // cleared_at does not cover a message that the user cleared before it synced.
+  const isSummaryCleared = sql`EXISTS (
+    SELECT 1 FROM hidden_messages JOIN cleared_unsynced_messages AS cleared ON cleared.id = message_id
+    WHERE conversation_id = conversations.id AND created_at = membership ->> '$.lastMessage.createdAt')`;
+
   // The sort key of the Chats list is the newest message's time, and 0 hides the conversation. The
   // outbox raises it above all others when it queues a message, so a non-empty thread keeps it.
   const activityAt = sql`MAX(
     IIF(EXISTS (SELECT 1 FROM ${threadMessages}), activity_at, 0),
-    IFNULL(${SUMMARY_JSON} ->> 'createdAt', 0),
+    IIF(${isSummaryCleared}, 0, IFNULL(${SUMMARY_JSON} ->> 'createdAt', 0)),
     IFNULL((SELECT MAX(created_at) FROM ${threadMessages}), 0))`;
 
   return sql`

@@ -1,3 +1,5 @@
+import { getMemberIds } from '@domain/conversation';
+import { TOMBSTONE } from '@domain/message-change';
 import { MINUTE_MS, SECOND_MS } from '@domain/time';
 import { startChatSearch } from '@tests/support/chat-search';
 import { createChatSettingsFixture, runPendingWork } from '@tests/support/chat-settings-fixture';
@@ -97,6 +99,41 @@ describe('a deleted chat', () => {
     await runPendingWork();
 
     expect(getConversation().lastMessage.content.body).toBe('New');
+  });
+
+  test('returns with an unseen message that syncs after a later own message', async () => {
+    const { server, client, conversationId, receiveText, deleteChat, listBodies } =
+      await createChatSettingsFixture();
+    client.connection.stallListeners();
+    const earlierRequestTime = server.getServerTime();
+    await (await openThread(client, conversationId)).sendText('Sent');
+    await deleteChat();
+    receiveText('Unseen', earlierRequestTime);
+
+    await client.connection.reconnect();
+    await runPendingWork();
+
+    expect(await listBodies()).toEqual(['Unseen']);
+  });
+
+  test('still deletes for everyone a discarded message that commits late', async () => {
+    const { server, client, user, peer, conversationId, receiveText, deleteChat } =
+      await createChatSettingsFixture();
+    const thread = await openThread(client, conversationId);
+    const earlierRequestTime = server.getServerTime();
+    client.connection.injectFaults('createMessage', 'request-lost');
+    const messageId = await thread.sendText('Wrong chat');
+    await runPendingWork();
+    const message = thread.getMessage(messageId);
+    await thread.discardMessage(message);
+    receiveText('Later');
+    await deleteChat();
+
+    const memberIds = getMemberIds(user.userId, peer.userId);
+    server.chat.commitMessage({ ...message, memberIds }, earlierRequestTime);
+    await runPendingWork();
+
+    expect(server.chat.messages.getDocument(messageId).content).toEqual(TOMBSTONE);
   });
 
   test('does not send its unsent messages', async () => {

@@ -53,6 +53,9 @@ export function createChatSettingsRepository(database: ChatDatabase): ChatSettin
           ) WHERE id = ${conversationId}`,
         buildSettingsUpdate(conversationId, { pinnedAt: 0 }),
         sql`DELETE FROM messages WHERE conversation_id = ${conversationId}`,
+        // A pending change must still reach the peer.
+        sql`DELETE FROM message_changes
+          WHERE conversation_id = ${conversationId} AND status = 'rejected'`,
       ]),
 
     async listPendingWrites() {

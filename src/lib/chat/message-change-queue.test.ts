@@ -107,6 +107,18 @@ test('an edit that reaches the server too late is undone, and its text is kept',
   );
 });
 
+test('deleting the chat deletes the text of a rejected edit', async () => {
+  const { server, client, user, thread, message } = await createSentMessageFixture();
+  server.advanceServerTime(EDIT_WINDOW_MS);
+  await thread.editMessage(message, 'Hello');
+  await waitUntil(() => expect(thread.getMessage(message.id).localChange?.status).toBe('rejected'));
+
+  await client.session.chats.deleteChat(message.conversationId);
+
+  const database = await client.device.databaseFiles.open(user.userId);
+  expect(await database.getAllAsync('SELECT * FROM message_changes', [])).toEqual([]);
+});
+
 test('sync does not undo a pending deletion', async () => {
   const { server, connection, thread, message, receiveText } = await createSentMessageFixture();
   connection.injectFaults('deleteMessage', 'request-lost');
