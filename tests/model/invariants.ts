@@ -1,4 +1,4 @@
-import { deriveMessageStatus } from '@domain/message';
+import { deriveMessageStatus, type MessageKey } from '@domain/message';
 import { TOMBSTONE } from '@domain/message-change';
 import { pick } from 'es-toolkit';
 
@@ -10,25 +10,37 @@ const STATUS_RANKS = { sending: 0, failed: 0, sent: 1, delivered: 2, read: 3 };
 
 type Invariant = (user: Outcome['users'][number], outcome: Outcome) => void;
 
+function isCleared({ id, createdAt }: MessageKey, userId: string, log: Outcome['log']) {
+  return log.clearedIds[userId].has(id) || createdAt <= log.clearedAt[userId];
+}
+
+function isVisible(message: MessageKey, userId: string, log: Outcome['log']) {
+  return !log.hiddenIds[userId].has(message.id) && !isCleared(message, userId, log);
+}
+
 const INVARIANTS: Record<string, Invariant> = {
-  'no message is lost or duplicated'({ userId, thread }, { log }) {
-    const expectedIds = [...log.messages.keys()].filter((id) => !log.hiddenIds[userId].has(id));
+  'no message is lost or duplicated'({ userId, thread }, { log, serverThread }) {
+    const expectedIds = [...log.messages.keys()].filter((id) => {
+      const serverMessage = serverThread.find((message) => message.id === id);
+      return serverMessage ? isVisible(serverMessage, userId, log) : !log.dequeuedIds.has(id);
+    });
 
     expect(thread.map(({ id }) => id).sort()).toEqual(expectedIds.sort());
   },
 
   "each thread equals the server's"({ userId, thread }, { log, serverThread }) {
     const toSharedFields = (message) => pick(message, ['id', 'senderId', 'createdAt', 'content']);
-    const expectedThread = serverThread.filter(({ id }) => !log.hiddenIds[userId].has(id));
+    const expectedThread = serverThread.filter((message) => isVisible(message, userId, log));
 
     expect(thread.map(toSharedFields)).toEqual(expectedThread.map(toSharedFields));
   },
 
   'messages that never failed keep their order'({ statusHistories }, { log, serverThread }) {
-    const hasNeverFailed = (id: string) => statusHistories.get(id)?.includes('failed') === false;
+    const isOrdered = (id: string) =>
+      statusHistories.get(id)?.includes('failed') === false && !log.dequeuedIds.has(id);
 
-    expect(serverThread.map(({ id }) => id).filter(hasNeverFailed)).toEqual(
-      [...log.messages.keys()].filter(hasNeverFailed),
+    expect(serverThread.map(({ id }) => id).filter(isOrdered)).toEqual(
+      [...log.messages.keys()].filter(isOrdered),
     );
   },
 
@@ -45,6 +57,21 @@ const INVARIANTS: Record<string, Invariant> = {
   'a deleted message stays deleted'({ thread }, { log }) {
     for (const { id, content } of thread) {
       if (log.messages.get(id)!.isDeleted) expect(content).toEqual(TOMBSTONE);
+    }
+  },
+
+  'a cleared message stays cleared'({ userId, thread, threadAfterRestart }, { log }) {
+    const messages = [...thread, ...threadAfterRestart];
+
+    expect(messages.filter((message) => isCleared(message, userId, log))).toEqual([]);
+  },
+
+  'a discarded message is absent or deleted for everyone'({ thread }, { log, serverThread }) {
+    for (const id of log.discardedIds) {
+      const serverMessage = serverThread.find((message) => message.id === id);
+
+      if (serverMessage) expect(serverMessage.content).toEqual(TOMBSTONE);
+      else expect(thread.map((message) => message.id)).not.toContain(id);
     }
   },
 
@@ -68,6 +95,11 @@ const INVARIANTS: Record<string, Invariant> = {
   'each receipt arrives'({ userId, thread, conversation: { membership } }, { log }) {
     for (const message of thread.filter(({ senderId }) => senderId === userId)) {
       const isRead = message.createdAt <= log.readAt[membership.peer.userId];
+      // Clearing a thread also drops a delivery receipt that the peer has not yet written.
+      if (!isRead && isCleared(message, membership.peer.userId, log)) {
+        expect(deriveMessageStatus(message, membership)).toMatch(/^(sent|delivered)$/);
+        continue;
+      }
 
       expect(deriveMessageStatus(message, membership)).toBe(isRead ? 'read' : 'delivered');
     }

@@ -124,6 +124,8 @@ export function createModelConnection(
       sendRequest((delayMs) => server.hideMessage(userId, message, delayMs)),
     writeWatermarks: (userId, _conversationId, watermarks) =>
       sendRequest((delayMs) => server.writeWatermarks(userId, watermarks, delayMs)),
+    writeSettings: (userId, _conversationId, { clearedAt }) =>
+      sendRequest((delayMs) => server.writeClearedAt(userId, clearedAt, delayMs)),
   };
 
   return {

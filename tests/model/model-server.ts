@@ -67,14 +67,18 @@ export function createModelServer(triggerRunQueue: TriggerRuns[]) {
     const readTime = getServerTime();
     const thread = listThread();
     const { senderId, createdAt, content } = thread.at(-1)!;
-    const summaries = memberships.listDocuments().map(({ userId, lastReadAt }) => ({
-      userId,
-      lastMessage: { senderId, createdAt, snippet: createSnippet(content) },
-      unreadSince: lastReadAt,
-      unreadCount: thread
-        .filter((message) => message.senderId !== userId && message.createdAt > lastReadAt)
-        .filter((message) => isCountedAsUnread(message.content)).length,
-    }));
+    const summaries = memberships.listDocuments().map(({ userId, lastReadAt, clearedAt }) => {
+      const unreadSince = Math.max(lastReadAt, clearedAt);
+      return {
+        userId,
+        lastMessage:
+          createdAt > clearedAt ? { senderId, createdAt, snippet: createSnippet(content) } : null,
+        unreadSince,
+        unreadCount: thread
+          .filter((message) => message.senderId !== userId && message.createdAt > unreadSince)
+          .filter((message) => isCountedAsUnread(message.content)).length,
+      };
+    });
     await delay(writeDelayMs);
     await commitWrite(USER_IDS, 0, (updatedAt) => {
       if (readTime <= summaryReadTime) return;
@@ -151,6 +155,14 @@ export function createModelServer(triggerRunQueue: TriggerRuns[]) {
         assertAllowed(lastReadAt >= before.lastReadAt && lastReadAt <= updatedAt);
         memberships.updateDocument(userId, { lastDeliveredAt, lastReadAt, updatedAt });
         dispatchEvent((writeDelayMs) => forwardReceipts(before, watermarks, writeDelayMs));
+      }),
+
+    writeClearedAt: (userId: string, clearedAt: EpochMicros, commitDelayMs: number) =>
+      commitWrite([userId], commitDelayMs, (updatedAt) => {
+        const before = memberships.getDocument(userId)!;
+        assertAllowed(clearedAt >= before.clearedAt && clearedAt <= updatedAt);
+        memberships.updateDocument(userId, { clearedAt, updatedAt });
+        if (clearedAt !== before.clearedAt) dispatchEvent(refreshSummary);
       }),
   };
 }

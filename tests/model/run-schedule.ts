@@ -1,6 +1,6 @@
 import type { Message } from '@domain/message';
 import { canDeleteForEveryone, canEditMessage } from '@domain/message-change';
-import { MINUTE_MS } from '@domain/time';
+import { MINUTE_MS, SECOND_MS } from '@domain/time';
 
 import { createModelClient, type ModelClient, type Mutation } from './model-client';
 import { createModelServer, START_TIME_MS, USER_IDS } from './model-server';
@@ -17,6 +17,13 @@ function createUserLog() {
     /** In the order of sending. `bodies` has the first body, and then that of each edit. */
     messages: new Map<string, { senderId: string; bodies: string[]; isDeleted: boolean }>(),
     hiddenIds: Object.fromEntries(USER_IDS.map((userId) => [userId, new Set<string>()])),
+    discardedIds: new Set<string>(),
+    /** The messages that a discard or a clear removed from the outbox. The server may have them. */
+    dequeuedIds: new Set<string>(),
+    /** The messages that a user's thread showed when they cleared it. */
+    clearedIds: Object.fromEntries(USER_IDS.map((userId) => [userId, new Set<string>()])),
+    /** The time of the newest message that a user's device knew when they cleared the thread. */
+    clearedAt: Object.fromEntries(USER_IDS.map((userId) => [userId, 0])),
     /** The time of the newest peer message that a user's thread showed while they read it. */
     readAt: Object.fromEntries(USER_IDS.map((userId) => [userId, 0])),
   };
@@ -78,6 +85,25 @@ function createActions(
       await client.chat.changeQueue.deleteForMe(message);
       log.hiddenIds[userId].add(message.id);
     },
+    async discard({ messageIndex }) {
+      const message = await selectMessage(messageIndex, ({ sendState }) => sendState !== 'sent');
+      if (!message) return;
+      await client.chat.outbox.discardMessage(message);
+      log.messages.get(message.id)!.isDeleted = true;
+      log.discardedIds.add(message.id);
+      log.dequeuedIds.add(message.id);
+    },
+    async clearConversation() {
+      const thread = await client.listThread();
+      const { lastMessage } = (await client.getConversation()).membership;
+      await client.chat.settings.clearConversation(conversationId);
+      const knownTimes = [...thread, lastMessage].map((message) => message?.createdAt ?? 0);
+      log.clearedAt[userId] = Math.max(log.clearedAt[userId], ...knownTimes);
+      for (const { id, sendState } of thread) {
+        log.clearedIds[userId].add(id);
+        if (sendState !== 'sent') log.dequeuedIds.add(id);
+      }
+    },
     async restart({ durationMs }) {
       await client.stopApp();
       setTimeout(client.launchAppIfStopped, durationMs);
@@ -132,7 +158,8 @@ export async function runSchedule(schedule: Schedule, mutation?: Mutation) {
   for (const { retry } of actions) await retry();
   await jest.advanceTimersByTimeAsync(RECOVERY_MS);
 
-  const users = await Promise.all(clients.map(closeClient));
+  const users = [];
+  for (const client of clients) users.push(await closeClient(client));
   return { log, users, serverThread: server.listThread() };
 }
 
@@ -141,7 +168,21 @@ async function closeClient(client: ModelClient) {
   const thread = await client.listThread();
   const conversation = await client.getConversation();
   await client.stopApp();
+
+  await client.launchAppIfStopped();
+  await jest.advanceTimersByTimeAsync(SECOND_MS);
+  const threadAfterRestart = await client.listThread();
+  await client.stopApp();
+
   await device.databaseFiles.remove(userId);
   const { recordedErrors } = device.crashReporter;
-  return { userId, thread, conversation, statusHistories, countLostAttempts, recordedErrors };
+  return {
+    userId,
+    thread,
+    threadAfterRestart,
+    conversation,
+    statusHistories,
+    countLostAttempts,
+    recordedErrors,
+  };
 }

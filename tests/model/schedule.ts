@@ -36,10 +36,11 @@ const durationMsArbitrary = fc.constantFrom(0, 30, 300, 3_000, 12_000, 40_000);
 const actionArbitrary = fc.oneof(
   { weight: 10, arbitrary: fc.constant({ type: 'send' }) },
   { weight: 4, arbitrary: fc.record({ type: fc.constantFrom('read', 'retry') }) },
+  { weight: 1, arbitrary: fc.constant({ type: 'clearConversation' }) },
   {
-    weight: 8,
+    weight: 10,
     arbitrary: fc.record({
-      type: fc.constantFrom('edit', 'edit', 'deleteForEveryone', 'deleteForMe'),
+      type: fc.constantFrom('edit', 'edit', 'deleteForEveryone', 'deleteForMe', 'discard'),
       /** Counts from the newest message that allows the action. */
       messageIndex: fc.nat(2),
     }),
