@@ -20,6 +20,16 @@ const SCREEN_TESTS = {
   android: '{routes,attachments,message-actions,DirectoryMap,ProviderScreen,SendLocationScreen}',
 };
 
+/** Babel, the preset's transformer, takes 100 seconds for each platform with an empty cache. */
+function createSwcTransform(platform, parser) {
+  const transform = {
+    react: { runtime: 'automatic' },
+    // Expo's modules expect process.env.EXPO_OS to be inlined.
+    optimizer: { simplify: false, globals: { envs: { EXPO_OS: JSON.stringify(platform) } } },
+  };
+  return ['@swc/jest', { sourceMaps: true, jsc: { target: 'es2022', parser, transform } }];
+}
+
 /** Screens and phone adapters run under the preset of each platform. */
 function createPhoneProject(platform) {
   return {
@@ -32,6 +42,16 @@ function createPhoneProject(platform) {
     roots: ['<rootDir>/src'],
     moduleNameMapper,
     setupFilesAfterEnv: ['<rootDir>/tests/support/phone-setup.ts'],
+    transform: {
+      '\\.ts$': createSwcTransform(platform, { syntax: 'typescript' }),
+      '\\.tsx$': createSwcTransform(platform, { syntax: 'typescript', tsx: true }),
+      '\\.jsx?$': createSwcTransform(platform, {
+        syntax: 'flow',
+        jsx: true,
+        enums: true,
+        components: true,
+      }),
+    },
     transformIgnorePatterns: [
       `node_modules/(?!(${[...REACT_NATIVE_PACKAGES, ...ESM_ONLY_PACKAGES].join('|')}))`,
     ],
@@ -41,8 +61,7 @@ function createPhoneProject(platform) {
 module.exports = {
   // The default leaves one core unused. A worker that renders screens takes about 2 GB.
   maxWorkers: Math.min(availableParallelism(), 4),
-  testSequencer: './tests/support/jest-sequencer.js',
-  testTimeout: 240_000,
+  testTimeout: 60_000,
   projects: [
     {
       ...nodeProject,

@@ -21,3 +21,6 @@ configure({ asyncUtilTimeout: 10_000 });
 
 // React captures a stack for each element, which is slow at Jest's limit of 100 frames.
 Error.stackTraceLimit = 10;
+
+// The preset's mock would record React's two calls for each component that it renders.
+performance.now = Date.now;

@@ -1,9 +1,11 @@
-import { Appearance } from 'react-native';
 import { UnistylesRuntime } from 'react-native-unistyles';
 
 import { appearance } from './appearance.adapter';
 
-const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+const setColorScheme = jest.fn();
+jest
+  .spyOn(jest.requireActual('react-native'), 'Appearance', 'get')
+  .mockReturnValue({ setColorScheme });
 const setAdaptiveThemes = jest.spyOn(UnistylesRuntime, 'setAdaptiveThemes');
 const setTheme = jest.spyOn(UnistylesRuntime, 'setTheme');
 
