@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { Screen } from '@/components/layout/Screen';
 import { Chip } from '@/components/ui/Chip';
-import { SCREEN_MARGIN, SHORT_WINDOW_HEIGHT } from '@/constants/layout';
+import { FILL_STYLE, SCREEN_MARGIN, SHORT_WINDOW_HEIGHT } from '@/constants/layout';
 import { LANGUAGE_NAMES } from '@/i18n/language-names';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useLanguagePicker } from '@/screens/shared/useLanguagePicker';
@@ -13,34 +14,53 @@ import { Logo } from './components/Logo';
 import { PhoneForm } from './components/PhoneForm';
 import { WelcomeHero } from './components/WelcomeHero';
 
+/** The height below the caret that holds an error and the "Send code" button. */
+const CARET_BOTTOM_OFFSET = 150;
+
+const CONTENT_STYLE = { flexGrow: 1 };
+
+/** The scroll view moves the form above the keyboard. A Screen would move it a second time. */
 export function WelcomeScreen(): ReactNode {
+  const insets = useSafeAreaInsets();
   const language = useLanguage();
   const openLanguagePicker = useLanguagePicker();
   const isCompact = useWindowDimensions().height <= SHORT_WINDOW_HEIGHT;
   return (
-    <Screen edges={['top']}>
-      <ScrollView
-        style={styles.introduction}
-        contentContainerStyle={styles.content(isCompact)}
+    <View style={styles.screen(insets.top)}>
+      <KeyboardAwareScrollView
+        bottomOffset={CARET_BOTTOM_OFFSET}
+        bounces={false}
         keyboardShouldPersistTaps="handled"
+        style={FILL_STYLE}
+        contentContainerStyle={CONTENT_STYLE}
       >
-        <View style={styles.header}>
-          <Logo />
-          <View style={styles.language}>
-            <Chip icon="translate" label={LANGUAGE_NAMES[language]} onPress={openLanguagePicker} />
+        <View style={styles.introduction(isCompact)}>
+          <View style={styles.header}>
+            <Logo />
+            <View style={styles.language}>
+              <Chip
+                icon="translate"
+                label={LANGUAGE_NAMES[language]}
+                onPress={openLanguagePicker}
+              />
+            </View>
           </View>
+          <WelcomeHero />
         </View>
-        <WelcomeHero />
-      </ScrollView>
-      <PhoneForm />
-    </Screen>
+        <PhoneForm />
+      </KeyboardAwareScrollView>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  // The minimum keeps the language button visible when large text makes the form fill the window.
-  introduction: { flex: 1, minHeight: 68 },
-  content: (isCompact: boolean) => ({
+const styles = StyleSheet.create((theme) => ({
+  screen: (topInset: number) => ({
+    backgroundColor: theme.colors.background,
+    flex: 1,
+    paddingTop: topInset,
+  }),
+  introduction: (isCompact: boolean) => ({
+    flexGrow: 1,
     gap: isCompact ? 12 : 36,
     paddingHorizontal: SCREEN_MARGIN,
     paddingVertical: isCompact ? 8 : SCREEN_MARGIN,
@@ -52,4 +72,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
   },
   language: { flexShrink: 1 },
-});
+}));

@@ -2,7 +2,7 @@ import { getCallingCode } from '@domain/phone';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 
@@ -12,14 +12,11 @@ import { Button } from '@/components/ui/Button';
 import { FieldError } from '@/components/ui/FieldError';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
-import { createCorners, RADII, SCREEN_MARGIN, WRAPPING_FILL_STYLE } from '@/constants/layout';
+import { createCorners, RADII, SCREEN_MARGIN } from '@/constants/layout';
 import { getFlagEmoji } from '@/i18n/countries';
 
 import { useWelcomeFlows } from '../welcome.flows';
 import { LegalNotice } from './LegalNotice';
-
-/** Rendered invisibly, so that the minimum width of the number field follows the text size. */
-const WIDEST_PHONE_TEXT = '0812-3456-7890';
 
 export function PhoneForm(): ReactNode {
   const { t } = useTranslation();
@@ -29,12 +26,7 @@ export function PhoneForm(): ReactNode {
   const callingCode = getCallingCode(region);
 
   return (
-    <ScrollView
-      bounces={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.panel}
-      contentContainerStyle={styles.content(insets.bottom)}
-    >
+    <View style={styles.panel(insets.bottom)}>
       <AppText variant="heading">{t('auth.phoneLabel')}</AppText>
       <View style={styles.fields}>
         <Touchable
@@ -47,27 +39,16 @@ export function PhoneForm(): ReactNode {
           </AppText>
           <Icon name="chevron-down" size={18} />
         </Touchable>
-        <View
-          style={[
-            styles.field,
-            WRAPPING_FILL_STYLE,
-            errorCode === 'invalid-phone' && styles.invalid,
-          ]}
-        >
-          <AppText aria-hidden numberOfLines={1} style={styles.widthTemplate}>
-            {WIDEST_PHONE_TEXT}
-          </AppText>
-          <AppTextInput
-            aria-label={t('auth.phoneLabel')}
-            autoComplete="tel"
-            inputMode="tel"
-            placeholder={t('auth.phonePlaceholder')}
-            value={phoneText}
-            onChangeText={changePhoneText}
-            onSubmitEditing={() => sendCodeAction.run()}
-            style={styles.input}
-          />
-        </View>
+        <AppTextInput
+          aria-label={t('auth.phoneLabel')}
+          autoComplete="tel"
+          inputMode="tel"
+          placeholder={t('auth.phonePlaceholder')}
+          value={phoneText}
+          onChangeText={changePhoneText}
+          onSubmitEditing={() => sendCodeAction.run()}
+          style={[styles.field, styles.number, errorCode === 'invalid-phone' && styles.invalid]}
+        />
       </View>
       {errorMessage !== null && <FieldError message={errorMessage} />}
       <Button
@@ -76,17 +57,14 @@ export function PhoneForm(): ReactNode {
         onPress={sendCodeAction.run}
       />
       <LegalNotice />
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  panel: {
+  panel: (bottomInset: number) => ({
     ...createCorners(RADII.sheet, 52, 0, 0),
     backgroundColor: theme.colors.accentContainer,
-    flexGrow: 0,
-  },
-  content: (bottomInset: number) => ({
     gap: 14,
     paddingBottom: bottomInset,
     paddingHorizontal: SCREEN_MARGIN,
@@ -103,7 +81,7 @@ const styles = StyleSheet.create((theme) => ({
     paddingVertical: 6,
   },
   country: { alignItems: 'center', flexDirection: 'row', gap: 4 },
-  widthTemplate: { opacity: 0 },
-  input: { ...StyleSheet.absoluteFillObject, paddingHorizontal: 14 },
+  // At a large text size the calling code exceeds the remaining width, and the field moves below it.
+  number: { flexGrow: 1, width: '58%' },
   invalid: { borderColor: theme.colors.error },
 }));
