@@ -1,4 +1,4 @@
-import { computeDistanceKm, formatDistance } from './geo';
+import { computeDistanceKm, formatDistance, formatDistanceLabel } from './geo';
 
 describe('computeDistanceKm', () => {
   test('measures one degree of latitude', () => {
@@ -19,6 +19,7 @@ describe('computeDistanceKm', () => {
 
 describe('formatDistance', () => {
   test.each([
+    [0, '0.0 km'],
     [0.84, '0.8 km'],
     [2, '2.0 km'],
     [9.94, '9.9 km'],
@@ -30,5 +31,19 @@ describe('formatDistance', () => {
 
   test('uses a decimal comma in Indonesian', () => {
     expect(formatDistance(0.8, 'id')).toBe('0,8 km');
+  });
+});
+
+describe('formatDistanceLabel', () => {
+  test.each([
+    [0, '< 0.1 km'],
+    [0.049, '< 0.1 km'],
+    [0.05, '0.1 km'],
+  ])('formats %f as "%s"', (distanceKm, expected) => {
+    expect(formatDistanceLabel(distanceKm, 'en')).toBe(expected);
+  });
+
+  test('uses a decimal comma in Indonesian', () => {
+    expect(formatDistanceLabel(0, 'id')).toBe('< 0,1 km');
   });
 });

@@ -7,6 +7,9 @@ const EARTH_RADIUS_KM = 6371;
 /** Slightly less than 1/√2, the ratio on a plane, to allow for the curvature. */
 const INSCRIBED_BOX_RATIO = 0.7;
 
+/** The precision of formatDistance. */
+const DISTANCE_STEP_KM = 0.1;
+
 export const coordinatesSchema = z.object({
   lat: z.number().min(-90).max(90),
   lng: z.number().min(-180).max(180),
@@ -39,6 +42,13 @@ export function formatDistance(distanceKm: number, language: Language): string {
   const roundedKm = Math.round(distanceKm * 10) / 10;
   const text = roundedKm < 10 ? roundedKm.toFixed(1) : String(Math.round(distanceKm));
   return `${language === 'id' ? text.replace('.', ',') : text} km`;
+}
+
+/** The text that screens show: formatDistance, with "< 0.1 km" in place of "0.0 km". */
+export function formatDistanceLabel(distanceKm: number, language: Language): string {
+  return distanceKm < DISTANCE_STEP_KM / 2
+    ? `< ${formatDistance(DISTANCE_STEP_KM, language)}`
+    : formatDistance(distanceKm, language);
 }
 
 /**

@@ -1,4 +1,4 @@
-import { computeDistanceKm, type Coordinates, formatDistance } from '@domain/geo';
+import { computeDistanceKm, type Coordinates, formatDistanceLabel } from '@domain/geo';
 import type { Place } from '@domain/place';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -50,7 +50,7 @@ export function PlaceList({
   function describePlace(place: Place): string {
     const countText = t('places.providerCount', { count: place.providerCount });
     if (origin === null) return countText;
-    return `${formatDistance(computeDistanceKm(origin, place), language)} · ${countText}`;
+    return `${formatDistanceLabel(computeDistanceKm(origin, place), language)} · ${countText}`;
   }
 
   if (places.length === 0) return null;

@@ -1,6 +1,6 @@
 import { type Category, getCategoryName } from '@domain/category';
 import type { ProviderSummary } from '@domain/directory';
-import { computeDistanceKm, type Coordinates, formatDistance } from '@domain/geo';
+import { computeDistanceKm, type Coordinates, formatDistanceLabel } from '@domain/geo';
 import { filterActivePromotions } from '@domain/promotion';
 import type { ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
@@ -21,11 +21,13 @@ const TILE_SIZE = 72;
 /** The height at the default text size. */
 export const PROVIDER_ROW_HEIGHT = 94;
 
-interface ProviderRowProps {
+export interface ProviderRowProps {
   provider: ProviderSummary;
   category: Category | undefined;
   /** The point from which the distance is measured. */
   center: Coordinates | null;
+  /** Truncates the text earlier, for a card that covers other content. */
+  isCompact?: boolean;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
 }
@@ -34,6 +36,7 @@ export function ProviderRow({
   provider,
   category,
   center,
+  isCompact = false,
   onPress,
   style,
 }: ProviderRowProps): ReactNode {
@@ -45,16 +48,16 @@ export function ProviderRow({
       <BusinessTile category={category} photoPath={provider.photoPaths[0]} size={TILE_SIZE} />
       <View style={styles.details}>
         <View style={styles.line}>
-          <AppText weight="semibold" numberOfLines={3} style={styles.name}>
+          <AppText weight="semibold" numberOfLines={isCompact ? 2 : 3} style={styles.name}>
             {provider.name}
           </AppText>
           {center && (
             <AppText variant="secondary" weight="semibold" color="accent">
-              {formatDistance(computeDistanceKm(center, provider), language)}
+              {formatDistanceLabel(computeDistanceKm(center, provider), language)}
             </AppText>
           )}
         </View>
-        <AppText variant="secondary" color="foregroundMuted" numberOfLines={2}>
+        <AppText variant="secondary" color="foregroundMuted" numberOfLines={isCompact ? 1 : 2}>
           {[categoryName, provider.areaLabel].filter(Boolean).join(' · ')}
         </AppText>
         <View style={styles.highlights}>

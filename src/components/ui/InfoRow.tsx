@@ -4,21 +4,28 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import type { ColorName } from '@/constants/colors';
 
-import { AppText } from './AppText';
+import { AppText, type AppTextProps } from './AppText';
 import { Icon, type IconName } from './Icon';
 
-interface InfoRowProps {
+interface InfoRowProps extends Pick<AppTextProps, 'variant' | 'weight' | 'color'> {
   icon: IconName;
   iconColor?: ColorName;
   text: string;
 }
 
-/** One item of an explanation. It is not a control. */
-export function InfoRow({ icon, iconColor = 'foregroundMuted', text }: InfoRowProps): ReactNode {
+/** An icon with a line of information. It is not a control. */
+export function InfoRow({
+  icon,
+  iconColor = 'foregroundMuted',
+  text,
+  ...textProps
+}: InfoRowProps): ReactNode {
   return (
     <View style={styles.row}>
       <Icon name={icon} size={22} color={iconColor} />
-      <AppText style={styles.text}>{text}</AppText>
+      <AppText {...textProps} style={styles.text}>
+        {text}
+      </AppText>
     </View>
   );
 }

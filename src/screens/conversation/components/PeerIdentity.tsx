@@ -1,6 +1,6 @@
 import { getCategoryName } from '@domain/category';
 import { isReceivedEnquiry, type Membership } from '@domain/conversation';
-import { computeDistanceKm, formatDistance } from '@domain/geo';
+import { computeDistanceKm, formatDistanceLabel } from '@domain/geo';
 import { useValue } from '@legendapp/state/react';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -70,7 +70,7 @@ function useSubtitle(membership: Membership): string {
   if (isReceivedEnquiry(membership)) return t('chat.enquiry');
   if (business === null || membership.peer.isDeleted) return '';
   const categoryName = category && getCategoryName(category, language);
-  const distance = position && formatDistance(computeDistanceKm(position, business), language);
+  const distance = position && formatDistanceLabel(computeDistanceKm(position, business), language);
   return [categoryName, distance].filter(Boolean).join(' · ');
 }
 

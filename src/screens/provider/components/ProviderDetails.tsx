@@ -1,5 +1,5 @@
 import type { ProviderListing } from '@domain/directory';
-import { computeDistanceKm, formatDistance } from '@domain/geo';
+import { computeDistanceKm, formatDistanceLabel } from '@domain/geo';
 import { formatAverageStars } from '@domain/review';
 import { useValue } from '@legendapp/state/react';
 import { router } from 'expo-router';
@@ -9,7 +9,8 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { AppText } from '@/components/ui/AppText';
-import { Icon, type IconName } from '@/components/ui/Icon';
+import { Icon } from '@/components/ui/Icon';
+import { InfoRow } from '@/components/ui/InfoRow';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE, RADII } from '@/constants/layout';
 import { useLanguage } from '@/i18n/useLanguage';
@@ -33,7 +34,7 @@ export function ProviderDetails({ provider }: { provider: ProviderListing }): Re
       <View style={styles.statistics}>
         {distanceKm !== null && (
           <Statistic
-            value={formatDistance(distanceKm, language)}
+            value={formatDistanceLabel(distanceKm, language)}
             label={
               placeName ? t('provider.fromPlace', { place: placeName }) : t('provider.fromYou')
             }
@@ -50,8 +51,20 @@ export function ProviderDetails({ provider }: { provider: ProviderListing }): Re
         {distanceKm !== null && (
           <CoverageRow isServed={distanceKm <= provider.radiusKm} placeName={placeName} />
         )}
-        <DetailRow icon="map-marker-outline" text={t(locationKey, { area: provider.areaLabel })} />
-        {provider.hours !== '' && <DetailRow icon="clock-outline" text={provider.hours} />}
+        <InfoRow
+          icon="map-marker-outline"
+          variant="secondary"
+          color="foregroundMuted"
+          text={t(locationKey, { area: provider.areaLabel })}
+        />
+        {provider.hours !== '' && (
+          <InfoRow
+            icon="clock-outline"
+            variant="secondary"
+            color="foregroundMuted"
+            text={provider.hours}
+          />
+        )}
       </View>
     </>
   );
@@ -113,39 +126,20 @@ interface CoverageRowProps {
 function CoverageRow({ isServed, placeName }: CoverageRowProps): ReactNode {
   const { t } = useTranslation();
   const coverage = isServed ? 'serves' : 'doesNotServe';
+  const color = isServed ? 'accent' : 'warning';
   return (
-    <DetailRow
+    <InfoRow
       icon={isServed ? 'check-circle-outline' : 'map-marker-off-outline'}
-      highlightColor={isServed ? 'accent' : 'warning'}
+      iconColor={color}
+      variant="secondary"
+      weight="semibold"
+      color={color}
       text={
         placeName
           ? t(`provider.${coverage}Place`, { place: placeName })
           : t(`provider.${coverage}You`)
       }
     />
-  );
-}
-
-interface DetailRowProps {
-  icon: IconName;
-  text: string;
-  highlightColor?: 'accent' | 'warning';
-}
-
-function DetailRow({ icon, text, highlightColor }: DetailRowProps): ReactNode {
-  const color = highlightColor ?? 'foregroundMuted';
-  return (
-    <View style={styles.detailRow}>
-      <Icon name={icon} size={20} color={color} />
-      <AppText
-        variant="secondary"
-        weight={highlightColor ? 'semibold' : 'regular'}
-        color={color}
-        style={styles.detailText}
-      >
-        {text}
-      </AppText>
-    </View>
   );
 }
 
@@ -160,6 +154,4 @@ const styles = StyleSheet.create((theme) => ({
   statistic: { alignItems: 'center', flex: 1, minHeight: MIN_TOUCH_SIZE, paddingVertical: 3 },
   average: { alignItems: 'center', flexDirection: 'row', gap: 3 },
   details: { gap: 6 },
-  detailRow: { alignItems: 'center', flexDirection: 'row', gap: 8 },
-  detailText: { flex: 1 },
 }));
