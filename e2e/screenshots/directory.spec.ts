@@ -140,10 +140,13 @@ test('directory with the longest names', async ({ backend, signInAs }) => {
     .first()
     .click();
   await getButton(t('directory.apply')).click();
-  await expect(getButton(/^Perkhidmatan Paip.*0[.,]0 km/)).toBeVisible();
+  await expect(getButton(/^Perkhidmatan Paip.*< 0[.,]1 km/)).toBeVisible();
   await captureScreen(device, 'directory-longest');
 
   await getButton(t('directory.showMap')).click();
+  // Moves the pin to where its card appears.
+  await dragMap(device, 0, 220);
+  await getButton(t('directory.searchThisArea')).waitFor();
   await getButton(LONGEST_NAME).click();
   await captureScreen(device, 'map-longest');
 });

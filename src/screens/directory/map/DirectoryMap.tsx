@@ -23,6 +23,8 @@ const OVERLAY_MARGIN = 14;
 /** Google's terms require that its logo, at the bottom of the map, stays uncovered. */
 const ATTRIBUTION_HEIGHT = 34;
 
+const MIN_PIN_TO_CARD_GAP = 16;
+
 interface DirectoryMapProps {
   center: Coordinates;
   onShowList: () => void;
@@ -35,6 +37,7 @@ export function DirectoryMap({ center, onShowList }: DirectoryMapProps): ReactNo
   const { directory, location } = useSession();
   const radiusKm = useValue(directory.filters$.radiusKm);
   const mapRef = useRef<MapHandle>(null);
+  const mapHeightRef = useRef(0);
   const camera = useMapCamera(mapRef, center);
   const { markers, selectedProvider, selectProvider } = useProviderMarkers(
     camera.zoom,
@@ -49,8 +52,18 @@ export function DirectoryMap({ center, onShowList }: DirectoryMapProps): ReactNo
     location.refreshPositionIfPermitted();
   }
 
+  function panPinAboveCard(position: Coordinates, cardHeight: number): void {
+    const cardOffsetY = mapHeightRef.current / 2 - ATTRIBUTION_HEIGHT - cardHeight;
+    camera.panIntoView(position, cardOffsetY - MIN_PIN_TO_CARD_GAP);
+  }
+
   return (
-    <View style={styles.container}>
+    <View
+      onLayout={({ nativeEvent }) => {
+        mapHeightRef.current = nativeEvent.layout.height;
+      }}
+      style={styles.container}
+    >
       <AppMap
         ref={mapRef}
         initialCamera={camera.initialCamera}
@@ -75,8 +88,15 @@ export function DirectoryMap({ center, onShowList }: DirectoryMapProps): ReactNo
           style={styles.recenter}
         />
         {selectedProvider ? (
-          <View style={styles.card}>
-            <ListingRow provider={selectedProvider} style={styles.cardRow} />
+          <View
+            // The key triggers onLayout for each provider, also if the height stays the same.
+            key={selectedProvider.id}
+            onLayout={({ nativeEvent }) =>
+              panPinAboveCard(selectedProvider, nativeEvent.layout.height)
+            }
+            style={styles.card}
+          >
+            <ListingRow provider={selectedProvider} isCompact style={styles.cardRow} />
           </View>
         ) : (
           <MapNotice style={styles.card} />

@@ -5,6 +5,8 @@ import {
   fitCameraToCircle,
   fitCameraToPositions,
   type MapCamera,
+  projectCoordinates,
+  unprojectPoint,
 } from '@domain/map-camera';
 import { useValue } from '@legendapp/state/react';
 import { minBy } from 'es-toolkit/array';
@@ -29,6 +31,8 @@ interface MapCameraFlows {
   handleCameraIdle: (camera: MapCamera) => void;
   fitResults: () => void;
   fitPositions: (positions: Coordinates[]) => void;
+  /** Pans the map if `position` is more than `maxOffsetY` points below its center. */
+  panIntoView: (position: Coordinates, maxOffsetY: number) => void;
   searchVisibleArea: () => void;
 }
 
@@ -81,6 +85,13 @@ export function useMapCamera(
     fitPositions(positions) {
       const side = width - 2 * CLUSTER_MARGIN;
       mapRef.current?.moveCamera(fitCameraToPositions(positions, { width: side, height: side }));
+    },
+    panIntoView(position, maxOffsetY) {
+      const { zoom } = camera;
+      const { x, y } = projectCoordinates(camera.center, zoom);
+      const minCenterY = projectCoordinates(position, zoom).y - maxOffsetY;
+      if (y >= minCenterY) return;
+      mapRef.current?.moveCamera({ center: unprojectPoint({ x, y: minCenterY }, zoom), zoom });
     },
     searchVisibleArea() {
       shouldKeepCameraRef.current = true;
