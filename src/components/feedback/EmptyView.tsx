@@ -1,10 +1,11 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, use, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { type ColorName, type Tone, TONES } from '@/constants/colors';
 import { createCorners, RADII, SCREEN_MARGIN, SHORT_WINDOW_HEIGHT } from '@/constants/layout';
 
+import { BottomInsetContext } from '../layout/bottom-inset.context';
 import { AppText } from '../ui/AppText';
 import { Button, type ButtonProps } from '../ui/Button';
 import { Icon, type IconName } from '../ui/Icon';
@@ -38,6 +39,7 @@ export function EmptyView({
   secondaryAction,
 }: EmptyViewProps): ReactNode {
   const { content, container } = TONES[tone];
+  const bottomInset = use(BottomInsetContext);
   const { height: windowHeight } = useWindowDimensions();
   const [viewportHeight, setViewportHeight] = useState(windowHeight);
   const [bodyHeight, setBodyHeight] = useState(0);
@@ -47,9 +49,9 @@ export function EmptyView({
   const tileSize = isCompact ? COMPACT_TILE_SIZE : TILE_SIZE;
   return (
     <ScrollView
-      contentContainerStyle={styles.content}
+      contentContainerStyle={styles.content(bottomInset)}
       keyboardShouldPersistTaps="handled"
-      onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+      onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height - bottomInset)}
     >
       <View style={!isCompact && styles.ring}>
         <View style={styles.tile(container, tileSize)}>
@@ -80,13 +82,14 @@ export function EmptyView({
 }
 
 const styles = StyleSheet.create((theme) => ({
-  content: {
+  content: (bottomInset: number) => ({
     alignItems: 'center',
     flexGrow: 1,
     gap: 20,
     justifyContent: 'center',
     padding: SCREEN_MARGIN,
-  },
+    paddingBottom: SCREEN_MARGIN + bottomInset,
+  }),
   ring: {
     borderColor: theme.colors.border,
     borderRadius: RADII.pill,

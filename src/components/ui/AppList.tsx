@@ -1,8 +1,10 @@
 import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
-import type { ReactNode, Ref } from 'react';
+import { type ReactNode, type Ref, use } from 'react';
 import { Platform, type ScrollViewProps } from 'react-native';
 
 import { FILL_STYLE } from '@/constants/layout';
+
+import { BottomInsetContext } from '../layout/bottom-inset.context';
 
 // Only iOS can move the keyboard with the finger.
 const KEYBOARD_PROPS = Platform.select<
@@ -16,5 +18,13 @@ const KEYBOARD_PROPS = Platform.select<
 export function AppList<Item>(
   props: LegendListProps<Item> & { ref?: Ref<LegendListRef> },
 ): ReactNode {
-  return <LegendList style={FILL_STYLE} {...KEYBOARD_PROPS} {...props} />;
+  const paddingBottom = use(BottomInsetContext);
+  return (
+    <LegendList
+      style={FILL_STYLE}
+      contentContainerStyle={{ paddingBottom }}
+      {...KEYBOARD_PROPS}
+      {...props}
+    />
+  );
 }

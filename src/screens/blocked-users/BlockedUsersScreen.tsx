@@ -19,7 +19,7 @@ import { BLOCKED_AVATAR_SIZE, BlockedUserRow } from './components/BlockedUserRow
 export function BlockedUsersScreen(): ReactNode {
   const { t } = useTranslation();
   return (
-    <Screen>
+    <Screen hasEdgeToEdgeList>
       <StackHeader title={t('safety.blockedTitle')} />
       <BlockedUserList />
     </Screen>

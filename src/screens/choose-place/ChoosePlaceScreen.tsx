@@ -17,7 +17,7 @@ export function ChoosePlaceScreen(): ReactNode {
   const { choosePlace, openMap } = useChoosePlaceFlows();
   return (
     // iOS presents this route as a sheet, which starts below the status bar.
-    <Screen edges={Platform.OS === 'ios' ? ['bottom'] : undefined}>
+    <Screen edges={Platform.OS === 'ios' ? ['bottom'] : undefined} hasEdgeToEdgeList>
       <StackHeader title={t('directory.choosePlace')} />
       <PlaceSearch onSelect={({ lat, lng, label }) => choosePlace({ lat, lng, label })}>
         <View style={styles.options}>

@@ -2,6 +2,7 @@ import type { Region } from '@domain/phone';
 import { useValue } from '@legendapp/state/react';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { EmptyView } from '@/components/feedback/EmptyView';
@@ -17,8 +18,6 @@ import { getFlagEmoji, searchCountries } from '@/i18n/countries';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useApplication } from '@/state/application/application.context';
 
-const LIST_CONTENT_STYLE = { paddingHorizontal: 4 };
-
 export function CountryScreen(): ReactNode {
   const { t } = useTranslation();
   const { signIn } = useApplication();
@@ -32,7 +31,7 @@ export function CountryScreen(): ReactNode {
   }
 
   return (
-    <Screen>
+    <Screen hasEdgeToEdgeList>
       <StackHeader title={t('auth.countryTitle')} />
       <SearchField
         placeholder={t('auth.countrySearch')}
@@ -52,25 +51,29 @@ export function CountryScreen(): ReactNode {
           dataKey={query}
           keyExtractor={({ region }) => region}
           renderItem={({ item: { region, name, callingCode } }) => (
-            <ListRow
-              leading={
-                <AppText aria-hidden variant="heading">
-                  {getFlagEmoji(region)}
-                </AppText>
-              }
-              label={name}
-              value={callingCode}
-              isSelected={region === selectedRegion}
-              onPress={() => selectRegion(region)}
-            />
+            <View style={styles.row}>
+              <ListRow
+                leading={
+                  <AppText aria-hidden variant="heading">
+                    {getFlagEmoji(region)}
+                  </AppText>
+                }
+                label={name}
+                value={callingCode}
+                isSelected={region === selectedRegion}
+                onPress={() => selectRegion(region)}
+              />
+            </View>
           )}
           estimatedItemSize={52}
           recycleItems
-          contentContainerStyle={LIST_CONTENT_STYLE}
         />
       )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ search: { marginBottom: 8, marginHorizontal: SCREEN_MARGIN } });
+const styles = StyleSheet.create({
+  search: { marginBottom: 8, marginHorizontal: SCREEN_MARGIN },
+  row: { paddingHorizontal: 4 },
+});

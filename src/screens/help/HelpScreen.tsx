@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Screen } from '@/components/layout/Screen';
@@ -17,6 +18,7 @@ import { useApplication } from '@/state/application/application.context';
 
 export function HelpScreen(): ReactNode {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   const { supportUrl, termsUrl, privacyUrl } = useApplication().device.links;
   const openUrl = useOpenUrl();
   const links = [
@@ -26,9 +28,9 @@ export function HelpScreen(): ReactNode {
   ] as const;
 
   return (
-    <Screen>
+    <Screen edges={['top']}>
       <StackHeader title={t('settings.help')} />
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView contentContainerStyle={styles.content(insets.bottom)}>
         <ListGroup>
           {links.map(({ icon, label, url }) => (
             <ListRow
@@ -55,6 +57,12 @@ export function HelpScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: 8, padding: SCREEN_MARGIN, paddingTop: 8 },
+  content: (bottomInset: number) => ({
+    flexGrow: 1,
+    gap: 8,
+    padding: SCREEN_MARGIN,
+    paddingBottom: SCREEN_MARGIN + bottomInset,
+    paddingTop: 8,
+  }),
   notes: { flexGrow: 1, gap: 14, padding: 16 },
 });

@@ -12,7 +12,7 @@ export function NewChatScreen(): ReactNode {
   const { t } = useTranslation();
   const openAction = useOpenConversation('replace');
   return (
-    <Screen>
+    <Screen hasEdgeToEdgeList>
       <ContactBrowser
         renderHeader={(actions) => (
           <StackHeader

@@ -51,7 +51,7 @@ export function ReviewsScreen(): ReactNode {
   }
 
   return (
-    <Screen>
+    <Screen hasEdgeToEdgeList>
       <StackHeader title={t('reviews.title')} />
       {renderContent()}
     </Screen>

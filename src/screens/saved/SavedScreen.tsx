@@ -21,7 +21,7 @@ export function SavedScreen(): ReactNode {
   useEffect(() => void saved.refreshList(), [saved]);
 
   return (
-    <Screen>
+    <Screen hasEdgeToEdgeList>
       <StackHeader title={t('provider.savedTitle')} />
       <SavedContent />
     </Screen>

@@ -27,7 +27,7 @@ export function VisitsScreen(): ReactNode {
   const { t } = useTranslation();
   const [period, setPeriod] = useState<Period>('upcoming');
   return (
-    <Screen>
+    <Screen hasEdgeToEdgeList>
       <StackHeader title={t('visits.title')} />
       <VisitsOfflineBanner />
       <View style={styles.periods}>
