@@ -44,7 +44,7 @@ export const businessForm = defineTranslations({
     areaPlaceholder: 'e.g. Sea Park, Petaling Jaya',
     areaRequired: 'Enter the name of your area.',
     pinRequired: 'Move the map to put the pin on your location.',
-    approximateLabel: 'Show an approximate location',
+    approximateLabel: 'Approximate location',
     exactNotice: 'Your pin is public. Turn this on if you work from home.',
     approximateNotice: 'People see only a point within 800 m. Your pin stays private.',
     useLocation: 'Use this location',

@@ -1,9 +1,10 @@
 import { getPublicCoordinates, MAX_APPROXIMATION_ERROR_KM } from '@domain/provider';
 import { useValue } from '@legendapp/state/react';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, type TextInput, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { PlaceIcon } from '@/components/directory/PlaceList';
@@ -28,14 +29,16 @@ export function BusinessLocationScreen(): ReactNode {
   const { t } = useTranslation();
   const { getDraft, editDraft } = useSession().business;
   const { areaLabel, isLocationApproximate } = useValue(getDraft);
-  const { point, pointError, areaError, confirmLocation } = useLocationFlows();
+  const areaInputRef = useRef<TextInput>(null);
+  const { point, pointError, areaError, confirmLocation } = useLocationFlows(areaInputRef);
+  const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const [isSearching, setIsSearching] = useState(false);
 
   usePreventRemove(isSearching, () => setIsSearching(false));
 
   if (isSearching) {
     return (
-      <Screen>
+      <Screen hasEdgeToEdgeList>
         <StackHeader title={t('businessForm.locationLabel')} />
         <PlaceSearch
           onSelect={({ lat, lng, label }) => {
@@ -78,10 +81,33 @@ export function BusinessLocationScreen(): ReactNode {
         </View>
       </View>
       <View style={styles.panel}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.panelContent}>
+        <ScrollView
+          persistentScrollbar
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.panelContent}
+        >
+          {pointError !== null && (
+            <View style={styles.fields}>
+              <FieldError message={pointError} />
+            </View>
+          )}
+          {/* The switch comes first, so that large text cannot push it out of the panel. */}
+          {!isKeyboardVisible && (
+            <SwitchRow
+              icon={isLocationApproximate ? 'shield-home-outline' : 'earth'}
+              label={t('businessForm.approximateLabel')}
+              description={t(
+                isLocationApproximate
+                  ? 'businessForm.approximateNotice'
+                  : 'businessForm.exactNotice',
+              )}
+              isOn={isLocationApproximate}
+              onChange={(isOn) => editDraft({ isLocationApproximate: isOn })}
+            />
+          )}
           <View style={styles.fields}>
-            {pointError !== null && <FieldError message={pointError} />}
             <TextField
+              ref={areaInputRef}
               label={t('businessForm.areaLabel')}
               placeholder={t('businessForm.areaPlaceholder')}
               autoCapitalize="words"
@@ -98,15 +124,6 @@ export function BusinessLocationScreen(): ReactNode {
               />
             )}
           </View>
-          <SwitchRow
-            icon={isLocationApproximate ? 'shield-home-outline' : 'earth'}
-            label={t('businessForm.approximateLabel')}
-            description={t(
-              isLocationApproximate ? 'businessForm.approximateNotice' : 'businessForm.exactNotice',
-            )}
-            isOn={isLocationApproximate}
-            onChange={(isOn) => editDraft({ isLocationApproximate: isOn })}
-          />
         </ScrollView>
       </View>
       <ActionBar>
@@ -125,7 +142,7 @@ const styles = StyleSheet.create({
   search: { alignSelf: 'center', maxWidth: '90%', position: 'absolute', top: 8 },
   mapRow: { paddingHorizontal: 4 },
   // The limit leaves the map enough height for its pin at a large text size.
-  panel: { flexShrink: 1, maxHeight: '40%' },
-  panelContent: { gap: 4, paddingBottom: 4, paddingHorizontal: 4, paddingTop: 12 },
+  panel: { flexShrink: 1, maxHeight: '47%' },
+  panelContent: { gap: 4, paddingHorizontal: 4, paddingVertical: 8 },
   fields: { gap: 8, paddingHorizontal: SCREEN_MARGIN - 4 },
 });

@@ -1,8 +1,9 @@
 import type { Coordinates } from '@domain/geo';
 import { PROVIDER_LIMITS, publishableProviderSchema } from '@domain/provider';
 import { useValue } from '@legendapp/state/react';
-import { useEffect, useState } from 'react';
+import { type RefObject, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import { navigateBack } from '@/components/layout/navigate-back';
 import { playHaptic } from '@/components/ui/haptics';
@@ -13,11 +14,11 @@ interface LocationFlows {
   point: Coordinates | null;
   pointError: string | null;
   areaError: string | null;
-  /** Closes the screen if the location is complete. */
+  /** Closes the screen if the location is complete, or focuses an invalid area name. */
   confirmLocation: () => void;
 }
 
-export function useLocationFlows(): LocationFlows {
+export function useLocationFlows(areaInputRef: RefObject<TextInput | null>): LocationFlows {
   const { t } = useTranslation();
   const { business, location } = useSession();
   const [hasSubmitted, setHasSubmitted] = useState(false);
@@ -40,6 +41,7 @@ export function useLocationFlows(): LocationFlows {
 
   function confirmLocation(): void {
     setHasSubmitted(true);
+    if (point !== null && !parsedArea.success) areaInputRef.current?.focus();
     if (point === null || !parsedArea.success) return playHaptic('error');
     business.editDraft(point);
     navigateBack();
