@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { type ColorName, type Tone, TONES } from '@/constants/colors';
@@ -12,13 +12,14 @@ interface BannerProps {
   icon: IconName;
   message: string;
   tone: Tone;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** A full-width strip that describes a lasting condition. */
-export function Banner({ icon, message, tone }: BannerProps): ReactNode {
+export function Banner({ icon, message, tone, style }: BannerProps): ReactNode {
   const { content, container } = TONES[tone];
   return (
-    <View accessible role="status" aria-live="polite" style={styles.banner(container)}>
+    <View accessible role="status" aria-live="polite" style={[styles.banner(container), style]}>
       <Icon name={icon} size={18} color={content} />
       <AppText variant="secondary" color={content} style={styles.message}>
         {message}

@@ -35,7 +35,7 @@ export function ChatsScreen(): ReactNode {
           />
         }
       />
-      <OfflineBanner />
+      <OfflineBanner style={styles.banner} />
       {hasNoChats ? <NoChatsView /> : <ChatBrowser />}
     </Screen>
   );
@@ -66,5 +66,6 @@ function ChatBrowser(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  banner: { marginBottom: 6 },
   search: { marginHorizontal: SCREEN_MARGIN, marginVertical: 4 },
 });

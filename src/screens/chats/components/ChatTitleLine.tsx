@@ -36,22 +36,23 @@ export function ChatTitleLine({
     : [{ text: title, isMatch: false }];
   return (
     <View style={styles.line}>
-      <HighlightedText
-        segments={segments}
-        weight="semibold"
-        numberOfLines={1}
-        style={styles.title}
-      />
-      {isReceivedEnquiry(membership) && (
-        <Tag label={t('chat.enquiry')} maxTextScale={MAX_COMPACT_TEXT_SCALE} />
-      )}
+      <View style={styles.identity}>
+        <HighlightedText
+          segments={segments}
+          weight="semibold"
+          numberOfLines={1}
+          style={styles.title}
+        />
+        {isReceivedEnquiry(membership) && (
+          <Tag label={t('chat.enquiry')} maxTextScale={MAX_COMPACT_TEXT_SCALE} />
+        )}
+      </View>
       {displayedAt !== undefined && (
         <AppText
           variant="caption"
           weight={hasUnread ? 'semibold' : 'regular'}
           color={hasUnread ? 'accent' : 'foregroundMuted'}
           maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}
-          style={styles.time}
         >
           {formatRelativeTime(toDate(displayedAt))}
         </AppText>
@@ -61,7 +62,15 @@ export function ChatTitleLine({
 }
 
 const styles = StyleSheet.create({
-  line: { alignItems: 'center', flexDirection: 'row', gap: 8 },
-  title: { flexShrink: 1 },
-  time: { flexShrink: 0, marginLeft: 'auto' },
+  line: { alignItems: 'baseline', flexDirection: 'row', gap: 8 },
+  // The tag moves below a title that it would otherwise truncate.
+  identity: {
+    alignItems: 'center',
+    columnGap: 8,
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: 2,
+  },
+  title: { maxWidth: '100%' },
 });
