@@ -8,7 +8,7 @@ import { Sheet } from './Sheet';
 
 export interface Choice<Value extends string> extends Pick<
   ListRowProps,
-  'label' | 'description' | 'icon' | 'isDestructive'
+  'label' | 'maxLabelLines' | 'description' | 'icon' | 'isDestructive'
 > {
   value: Value;
 }

@@ -11,6 +11,8 @@ import { Touchable } from './Touchable';
 export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
   label: string;
   onPress: () => void;
+  /** A longer label ends in an ellipsis. There is no limit by default. */
+  maxLabelLines?: number;
   description?: string;
   icon?: IconName;
   /** Content before the label that is not an icon, such as an avatar. */
@@ -28,6 +30,7 @@ export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-ch
 export function ListRow({
   label,
   onPress,
+  maxLabelLines,
   description,
   icon,
   leading,
@@ -53,7 +56,11 @@ export function ListRow({
       {icon ? <Icon name={icon} color={color} /> : leading}
       <View style={styles.text}>
         <View style={WRAPPING_FILL_STYLE}>
-          <AppText color={color} weight={isSelected ? 'semibold' : 'regular'}>
+          <AppText
+            color={color}
+            weight={isSelected ? 'semibold' : 'regular'}
+            numberOfLines={maxLabelLines}
+          >
             {label}
           </AppText>
           {description !== undefined && (

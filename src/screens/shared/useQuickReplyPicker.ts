@@ -1,4 +1,4 @@
-import { collapseWhitespace, truncateText } from '@domain/text';
+import { collapseWhitespace } from '@domain/text';
 import { useValue } from '@legendapp/state/react';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
@@ -7,13 +7,7 @@ import { useSession } from '@/state/session/session.context';
 
 import { useMenu } from './useMenu';
 
-const MAX_LABEL_LENGTH = 90;
-
-function createLabel(text: string): string {
-  const line = collapseWhitespace(text);
-  const label = truncateText(line, MAX_LABEL_LENGTH);
-  return label === line ? label : `${label}…`;
-}
+const MAX_LABEL_LINES = 3;
 
 /** Returns a function that shows the quick replies in a sheet and reports the selected text. */
 export function useQuickReplyPicker(onSelect: (text: string) => void): () => void {
@@ -23,7 +17,8 @@ export function useQuickReplyPicker(onSelect: (text: string) => void): () => voi
     ...replies.map(({ id, text }) => ({
       value: id,
       icon: 'lightning-bolt-outline' as const,
-      label: createLabel(text),
+      label: collapseWhitespace(text),
+      maxLabelLines: MAX_LABEL_LINES,
       onSelect: () => onSelect(text),
     })),
     {
