@@ -60,6 +60,8 @@ test('before the first sync', async ({ backend, language, openDevice }) => {
   await device.openTab(t('common.settingsTab'));
   await getButton(t('quickReplies.title')).click();
   await captureScreen(device, 'quick-replies-loading');
+  await expect(page.getByText(t('quickReplies.loadFailedTitle'))).toBeVisible();
+  await captureScreen(device, 'quick-replies-error');
   await device.setOnline(false);
   await expect(page.getByText(t('quickReplies.offlineMessage'))).toBeVisible();
   await captureScreen(device, 'quick-replies-offline');

@@ -36,7 +36,7 @@ export const safety = defineTranslations({
     blockedTitle: 'Blocked people',
     blockedMessage: 'These people can’t message or call you.',
     unblockUser: 'Unblock {{name}}',
-    blocksOfflineTitle: 'Couldn’t load this list',
+    blocksLoadFailedTitle: 'Couldn’t load this list',
     blocksOfflineMessage:
       'It appears when you’re back online. The people you blocked stay blocked.',
     noBlocksTitle: 'No one is blocked',
@@ -78,7 +78,7 @@ export const safety = defineTranslations({
     blockedTitle: 'Orang yang disekat',
     blockedMessage: 'Mereka tidak boleh menghantar mesej atau menelefon anda.',
     unblockUser: 'Nyahsekat {{name}}',
-    blocksOfflineTitle: 'Senarai ini tidak dapat dimuatkan',
+    blocksLoadFailedTitle: 'Senarai ini tidak dapat dimuatkan',
     blocksOfflineMessage:
       'Senarai akan muncul apabila anda kembali dalam talian. Sekatan anda masih berkuat kuasa.',
     noBlocksTitle: 'Tiada sesiapa disekat',
@@ -118,7 +118,7 @@ export const safety = defineTranslations({
     blockedTitle: '已屏蔽的用户',
     blockedMessage: '这些人无法给你发消息或打电话。',
     unblockUser: '解除屏蔽{{name}}',
-    blocksOfflineTitle: '无法加载列表',
+    blocksLoadFailedTitle: '无法加载列表',
     blocksOfflineMessage: '联网后会自动显示，屏蔽仍然有效。',
     noBlocksTitle: '没有屏蔽任何人',
     noBlocksMessage: '如需屏蔽某人，请打开聊天，在菜单中选择“屏蔽”。',
@@ -159,7 +159,7 @@ export const safety = defineTranslations({
     blockedTitle: 'Orang yang diblokir',
     blockedMessage: 'Mereka tidak bisa mengirim pesan atau menelepon Anda.',
     unblockUser: 'Buka blokir {{name}}',
-    blocksOfflineTitle: 'Gagal memuat daftar ini',
+    blocksLoadFailedTitle: 'Gagal memuat daftar ini',
     blocksOfflineMessage:
       'Daftar akan muncul saat Anda kembali online. Pemblokiran Anda tetap berlaku.',
     noBlocksTitle: 'Tidak ada yang diblokir',

@@ -1,7 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { createFakeClient } from '@tests/support/fake-client';
 import { createFakeServer } from '@tests/support/fake-server';
+import { pressControl } from '@tests/support/press-control';
 import { advanceTime, renderApp } from '@tests/support/render-app';
+
+import { SYNC_TIMEOUT_MS } from '@/state/shared/first-sync';
 
 /** Renders the screen on a device that has not yet received the block list. */
 async function renderBeforeFirstSnapshot() {
@@ -33,4 +36,21 @@ test('loads the list when the connection returns', async () => {
   await setOnline(true);
 
   expect(await screen.findByText('No one is blocked')).toBeOnTheScreen();
+});
+
+describe('after the first sync times out online', () => {
+  beforeEach(async () => {
+    await renderBeforeFirstSnapshot();
+    await advanceTime(SYNC_TIMEOUT_MS);
+  });
+
+  test('shows a connection error', () => {
+    expect(screen.getByText(/Can’t reach Dekat/)).toBeOnTheScreen();
+  });
+
+  test('"Try again" loads the list', async () => {
+    await pressControl('Try again');
+
+    expect(await screen.findByText('No one is blocked')).toBeOnTheScreen();
+  });
 });

@@ -11,6 +11,7 @@ import { StackHeader } from '@/components/layout/StackHeader';
 import { AppList } from '@/components/ui/AppList';
 import { AppText } from '@/components/ui/AppText';
 import { RADII, SCREEN_MARGIN } from '@/constants/layout';
+import { SyncFallback } from '@/screens/shared/SyncFallback';
 import { useApplication } from '@/state/application/application.context';
 import { useSession } from '@/state/session/session.context';
 
@@ -28,7 +29,8 @@ export function BlockedUsersScreen(): ReactNode {
 
 function BlockedUserList(): ReactNode {
   const { t } = useTranslation();
-  const blockedUsers = useValue(useSession().blocks.listBlockedUsers);
+  const { blocks } = useSession();
+  const blockedUsers = useValue(blocks.listBlockedUsers);
   const isOnline = useValue(useApplication().deviceStatus.isOnline$);
 
   // The listener restarts by itself, so this state has no retry button.
@@ -37,13 +39,21 @@ function BlockedUserList(): ReactNode {
       <EmptyView
         icon="cloud-off-outline"
         tone="warning"
-        title={t('safety.blocksOfflineTitle')}
+        title={t('safety.blocksLoadFailedTitle')}
         message={t('safety.blocksOfflineMessage')}
       />
     );
   }
   if (blockedUsers === null) {
-    return <ListSkeleton rowCount={3} avatarSize={BLOCKED_AVATAR_SIZE} avatarRadius={RADII.pill} />;
+    return (
+      <SyncFallback
+        store={blocks}
+        skeleton={
+          <ListSkeleton rowCount={3} avatarSize={BLOCKED_AVATAR_SIZE} avatarRadius={RADII.pill} />
+        }
+        errorTitle={t('safety.blocksLoadFailedTitle')}
+      />
+    );
   }
   if (blockedUsers.length === 0) {
     return (

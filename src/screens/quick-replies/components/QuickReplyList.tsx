@@ -12,6 +12,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { FILL_STYLE, RADII, SCREEN_MARGIN } from '@/constants/layout';
+import { SyncFallback } from '@/screens/shared/SyncFallback';
 import { useApplication } from '@/state/application/application.context';
 import { useSession } from '@/state/session/session.context';
 
@@ -23,13 +24,22 @@ export function QuickReplyList(): ReactNode {
   const { t } = useTranslation();
   const { device, deviceStatus } = useApplication();
   const isOnline = useValue(deviceStatus.isOnline$);
-  const replies = useValue(useSession().quickReplies.listReplies);
+  const { quickReplies } = useSession();
+  const replies = useValue(quickReplies.listReplies);
   const addAction = {
     label: t('quickReplies.add'),
     onPress: () => openEditor(device.cryptography.createUuid()),
   };
 
-  if (replies === null && isOnline) return <QuickReplySkeleton />;
+  if (replies === null && isOnline) {
+    return (
+      <SyncFallback
+        store={quickReplies}
+        skeleton={<QuickReplySkeleton />}
+        errorTitle={t('quickReplies.loadFailedTitle')}
+      />
+    );
+  }
   if (replies === null) {
     return (
       <EmptyView
