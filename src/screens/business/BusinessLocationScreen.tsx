@@ -12,8 +12,8 @@ import { ActionBar } from '@/components/layout/ActionBar';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { Button } from '@/components/ui/Button';
-import { Chip } from '@/components/ui/Chip';
 import { FieldError } from '@/components/ui/FieldError';
+import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { TextField } from '@/components/ui/TextField';
@@ -31,6 +31,7 @@ export function BusinessLocationScreen(): ReactNode {
   const { areaLabel, isLocationApproximate } = useValue(getDraft);
   const areaInputRef = useRef<TextInput>(null);
   const { point, pointError, areaError, confirmLocation } = useLocationFlows(areaInputRef);
+  // The keyboard leaves the panel only enough height for the field.
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const [isSearching, setIsSearching] = useState(false);
 
@@ -69,16 +70,20 @@ export function BusinessLocationScreen(): ReactNode {
 
   return (
     <Screen>
-      <StackHeader title={t('businessForm.locationLabel')} />
-      <View style={styles.map}>
-        <MapPointPicker point={point} circle={publicArea} onChange={editDraft} />
-        <View style={styles.search}>
-          <Chip
+      <StackHeader
+        title={t('businessForm.locationLabel')}
+        actions={
+          <IconButton
             icon="magnify"
             label={t('businessForm.searchAddress')}
+            variant="filled"
             onPress={() => setIsSearching(true)}
+            style={styles.search}
           />
-        </View>
+        }
+      />
+      <View style={styles.map}>
+        <MapPointPicker point={point} circle={publicArea} onChange={editDraft} />
       </View>
       <View style={styles.panel}>
         <ScrollView
@@ -139,7 +144,7 @@ export function BusinessLocationScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   map: { flex: 1, minHeight: 120, overflow: 'hidden' },
-  search: { alignSelf: 'center', maxWidth: '90%', position: 'absolute', top: 8 },
+  search: { marginRight: 14 },
   mapRow: { paddingHorizontal: 4 },
   // The limit leaves the map enough height for its pin at a large text size.
   panel: { flexShrink: 1, maxHeight: '47%' },
