@@ -75,7 +75,7 @@ test('before the first sync', async ({ backend, language, openDevice }) => {
     await expect(page.getByText(expectedText)).toBeVisible();
     await captureScreen(device, name);
   }
-  await getButton(t('common.back')).click();
+  await page.getByText(t('common.goBack'), { exact: true }).click();
   await captureScreen(device, 'chats-offline-unsynced');
 });
 
