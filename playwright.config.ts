@@ -54,6 +54,9 @@ export default defineConfig({
       executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
       args: [
         '--disable-background-networking',
+        // This fails each request to another host. A Playwright route would disable the HTTP cache.
+        `--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${LOOPBACK_HOST}`,
+        '--no-proxy-server',
         '--allow-loopback-in-peer-connection',
         '--use-fake-device-for-media-stream',
         '--use-fake-ui-for-media-stream',

@@ -1,7 +1,6 @@
-import { readFile } from 'node:fs/promises';
+import { readFileSync } from 'node:fs';
 
 import { MEGABYTE } from '@domain/media';
-import { retry } from 'es-toolkit';
 import { decode } from 'jpeg-js';
 
 import { createConversation, createUser } from '../dev/seed/factories';
@@ -14,7 +13,8 @@ import {
   VIDEO_PATH,
 } from './support/attachments';
 import { getStatusIcon, openChat } from './support/chat';
-import { expect, test } from './support/fixtures';
+import type { SignedInDevice } from './support/device-pool';
+import { expect, shareDevices, test } from './support/fixtures';
 
 const OBJECT_URL_PATTERN = /\/objects\/message\//;
 
@@ -36,7 +36,7 @@ async function openSenderThread(backend, signInAs) {
 /** In the preview, a download stands in for the system viewer and the share sheet. */
 async function readOpenedFile({ page }, button) {
   const [download] = await Promise.all([page.waitForEvent('download'), button.click()]);
-  return readFile(await download.path());
+  return readFileSync(await download.path());
 }
 
 test('a 150 MB video shows a size error and uploads nothing', async ({ backend, signInAs }) => {
@@ -50,51 +50,56 @@ test('a 150 MB video shows a size error and uploads nothing', async ({ backend, 
   expect(await listUploadStatuses()).toEqual([]);
 });
 
-test('the other user opens a photo, a video and a PDF', async ({ backend, signInAs }) => {
-  test.slow();
-  const { sender, peer } = await openSenderThread(backend, signInAs);
-  const pdf = {
-    name: '报价 (1).PDF',
-    mimeType: 'application/pdf',
-    buffer: await readFile(PDF_PATH),
-  };
-  await attachFiles(sender, 'photosAndVideos', [PHOTO_PATH, VIDEO_PATH]);
-  await sendPreview(sender, 'Our shop');
-  await attachFiles(sender, 'document', pdf);
-  await sendPreview(sender);
-  const recipient = await signInAs(peer);
-  const { page } = recipient;
-  const pdfButton = page.getByRole('article').getByRole('button', { name: pdf.name });
-  await openChat(recipient, 'Aisyah');
+test.describe('for the other user', () => {
+  const pdf = { name: '报价 (1).PDF', mimeType: 'application/pdf', buffer: readFileSync(PDF_PATH) };
+  let recipient: SignedInDevice;
 
-  await test.step('the PDF arrives unchanged', async () => {
-    // On a slow computer, the first getDownloadUrls can exceed the app's own timeout.
-    const content = await retry(() => readOpenedFile(recipient, pdfButton), { retries: 2 });
-    expect(content).toEqual(pdf.buffer);
+  const getPdfButton = () =>
+    recipient.page.getByRole('article').getByRole('button', { name: pdf.name });
+
+  shareDevices(async ({ backend, devicePool }) => {
+    const { sender, peer } = await openSenderThread(backend, devicePool.signInAs);
+    await attachFiles(sender, 'photosAndVideos', [PHOTO_PATH, VIDEO_PATH]);
+    await sendPreview(sender, 'Our shop');
+    await attachFiles(sender, 'document', pdf);
+    await sendPreview(sender);
+    recipient = await devicePool.signInAs(peer);
+    await openChat(recipient, 'Aisyah');
   });
 
-  await test.step('the photo is upright, 1600 pixels high and without EXIF data', async () => {
+  test('a PDF arrives unchanged', async () => {
+    expect(await readOpenedFile(recipient, getPdfButton())).toEqual(pdf.buffer);
+  });
+
+  test('a photo arrives upright, 1600 pixels high and without EXIF data', async () => {
     await recipient.getButton('Open photo').click();
+
     const photo = decode(await readOpenedFile(recipient, recipient.getButton('Share')));
+
     expect([photo.width, photo.height, photo.exifBuffer]).toEqual([1000, 1600, undefined]);
   });
 
-  await test.step('a swipe reaches the video, which downloads and plays', async () => {
+  test('a video plays after a swipe in the media viewer', async () => {
+    const { page } = recipient;
     await page.mouse.move(360, 400);
     await page.mouse.down();
     await page.mouse.move(20, 400, { steps: 8 });
     await page.mouse.up();
+
     await recipient.getButton(/^Download/).click();
+
     await expect
       .poll(() => page.locator('video').evaluate((video) => video.played.length))
       .toBeGreaterThan(0);
   });
 
-  await test.step('the PDF opens offline after a restart', async () => {
+  test('a downloaded PDF opens offline after a restart', async () => {
     await recipient.getButton('Close').click();
     await recipient.setOnline(false);
-    await page.reload();
-    expect(await readOpenedFile(recipient, pdfButton)).toEqual(pdf.buffer);
+
+    await recipient.page.reload();
+
+    expect(await readOpenedFile(recipient, getPdfButton())).toEqual(pdf.buffer);
   });
 });
 

@@ -8,10 +8,8 @@ import {
   openMyBusiness,
   selectOption,
 } from './support/business';
-import { expect, test } from './support/fixtures';
-
-/** Publishing is a read, a write and a callable in sequence, each with its own timeout. */
-const PUBLISH_TIMEOUT_MS = 40_000;
+import type { SignedInDevice } from './support/device-pool';
+import { expect, shareDevices, test } from './support/fixtures';
 
 test('Publish names the missing location and keeps the status "draft"', async ({
   backend,
@@ -28,39 +26,50 @@ test('Publish names the missing location and keeps the status "draft"', async ({
   expect(workingCopy.get('status')).toBe('draft');
 });
 
-test('a plumber who publishes 2 km away is found within 5 km and not within 1 km', async ({
-  signInAs,
-}) => {
-  const center = createRandomCenter();
-  const owner = await signInAs('Hafiz', { settings: { location: offsetNorth(center, 2) } });
-  await openMyBusiness(owner);
-  await getTextField(owner, 'Business name').fill('Hafiz Plumbing');
-  await getPickerField(owner, 'Category').click();
-  await selectOption(owner, 'Home services');
-  await selectOption(owner, 'Plumbing');
-  await getPickerField(owner, 'Location').click();
-  await getTextField(owner, 'Area name').fill('SS 2');
-  await owner.getButton('Use this location').click();
-  await getTextField(owner, 'Description').fill('Leaks, blocked drains and water heaters.');
-  await owner.getButton('Publish').click();
-  await expect(owner.getButton('View profile')).toBeVisible({ timeout: PUBLISH_TIMEOUT_MS });
+test.describe('a plumber who publishes 2 km away', () => {
+  let seeker: SignedInDevice;
 
-  const seeker = await signInAs('Aisyah', { settings: { location: center } });
-  await seeker.openTab('Directory');
-  await seeker.getButton('Filters').click();
-  await seeker.getButton('All categories').click();
-  await selectOption(seeker, 'Home services');
-  await selectOption(seeker, 'Plumbing');
-  await selectOption(seeker, '5 km');
-  await seeker.getButton('Apply').click();
-  await expect(seeker.getButton(/Hafiz Plumbing/)).toContainText('2.0 km');
+  shareDevices(async ({ devicePool }) => {
+    const center = createRandomCenter();
+    const location = offsetNorth(center, 2);
+    const owner = await devicePool.signInAs('Hafiz', { settings: { location } });
+    await openMyBusiness(owner);
+    await getTextField(owner, 'Business name').fill('Hafiz Plumbing');
+    await getPickerField(owner, 'Category').click();
+    await selectOption(owner, 'Home services');
+    await selectOption(owner, 'Plumbing');
+    await getPickerField(owner, 'Location').click();
+    await getTextField(owner, 'Area name').fill('SS 2');
+    await owner.getButton('Use this location').click();
+    await getTextField(owner, 'Description').fill('Leaks, blocked drains and water heaters.');
+    await owner.getButton('Publish').click();
+    await owner.getButton('View profile').waitFor();
+    seeker = await devicePool.signInAs('Aisyah', { settings: { location: center } });
+    await seeker.openTab('Directory');
+  });
 
-  await seeker.getButton('Filters').click();
-  await selectOption(seeker, '1 km');
-  await seeker.getButton('Apply').click();
-  await expect(
-    seeker.page.getByText('No providers match — widen the radius or clear filters'),
-  ).toBeVisible();
+  test('is found under Plumbing within 5 km', async () => {
+    await seeker.getButton('Filters').click();
+    await seeker.getButton('All categories').click();
+    await selectOption(seeker, 'Home services');
+    await selectOption(seeker, 'Plumbing');
+    await selectOption(seeker, '5 km');
+
+    await seeker.getButton('Apply').click();
+
+    await expect(seeker.getButton(/Hafiz Plumbing/)).toContainText('2.0 km');
+  });
+
+  test('is not found within 1 km', async () => {
+    await seeker.getButton('Filters').click();
+    await selectOption(seeker, '1 km');
+
+    await seeker.getButton('Apply').click();
+
+    await expect(
+      seeker.page.getByText('No providers match — widen the radius or clear filters'),
+    ).toBeVisible();
+  });
 });
 
 test('a promotion that ended yesterday shows no badge and is not on the profile', async ({

@@ -10,7 +10,8 @@ import {
   placeCall,
 } from './support/calls';
 import { getBubble } from './support/chat';
-import { expect, test } from './support/fixtures';
+import type { SignedInDevice } from './support/device-pool';
+import { expect, shareDevices, test } from './support/fixtures';
 import { listStats } from './support/webrtc-probe';
 
 async function fetchCallLog({ firestore }: BackendContext, conversationId: string) {
@@ -18,19 +19,17 @@ async function fetchCallLog({ firestore }: BackendContext, conversationId: strin
   return (await calls.get()).docs[0]!;
 }
 
-test.slow();
-
 test('the server marks a call missed after 45 seconds, with the caller’s app closed', async ({
   backend,
   signInAs,
 }) => {
   const [caller, callee] = await Promise.all([signInAs('Aisyah'), signInAs('Wei Ling')]);
   const conversationId = await openSharedThread(backend, caller, callee);
+  // Neither the caller's closing page nor the callee's own timeout may end the call.
+  for (const { page } of [caller, callee]) await page.route('**/endCall', (route) => route.abort());
 
   await placeCall(caller, callee);
-  await caller.page.goto('about:blank');
-  // The callee's own timeout must not be what ends the call.
-  await callee.context.route('**/endCall', (route) => route.abort());
+  await caller.closeApp();
 
   await expect(getBubble(callee, 'Missed call')).toBeVisible({ timeout: RING_TIMEOUT_MS + 20_000 });
   await caller.page.goto(`/conversation/${conversationId}`);
@@ -40,37 +39,52 @@ test('the server marks a call missed after 45 seconds, with the caller’s app c
   expect(ringDurationMs).toBeGreaterThanOrEqual(RING_TIMEOUT_MS);
 });
 
-test('an answered call carries audio until a party ends it', async ({ backend, signInAs }) => {
-  const [caller, callee] = await Promise.all([signInAs('Aisyah'), signInAs('Wei Ling')]);
-  const conversationId = await openSharedThread(backend, caller, callee);
-  await connectCall(caller, callee);
+test.describe('an answered call', () => {
+  let caller: SignedInDevice;
+  let callee: SignedInDevice;
+  let conversationId: string;
 
-  await test.step('both parties receive audio', async () => {
+  shareDevices(async ({ backend, devicePool }) => {
+    caller = await devicePool.signInAs('Aisyah');
+    callee = await devicePool.signInAs('Wei Ling');
+    conversationId = await openSharedThread(backend, caller, callee);
+    await connectCall(caller, callee);
+  });
+
+  test('carries audio in both directions', async () => {
     await Promise.all([expectAudio(caller), expectAudio(callee)]);
   });
 
-  await test.step('audio returns through an ICE restart after a short outage', async () => {
+  test('recovers from a short outage through an ICE restart', async () => {
     const readIceUsername = async () =>
       (await listStats(callee.page, 'transport'))[0]?.iceLocalUsernameFragment;
     const initialIceUsername = await readIceUsername();
     await callee.setOnline(false);
-    await expect(callee.page.getByText('Reconnecting…')).toBeVisible();
+    await callee.page.getByText('Reconnecting…').waitFor();
+
     await callee.setOnline(true);
+
     await expect(getCallTimer(callee)).toBeVisible();
     await expect.poll(readIceUsername).not.toBe(initialIceUsername);
     await expectAudio(callee);
   });
 
-  await test.step('muting silences one direction', async () => {
+  test('is silent in one direction while a party is muted', async () => {
     await caller.page.getByRole('switch', { name: 'Mute' }).click();
+
     await Promise.all([expectSilence(callee), expectAudio(caller)]);
   });
 
-  await test.step('ending leaves one entry in each thread and no signaling message', async () => {
+  test('leaves one entry in each thread when it ends', async () => {
     await callee.getButton('End').click();
+
     await expect(getBubble(caller, /Voice call\d+ (sec|min)/)).toHaveCount(1);
     await expect(getBubble(callee, /Voice call\d+ (sec|min)/)).toHaveCount(1);
+  });
+
+  test('leaves no signaling message after its end', async ({ backend }) => {
     const { ref } = await fetchCallLog(backend, conversationId);
+
     await expect.poll(() => ref.collection('signalingMessages').listDocuments()).toHaveLength(0);
   });
 });

@@ -5,7 +5,8 @@ import {
   TURN_CREDENTIAL_LIFETIME_MS,
 } from '../../functions/src/gateways/turn.gateway';
 import { connectCall, expectAudio, openSharedThread } from '../support/calls';
-import { expect, type SignedInDevice, test } from '../support/fixtures';
+import type { SignedInDevice } from '../support/device-pool';
+import { expect, test } from '../support/fixtures';
 import { listStats } from '../support/webrtc-probe';
 import { type Coturn, startCoturn } from './coturn';
 
@@ -17,8 +18,8 @@ const gateway = createTurnRestGateway({
 });
 
 /** The emulator's entry configures no TURN server, so the production gateway responds instead. */
-function routeIceServersToGateway({ context, user }: SignedInDevice) {
-  return context.route('**/getIceServers', (route) =>
+function routeIceServersToGateway({ page, user }: SignedInDevice) {
+  return page.route('**/getIceServers', (route) =>
     route.fulfill({ json: { result: gateway.createIceConfiguration(user.userId, Date.now()) } }),
   );
 }

@@ -55,10 +55,10 @@ test('answered call', async ({ backend, signInAs }) => {
   await caller.getButton(t('common.close')).click();
 
   await placeCall(caller, callee);
-  await callee.context.route(/documents:commit/, (route) => route.abort());
+  await callee.page.route(/documents:commit/, (route) => route.abort());
   await callee.getButton(t('calls.accept')).click();
   await captureWithText(caller, t('calls.connecting'), 'call-connecting');
-  await callee.context.unroute(/documents:commit/);
+  await callee.page.unroute(/documents:commit/);
   await getCallTimer(caller).waitFor();
   await page.getByRole('switch', { name: t('calls.speaker') }).click();
   await captureScreen(caller, 'call-active');
@@ -96,7 +96,7 @@ test('unanswered call', async ({ backend, signInAs }) => {
   await caller.getButton(t('common.cancel')).click();
   await caller.setPreviewSetting('microphone', 'granted');
 
-  await caller.context.route(
+  await caller.page.route(
     '**/startCall',
     async (route) => {
       await captureWithText(caller, t('calls.calling'), 'call-calling');

@@ -5,7 +5,7 @@ import { getBubble, openChat, sendText } from '../support/chat';
 import type { Device } from '../support/device';
 import { expect, test } from '../support/fixtures';
 import { openLink } from '../support/links';
-import { pressDialogButton, seedUnreadMessage, selectOption } from '../support/settings';
+import { pressDialogButton, seedUnreadMessage, selectSettingOption } from '../support/settings';
 import { captureScreen } from './capture';
 import { stallRequests } from './stall-requests';
 
@@ -65,7 +65,7 @@ test('settings', async ({ signInAs }) => {
   await captureScreen(device, 'settings-appearance');
   await page.getByRole('radio', { name: t('settings.darkAppearance') }).click();
   await captureScreen(device, 'settings-appearance-override');
-  await selectOption(device, t('settings.appearance'), t('settings.systemAppearance'));
+  await selectSettingOption(device, t('settings.appearance'), t('settings.systemAppearance'));
 
   await getButton(t('settings.signOut')).click();
   await expect(page.getByRole('alertdialog')).toBeVisible();

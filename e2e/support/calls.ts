@@ -5,7 +5,8 @@ import { FUNCTIONS_REGION, LOOPBACK_HOST, PORTS, PROJECT_ID } from '../../dev/en
 import { createConversation } from '../../dev/seed/factories';
 import type { BackendContext } from '../../functions/src/shared/context';
 import type { Device } from './device';
-import type { SignedInDevice } from './fixtures';
+import type { SignedInDevice } from './device-pool';
+import { openLink } from './links';
 import { measureReceivedEnergy, trackPeerConnections } from './webrtc-probe';
 
 const MIN_AUDIBLE_ENERGY = 1e-3;
@@ -28,10 +29,10 @@ export async function openSharedThread(
   await warmUpCallFunctions();
   const conversationId = await createConversation(backend, { user: first.user, peer: second.user });
   await Promise.all(
-    [first, second].map(async ({ page, getButton, t }) => {
-      await page.goto(`/conversation/${conversationId}`);
-      await trackPeerConnections(page);
-      await getButton(t('calls.call')).waitFor();
+    [first, second].map(async (device) => {
+      await trackPeerConnections(device.page);
+      await openLink(device, `/conversation/${conversationId}`);
+      await device.getButton(device.t('calls.call')).waitFor();
     }),
   );
   return conversationId;

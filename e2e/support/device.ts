@@ -1,11 +1,5 @@
 import type { Language } from '@domain/language';
-import type {
-  Browser,
-  BrowserContext,
-  BrowserContextOptions,
-  Locator,
-  Page,
-} from '@playwright/test';
+import type { Browser, BrowserContextOptions, Locator, Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { createI18n } from '@/i18n/i18n';
@@ -13,69 +7,84 @@ import { createI18n } from '@/i18n/i18n';
 import { LOOPBACK_HOST, PORTS } from '../../dev/endpoints';
 
 const LOCALE_TAGS = { en: 'en-GB', ms: 'ms-MY', zh: 'zh-CN', id: 'id-ID' };
-const NON_LOOPBACK_URL_PATTERN = new RegExp(`^https?://(?!${LOOPBACK_HOST}:)`);
 const BACKEND_URL_PATTERN = new RegExp(`^http://${LOOPBACK_HOST}:(?!${PORTS.preview}/)`);
+const BLANK_PAGE_PATH = '/blank.html';
 
 export interface DeviceOptions {
   language?: Language;
   /** Initial values for the preview's stand-ins, such as `{ location: 'denied' }`. */
   settings?: Record<string, unknown>;
+  reducedMotion?: 'reduce' | 'no-preference';
 }
 
 export interface Device {
-  context: BrowserContext;
   page: Page;
   t: TFunction;
-  uncaughtErrors: string[];
   /** Finds the visible button whose whole label is `name`. */
   getButton: (name: string | RegExp) => Locator;
   openTab: (name: string) => Promise<void>;
+  closeApp: () => Promise<unknown>;
   /** Going offline fails each new backend request. The page can still reload, as an app restarts. */
   setOnline: (isOnline: boolean) => Promise<void>;
   setPreviewSetting: (name: string, value: unknown) => Promise<void>;
 }
 
-export async function launchDevice(
+/** Opens a blank page of the preview's origin in a new browser context. */
+export async function createDevicePage(
   browser: Browser,
-  { language = 'en', settings = {} }: DeviceOptions,
+  language: Language,
   // Playwright's test runner supplies these by itself.
   contextOptions: Pick<BrowserContextOptions, 'baseURL' | 'viewport'> = {},
-): Promise<Device> {
+): Promise<Page> {
   const context = await browser.newContext({ ...contextOptions, locale: LOCALE_TAGS[language] });
-  await context.route(NON_LOOPBACK_URL_PATTERN, (route) => route.abort());
-  await context.addInitScript((initialSettings) => {
-    if (location.protocol !== 'http:') return;
-    for (const [name, value] of Object.entries(initialSettings)) {
-      localStorage[`preview.${name}`] ??= JSON.stringify(value);
-    }
-  }, settings);
-
   const page = await context.newPage();
-  const uncaughtErrors: string[] = [];
-  page.on('pageerror', (error) => uncaughtErrors.push(error.stack ?? error.message));
   const session = await context.newCDPSession(page);
   const hasNotch = page.viewportSize()!.width > 320;
   await session.send('Emulation.setSafeAreaInsetsOverride', {
     insets: hasNotch ? { top: 47, bottom: 34 } : { top: 20, bottom: 0 },
   });
+  await page.goto(BLANK_PAGE_PATH);
+  return page;
+}
+
+/** Returns `page` to the state in which createDevicePage left it. */
+export async function resetDevicePage(page: Page) {
+  await page.goto(BLANK_PAGE_PATH);
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+  page.removeAllListeners('pageerror');
+  const session = await page.context().newCDPSession(page);
+  await session.send('Page.resetNavigationHistory');
+  await session.send('Storage.clearDataForOrigin', {
+    origin: new URL(page.url()).origin,
+    storageTypes: 'local_storage,indexeddb,file_systems,cache_storage',
+  });
+}
+
+export async function launchApp(
+  page: Page,
+  { language = 'en', settings = {}, reducedMotion = 'no-preference' }: DeviceOptions,
+): Promise<Device> {
+  const setPreviewSetting: Device['setPreviewSetting'] = (name, value) =>
+    page.evaluate(([key, json]) => localStorage.setItem(key, json), [
+      `preview.${name}`,
+      JSON.stringify(value),
+    ] as const);
+
+  for (const [name, value] of Object.entries(settings)) await setPreviewSetting(name, value);
+  await page.emulateMedia({ colorScheme: 'light', reducedMotion });
   await page.goto('/');
 
   return {
-    context,
     page,
     t: createI18n(language).t,
-    uncaughtErrors,
     getButton: (name) => page.getByRole('button', { name, exact: true }),
     openTab: (name) => page.getByRole('tab', { name }).click(),
+    closeApp: () => page.goto(BLANK_PAGE_PATH),
     async setOnline(isOnline) {
-      if (isOnline) return context.unroute(BACKEND_URL_PATTERN);
-      await context.route(BACKEND_URL_PATTERN, (route) => route.abort('internetdisconnected'));
+      if (isOnline) return page.unroute(BACKEND_URL_PATTERN);
+      await page.route(BACKEND_URL_PATTERN, (route) => route.abort('internetdisconnected'));
       await page.waitForEvent('requestfailed', (request) => request.url().endsWith('/health'));
     },
-    setPreviewSetting: (name, value) =>
-      page.evaluate(([key, json]) => localStorage.setItem(key, json), [
-        `preview.${name}`,
-        JSON.stringify(value),
-      ] as const),
+    setPreviewSetting,
   };
 }

@@ -8,7 +8,7 @@ export function pressDialogButton({ page }: Device, name: string) {
 }
 
 /** Opens the picker of a Settings row and selects one of its options. */
-export async function selectOption({ page }: Device, rowLabel: string, optionLabel: string) {
+export async function selectSettingOption({ page }: Device, rowLabel: string, optionLabel: string) {
   await page.getByRole('button', { name: rowLabel }).click();
   await page.getByRole('radio', { name: optionLabel }).click();
 }

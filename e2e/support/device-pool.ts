@@ -1,0 +1,61 @@
+import type { Language } from '@domain/language';
+import { type Browser, expect, type Page } from '@playwright/test';
+
+import { createUser, type SeededUser } from '../../dev/seed/factories';
+import type { BackendContext } from '../../functions/src/shared/context';
+import {
+  createDevicePage,
+  type Device,
+  type DeviceOptions,
+  launchApp,
+  resetDevicePage,
+} from './device';
+import { signIn } from './sign-in';
+
+export type SignedInDevice = Device & { user: SeededUser };
+
+export interface DevicePool {
+  /** Opens the app, signed out and with empty storage, in a browser context of its own. */
+  openDevice: (options?: DeviceOptions) => Promise<Device>;
+  /** Signs in on a new device. A string is the display name of a new user. */
+  signInAs: (user: string | SeededUser, options?: DeviceOptions) => Promise<SignedInDevice>;
+  /** Closes the app on every open device, and fails if one had an uncaught error. */
+  closeDevices: () => Promise<void>;
+}
+
+/** A reused page keeps the compiled bundle, so the app starts in a third of the time. */
+export function createDevicePool(browser: Browser, backend: BackendContext): DevicePool {
+  const idlePages: Record<Language, Page[]> = { en: [], ms: [], zh: [], id: [] };
+  const openPages: { page: Page; language: Language }[] = [];
+  const uncaughtErrors: string[] = [];
+
+  async function openDevice({ language = 'en', ...options }: DeviceOptions = {}) {
+    const page = idlePages[language].pop() ?? (await createDevicePage(browser, language));
+    openPages.push({ page, language });
+    page.on('pageerror', (error) => uncaughtErrors.push(error.stack ?? error.message));
+    return launchApp(page, { language, ...options });
+  }
+
+  async function signInAs(userOrName: string | SeededUser, options: DeviceOptions = {}) {
+    const user =
+      typeof userOrName === 'string'
+        ? await createUser(backend, { displayName: userOrName })
+        : userOrName;
+    await backend.firestore
+      .doc(`users/${user.userId}`)
+      .update({ language: options.language ?? 'en' });
+    const device = await openDevice(options);
+    await signIn(device, backend, user.phone);
+    return { ...device, user };
+  }
+
+  async function closeDevices() {
+    for (const { page, language } of openPages.splice(0)) {
+      await resetDevicePage(page);
+      idlePages[language].push(page);
+    }
+    expect(uncaughtErrors.splice(0)).toEqual([]);
+  }
+
+  return { openDevice, signInAs, closeDevices };
+}
