@@ -8,6 +8,7 @@ export const PREVIEW_SERVER_ARGUMENTS = [
   'dev/preview/dist',
   '--single',
   '--quiet',
+  '--maxage=3600',
   `--host=${LOOPBACK_HOST}`,
   `--port=${PORTS.preview}`,
 ];
@@ -23,6 +24,8 @@ export default defineConfig({
       testDir: 'e2e',
       testIgnore: ['interop/**', 'screenshots/**'],
       dependencies: ['long-threads'],
+      // Each click would wait for a transition, and axe would measure text that is fading in.
+      use: { contextOptions: { reducedMotion: 'reduce' } },
     },
     { name: 'interop', testDir: 'e2e/interop' },
     { name: 'seed', testDir: 'e2e/screenshots', testMatch: 'seed.setup.ts' },

@@ -141,9 +141,6 @@ async function auditScreens<Fixture extends ScreenFixture>(
   }
 }
 
-// axe would measure the contrast of text that is still fading in.
-const reducedMotion = 'reduce';
-
 test('the screen lists cover every route file', () => {
   const routes = [...SIGN_IN_SCREENS, ...SESSION_SCREENS].map(({ route }) => route.split('?')[0]);
 
@@ -151,7 +148,7 @@ test('the screen lists cover every route file', () => {
 });
 
 test('the sign-in screens have no serious axe violation', async ({ openDevice }) => {
-  const device = await openDevice({ reducedMotion });
+  const device = await openDevice();
   await device.getButton('Send code').waitFor();
 
   await auditScreens(
@@ -163,7 +160,7 @@ test('the sign-in screens have no serious axe violation', async ({ openDevice })
 test('the screens of a session have no serious axe violation', async ({ backend, signInAs }) => {
   const { user, peer, location, routeParameters } = await seedScreenContent(backend);
   const addressBook = { 'Pak Hafiz': peer.phone, Farah: '019-876 5432' };
-  const device = await signInAs(user, { reducedMotion, settings: { location, addressBook } });
+  const device = await signInAs(user, { settings: { location, addressBook } });
 
   await auditScreens({ ...device, routeParameters, backend, peer }, SESSION_SCREENS);
 });

@@ -14,7 +14,6 @@ export interface DeviceOptions {
   language?: Language;
   /** Initial values for the preview's stand-ins, such as `{ location: 'denied' }`. */
   settings?: Record<string, unknown>;
-  reducedMotion?: 'reduce' | 'no-preference';
 }
 
 export interface Device {
@@ -62,7 +61,7 @@ export async function resetDevicePage(page: Page) {
 
 export async function launchApp(
   page: Page,
-  { language = 'en', settings = {}, reducedMotion = 'no-preference' }: DeviceOptions,
+  { language = 'en', settings = {} }: DeviceOptions,
 ): Promise<Device> {
   const setPreviewSetting: Device['setPreviewSetting'] = (name, value) =>
     page.evaluate(([key, json]) => localStorage.setItem(key, json), [
@@ -71,7 +70,6 @@ export async function launchApp(
     ] as const);
 
   for (const [name, value] of Object.entries(settings)) await setPreviewSetting(name, value);
-  await page.emulateMedia({ colorScheme: 'light', reducedMotion });
   await page.goto('/');
 
   return {
