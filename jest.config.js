@@ -1,7 +1,7 @@
 const { availableParallelism } = require('node:os');
 
 const {
-  nodeProject,
+  createNodeProject,
   moduleNameMapper,
   ESM_ONLY_PACKAGES,
 } = require('./tests/support/jest-projects');
@@ -64,7 +64,7 @@ module.exports = {
   testTimeout: 60_000,
   projects: [
     {
-      ...nodeProject,
+      ...createNodeProject(),
       displayName: 'node',
       roots: ['domain', 'functions/src', 'src', 'dev', 'tests/config', 'tests/model'].map(
         (root) => `<rootDir>/${root}`,

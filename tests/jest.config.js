@@ -1,10 +1,27 @@
 // These suites need the emulators. `npm run test:emulator` starts them.
-const { nodeProject } = require('./support/jest-projects');
+const path = require('node:path');
+
+const { createNodeProject } = require('./support/jest-projects');
+
+const rootDir = path.dirname(__dirname);
 
 module.exports = {
-  ...nodeProject,
-  rootDir: '..',
-  roots: ['<rootDir>/tests/rules', '<rootDir>/tests/functions', '<rootDir>/tests/integration'],
   maxWorkers: 2,
   testTimeout: 90_000,
+  projects: [
+    {
+      ...createNodeProject(),
+      displayName: 'server',
+      rootDir,
+      roots: ['<rootDir>/tests/rules', '<rootDir>/tests/functions'],
+    },
+    {
+      ...createNodeProject(['@firebase/firestore']),
+      displayName: 'integration',
+      rootDir,
+      roots: ['<rootDir>/tests/integration'],
+      resolver: '<rootDir>/tests/support/phone-firestore-resolver.js',
+      setupFilesAfterEnv: ['<rootDir>/tests/support/phone-firestore-setup.ts'],
+    },
+  ],
 };

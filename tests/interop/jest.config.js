@@ -1,8 +1,8 @@
 // These suites start real servers. They need `weed` on PATH or in WEED_PATH.
-const { nodeProject } = require('../support/jest-projects');
+const { createNodeProject } = require('../support/jest-projects');
 
 module.exports = {
-  ...nodeProject,
+  ...createNodeProject(),
   rootDir: '../..',
   roots: ['<rootDir>/tests/interop'],
   testTimeout: 120_000,

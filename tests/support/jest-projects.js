@@ -6,11 +6,15 @@ const moduleNameMapper = {
   '^@tests/(.*)$': '<rootDir>/tests/$1',
 };
 
-const nodeProject = {
-  testEnvironment: 'node',
-  moduleNameMapper,
-  transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
-  transformIgnorePatterns: [`node_modules/(?!(${ESM_ONLY_PACKAGES.join('|')})/)`],
-};
+/** `esmPackages` are transformed in addition to ESM_ONLY_PACKAGES. */
+function createNodeProject(esmPackages = []) {
+  const transformedPackages = [...ESM_ONLY_PACKAGES, ...esmPackages];
+  return {
+    testEnvironment: 'node',
+    moduleNameMapper,
+    transform: { '\\.[jt]s$': ['@swc/jest', { sourceMaps: true, jsc: { target: 'es2022' } }] },
+    transformIgnorePatterns: [`node_modules/(?!(${transformedPackages.join('|')})/)`],
+  };
+}
 
-module.exports = { ESM_ONLY_PACKAGES, moduleNameMapper, nodeProject };
+module.exports = { createNodeProject, ESM_ONLY_PACKAGES, moduleNameMapper };
