@@ -8,8 +8,10 @@ const SHUTDOWN_TIMEOUT_MS = 60_000;
 const OMITTED_LINE_PATTERNS = [
   // The Functions SDK logs every callable request.
   /"severity":"DEBUG"/,
-  // `engines.node` selects the production runtime, and the emulator uses the installed Node.
+  // `runtime` names the production version, and the emulator uses the installed Node.
   /Your requested "node" version/,
+  // These restate the project's own options: --inspect-functions, and no Emulator UI.
+  /Functions emulator in debug mode|Emulator UI is not starting/,
   /Debugger listening on|For help, see: .*inspector|^Serving at port/,
 ];
 
