@@ -116,25 +116,37 @@ describe('a deleted chat', () => {
     expect(await listBodies()).toEqual(['Unseen']);
   });
 
-  test('still deletes for everyone a discarded message that commits late', async () => {
-    const { server, client, user, peer, conversationId, receiveText, deleteChat } =
-      await createChatSettingsFixture();
-    const thread = await openThread(client, conversationId);
-    const earlierRequestTime = server.getServerTime();
-    client.connection.injectFaults('createMessage', 'request-lost');
-    const messageId = await thread.sendText('Wrong chat');
-    await runPendingWork();
-    const message = thread.getMessage(messageId);
-    await thread.discardMessage(message);
-    receiveText('Later');
-    await deleteChat();
+  describe.each(['before', 'after'])(
+    'if a discarded message commits %s the watermark,',
+    (order) => {
+      async function commitDiscardedMessage() {
+        const { server, client, user, peer, conversationId, receiveText, deleteChat } =
+          await createChatSettingsFixture();
+        const thread = await openThread(client, conversationId);
+        const requestTime = order === 'before' ? server.getServerTime() : undefined;
+        client.connection.injectFaults('createMessage', 'request-lost');
+        const messageId = await thread.sendText('Wrong chat');
+        await runPendingWork();
+        const message = thread.getMessage(messageId);
+        await thread.discardMessage(message);
+        receiveText('Later');
+        await deleteChat();
 
-    const memberIds = getMemberIds(user.userId, peer.userId);
-    server.chat.commitMessage({ ...message, memberIds }, earlierRequestTime);
-    await runPendingWork();
+        const memberIds = getMemberIds(user.userId, peer.userId);
+        server.chat.commitMessage({ ...message, memberIds }, requestTime);
+        await runPendingWork();
+        return { client, serverMessage: server.chat.messages.getDocument(messageId) };
+      }
 
-    expect(server.chat.messages.getDocument(messageId).content).toEqual(TOMBSTONE);
-  });
+      test('deletes that message for everyone', async () => {
+        expect((await commitDiscardedMessage()).serverMessage.content).toEqual(TOMBSTONE);
+      });
+
+      test('stays out of the list', async () => {
+        expect(listChatIds((await commitDiscardedMessage()).client)).toEqual([]);
+      });
+    },
+  );
 
   test('does not send its unsent messages', async () => {
     const { client, conversationId, deleteChat, setOnline, listServerBodies } =

@@ -46,6 +46,8 @@ export function createChatSettingsRepository(database: ChatDatabase): ChatSettin
         ...unsyncedMessages.map(
           ({ id }) => sql`INSERT OR IGNORE INTO cleared_unsynced_messages VALUES (${id})`,
         ),
+        sql`INSERT OR IGNORE INTO cleared_unsynced_messages
+          SELECT id FROM discarded_messages WHERE conversation_id = ${conversationId}`,
         sql`UPDATE conversations SET cleared_at = MAX(
             cleared_at,
             IFNULL(membership ->> '$.lastMessage.createdAt', 0),
@@ -53,9 +55,6 @@ export function createChatSettingsRepository(database: ChatDatabase): ChatSettin
           ) WHERE id = ${conversationId}`,
         buildSettingsUpdate(conversationId, { pinnedAt: 0 }),
         sql`DELETE FROM messages WHERE conversation_id = ${conversationId}`,
-        // A pending change must still reach the peer.
-        sql`DELETE FROM message_changes
-          WHERE conversation_id = ${conversationId} AND status = 'rejected'`,
       ]),
 
     async listPendingWrites() {

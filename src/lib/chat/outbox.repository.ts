@@ -99,8 +99,8 @@ export function createOutboxRepository(database: ChatDatabase): OutboxRepository
     async deleteMessage({ id, conversationId }) {
       await database.commit(
         [
-          sql`INSERT INTO discarded_messages (id, tombstone)
-            SELECT id, ${JSON.stringify(TOMBSTONE)} FROM messages
+          sql`INSERT INTO discarded_messages (id, conversation_id, tombstone)
+            SELECT id, conversation_id, ${JSON.stringify(TOMBSTONE)} FROM messages
             WHERE id = ${id} AND send_state != 'sent'`,
           sql`DELETE FROM messages WHERE id = ${id} AND send_state != 'sent'`,
           // The commit recomputes activity_at from the synced messages.

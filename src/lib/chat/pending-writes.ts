@@ -28,7 +28,7 @@ export function startPendingWriteSender<Write>(
     );
     const unexpectedError = errors.find((error) => !(error instanceof AppError));
     if (unexpectedError) throw unexpectedError;
-    // A denial means that another device is ahead. Its update schedules the next flush.
+    // A denial is not retried: another device is ahead, and its update replaces the write.
     const transientError = errors.find((error) => getErrorCode(error) === 'unavailable');
     if (transientError) throw transientError;
   }

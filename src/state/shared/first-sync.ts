@@ -11,7 +11,7 @@ export const SYNC_TIMEOUT_MS = 8 * SECOND_MS;
 export interface FirstSync {
   /** Rejects with "unavailable" if the device has no copy of the data after SYNC_TIMEOUT_MS. */
   waitUntilSynced: () => Promise<void>;
-  /** Reopens the connection, which skips the listener's backoff delay. */
+  /** Reopens the connection, which skips the SDK's reconnection backoff. */
   restartSync: () => void;
 }
 
