@@ -32,5 +32,5 @@ export type TextVariant = keyof typeof TEXT_VARIANTS;
 /** The largest text scale at which a phone number fits between an avatar and a control. */
 export const MAX_PHONE_TEXT_SCALE = 1.5;
 
-/** The largest scale of text that shares one line with buttons or with a name. */
+/** The largest scale of text that cannot scroll, or that shares a line with buttons or a name. */
 export const MAX_COMPACT_TEXT_SCALE = 1.4;

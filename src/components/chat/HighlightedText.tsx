@@ -18,7 +18,8 @@ export function HighlightedText({ segments, ...textProps }: HighlightedTextProps
             variant={textProps.variant}
             weight="bold"
             color="accent"
-            style={styles.match}
+            // On one line, the background of a truncated match would cover the ellipsis.
+            style={textProps.numberOfLines !== 1 && styles.match}
           >
             {text}
           </AppText>

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { type ColorName, type Tone, TONES } from '@/constants/colors';
 import { SCREEN_MARGIN } from '@/constants/layout';
+import { MAX_COMPACT_TEXT_SCALE } from '@/constants/typography';
 
 import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
@@ -21,7 +22,12 @@ export function Banner({ icon, message, tone, style }: BannerProps): ReactNode {
   return (
     <View accessible role="status" aria-live="polite" style={[styles.banner(container), style]}>
       <Icon name={icon} size={18} color={content} />
-      <AppText variant="secondary" color={content} style={styles.message}>
+      <AppText
+        variant="secondary"
+        color={content}
+        maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}
+        style={styles.message}
+      >
         {message}
       </AppText>
     </View>

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { type ColorName, type Tone, TONES } from '@/constants/colors';
 import { RADII } from '@/constants/layout';
+import { MAX_COMPACT_TEXT_SCALE } from '@/constants/typography';
 
 import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
@@ -20,7 +21,12 @@ export function Notice({ icon, message, tone }: NoticeProps): ReactNode {
   return (
     <View accessible role={tone === 'error' ? 'alert' : 'status'} style={styles.notice(container)}>
       <Icon name={icon} size={20} color={content} />
-      <AppText variant="secondary" color={content} style={styles.message}>
+      <AppText
+        variant="secondary"
+        color={content}
+        maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}
+        style={styles.message}
+      >
         {message}
       </AppText>
     </View>

@@ -9,7 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { SCREEN_MARGIN } from '@/constants/layout';
+import { RADII, SCREEN_MARGIN } from '@/constants/layout';
 
 const PULSE_DURATION_MS = 800;
 
@@ -44,12 +44,24 @@ interface ListSkeletonProps {
   rowCount: number;
   avatarSize: number;
   avatarRadius: number;
+  /** The height of a card above the rows. */
+  cardHeight?: number;
 }
 
 /** Rows of an avatar and two lines of text. */
-export function ListSkeleton({ rowCount, avatarSize, avatarRadius }: ListSkeletonProps): ReactNode {
+export function ListSkeleton({
+  rowCount,
+  avatarSize,
+  avatarRadius,
+  cardHeight,
+}: ListSkeletonProps): ReactNode {
   return (
     <Skeleton>
+      {cardHeight !== undefined && (
+        <View style={styles.card}>
+          <SkeletonBlock width="100%" height={cardHeight} radius={RADII.card} />
+        </View>
+      )}
       {Array.from({ length: rowCount }, (_, index) => (
         <View key={index} style={styles.row}>
           <SkeletonBlock width={avatarSize} height={avatarSize} radius={avatarRadius} />
@@ -71,6 +83,7 @@ const styles = StyleSheet.create((theme) => ({
     height,
     width,
   }),
+  card: { paddingHorizontal: SCREEN_MARGIN },
   row: {
     alignItems: 'center',
     flexDirection: 'row',

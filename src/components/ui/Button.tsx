@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { type ColorName, type ColorPair, TONES } from '@/constants/colors';
@@ -53,14 +53,17 @@ export function Button({
       aria-busy={isBusy}
       style={[styles.button(container), style]}
     >
-      {isBusy ? (
-        <Spinner color={content} />
-      ) : (
-        icon && <Icon name={icon} size={20} color={content} />
+      <View style={styles.content(isBusy)}>
+        {icon && <Icon name={icon} size={20} color={content} />}
+        <AppText weight="semibold" color={content} isCentered style={styles.label}>
+          {label}
+        </AppText>
+      </View>
+      {isBusy && (
+        <View style={styles.spinner}>
+          <Spinner color={content} />
+        </View>
       )}
-      <AppText weight="semibold" color={content} isCentered style={styles.label}>
-        {label}
-      </AppText>
     </Touchable>
   );
 }
@@ -71,11 +74,19 @@ const styles = StyleSheet.create((theme) => ({
     alignItems: 'center',
     backgroundColor: theme.colors[container],
     flexDirection: 'row',
-    gap: 8,
     justifyContent: 'center',
     minHeight: BUTTON_HEIGHT,
     paddingHorizontal: 20,
     paddingVertical: 8,
   }),
+  // The content stays in the layout behind the spinner, so that the button keeps its size.
+  content: (isBusy: boolean) => ({
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexShrink: 1,
+    gap: 8,
+    opacity: isBusy ? 0 : 1,
+  }),
   label: { flexShrink: 1 },
+  spinner: { position: 'absolute' },
 }));

@@ -3,7 +3,7 @@ import { defineTranslations } from '../define-translations';
 export const directory = defineTranslations({
   en: {
     searchProviders: 'Search providers',
-    searchExamples: 'Plumber, aircon, photographer…',
+    searchExamples: 'Plumber, aircon, cakes…',
     nearMe: 'Near me',
     mapPoint: 'Map pin',
     radius: '{{radiusKm}} km',

@@ -26,7 +26,7 @@ test('explains that the list cannot load offline', async () => {
 
   await setOnline(false);
 
-  expect(screen.getByText('Couldn’t load this list')).toBeOnTheScreen();
+  expect(screen.getByText('You’re offline')).toBeOnTheScreen();
 });
 
 test('loads the list when the connection returns', async () => {

@@ -39,7 +39,7 @@ function BlockedUserList(): ReactNode {
       <EmptyView
         icon="cloud-off-outline"
         tone="warning"
-        title={t('safety.blocksLoadFailedTitle')}
+        title={t('common.offlineTitle')}
         message={t('safety.blocksOfflineMessage')}
       />
     );

@@ -66,6 +66,6 @@ function ChatBrowser(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  banner: { marginBottom: 6 },
-  search: { marginHorizontal: SCREEN_MARGIN, marginVertical: 4 },
+  banner: { marginBottom: 10 },
+  search: { marginBottom: 6, marginHorizontal: SCREEN_MARGIN },
 });

@@ -59,7 +59,11 @@ export function CountryScreen(): ReactNode {
                   </AppText>
                 }
                 label={name}
-                value={callingCode}
+                trailing={
+                  <AppText variant="secondary" color="foregroundMuted">
+                    {callingCode}
+                  </AppText>
+                }
                 isSelected={region === selectedRegion}
                 onPress={() => selectRegion(region)}
               />

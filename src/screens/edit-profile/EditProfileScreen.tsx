@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
-import { AppText } from '@/components/ui/AppText';
 import { ProfileForm } from '@/screens/shared/ProfileForm';
 
 import { useEditProfileForm } from './edit-profile.flows';
@@ -14,11 +13,11 @@ export function EditProfileScreen(): ReactNode {
   return (
     <Screen>
       <StackHeader title={t('profile.editTitle')} />
-      <ProfileForm form={form} submitLabel={t('profile.save')}>
-        <AppText variant="secondary" color="foregroundMuted">
-          {t('profile.setupMessage')}
-        </AppText>
-      </ProfileForm>
+      <ProfileForm
+        form={form}
+        submitLabel={t('profile.save')}
+        nameHint={t('profile.setupMessage')}
+      />
     </Screen>
   );
 }

@@ -3,31 +3,20 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionBar } from '@/components/layout/ActionBar';
 import { FormScrollView } from '@/components/layout/FormScrollView';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
-import { Button } from '@/components/ui/Button';
-import { FieldError } from '@/components/ui/FieldError';
 import { IconButton } from '@/components/ui/IconButton';
 import { TextField } from '@/components/ui/TextField';
-import { FILL_STYLE } from '@/constants/layout';
+import { SubmitBar } from '@/screens/shared/SubmitBar';
 
 import { useQuickReplyEditorFlows } from './quick-reply-editor.flows';
 
 export function QuickReplyEditorScreen(): ReactNode {
   const { t } = useTranslation();
   const { replyId } = useLocalSearchParams<{ replyId: string }>();
-  const {
-    text,
-    isNew,
-    isBusy,
-    validationMessage,
-    saveErrorMessage,
-    changeText,
-    saveReply,
-    deleteReply,
-  } = useQuickReplyEditorFlows(replyId);
+  const { text, isNew, isDeleting, validationMessage, changeText, saveAction, deleteReply } =
+    useQuickReplyEditorFlows(replyId);
 
   return (
     <Screen>
@@ -38,7 +27,7 @@ export function QuickReplyEditorScreen(): ReactNode {
             <IconButton
               icon="trash-can-outline"
               label={t('quickReplies.delete')}
-              isDisabled={isBusy}
+              isDisabled={isDeleting || saveAction.isRunning}
               onPress={deleteReply}
             />
           )
@@ -55,11 +44,8 @@ export function QuickReplyEditorScreen(): ReactNode {
           error={validationMessage}
           onChangeText={changeText}
         />
-        {saveErrorMessage !== null && <FieldError message={saveErrorMessage} />}
       </FormScrollView>
-      <ActionBar>
-        <Button label={t('profile.save')} isBusy={isBusy} onPress={saveReply} style={FILL_STYLE} />
-      </ActionBar>
+      <SubmitBar label={t('profile.save')} action={saveAction} isDisabled={isDeleting} />
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { playHaptic } from '@/components/ui/haptics';
-import { useAction } from '@/screens/shared/useAction';
+import { type Action, useAction } from '@/screens/shared/useAction';
 import { useDiscardPrompt } from '@/screens/shared/useDiscardPrompt';
 import { useApplication } from '@/state/application/application.context';
 import { useSession } from '@/state/session/session.context';
@@ -11,11 +11,10 @@ import { useSession } from '@/state/session/session.context';
 interface QuickReplyEditorFlows {
   text: string;
   isNew: boolean;
-  isBusy: boolean;
+  isDeleting: boolean;
   validationMessage: string | null;
-  saveErrorMessage: string | null;
   changeText: (text: string) => void;
-  saveReply: () => void;
+  saveAction: Action;
   deleteReply: () => void;
 }
 
@@ -63,11 +62,10 @@ export function useQuickReplyEditorFlows(replyId: string): QuickReplyEditorFlows
   return {
     text,
     isNew: savedText === '',
-    isBusy: saveAction.isRunning || deleteAction.isRunning,
+    isDeleting: deleteAction.isRunning,
     validationMessage: getValidationMessage(),
-    saveErrorMessage: saveAction.errorMessage,
     changeText: setText,
-    saveReply: saveAction.run,
+    saveAction,
     deleteReply: confirmDeletion,
   };
 }

@@ -9,6 +9,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { EmptyView } from '@/components/feedback/EmptyView';
 import { ErrorView } from '@/components/feedback/ErrorView';
 import { ListSkeleton } from '@/components/feedback/Skeleton';
+import { navigateBack } from '@/components/layout/navigate-back';
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
 import { AppList } from '@/components/ui/AppList';
@@ -33,7 +34,12 @@ export function ReviewsScreen(): ReactNode {
     if (page?.reviews.length) return <ReviewList providerId={providerId} page={page} />;
     if (request.status === 'loading') {
       return (
-        <ListSkeleton rowCount={6} avatarSize={REVIEW_AVATAR_SIZE} avatarRadius={RADII.pill} />
+        <ListSkeleton
+          rowCount={6}
+          avatarSize={REVIEW_AVATAR_SIZE}
+          avatarRadius={RADII.pill}
+          cardHeight={132}
+        />
       );
     }
     if (request.status === 'error') {
@@ -46,7 +52,12 @@ export function ReviewsScreen(): ReactNode {
       );
     }
     return (
-      <EmptyView icon="star-outline" title={t('reviews.none')} message={t('reviews.source')} />
+      <EmptyView
+        icon="star-outline"
+        title={t('reviews.none')}
+        message={t('reviews.source')}
+        primaryAction={{ label: t('common.goBack'), onPress: navigateBack }}
+      />
     );
   }
 

@@ -117,7 +117,8 @@ export function PlaceSearch({ onSelect, children }: PlaceSearchProps): ReactNode
           onSelect={selectPlace}
           onClear={places.clearRecentPlaces}
         />
-        {renderResults()}
+        {/* The scroll view pads the inset, so an ErrorView inside it must not. */}
+        <BottomInsetContext value={0}>{renderResults()}</BottomInsetContext>
       </ScrollView>
     </>
   );

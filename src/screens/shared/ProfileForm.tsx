@@ -13,12 +13,19 @@ interface ProfileFormProps {
   form: ProfileFormState;
   submitLabel: string;
   header?: ReactNode;
+  nameHint?: string;
   /** Content below the name field. */
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** The photo, the name and the submit button of Profile setup and Edit profile. */
-export function ProfileForm({ form, submitLabel, header, children }: ProfileFormProps): ReactNode {
+export function ProfileForm({
+  form,
+  submitLabel,
+  header,
+  nameHint,
+  children,
+}: ProfileFormProps): ReactNode {
   const { t } = useTranslation();
   const { name, nameError, changeName, saveAction } = form;
   return (
@@ -33,6 +40,7 @@ export function ProfileForm({ form, submitLabel, header, children }: ProfileForm
           enterKeyHint="done"
           value={name}
           error={nameError}
+          hint={nameHint}
           lengthLimit={MAX_DISPLAY_NAME_LENGTH}
           onChangeText={changeName}
           onSubmitEditing={() => saveAction.run()}

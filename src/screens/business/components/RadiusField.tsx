@@ -70,5 +70,5 @@ const styles = StyleSheet.create((theme) => ({
     padding: 4,
   },
   value: { flex: 1 },
-  presets: { columnGap: 4, flexDirection: 'row', flexWrap: 'wrap' },
+  presets: { columnGap: 6, flexDirection: 'row', flexWrap: 'wrap' },
 }));

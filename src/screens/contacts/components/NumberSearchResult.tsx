@@ -57,7 +57,7 @@ export function NumberSearchResult({ phone, onSelect }: NumberSearchResultProps)
       <EmptyView
         icon="account-outline"
         title={t('contacts.ownNumberTitle')}
-        message={t('errors.message-to-self')}
+        message={t('contacts.ownNumberMessage')}
       />
     );
   }

@@ -31,13 +31,15 @@ function PickedVideo({ uri }: { uri: string }): ReactNode {
     );
   }
   return (
-    <VideoView
-      player={player}
-      nativeControls
-      fullscreenOptions={{ enable: false }}
-      surfaceType="textureView"
-      style={MEDIA_STYLE}
-    />
+    <View style={styles.video}>
+      <VideoView
+        player={player}
+        nativeControls
+        fullscreenOptions={{ enable: false }}
+        surfaceType="textureView"
+        style={MEDIA_STYLE}
+      />
+    </View>
   );
 }
 
@@ -88,6 +90,7 @@ const styles = StyleSheet.create((theme) => ({
     marginHorizontal: 12,
     overflow: 'hidden',
   },
+  video: { backgroundColor: theme.colors.viewerBackground, flex: 1 },
   document: { gap: 4, padding: SCREEN_MARGIN },
   iconTile: {
     ...createBrandCorners(ICON_TILE_SIZE * 0.75),

@@ -68,6 +68,8 @@ function isUnsolicited(conversation: Conversation | undefined): boolean {
 const styles = StyleSheet.create((theme) => ({
   notice: {
     backgroundColor: theme.colors.surface,
+    borderBottomColor: theme.colors.border,
+    borderBottomWidth: 1,
     paddingBottom: 8,
     paddingHorizontal: SCREEN_MARGIN,
     paddingTop: 12,

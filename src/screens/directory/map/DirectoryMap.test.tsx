@@ -39,6 +39,28 @@ test('a press on a pin shows its card', async () => {
   expect(screen.getByText('0.8 km')).toBeOnTheScreen();
 });
 
+describe('the camera', () => {
+  /** Returns the change of the camera's latitude after the card's layout. */
+  async function layOutCard(cardHeight: number) {
+    const map = await openMap(await createDirectoryFixture());
+    fireEvent(screen.getByLabelText('Map'), 'layout', { nativeEvent: { layout: { height: 760 } } });
+    await pressControl('Hafiz Plumbing');
+    const initialLatitude = map.getCamera().center.lat;
+
+    const layout = { height: cardHeight };
+    fireEvent(screen.getByText('0.8 km'), 'layout', { nativeEvent: { layout } });
+    return map.getCamera().center.lat - initialLatitude;
+  }
+
+  test('moves south if the card covers its pin', async () => {
+    expect(await layOutCard(500)).toBeLessThan(0);
+  });
+
+  test('stays if the pin is above its card', async () => {
+    expect(await layOutCard(100)).toBe(0);
+  });
+});
+
 test('a press on the map hides the card', async () => {
   await openMap(await createDirectoryFixture());
   await pressControl('Hafiz Plumbing');

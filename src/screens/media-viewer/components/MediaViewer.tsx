@@ -80,6 +80,6 @@ export function MediaViewer({ gallery }: { gallery: Gallery }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  caption: { maxHeight: 132 },
+  caption: { marginBottom: 4, maxHeight: 142 },
   text: { paddingHorizontal: 14, paddingVertical: 10 },
 });

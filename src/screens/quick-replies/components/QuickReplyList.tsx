@@ -45,7 +45,7 @@ export function QuickReplyList(): ReactNode {
       <EmptyView
         icon="cloud-off-outline"
         tone="warning"
-        title={t('quickReplies.offlineTitle')}
+        title={t('common.offlineTitle')}
         message={t('quickReplies.offlineMessage')}
       />
     );
