@@ -60,7 +60,7 @@ test.describe('between two users', () => {
     await expect(recipient.page.getByRole('slider')).not.toHaveAttribute('aria-valuenow', '0');
   });
 
-  test('a voice message rewinds after it has played to its end', async () => {
+  test('a played voice message returns to its start', async () => {
     await recipient.getButton('Play voice message').click();
 
     await expect(recipient.page.getByRole('slider')).toHaveAttribute('aria-valuenow', '0');
@@ -134,6 +134,7 @@ test.describe('an old message', () => {
     await sendText(device, 'Paid');
 
     await expect(getBubble(device, 'Message 200')).toBeInViewport();
+    await expect(getBubble(device, /^星期六/)).not.toBeInViewport();
   });
 
   test('scrolls into view from its quote', async () => {

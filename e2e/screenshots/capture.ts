@@ -6,9 +6,15 @@ import { scaleText } from './text-scale';
 
 const ANIMATION_SETTLE_MS = 400;
 const RESTYLE_SETTLE_MS = 200;
+const IDLE_TIMEOUT_MS = 2_000;
 const LARGE_TEXT_SCALE = 2;
 
 async function saveScreenshot(page: Page, name: string, variant: string) {
+  // React can still be rendering a theme change.
+  await page.evaluate(
+    (timeout) => new Promise((resolve) => requestIdleCallback(resolve, { timeout })),
+    IDLE_TIMEOUT_MS,
+  );
   await page.screenshot({
     path: `screenshots/${name}.${variant}.png`,
     style: '[aria-label="Incoming SMS"] { display: none !important }',
@@ -22,10 +28,16 @@ async function captureTheme(page: Page, name: string, theme: string) {
 
 /**
  * Writes screenshots/<name>.<variant>.png. The English project writes the light, dark and
- * large-text variants, and runs axe in both themes.
+ * large-text variants, and runs axe in both themes. Large text moves the content, so
+ * `scrollToSubject` runs again for that variant.
  */
-export async function captureScreen({ page }: Device, name: string) {
+export async function captureScreen(
+  { page }: Device,
+  name: string,
+  scrollToSubject?: () => Promise<void>,
+) {
   const project = test.info().project.name.replace('screenshots-', '');
+  await scrollToSubject?.();
   await page.waitForTimeout(ANIMATION_SETTLE_MS);
   if (project !== 'english') return saveScreenshot(page, name, project);
 
@@ -37,6 +49,7 @@ export async function captureScreen({ page }: Device, name: string) {
   await page.emulateMedia({ colorScheme: 'light' });
 
   const restoreTextScale = await scaleText(page, LARGE_TEXT_SCALE);
+  await scrollToSubject?.();
   await page.waitForTimeout(RESTYLE_SETTLE_MS);
   await saveScreenshot(page, name, 'large-text');
   await restoreTextScale();

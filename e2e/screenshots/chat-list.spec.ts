@@ -100,10 +100,11 @@ test('chat filters, actions, search and quick replies', async ({ backend, signIn
   await captureScreen(device, 'quick-replies-list');
 
   await getButton(REPLIES[1]).click();
+  await captureScreen(device, 'quick-replies-editor');
   await device.setOnline(false);
   await getButton(t('profile.save')).click();
   await expect(page.getByText(t('errors.unavailable'))).toBeVisible();
-  await captureScreen(device, 'quick-replies-editor');
+  await captureScreen(device, 'quick-replies-save-failed');
 
   await page.goto('/');
   await openChat(device, 'Dewi Putri');

@@ -34,8 +34,9 @@ test('directory list and filters', async ({ signInAs, language }) => {
   await captureScreen(device, 'directory');
 
   await device.setOnline(false);
-  await scrollToElement(device, getButton(t('common.tryAgain')));
-  await captureScreen(device, 'directory-page-failed');
+  await captureScreen(device, 'directory-page-failed', () =>
+    scrollToElement(device, getButton(t('common.tryAgain'))),
+  );
   await device.setOnline(true);
 
   await searchField.fill('zzz');

@@ -84,6 +84,7 @@ test('sending attachments', async ({ backend, signInAs }) => {
 
   await getButton(t('media.acknowledge')).click();
   await page.getByRole('radio').last().click();
+  await expect(page.locator('video')).toHaveJSProperty('readyState', 4);
   await captureScreen(device, 'attachments-preview-video');
   await page.getByRole('radio').first().click();
   await getPreview(device).getByRole('textbox').fill('The shop is next to the park');

@@ -33,6 +33,7 @@ test('a profile and the Saved list', async ({ signInAs }) => {
   await profileStall.allowRequests();
   await getButton(t('common.tryAgain')).click();
   await expect(getButton(t('provider.coverLabel')).locator('img').last()).toBeVisible();
+  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
   await captureScreen(device, 'provider-top');
 
   await getButton(t('provider.save')).click();

@@ -32,8 +32,7 @@ test('welcome', async ({ openDevice, language }) => {
   await getButton(t('auth.countryCode', { callingCode: '+60' })).click();
   await captureScreen(device, 'country');
   await page.getByRole('radio', { checked: true }).hover();
-  await page.mouse.wheel(0, 20_000);
-  await captureScreen(device, 'country-end');
+  await captureScreen(device, 'country-end', () => page.mouse.wheel(0, 20_000));
   await page.getByRole('searchbox').fill('xyz');
   await captureScreen(device, 'country-empty');
 });

@@ -1,5 +1,5 @@
 import type { Language } from '@domain/language';
-import { type Browser, expect, type Page } from '@playwright/test';
+import { type Browser, expect } from '@playwright/test';
 
 import { createUser, type SeededUser } from '../../dev/seed/factories';
 import type { BackendContext } from '../../functions/src/shared/context';
@@ -7,8 +7,8 @@ import {
   createDevicePage,
   type Device,
   type DeviceOptions,
+  type DevicePage,
   launchApp,
-  resetDevicePage,
 } from './device';
 import { signIn } from './sign-in';
 
@@ -25,15 +25,20 @@ export interface DevicePool {
 
 /** A reused page keeps the compiled bundle, so the app starts in a third of the time. */
 export function createDevicePool(browser: Browser, backend: BackendContext): DevicePool {
-  const idlePages: Record<Language, Page[]> = { en: [], ms: [], zh: [], id: [] };
-  const openPages: { page: Page; language: Language }[] = [];
+  const idlePages: Record<Language, DevicePage[]> = { en: [], ms: [], zh: [], id: [] };
+  const openPages: DevicePage[] = [];
   const uncaughtErrors: string[] = [];
 
+  async function addPage(language: Language) {
+    const devicePage = await createDevicePage(browser, language);
+    devicePage.page.on('pageerror', (error) => uncaughtErrors.push(error.stack ?? error.message));
+    return devicePage;
+  }
+
   async function openDevice({ language = 'en', ...options }: DeviceOptions = {}) {
-    const page = idlePages[language].pop() ?? (await createDevicePage(browser, language));
-    openPages.push({ page, language });
-    page.on('pageerror', (error) => uncaughtErrors.push(error.stack ?? error.message));
-    return launchApp(page, { language, ...options });
+    const devicePage = idlePages[language].pop() ?? (await addPage(language));
+    openPages.push(devicePage);
+    return launchApp(devicePage.page, { language, ...options });
   }
 
   async function signInAs(userOrName: string | SeededUser, options: DeviceOptions = {}) {
@@ -50,9 +55,9 @@ export function createDevicePool(browser: Browser, backend: BackendContext): Dev
   }
 
   async function closeDevices() {
-    for (const { page, language } of openPages.splice(0)) {
-      await resetDevicePage(page);
-      idlePages[language].push(page);
+    for (const devicePage of openPages.splice(0)) {
+      await devicePage.resetPage();
+      idlePages[devicePage.language].push(devicePage);
     }
     expect(uncaughtErrors.splice(0)).toEqual([]);
   }

@@ -28,13 +28,20 @@ export interface Device {
   setPreviewSetting: (name: string, value: unknown) => Promise<void>;
 }
 
+export interface DevicePage {
+  page: Page;
+  language: Language;
+  /** Closes the app, and removes its storage, its history and the page's routes. */
+  resetPage: () => Promise<void>;
+}
+
 /** Opens a blank page of the preview's origin in a new browser context. */
 export async function createDevicePage(
   browser: Browser,
   language: Language,
   // Playwright's test runner supplies these by itself.
   contextOptions: Pick<BrowserContextOptions, 'baseURL' | 'viewport'> = {},
-): Promise<Page> {
+): Promise<DevicePage> {
   const context = await browser.newContext({ ...contextOptions, locale: LOCALE_TAGS[language] });
   const page = await context.newPage();
   const session = await context.newCDPSession(page);
@@ -43,20 +50,18 @@ export async function createDevicePage(
     insets: hasNotch ? { top: 47, bottom: 34 } : { top: 20, bottom: 0 },
   });
   await page.goto(BLANK_PAGE_PATH);
-  return page;
-}
 
-/** Returns `page` to the state in which createDevicePage left it. */
-export async function resetDevicePage(page: Page) {
-  await page.goto(BLANK_PAGE_PATH);
-  await page.unrouteAll({ behavior: 'ignoreErrors' });
-  page.removeAllListeners('pageerror');
-  const session = await page.context().newCDPSession(page);
-  await session.send('Page.resetNavigationHistory');
-  await session.send('Storage.clearDataForOrigin', {
-    origin: new URL(page.url()).origin,
-    storageTypes: 'local_storage,indexeddb,file_systems,cache_storage',
-  });
+  async function resetPage() {
+    await page.goto(BLANK_PAGE_PATH);
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+    await session.send('Page.resetNavigationHistory');
+    await session.send('Storage.clearDataForOrigin', {
+      origin: new URL(page.url()).origin,
+      storageTypes: 'local_storage,indexeddb,file_systems,cache_storage',
+    });
+  }
+
+  return { page, language, resetPage };
 }
 
 export async function launchApp(

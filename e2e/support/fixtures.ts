@@ -45,7 +45,10 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   },
 });
 
-/** Runs the tests of the enclosing group in order, on the devices that `openDevices` opens. */
+/**
+ * Runs the tests of the enclosing group in order, on the devices that `openDevices` opens. They must
+ * not use the openDevice and signInAs fixtures, which close every device.
+ */
 export function shareDevices(openDevices: (fixtures: WorkerFixtures) => Promise<void>) {
   test.describe.configure({ mode: 'serial' });
   test.beforeAll(({ backend, devicePool }) => openDevices({ backend, devicePool }));
