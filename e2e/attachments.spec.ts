@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { MEGABYTE } from '@domain/media';
 import { decode } from 'jpeg-js';
 
-import { createConversation, createUser } from '../dev/seed/factories';
+import { createConversation, createUser, type SeededUser } from '../dev/seed/factories';
 import {
   attachFiles,
   createPaddedCopy,
@@ -18,19 +18,18 @@ import { expect, shareDevices, test } from './support/fixtures';
 
 const OBJECT_URL_PATTERN = /\/objects\/message\//;
 
-async function openSenderThread(backend, signInAs) {
-  const sender = await signInAs('Aisyah');
-  const peer = await createUser(backend, { displayName: 'Hafiz' });
-  const messages = [{ sender: peer, body: 'Hello', createdAtMs: Date.now() }];
-  await createConversation(backend, { user: sender.user, peer, messages });
-  await openChat(sender, 'Hafiz');
+const PDF_FILE = {
+  name: '报价 (1).PDF',
+  mimeType: 'application/pdf',
+  buffer: readFileSync(PDF_PATH),
+};
 
-  const uploads = backend.firestore
-    .collection('attachments')
-    .where('ownerId', '==', sender.user.userId);
-  const listUploadStatuses = async () =>
-    (await uploads.get()).docs.map((upload) => upload.get('status'));
-  return { sender, peer, listUploadStatuses };
+let sender: SignedInDevice;
+let peer: SeededUser;
+
+async function listUploadStatuses({ firestore }) {
+  const uploads = firestore.collection('attachments').where('ownerId', '==', sender.user.userId);
+  return (await uploads.get()).docs.map((upload) => upload.get('status'));
 }
 
 /** In the preview, a download stands in for the system viewer and the share sheet. */
@@ -39,36 +38,52 @@ async function readOpenedFile({ page }, button) {
   return readFileSync(await download.path());
 }
 
-test('a 150 MB video shows a size error and uploads nothing', async ({ backend, signInAs }) => {
-  const { sender, listUploadStatuses } = await openSenderThread(backend, signInAs);
+shareDevices(async ({ backend, devicePool }) => {
+  sender = await devicePool.signInAs('Aisyah');
+  peer = await createUser(backend, { displayName: 'Hafiz' });
+  const messages = [{ sender: peer, body: 'Hello', createdAtMs: Date.now() }];
+  await createConversation(backend, { user: sender.user, peer, messages });
+  await openChat(sender, 'Hafiz');
+});
 
+test('a 150 MB video shows a size error and uploads nothing', async ({ backend }) => {
   await attachFiles(sender, 'photosAndVideos', await createPaddedCopy(VIDEO_PATH, 150 * MEGABYTE));
 
   await expect(sender.page.getByRole('alertdialog')).toContainText('150 MB. The limit is 100 MB.');
   await sender.getButton('OK').click();
   await expect(sender.page.getByRole('article')).toHaveCount(1);
-  expect(await listUploadStatuses()).toEqual([]);
+  expect(await listUploadStatuses(backend)).toEqual([]);
+});
+
+test('an upload that a restart interrupts completes once', async ({ backend }) => {
+  // A route that never responds keeps the first transfer in progress.
+  await sender.page.route(OBJECT_URL_PATTERN, () => {}, { times: 1 });
+  await attachFiles(sender, 'document', PDF_FILE);
+  await Promise.all([sender.page.waitForRequest(OBJECT_URL_PATTERN), sendPreview(sender)]);
+  await getStatusIcon(sender, PDF_FILE.name, 'sending').waitFor();
+
+  await sender.page.reload();
+
+  await expect(getStatusIcon(sender, PDF_FILE.name, 'sent')).toHaveCount(1);
+  expect(await listUploadStatuses(backend)).toEqual(['verified']);
 });
 
 test.describe('for the other user', () => {
-  const pdf = { name: '报价 (1).PDF', mimeType: 'application/pdf', buffer: readFileSync(PDF_PATH) };
   let recipient: SignedInDevice;
 
   const getPdfButton = () =>
-    recipient.page.getByRole('article').getByRole('button', { name: pdf.name });
+    recipient.page.getByRole('article').getByRole('button', { name: PDF_FILE.name });
 
-  shareDevices(async ({ backend, devicePool }) => {
-    const { sender, peer } = await openSenderThread(backend, devicePool.signInAs);
+  test.beforeAll(async ({ devicePool }) => {
     await attachFiles(sender, 'photosAndVideos', [PHOTO_PATH, VIDEO_PATH]);
     await sendPreview(sender, 'Our shop');
-    await attachFiles(sender, 'document', pdf);
-    await sendPreview(sender);
     recipient = await devicePool.signInAs(peer);
     await openChat(recipient, 'Aisyah');
+    await expect(recipient.page.getByRole('article')).toHaveCount(4);
   });
 
   test('a PDF arrives unchanged', async () => {
-    expect(await readOpenedFile(recipient, getPdfButton())).toEqual(pdf.buffer);
+    expect(await readOpenedFile(recipient, getPdfButton())).toEqual(PDF_FILE.buffer);
   });
 
   test('a photo arrives upright, 1600 pixels high and without EXIF data', async () => {
@@ -99,20 +114,6 @@ test.describe('for the other user', () => {
 
     await recipient.page.reload();
 
-    expect(await readOpenedFile(recipient, getPdfButton())).toEqual(pdf.buffer);
+    expect(await readOpenedFile(recipient, getPdfButton())).toEqual(PDF_FILE.buffer);
   });
-});
-
-test('an upload that a restart interrupts completes once', async ({ backend, signInAs }) => {
-  const { sender, listUploadStatuses } = await openSenderThread(backend, signInAs);
-  // A route that never responds keeps the first transfer in progress.
-  await sender.page.route(OBJECT_URL_PATTERN, () => {}, { times: 1 });
-  await attachFiles(sender, 'document', PDF_PATH);
-  await Promise.all([sender.page.waitForRequest(OBJECT_URL_PATTERN), sendPreview(sender)]);
-  await expect(getStatusIcon(sender, 'quote.pdf', 'sending')).toBeVisible();
-
-  await sender.page.reload();
-
-  await expect(getStatusIcon(sender, 'quote.pdf', 'sent')).toHaveCount(1);
-  expect(await listUploadStatuses()).toEqual(['verified']);
 });

@@ -6,7 +6,8 @@ import { createPublishedProvider, createUser } from '../dev/seed/factories';
 import { getPlaceId } from '../functions/src/directory/place-keys';
 import { selectOption } from './support/business';
 import { getBubble, getChatRow, sendText } from './support/chat';
-import { expect, test } from './support/fixtures';
+import type { SignedInDevice } from './support/device-pool';
+import { expect, shareDevices, test } from './support/fixtures';
 import { listTextsTopToBottom } from './support/lists';
 import { dragMap } from './support/map';
 
@@ -17,18 +18,9 @@ const PROVIDERS = [
   { name: 'Bambang Works', categoryId: 'plumbing', areaLabel: 'SS 2', distanceKm: 9.5 },
 ];
 
-/** PROVIDERS are north of this point. The tests that share them change nothing. */
-let sharedLocation;
-
-/** Publishes a provider, and waits until the trigger has created its place. */
 async function publishProvider(backend, provider) {
-  await createPublishedProvider(
-    backend,
-    await createUser(backend, { displayName: 'Owner' }),
-    provider,
-  );
-  const placeRef = backend.firestore.doc(`places/${getPlaceId(provider)}`);
-  await expect.poll(async () => (await placeRef.get()).exists).toBe(true);
+  const owner = await createUser(backend, { displayName: 'Owner' });
+  await createPublishedProvider(backend, owner, provider);
 }
 
 function expectRows(device, patterns: RegExp[]) {
@@ -37,38 +29,78 @@ function expectRows(device, patterns: RegExp[]) {
     .toEqual(patterns.map((pattern) => expect.stringMatching(pattern)));
 }
 
-test.beforeAll(async ({ backend }) => {
-  // A worker can run this hook more than once, so each run publishes at its own location.
-  sharedLocation = createRandomCenter();
-  for (const { distanceKm, ...fields } of PROVIDERS) {
-    await publishProvider(backend, { ...fields, ...offsetNorth(sharedLocation, distanceKm) });
-  }
-});
+test.describe('near four providers', () => {
+  let device: SignedInDevice;
 
-test('narrows the nearest-first list by words in another language', async ({ signInAs }) => {
-  const device = await signInAs('Aisyah', { settings: { location: sharedLocation } });
-  await device.openTab('Directory');
-  await expectRows(device, [/Hafiz Works0\.8 km/, /Kek Works1\.0 km/, /Roslan Works3\.9 km/]);
+  const getSearchField = () => device.page.getByRole('searchbox', { name: 'Search providers' });
 
-  await device.page.getByRole('searchbox', { name: 'Search providers' }).fill('Paip  BOCOR');
+  shareDevices(async ({ backend, devicePool }) => {
+    const location = createRandomCenter();
+    for (const { distanceKm, ...fields } of PROVIDERS) {
+      await publishProvider(backend, { ...fields, ...offsetNorth(location, distanceKm) });
+    }
+    device = await devicePool.signInAs('Aisyah', { settings: { location } });
+    await device.openTab('Directory');
+  });
 
-  await expectRows(device, [/Hafiz/, /Roslan/]);
-});
+  test('the list shows the nearest first', async () => {
+    await expectRows(device, [/Hafiz Works0\.8 km/, /Kek Works1\.0 km/, /Roslan Works3\.9 km/]);
+  });
 
-test('keeps the applied filters after a restart', async ({ signInAs }) => {
-  const device = await signInAs('Aisyah', { settings: { location: sharedLocation } });
-  await device.openTab('Directory');
+  test('words in another language narrow the list', async () => {
+    await getSearchField().fill('Paip  BOCOR');
 
-  await device.getButton('Filters').click();
-  await device.getButton('All categories').click();
-  await selectOption(device, 'Home services');
-  await selectOption(device, 'Plumbing');
-  await selectOption(device, '10 km');
-  await device.getButton('Apply').click();
-  await expectRows(device, [/Hafiz/, /Roslan/, /Bambang/]);
-  await device.page.reload();
+    await expectRows(device, [/Hafiz/, /Roslan/]);
+  });
 
-  await expectRows(device, [/Hafiz/, /Roslan/, /Bambang/]);
+  test('clearing the words restores the list', async () => {
+    await getSearchField().clear();
+
+    await expectRows(device, [/Hafiz/, /Kek/, /Roslan/]);
+  });
+
+  test('a profile opens from a cluster, its pin and its card', async () => {
+    await device.getButton('Show map').click();
+
+    await device.getButton('2 providers').click();
+    await device.getButton('Hafiz Works').click();
+    await device.getButton(/Hafiz Works.*0\.8 km/).click();
+
+    await expect(device.page.getByText('Home services › Plumbing')).toBeVisible();
+  });
+
+  test('"Search this area" finds providers around the moved map', async () => {
+    // Reopening the map restores its initial camera.
+    await device.getButton('Back').click();
+    await device.getButton('Show list').click();
+    await device.getButton('Show map').click();
+    await device.getButton('Roslan Works').waitFor();
+
+    await dragMap(device, 0, 250);
+    await device.getButton('Search this area').click();
+
+    await expect(device.getButton('Bambang Works')).toBeInViewport();
+  });
+
+  test('the filters select by location, sub-category and radius', async () => {
+    await device.getButton('Show list').click();
+    await device.getButton('Filters').click();
+    await selectOption(device, /Near me/);
+    await device.getButton('All categories').click();
+    await selectOption(device, 'Home services');
+    await selectOption(device, 'Plumbing');
+    await selectOption(device, '10 km');
+
+    await device.getButton('Apply').click();
+
+    await expectRows(device, [/Hafiz/, /Roslan/, /Bambang/]);
+  });
+
+  test('the filters survive a restart', async () => {
+    await device.page.reload();
+
+    await expectRows(device, [/Hafiz/, /Roslan/, /Bambang/]);
+  });
 });
 
 test('searches around a chosen place when location is denied', async ({ backend, signInAs }) => {
@@ -76,6 +108,8 @@ test('searches around a chosen place when location is denied', async ({ backend,
   const areaNumber = randomInt(1_000_000, 10_000_000);
   const provider = { ...createRandomCenter(), name: 'Hafiz Works', areaLabel: `SS ${areaNumber}` };
   await publishProvider(backend, provider);
+  const placeRef = backend.firestore.doc(`places/${getPlaceId(provider)}`);
+  await expect.poll(async () => (await placeRef.get()).exists).toBe(true);
   const device = await signInAs('Aisyah', { settings: { location: 'denied' } });
   await device.openTab('Directory');
 
@@ -85,30 +119,6 @@ test('searches around a chosen place when location is denied', async ({ backend,
   await device.getButton(new RegExp(`^${provider.areaLabel}`)).click();
 
   await expectRows(device, [/Hafiz Works< 0\.1 km/]);
-});
-
-test('opens a profile from a cluster, its pin and its card', async ({ signInAs }) => {
-  const device = await signInAs('Aisyah', { settings: { location: sharedLocation } });
-  await device.openTab('Directory');
-  await device.getButton('Show map').click();
-
-  await device.getButton('2 providers').click();
-  await device.getButton('Hafiz Works').click();
-  await device.getButton(/Hafiz Works.*0\.8 km/).click();
-
-  await expect(device.page.getByText('Home services › Plumbing')).toBeVisible();
-});
-
-test('"Search this area" finds providers around the moved map', async ({ signInAs }) => {
-  const device = await signInAs('Aisyah', { settings: { location: sharedLocation } });
-  await device.openTab('Directory');
-  await device.getButton('Show map').click();
-  await expect(device.getButton('Roslan Works')).toBeVisible();
-
-  await dragMap(device, 0, 250);
-  await device.getButton('Search this area').click();
-
-  await expect(device.getButton('Bambang Works')).toBeInViewport();
 });
 
 test('Chat opens a conversation with the provider, and a repeat tap reopens it', async ({

@@ -12,21 +12,7 @@ import { expect, shareDevices, test } from './support/fixtures';
 import { pressDialogButton, seedUnreadMessage, selectSettingOption } from './support/settings';
 import { signIn } from './support/sign-in';
 
-test('switching the language changes labels and category names at once', async ({ signInAs }) => {
-  const device = await signInAs('Aisyah');
-  const { page, openTab } = device;
-  await openTab('Directory');
-  await expect(page.getByRole('radio', { name: 'Home services' })).toBeVisible();
-
-  await openTab('Settings');
-  await selectSettingOption(device, 'Language', 'Melayu');
-
-  await expect(page.getByRole('heading', { name: 'Tetapan' })).toBeVisible();
-  await openTab('Direktori');
-  await expect(page.getByRole('radio', { name: 'Perkhidmatan rumah' })).toBeVisible();
-});
-
-test.describe('the appearance', () => {
+test.describe('on one device', () => {
   const DARK_THEME_TEXT_COLOR = 'rgb(238, 244, 242)';
   const LIGHT_THEME_TEXT_COLOR = 'rgb(27, 42, 54)';
   let device: SignedInDevice;
@@ -44,7 +30,7 @@ test.describe('the appearance', () => {
     await expect(getTitle()).toHaveCSS('color', DARK_THEME_TEXT_COLOR);
   });
 
-  test('survives a restart', async () => {
+  test('the appearance survives a restart', async () => {
     await device.page.reload();
 
     await expect(getTitle()).toHaveCSS('color', DARK_THEME_TEXT_COLOR);
@@ -54,6 +40,19 @@ test.describe('the appearance', () => {
     await selectSettingOption(device, 'Appearance', 'System');
 
     await expect(getTitle()).toHaveCSS('color', LIGHT_THEME_TEXT_COLOR);
+  });
+
+  test('switching the language changes labels and category names at once', async () => {
+    const { page, openTab } = device;
+    await openTab('Directory');
+    await expect(page.getByRole('radio', { name: 'Home services' })).toBeVisible();
+
+    await openTab('Settings');
+    await selectSettingOption(device, 'Language', 'Melayu');
+
+    await expect(page.getByRole('heading', { name: 'Tetapan' })).toBeVisible();
+    await openTab('Direktori');
+    await expect(page.getByRole('radio', { name: 'Perkhidmatan rumah' })).toBeVisible();
   });
 });
 

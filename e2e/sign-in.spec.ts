@@ -1,52 +1,63 @@
 import { createRandomPhone } from '../dev/seed/factories';
-import { expect, test } from './support/fixtures';
+import type { Device } from './support/device';
+import { expect, shareDevices, test } from './support/fixtures';
+import { pressDialogButton } from './support/settings';
 import { createWrongCode, enterCode, requestCode } from './support/sign-in';
 
-test('a new user passes Profile setup and sees "No chats yet"', async ({ openDevice }) => {
-  const device = await openDevice();
+test.describe('on the code screen', () => {
+  let device: Device;
+  let code: string;
 
-  await enterCode(device, await requestCode(device, createRandomPhone()));
-  await device.page.getByRole('textbox', { name: 'Your name' }).fill('Aisyah');
-  await device.getButton('Continue').click();
-  await device.getButton('Find my contacts').click();
+  shareDevices(async ({ devicePool }) => {
+    device = await devicePool.openDevice();
+    code = await requestCode(device, createRandomPhone());
+  });
 
-  await expect(device.page.getByText('No chats yet')).toBeVisible();
+  test('the dev entry shows the SMS in a banner', async () => {
+    await expect(device.page.getByRole('note', { name: 'Incoming SMS' })).toContainText(/\d{6} /);
+  });
+
+  test('a wrong code shows an error and stays on the screen', async () => {
+    await enterCode(device, createWrongCode(code));
+
+    await expect(device.page.getByRole('alert')).toContainText(
+      'That code isn’t right. 4 tries left.',
+    );
+    await expect(device.page.getByRole('heading', { name: 'Enter the code' })).toBeVisible();
+  });
 });
 
-test('a wrong code shows an error and stays on the code screen', async ({ openDevice }) => {
-  const device = await openDevice();
+test.describe('a new user', () => {
+  let device: Device;
 
-  await enterCode(device, createWrongCode(await requestCode(device, createRandomPhone())));
+  shareDevices(async ({ devicePool }) => {
+    device = await devicePool.openDevice();
+  });
 
-  await expect(device.page.getByRole('alert')).toContainText(
-    'That code isn’t right. 4 tries left.',
-  );
-  await expect(device.page.getByRole('heading', { name: 'Enter the code' })).toBeVisible();
-});
+  test('passes Profile setup and sees "No chats yet"', async () => {
+    await enterCode(device, await requestCode(device, createRandomPhone()));
+    await device.page.getByRole('textbox', { name: 'Your name' }).fill('Aisyah');
+    await device.getButton('Continue').click();
+    await device.getButton('Find my contacts').click();
 
-test('the dev entry shows the SMS in a banner', async ({ openDevice }) => {
-  const device = await openDevice();
+    await expect(device.page.getByText('No chats yet')).toBeVisible();
+  });
 
-  await requestCode(device, createRandomPhone());
+  test('stays signed in after an offline restart', async () => {
+    await device.setOnline(false);
 
-  await expect(device.page.getByRole('note', { name: 'Incoming SMS' })).toContainText(/\d{6} /);
-});
+    await device.page.reload();
 
-test('a session survives an offline restart', async ({ signInAs }) => {
-  const device = await signInAs('Aisyah');
+    await expect(device.page.getByRole('heading', { name: 'Chats', exact: true })).toBeVisible();
+  });
 
-  await device.setOnline(false);
-  await device.page.reload();
+  test('returns to Welcome after signing out', async () => {
+    await device.setOnline(true);
+    await device.openTab('Settings');
+    await device.getButton('Sign out').click();
 
-  await expect(device.page.getByRole('heading', { name: 'Chats', exact: true })).toBeVisible();
-});
+    await pressDialogButton(device, 'Sign out');
 
-test('signing out returns to Welcome', async ({ signInAs }) => {
-  const { page, openTab, getButton } = await signInAs('Aisyah');
-
-  await openTab('Settings');
-  await getButton('Sign out').click();
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
-
-  await expect(page.getByRole('textbox', { name: 'Your phone number' })).toHaveValue('');
+    await expect(device.page.getByRole('textbox', { name: 'Your phone number' })).toHaveValue('');
+  });
 });

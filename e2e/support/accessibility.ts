@@ -13,7 +13,8 @@ export async function findSeriousViolations(page: Page) {
   // Legacy mode skips cross-origin frames, of which the app has none, and so opens no second page.
   const { violations } = await new AxeBuilder({ page, axeSource })
     .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
+    // The region rule is slow, and its violations are never serious.
+    .options({ resultTypes: ['violations'], rules: { region: { enabled: false } } })
     .analyze();
   return violations
     .filter(({ impact }) => SERIOUS_IMPACTS.includes(impact!))

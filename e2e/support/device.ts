@@ -84,9 +84,12 @@ export async function launchApp(
     openTab: (name) => page.getByRole('tab', { name }).click(),
     closeApp: () => page.goto(BLANK_PAGE_PATH),
     async setOnline(isOnline) {
-      if (isOnline) return page.unroute(BACKEND_URL_PATTERN);
-      await page.route(BACKEND_URL_PATTERN, (route) => route.abort('internetdisconnected'));
-      await page.waitForEvent('requestfailed', (request) => request.url().endsWith('/health'));
+      if (isOnline) await page.unroute(BACKEND_URL_PATTERN);
+      else await page.route(BACKEND_URL_PATTERN, (route) => route.abort('internetdisconnected'));
+      await Promise.all([
+        isOnline || page.waitForEvent('requestfailed', (probe) => probe.url().endsWith('/health')),
+        page.evaluate((type) => dispatchEvent(new Event(type)), isOnline ? 'online' : 'offline'),
+      ]);
     },
     setPreviewSetting,
   };
