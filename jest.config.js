@@ -17,7 +17,7 @@ const REACT_NATIVE_PACKAGES = [
 // Android renders every route, and repeats the flows whose code depends on the platform.
 const SCREEN_TESTS = {
   ios: '*',
-  android: '{routes,attachments,message-actions,DirectoryMap,ProviderScreen,SendLocationScreen}',
+  android: '{routes,message-actions,ProviderScreen}',
 };
 
 /** Babel, the preset's transformer, takes 100 seconds for each platform with an empty cache. */

@@ -6,7 +6,8 @@ const { createNodeProject } = require('./support/jest-projects');
 const rootDir = path.dirname(__dirname);
 
 module.exports = {
-  maxWorkers: 2,
+  // Each worker waits for the emulators half of the time.
+  maxWorkers: 3,
   testTimeout: 90_000,
   projects: [
     {

@@ -19,10 +19,12 @@ export const emulatorContext = createEmulatorContext();
 
 const cleanups: (() => Promise<void>)[] = [];
 
-afterEach(async () => {
-  for (const cleanup of cleanups.splice(0).reverse()) await cleanup();
-});
-afterAll(() => emulatorContext.firestore.terminate());
+export function registerClientHooks() {
+  afterEach(async () => {
+    for (const cleanup of cleanups.splice(0).reverse()) await cleanup();
+  });
+  afterAll(() => emulatorContext.firestore.terminate());
+}
 
 /** The app's real Firebase layer, connected to the emulators and signed in as `user`. */
 export async function createEmulatorBackend(

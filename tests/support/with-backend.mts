@@ -1,6 +1,6 @@
-// Usage: npm run with-backend -- [command...]
+// Usage: npm run with-backend -- [--preview] [command...]
 // Runs the command against the test backend. Without a command, keeps the backend running, and
-// later invocations reuse it.
+// later invocations reuse it. --preview builds the browser preview while the backend starts.
 import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
 
@@ -8,24 +8,32 @@ import { execa } from 'execa';
 
 import { startBackend } from '../../dev/backend.mjs';
 import { FAKES_URL } from '../../dev/endpoints';
-import { runWithProcessGroup } from '../../dev/processes.mjs';
+import { type ProcessGroup, runWithProcessGroup } from '../../dev/processes.mjs';
 
 const DATA_DIRECTORY = '.build/test-data';
 
+async function ensureBackend(group: ProcessGroup) {
+  const isRunning = await fetch(FAKES_URL).then(Boolean, () => false);
+  if (isRunning) return;
+  await rm(DATA_DIRECTORY, { recursive: true, force: true });
+  await startBackend(group, {
+    dataDirectory: DATA_DIRECTORY,
+    emulatorArguments: [],
+    printLine: () => {},
+  });
+}
+
+const needsPreview = process.argv[2] === '--preview';
+const [command, ...commandArguments] = process.argv.slice(needsPreview ? 3 : 2);
+
 await runWithProcessGroup(async (group) => {
-  const isBackendRunning = await fetch(FAKES_URL).then(Boolean, () => false);
   // An interruption before the command finishes must not look like a pass.
   process.exitCode = 1;
-  if (!isBackendRunning) {
-    await rm(DATA_DIRECTORY, { recursive: true, force: true });
-    await startBackend(group, {
-      dataDirectory: DATA_DIRECTORY,
-      emulatorArguments: [],
-      printLine: () => {},
-    });
-  }
+  await Promise.all([
+    ensureBackend(group),
+    needsPreview && execa('npm', ['run', 'build:preview'], { stdio: 'inherit' }),
+  ]);
 
-  const [command, ...commandArguments] = process.argv.slice(2);
   if (command === undefined) {
     console.log('The test backend is ready.');
     await once(group.signal, 'abort');
