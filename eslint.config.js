@@ -3,7 +3,7 @@ const expoConfig = require('eslint-config-expo/flat');
 const simpleImportSort = require('eslint-plugin-simple-import-sort');
 const globals = require('globals');
 
-const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**', 'e2e/**', 'bench/**'];
+const TEST_FILES = ['**/*.{test,suite}.{ts,tsx}', 'tests/**', 'e2e/**', 'bench/**'];
 const SHIPPED_FILES = ['index.ts', 'unistyles.ts', 'domain/**', 'src/**', 'functions/src/**'];
 
 // Imports run one way: app → screens → state → lib → platform interfaces → domain.

@@ -61,6 +61,7 @@ function createPhoneProject(platform) {
 module.exports = {
   // The default leaves one core unused. A worker that renders screens takes about 2 GB.
   maxWorkers: Math.min(availableParallelism(), 4),
+  testSequencer: './tests/support/jest-sequencer.js',
   testTimeout: 60_000,
   projects: [
     {

@@ -25,7 +25,7 @@ test.each(LANGUAGES.filter((language) => language !== 'en'))(
 
 test('the source uses every key', () => {
   const source = readdirSync('src', { recursive: true })
-    .filter((path) => /(?<!\.test)\.tsx?$/.test(path))
+    .filter((path) => /(?<!\.test|\.suite)\.tsx?$/.test(path))
     .map((path) => readFileSync(`src/${path}`, 'utf8'))
     .join('\n');
   // A template such as `errors.${code}` uses every key that starts with its fixed part.

@@ -1,0 +1,3 @@
+import { describeScreenSuites } from '@tests/support/screen-suites';
+
+describeScreenSuites('providers');
