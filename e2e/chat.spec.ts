@@ -1,4 +1,3 @@
-import { createConversation, createUser } from '../dev/seed/factories';
 import { getBubble, getChatRow, getStatusIcon, openChat, sendText } from './support/chat';
 import type { SignedInDevice } from './support/device-pool';
 import { expect, shareDevices, test } from './support/fixtures';
