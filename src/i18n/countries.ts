@@ -14,6 +14,11 @@ const COUNTRY_DATA: Record<Language, { countries: Record<string, string | string
   zh,
   id,
 };
+/** Common names, where the library lists a formal name first. */
+const COMMON_NAMES: Partial<Record<Language, Partial<Record<Region, string>>>> = {
+  en: { CN: 'China', TW: 'Taiwan' },
+  zh: { EH: '西撒哈拉', TW: '台湾' },
+};
 const PINNED_REGIONS: Region[] = ['MY', 'ID', 'SG', 'BN'];
 const REGIONAL_INDICATOR_OFFSET = 0x1f1e6 - 'A'.charCodeAt(0);
 
@@ -53,7 +58,7 @@ const listCountries = memoize((language: Language): Country[] => {
 
 function createCountry(region: Region, language: Language): Country {
   const listNames = (code: Language): string[] =>
-    [COUNTRY_DATA[code].countries[region] ?? []].flat();
+    [COMMON_NAMES[code]?.[region] ?? [], COUNTRY_DATA[code].countries[region] ?? []].flat();
   return {
     region,
     name: listNames(language)[0] ?? region,

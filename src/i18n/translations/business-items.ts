@@ -37,7 +37,7 @@ export const businessItems = defineTranslations({
     done: 'Selesai',
     remove: 'Buang',
     offeringsLabel: 'Produk dan perkhidmatan',
-    addOffering: 'Tambah produk atau perkhidmatan',
+    addOffering: 'Tambah produk atau servis',
     offeringTitle: 'Produk/perkhidmatan',
     kindLabel: 'Jenis',
     serviceKind: 'Perkhidmatan',

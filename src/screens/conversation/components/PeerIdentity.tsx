@@ -40,6 +40,8 @@ export function PeerIdentity({ membership }: { membership: Membership }): ReactN
             variant="caption"
             color="foregroundMuted"
             numberOfLines={1}
+            // This keeps the distance, which ends the subtitle.
+            ellipsizeMode="middle"
             maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}
           >
             {subtitle}
