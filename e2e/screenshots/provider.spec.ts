@@ -73,10 +73,11 @@ test('the longest profile, and its removal', async ({ backend, signInAs }) => {
   await page.goto(`/provider/${owner.userId}`);
   await expect(getButton(t('provider.chat'))).toBeVisible();
   await captureScreen(device, 'provider-longest');
-  await page
-    .getByRole('heading', { name: t('provider.services'), exact: true })
-    .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
-  await captureScreen(device, 'provider-longest-items');
+  await captureScreen(device, 'provider-longest-items', () =>
+    page
+      .getByRole('heading', { name: t('provider.services'), exact: true })
+      .evaluate((heading) => heading.scrollIntoView({ block: 'center' })),
+  );
 
   await getButton(t('provider.save')).click();
   await expect(page.getByText(t('provider.savedToast'))).toBeVisible();

@@ -61,7 +61,10 @@ export function TextField({
             )}
           </View>
           {lengthLimit !== undefined && (
-            <AppText variant="caption" color={length > lengthLimit ? 'error' : 'foregroundMuted'}>
+            <AppText
+              variant={error ? 'secondary' : 'caption'}
+              color={length > lengthLimit ? 'error' : 'foregroundMuted'}
+            >
               {length} / {lengthLimit}
             </AppText>
           )}

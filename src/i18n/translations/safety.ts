@@ -38,7 +38,7 @@ export const safety = defineTranslations({
     unblockUser: 'Unblock {{name}}',
     blocksLoadFailedTitle: 'Couldn’t load this list',
     blocksOfflineMessage:
-      'It appears when you’re back online. The people you blocked stay blocked.',
+      'This list appears when you’re back online. The people you blocked stay blocked.',
     noBlocksTitle: 'No one is blocked',
     noBlocksMessage: 'To block someone, open your chat with them and choose Block from the menu.',
   },

@@ -32,6 +32,7 @@ export function PromotionCard({ promotion }: { promotion: Promotion }): ReactNod
 const styles = StyleSheet.create((theme) => ({
   card: {
     ...createBrandCorners(44),
+    alignItems: 'center',
     backgroundColor: theme.colors.promotionContainer,
     flexDirection: 'row',
     gap: 12,

@@ -37,6 +37,7 @@ const styles = StyleSheet.create((theme) => ({
   cover: (topInset: number) => ({
     backgroundColor: theme.colors.surface,
     height: topInset + COVER_HEIGHT,
+    paddingHorizontal: 6,
     paddingTop: topInset,
   }),
   body: {
