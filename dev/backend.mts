@@ -1,5 +1,5 @@
 import { withTimeout } from 'es-toolkit';
-import { context as createBuildContext } from 'esbuild';
+import { context as createBuildContext, stop as stopBuildService } from 'esbuild';
 
 import { FIREBASE_CONFIG_FILE, PORTS, PROJECT_ID } from './endpoints';
 import { type FakesOptions, startFakesServer } from './fakes/server';
@@ -15,6 +15,8 @@ interface BackendOptions extends FakesOptions {
 export async function startBackend(group: ProcessGroup, options: BackendOptions): Promise<void> {
   await startFakesServer(options);
 
+  // In watch mode, esbuild's process can outlive this one.
+  process.once('exit', () => void stopBuildService());
   const functionsBuild = await createBuildContext({
     entryPoints: ['dev/functions/index.ts'],
     outfile: 'dev/functions/dist/index.js',
