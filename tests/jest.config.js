@@ -15,6 +15,7 @@ module.exports = {
       displayName: 'server',
       rootDir,
       roots: ['<rootDir>/tests/rules', '<rootDir>/tests/functions'],
+      setupFilesAfterEnv: ['<rootDir>/tests/support/stack-trace-setup.ts'],
     },
     {
       ...createNodeProject(['@firebase/firestore']),
