@@ -39,10 +39,8 @@ function AnchoredList(): ReactNode {
   });
   const [initialSentMessageId] = useState(lastSentMessageId);
 
-  const jumpAction = useAction(async () => {
-    if (hasNewerMessages) await showLatest();
-    else void listRef.current?.scrollToEnd({ animated: true });
-  });
+  // A scroll over rows that the list has not measured can stop short, so a jump sets a new anchor.
+  const jumpAction = useAction(showLatest);
 
   const isSentMessageListed =
     lastSentMessageId !== initialSentMessageId && messageIds.some((id) => id === lastSentMessageId);
