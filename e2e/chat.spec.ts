@@ -25,6 +25,7 @@ test.describe('between two users', () => {
     await getStatusIcon(sender, 'Three', 'sending').waitFor();
     await sender.setOnline(true);
 
+    await expect(getChatRow(recipient, 'Aisyah')).toContainText('Three');
     await openChat(recipient, 'Aisyah');
     await expect
       .poll(() => listTextsTopToBottom(recipient.page.getByRole('article')))
@@ -44,6 +45,7 @@ test.describe('between two users', () => {
 
     await openChat(recipient, 'Aisyah');
 
+    await expect(getBubble(recipient, 'Hi')).toBeVisible();
     await expect(getStatusIcon(sender, 'Hi', 'read')).toBeVisible();
   });
 
