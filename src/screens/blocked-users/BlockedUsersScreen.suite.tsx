@@ -1,17 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
-import { createFakeClient } from '@tests/support/fake-client';
-import { createFakeServer } from '@tests/support/fake-server';
 import { pressControl } from '@tests/support/press-control';
 import { advanceTime, renderApp } from '@tests/support/render-app';
+import { createUnsyncedClient } from '@tests/support/unsynced-client';
 
 import { SYNC_TIMEOUT_MS } from '@/state/shared/first-sync';
 
 /** Renders the screen on a device that has not yet received the block list. */
 async function renderBeforeFirstSnapshot() {
-  const server = createFakeServer();
-  const client = await createFakeClient(server, null);
-  client.connection.stallListeners();
-  await client.signIn(server.createUser('Aisyah'));
+  const client = await createUnsyncedClient('Aisyah');
   await renderApp(client, '/blocked');
   return {
     async setOnline(isOnline: boolean) {

@@ -2,19 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createListing } from '@tests/support/listings';
 import { pressControl } from '@tests/support/press-control';
 import { layOutLists, renderApp } from '@tests/support/render-app';
+import { createReview } from '@tests/support/reviews';
 import { createLocalTimeWindow, createVisitFixture } from '@tests/support/visit-fixture';
 
 const RATING = { reviewCount: 2, starSum: 9 };
-const REVIEW = {
-  id: 'a'.repeat(64),
-  authorName: 'Farah',
-  isOwn: false,
-  isEdited: false,
-  stars: 4,
-  comment: 'Came late',
-  reply: '',
-  updatedAtMs: 1_000,
-};
+const REVIEW = createReview('Came late');
 
 async function createFixture(role: 'customer' | 'provider') {
   const fixture = await createVisitFixture(role);

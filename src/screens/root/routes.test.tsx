@@ -10,19 +10,11 @@ import {
   createPromotion,
 } from '@tests/support/provider-drafts';
 import { advanceTime, renderApp } from '@tests/support/render-app';
+import { createReview } from '@tests/support/reviews';
 import { createLocalTimeWindow } from '@tests/support/visit-fixture';
 import { waitUntil } from '@tests/support/wait-until';
 
-const REVIEW = {
-  id: 'a'.repeat(64),
-  authorName: 'Farah',
-  isOwn: false,
-  isEdited: false,
-  stars: 4,
-  comment: 'Neat work',
-  reply: '',
-  updatedAtMs: 1_000,
-};
+const REVIEW = createReview('Neat work');
 
 /** Each case is a route, text or a label of its screen, and any state that the route requires. */
 const ROUTE_CASES = [

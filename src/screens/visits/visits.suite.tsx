@@ -1,9 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { denyLocation } from '@tests/support/directory';
-import { createFakeClient } from '@tests/support/fake-client';
-import { createFakeServer } from '@tests/support/fake-server';
 import { pressControl } from '@tests/support/press-control';
 import { advanceTime, layOutLists, renderApp } from '@tests/support/render-app';
+import { createUnsyncedClient } from '@tests/support/unsynced-client';
 import { createLocalTimeWindow, createVisitFixture } from '@tests/support/visit-fixture';
 
 import { SYNC_TIMEOUT_MS } from '@/state/shared/first-sync';
@@ -244,10 +243,7 @@ describe('the Visits list', () => {
 
 describe('a first sync that times out', () => {
   async function renderUnsyncedList() {
-    const server = createFakeServer();
-    const client = await createFakeClient(server, null);
-    client.connection.stallListeners();
-    await client.signIn(server.createUser('Hafiz'));
+    const client = await createUnsyncedClient('Hafiz');
     await renderApp(client, '/visits');
     await advanceTime(SYNC_TIMEOUT_MS);
   }

@@ -1,5 +1,4 @@
-import { createFakeClient } from '@tests/support/fake-client';
-import { createFakeServer } from '@tests/support/fake-server';
+import { createUnsyncedClient } from '@tests/support/unsynced-client';
 
 import { SYNC_TIMEOUT_MS } from './first-sync';
 
@@ -7,10 +6,7 @@ beforeEach(() => jest.useFakeTimers());
 
 describe.each(['blocks', 'quickReplies', 'visits'] as const)('the %s store', (storeName) => {
   async function createUnsyncedStore() {
-    const server = createFakeServer();
-    const client = await createFakeClient(server, null);
-    client.connection.stallListeners();
-    await client.signIn(server.createUser('Aisyah'));
+    const client = await createUnsyncedClient('Aisyah');
     return client.session[storeName];
   }
 
