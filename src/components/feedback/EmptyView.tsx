@@ -1,11 +1,12 @@
 import { type ReactNode, use, useState } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { type ColorName, type Tone, TONES } from '@/constants/colors';
 import { createCorners, RADII, SCREEN_MARGIN, SHORT_WINDOW_HEIGHT } from '@/constants/layout';
 
 import { BottomInsetContext } from '../layout/bottom-inset.context';
+import { AppScrollView } from '../ui/AppScrollView';
 import { AppText } from '../ui/AppText';
 import { Button, type ButtonProps } from '../ui/Button';
 import { Icon, type IconName } from '../ui/Icon';
@@ -48,9 +49,8 @@ export function EmptyView({
     windowHeight <= SHORT_WINDOW_HEIGHT || viewportHeight - bodyHeight < MIN_FREE_HEIGHT;
   const tileSize = isCompact ? COMPACT_TILE_SIZE : TILE_SIZE;
   return (
-    <ScrollView
-      contentContainerStyle={styles.content(bottomInset)}
-      keyboardShouldPersistTaps="handled"
+    <AppScrollView
+      contentContainerStyle={styles.content}
       onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height - bottomInset)}
     >
       <View style={!isCompact && styles.ring}>
@@ -77,19 +77,18 @@ export function EmptyView({
           {secondaryAction && <Button {...secondaryAction} variant="text" />}
         </View>
       </View>
-    </ScrollView>
+    </AppScrollView>
   );
 }
 
 const styles = StyleSheet.create((theme) => ({
-  content: (bottomInset: number) => ({
+  content: {
     alignItems: 'center',
-    flexGrow: 1,
     gap: 20,
     justifyContent: 'center',
-    padding: SCREEN_MARGIN,
-    paddingBottom: SCREEN_MARGIN + bottomInset,
-  }),
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: SCREEN_MARGIN,
+  },
   ring: {
     borderColor: theme.colors.border,
     borderRadius: RADII.pill,

@@ -1,12 +1,12 @@
 import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { Screen } from '@/components/layout/Screen';
 import { StackHeader } from '@/components/layout/StackHeader';
+import { AppScrollView } from '@/components/ui/AppScrollView';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { InfoRow } from '@/components/ui/InfoRow';
@@ -18,7 +18,6 @@ import { useApplication } from '@/state/application/application.context';
 
 export function HelpScreen(): ReactNode {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   const { supportUrl, termsUrl, privacyUrl } = useApplication().device.links;
   const openUrl = useOpenUrl();
   const links = [
@@ -28,9 +27,9 @@ export function HelpScreen(): ReactNode {
   ] as const;
 
   return (
-    <Screen edges={['top']}>
+    <Screen hasEdgeToEdgeList>
       <StackHeader title={t('settings.help')} />
-      <ScrollView contentContainerStyle={styles.content(insets.bottom)}>
+      <AppScrollView contentContainerStyle={styles.content}>
         <ListGroup>
           {links.map(({ icon, label, url }) => (
             <ListRow
@@ -51,18 +50,12 @@ export function HelpScreen(): ReactNode {
         <AppText variant="caption" color="foregroundMuted" isCentered>
           {t('settings.version', { version: Constants.expoConfig?.version })}
         </AppText>
-      </ScrollView>
+      </AppScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: (bottomInset: number) => ({
-    flexGrow: 1,
-    gap: 8,
-    padding: SCREEN_MARGIN,
-    paddingBottom: SCREEN_MARGIN + bottomInset,
-    paddingTop: 8,
-  }),
+  content: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingTop: 8 },
   notes: { flexGrow: 1, gap: 14, padding: 16 },
 });

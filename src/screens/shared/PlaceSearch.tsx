@@ -4,16 +4,16 @@ import { MAX_PLACE_QUERY_LENGTH, type Place } from '@domain/place';
 import { collapseWhitespace } from '@domain/text';
 import { useValue } from '@legendapp/state/react';
 import { differenceBy } from 'es-toolkit/array';
-import { type ReactNode, use, useCallback, useState } from 'react';
+import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { PLACE_ICON_SIZE, PlaceList } from '@/components/directory/PlaceList';
 import { ErrorView } from '@/components/feedback/ErrorView';
 import { Notice } from '@/components/feedback/Notice';
 import { ListSkeleton } from '@/components/feedback/Skeleton';
-import { BottomInsetContext } from '@/components/layout/bottom-inset.context';
+import { AppScrollView } from '@/components/ui/AppScrollView';
 import { SearchField } from '@/components/ui/SearchField';
 import { RADII, SCREEN_MARGIN } from '@/constants/layout';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
@@ -30,7 +30,6 @@ interface PlaceSearchProps {
 /** A search field with the matching places, or the recent and nearby ones. It fills its parent. */
 export function PlaceSearch({ onSelect, children }: PlaceSearchProps): ReactNode {
   const { t } = useTranslation();
-  const bottomInset = use(BottomInsetContext);
   const { directory, location, places } = useSession();
   const [text, setText] = useState('');
   // The origin is fixed on mount, so that a position update does not reorder the rows.
@@ -104,10 +103,7 @@ export function PlaceSearch({ onSelect, children }: PlaceSearchProps): ReactNode
         maxLength={MAX_PLACE_QUERY_LENGTH}
         style={styles.field}
       />
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content(bottomInset)}
-      >
+      <AppScrollView>
         {children}
         <PlaceList
           title={t('places.recent')}
@@ -117,9 +113,8 @@ export function PlaceSearch({ onSelect, children }: PlaceSearchProps): ReactNode
           onSelect={selectPlace}
           onClear={places.clearRecentPlaces}
         />
-        {/* The scroll view pads the inset, so an ErrorView inside it must not. */}
-        <BottomInsetContext value={0}>{renderResults()}</BottomInsetContext>
-      </ScrollView>
+        {renderResults()}
+      </AppScrollView>
     </>
   );
 }
@@ -127,5 +122,4 @@ export function PlaceSearch({ onSelect, children }: PlaceSearchProps): ReactNode
 const styles = StyleSheet.create({
   field: { marginBottom: 8, marginHorizontal: SCREEN_MARGIN },
   notice: { paddingHorizontal: SCREEN_MARGIN, paddingVertical: 8 },
-  content: (bottomInset: number) => ({ flexGrow: 1, paddingBottom: bottomInset + 12 }),
 });
