@@ -10,6 +10,7 @@ async function renderBeforeFirstSnapshot() {
   const client = await createUnsyncedClient('Aisyah');
   await renderApp(client, '/blocked');
   return {
+    connection: client.connection,
     async setOnline(isOnline: boolean) {
       act(() => client.device.connectivity.setOnline(isOnline));
       await advanceTime();
@@ -32,6 +33,17 @@ test('loads the list when the connection returns', async () => {
   await setOnline(true);
 
   expect(await screen.findByText('No one is blocked')).toBeOnTheScreen();
+});
+
+test('restarts the sync timeout when the connection returns', async () => {
+  const { connection, setOnline } = await renderBeforeFirstSnapshot();
+  jest.spyOn(connection, 'reconnect').mockResolvedValue();
+  await setOnline(false);
+  await advanceTime(SYNC_TIMEOUT_MS);
+
+  await setOnline(true);
+
+  expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
 });
 
 describe('after the first sync times out online', () => {

@@ -12,7 +12,6 @@ import { AppList } from '@/components/ui/AppList';
 import { AppText } from '@/components/ui/AppText';
 import { RADII, SCREEN_MARGIN } from '@/constants/layout';
 import { SyncFallback } from '@/screens/shared/SyncFallback';
-import { useApplication } from '@/state/application/application.context';
 import { useSession } from '@/state/session/session.context';
 
 import { BLOCKED_AVATAR_SIZE, BlockedUserRow } from './components/BlockedUserRow';
@@ -31,19 +30,7 @@ function BlockedUserList(): ReactNode {
   const { t } = useTranslation();
   const { blocks } = useSession();
   const blockedUsers = useValue(blocks.listBlockedUsers);
-  const isOnline = useValue(useApplication().deviceStatus.isOnline$);
 
-  // The listener restarts by itself, so this state has no retry button.
-  if (blockedUsers === null && !isOnline) {
-    return (
-      <EmptyView
-        icon="cloud-off-outline"
-        tone="warning"
-        title={t('common.offlineTitle')}
-        message={t('safety.blocksOfflineMessage')}
-      />
-    );
-  }
   if (blockedUsers === null) {
     return (
       <SyncFallback
@@ -52,6 +39,7 @@ function BlockedUserList(): ReactNode {
           <ListSkeleton rowCount={3} avatarSize={BLOCKED_AVATAR_SIZE} avatarRadius={RADII.pill} />
         }
         errorTitle={t('safety.blocksLoadFailedTitle')}
+        offlineMessage={t('safety.blocksOfflineMessage')}
       />
     );
   }

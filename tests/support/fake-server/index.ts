@@ -45,9 +45,9 @@ export function createFakeServer() {
   };
 
   function createBackend(connection: FakeConnection): Backend {
-    const { sendRequest, openListener, reconnect } = connection;
+    const { sendRequest, openListener } = connection;
     return {
-      reconnect,
+      reconnect: () => connection.reconnect(),
       callFunction: (name, input) =>
         sendRequest(name, input, () => {
           if (!callables[name]) throw new AppError('unavailable', `The fake server has no ${name}`);

@@ -22,8 +22,7 @@ function openEditor(replyId: string): void {
 
 export function QuickReplyList(): ReactNode {
   const { t } = useTranslation();
-  const { device, deviceStatus } = useApplication();
-  const isOnline = useValue(deviceStatus.isOnline$);
+  const { device } = useApplication();
   const { quickReplies } = useSession();
   const replies = useValue(quickReplies.listReplies);
   const addAction = {
@@ -31,22 +30,13 @@ export function QuickReplyList(): ReactNode {
     onPress: () => openEditor(device.cryptography.createUuid()),
   };
 
-  if (replies === null && isOnline) {
+  if (replies === null) {
     return (
       <SyncFallback
         store={quickReplies}
         skeleton={<QuickReplySkeleton />}
         errorTitle={t('quickReplies.loadFailedTitle')}
-      />
-    );
-  }
-  if (replies === null) {
-    return (
-      <EmptyView
-        icon="cloud-off-outline"
-        tone="warning"
-        title={t('common.offlineTitle')}
-        message={t('quickReplies.offlineMessage')}
+        offlineMessage={t('quickReplies.offlineMessage')}
       />
     );
   }
