@@ -5,6 +5,7 @@ import { getChatRow, openChat } from '../support/chat';
 import { expect, test } from '../support/fixtures';
 import { captureScreen } from './capture';
 import { suspendSearches } from './search-fault';
+import { stallRequests } from './stall-requests';
 
 const LONGEST_NAME = 'Tengku Nur Aisyah Humaira binti Abdullah';
 const LONG_PRESS = { delay: 700 };
@@ -101,9 +102,21 @@ test('chat filters, actions, search and quick replies', async ({ backend, signIn
 
   await getButton(REPLIES[1]).click();
   await captureScreen(device, 'quick-replies-editor');
+  const commitRequests = await stallRequests(device, /documents:commit/);
+  await getButton(t('quickReplies.delete')).click();
+  await page
+    .getByRole('alertdialog')
+    .getByRole('button', { name: t('quickReplies.delete') })
+    .click();
+  await captureScreen(device, 'quick-replies-deleting');
+  commitRequests.abortRequests();
+  const errorMessage = page.getByText(t('errors.unavailable'));
+  await errorMessage.waitFor();
+  await errorMessage.waitFor({ state: 'hidden' });
+
   await device.setOnline(false);
   await getButton(t('profile.save')).click();
-  await expect(page.getByText(t('errors.unavailable'))).toBeVisible();
+  await expect(errorMessage).toBeVisible();
   await captureScreen(device, 'quick-replies-save-failed');
 
   await page.goto('/');

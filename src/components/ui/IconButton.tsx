@@ -6,6 +6,7 @@ import { type ColorName, type ColorPair, TONES } from '@/constants/colors';
 import { FLOATING_SHADOW, MIN_TOUCH_SIZE, RADII } from '@/constants/layout';
 
 import { Icon, type IconName } from './Icon';
+import { Spinner } from './Spinner';
 import { Touchable } from './Touchable';
 
 const VARIANTS = {
@@ -23,6 +24,8 @@ interface IconButtonProps {
   onPress: () => void;
   variant?: keyof typeof VARIANTS;
   isDisabled?: boolean;
+  /** Shows a spinner and ignores presses. */
+  isBusy?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -32,13 +35,15 @@ export function IconButton({
   onPress,
   variant = 'plain',
   isDisabled = false,
+  isBusy = false,
   style,
 }: IconButtonProps): ReactNode {
   const { content, container } = VARIANTS[variant];
   return (
     <Touchable
       aria-label={label}
-      disabled={isDisabled}
+      aria-busy={isBusy}
+      disabled={isDisabled || isBusy}
       onPress={() => onPress()}
       style={[
         styles.button(container),
@@ -47,7 +52,7 @@ export function IconButton({
         style,
       ]}
     >
-      <Icon name={icon} color={content} />
+      {isBusy ? <Spinner color={content} /> : <Icon name={icon} color={content} />}
     </Touchable>
   );
 }

@@ -47,6 +47,17 @@ test('deletes a reply after a confirmation', async () => {
   expect(listServerTexts()).toEqual([]);
 });
 
+test('marks "Delete" as busy during the deletion', async () => {
+  const { client } = await renderList();
+  client.connection.injectFaults('deleteReply', 'request-stalled');
+  await pressControl('On my way');
+  await pressControl('Delete');
+
+  await pressControl('Delete');
+
+  expect(screen.getByRole('button', { name: 'Delete' })).toBeBusy();
+});
+
 test.each([
   ['blank', ' ', 'Type the reply first.'],
   ['too long', 'a'.repeat(MAX_QUICK_REPLY_LENGTH + 1), 'Use 500 characters or fewer.'],

@@ -27,7 +27,8 @@ export function QuickReplyEditorScreen(): ReactNode {
             <IconButton
               icon="trash-can-outline"
               label={t('quickReplies.delete')}
-              isDisabled={isDeleting || saveAction.isRunning}
+              isBusy={isDeleting}
+              isDisabled={saveAction.isRunning}
               onPress={deleteReply}
             />
           )
