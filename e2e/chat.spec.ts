@@ -106,4 +106,16 @@ test.describe('a long thread', () => {
 
     await expect(getBubble(device, 'Message 125.')).toBeInViewport();
   });
+
+  test('shows a message that is sent while older ones are in view', async () => {
+    await getBubble(device, 'Message 125.').hover();
+    await expect(async () => {
+      await device.page.mouse.wheel(0, -3_000);
+      await expect(device.getButton('Jump to latest')).toBeVisible({ timeout: 500 });
+    }).toPass();
+
+    await sendText(device, 'Noted');
+
+    await expect(getBubble(device, 'Noted')).toBeInViewport({ ratio: 1 });
+  });
 });

@@ -1,6 +1,6 @@
 import type { LegendListRef } from '@legendapp/list/react-native';
 import { useValue } from '@legendapp/state/react';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
@@ -41,11 +41,15 @@ function AnchoredList(): ReactNode {
 
   // A scroll over rows that the list has not measured can stop short, so a jump sets a new anchor.
   const jumpAction = useAction(showLatest);
+  const showSentMessage = useEffectEvent(() => {
+    if (isNearEnd) void listRef.current?.scrollToEnd({ animated: true });
+    else jumpAction.run();
+  });
 
   const isSentMessageListed =
     lastSentMessageId !== initialSentMessageId && messageIds.some((id) => id === lastSentMessageId);
   useEffect(() => {
-    if (isSentMessageListed) void listRef.current?.scrollToEnd({ animated: true });
+    if (isSentMessageListed) showSentMessage();
   }, [isSentMessageListed, lastSentMessageId]);
 
   // A scroll event can report a content size from before the list has measured a new page.
