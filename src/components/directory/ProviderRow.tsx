@@ -7,6 +7,7 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { RADII, SCREEN_MARGIN } from '@/constants/layout';
+import { MAX_COMPACT_TEXT_SCALE, TEXT_VARIANTS } from '@/constants/typography';
 import { useLanguage } from '@/i18n/useLanguage';
 
 import { BusinessTile } from '../avatars/BusinessTile';
@@ -26,7 +27,7 @@ export interface ProviderRowProps {
   category: Category | undefined;
   /** The point from which the distance is measured. */
   center: Coordinates | null;
-  /** Truncates the text earlier, for a card that covers other content. */
+  /** Truncates the text earlier and limits its scale, for a card that covers other content. */
   isCompact?: boolean;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
@@ -43,26 +44,49 @@ export function ProviderRow({
   const language = useLanguage();
   const [promotion] = filterActivePromotions(provider.promotions, provider.timeZone, new Date());
   const categoryName = category && getCategoryName(category, language);
+  const maxTextScale = isCompact ? MAX_COMPACT_TEXT_SCALE : TEXT_VARIANTS.body.maxScale;
   return (
     <Touchable onPress={onPress} style={[styles.row, style]}>
       <BusinessTile category={category} photoPath={provider.photoPaths[0]} size={TILE_SIZE} />
       <View style={styles.details}>
         <View style={styles.line}>
-          <AppText weight="semibold" numberOfLines={isCompact ? 2 : 3} style={styles.name}>
+          <AppText
+            weight="semibold"
+            numberOfLines={isCompact ? 2 : 3}
+            maxFontSizeMultiplier={maxTextScale}
+            style={styles.name}
+          >
             {provider.name}
           </AppText>
           {center && (
-            <AppText variant="secondary" weight="semibold" color="accent">
+            <AppText
+              variant="secondary"
+              weight="semibold"
+              color="accent"
+              maxFontSizeMultiplier={maxTextScale}
+            >
               {formatDistanceLabel(computeDistanceKm(center, provider), language)}
             </AppText>
           )}
         </View>
-        <AppText variant="secondary" color="foregroundMuted" numberOfLines={isCompact ? 1 : 2}>
+        <AppText
+          variant="secondary"
+          color="foregroundMuted"
+          numberOfLines={isCompact ? 1 : 2}
+          maxFontSizeMultiplier={maxTextScale}
+        >
           {[categoryName, provider.areaLabel].filter(Boolean).join(' · ')}
         </AppText>
         <View style={styles.highlights}>
-          <RatingLabel rating={provider.rating} />
-          {promotion && <Tag label={promotion.title} tone="promotion" icon="tag-outline" />}
+          <RatingLabel rating={provider.rating} maxTextScale={maxTextScale} />
+          {promotion && (
+            <Tag
+              label={promotion.title}
+              tone="promotion"
+              icon="tag-outline"
+              maxTextScale={maxTextScale}
+            />
+          )}
         </View>
       </View>
     </Touchable>

@@ -4,18 +4,27 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { TEXT_VARIANTS } from '@/constants/typography';
 import { useLanguage } from '@/i18n/useLanguage';
 
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 
+interface RatingLabelProps {
+  rating: Rating;
+  maxTextScale?: number;
+}
+
 /** A star with "4.9 (38)", or "New" for a provider without reviews. */
-export function RatingLabel({ rating }: { rating: Rating }): ReactNode {
+export function RatingLabel({
+  rating,
+  maxTextScale = TEXT_VARIANTS.secondary.maxScale,
+}: RatingLabelProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   if (rating.reviewCount === 0) {
     return (
-      <AppText variant="secondary" color="foregroundMuted">
+      <AppText variant="secondary" color="foregroundMuted" maxFontSizeMultiplier={maxTextScale}>
         {t('reviews.new')}
       </AppText>
     );
@@ -29,7 +38,7 @@ export function RatingLabel({ rating }: { rating: Rating }): ReactNode {
       style={styles.label}
     >
       <Icon name="star" size={16} color="star" />
-      <AppText variant="secondary" color="foregroundMuted">
+      <AppText variant="secondary" color="foregroundMuted" maxFontSizeMultiplier={maxTextScale}>
         {average} ({rating.reviewCount})
       </AppText>
     </View>

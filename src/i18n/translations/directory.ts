@@ -2,6 +2,7 @@ import { defineTranslations } from '../define-translations';
 
 export const directory = defineTranslations({
   en: {
+    search: 'Search',
     searchProviders: 'Search providers',
     searchExamples: 'Plumber, aircon, cakes…',
     nearMe: 'Near me',
@@ -41,6 +42,7 @@ export const directory = defineTranslations({
       'Choose a place, or check that location is turned on and try again.',
   },
   ms: {
+    search: 'Cari',
     searchProviders: 'Cari penyedia',
     searchExamples: 'Tukang paip, aircond, kek…',
     nearMe: 'Berdekatan',
@@ -79,6 +81,7 @@ export const directory = defineTranslations({
     locationUnavailableMessage: 'Pilih tempat, atau pastikan lokasi dihidupkan dan cuba lagi.',
   },
   zh: {
+    search: '搜索',
     searchProviders: '搜索商家',
     searchExamples: '水管工、冷气、摄影师…',
     nearMe: '我的附近',
@@ -116,6 +119,7 @@ export const directory = defineTranslations({
     locationUnavailableMessage: '请选择地点，或确认已开启定位后重试。',
   },
   id: {
+    search: 'Cari',
     searchProviders: 'Cari penyedia',
     searchExamples: 'Tukang ledeng, AC, kue…',
     nearMe: 'Di dekat saya',

@@ -37,13 +37,7 @@ export function WelcomeScreen(): ReactNode {
         <View style={styles.introduction(isCompact)}>
           <View style={styles.header}>
             <Logo />
-            <View style={styles.language}>
-              <Chip
-                icon="translate"
-                label={LANGUAGE_NAMES[language]}
-                onPress={openLanguagePicker}
-              />
-            </View>
+            <Chip icon="translate" label={LANGUAGE_NAMES[language]} onPress={openLanguagePicker} />
           </View>
           <WelcomeHero />
         </View>
@@ -67,9 +61,9 @@ const styles = StyleSheet.create((theme) => ({
   }),
   header: {
     alignItems: 'center',
+    columnGap: 12,
     flexDirection: 'row',
-    gap: 12,
+    flexWrap: 'wrap',
     justifyContent: 'space-between',
   },
-  language: { flexShrink: 1 },
 }));

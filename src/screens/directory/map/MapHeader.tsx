@@ -32,7 +32,7 @@ export function MapHeader({ canSearchArea, onSearchArea, onShowList }: MapHeader
     <>
       <View pointerEvents="box-none" style={styles.controls}>
         <ProviderSearchField
-          placeholder={t('directory.searchProviders')}
+          placeholder={t('directory.search')}
           style={[styles.floating, styles.search]}
         />
         <IconButton
