@@ -1,12 +1,8 @@
 import { observe } from '@legendapp/state';
-import { createFakeClient } from '@tests/support/fake-client';
-import { createFakeServer } from '@tests/support/fake-server';
+import { createUnsyncedClient } from '@tests/support/unsynced-client';
 
 test('a snapshot from before the save does not clear the saved name', async () => {
-  const server = createFakeServer();
-  const client = await createFakeClient(server, null);
-  client.connection.stallListeners();
-  await client.signIn(server.createUser(null));
+  const client = await createUnsyncedClient(null);
   const { account } = client.session;
   await account.saveChanges({ displayName: 'Aisyah' });
   const observedNames: (string | null)[] = [];
