@@ -64,6 +64,20 @@ export async function createDevicePage(
   return { page, language, resetPage };
 }
 
+async function connectPage(page: Page) {
+  await page.unroute(BACKEND_URL_PATTERN);
+  await page.evaluate(() => dispatchEvent(new Event('online')));
+}
+
+/** Resolves when the preview's connectivity probe has failed. */
+async function disconnectPage(page: Page) {
+  await page.route(BACKEND_URL_PATTERN, (route) => route.abort('internetdisconnected'));
+  await Promise.all([
+    page.waitForEvent('requestfailed', (request) => request.url().endsWith('/health')),
+    page.evaluate(() => dispatchEvent(new Event('offline'))),
+  ]);
+}
+
 export async function launchApp(
   page: Page,
   { language = 'en', settings = {} }: DeviceOptions,
@@ -83,14 +97,7 @@ export async function launchApp(
     getButton: (name) => page.getByRole('button', { name, exact: true }),
     openTab: (name) => page.getByRole('tab', { name }).click(),
     closeApp: () => page.goto(BLANK_PAGE_PATH),
-    async setOnline(isOnline) {
-      if (isOnline) await page.unroute(BACKEND_URL_PATTERN);
-      else await page.route(BACKEND_URL_PATTERN, (route) => route.abort('internetdisconnected'));
-      await Promise.all([
-        isOnline || page.waitForEvent('requestfailed', (probe) => probe.url().endsWith('/health')),
-        page.evaluate((type) => dispatchEvent(new Event(type)), isOnline ? 'online' : 'offline'),
-      ]);
-    },
+    setOnline: (isOnline) => (isOnline ? connectPage(page) : disconnectPage(page)),
     setPreviewSetting,
   };
 }
