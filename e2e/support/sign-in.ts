@@ -1,4 +1,5 @@
 import { extractVerificationCode } from '@domain/auth';
+import { waitForListeners } from '@tests/support/wait-for-listeners';
 
 import { fetchSmsInbox } from '../../dev/fakes/sms/sms.gateway';
 import { getVerificationRef } from '../../functions/src/auth/verification-record';
@@ -26,9 +27,19 @@ export function enterCode({ page, t }: Device, code: string) {
   return page.getByRole('textbox', { name: t('auth.codeLabel') }).fill(code);
 }
 
-export async function signIn(device: Device, backend: BackendContext, phone: string) {
+export async function signInWithoutSync(device: Device, backend: BackendContext, phone: string) {
   // Without its record, a number can sign in on a second device within the resend interval.
   await getVerificationRef(backend, phone).delete();
   await enterCode(device, await requestCode(device, phone));
   await device.page.getByRole('tab', { name: device.t('common.chatsTab') }).waitFor();
+}
+
+export async function signIn(device: Device, backend: BackendContext, phone: string) {
+  await signInWithoutSync(device, backend, phone);
+  await waitForListeners((sql) =>
+    device.page.evaluate(
+      (query) => window.previewDatabase.getAllAsync<{ name: string }>(query, []),
+      sql,
+    ),
+  );
 }
