@@ -10,7 +10,7 @@ import { PEOPLE } from '../../dev/seed/people';
 import { getMembershipRef } from '../../functions/src/chat/membership-ref';
 import { getChatRow, getComposer, getStatusIcon, openChat, sendText } from '../support/chat';
 import { expect, test } from '../support/fixtures';
-import { signInWithoutSync } from '../support/sign-in';
+import { submitSignIn } from '../support/sign-in';
 import { captureScreen } from './capture';
 import { stallRequests } from './stall-requests';
 
@@ -49,7 +49,7 @@ test('before the first sync', async ({ backend, language, openDevice }) => {
   const device = await openDevice();
   const { page, t, getButton } = device;
   await stallRequests(device, LISTEN_URL_PATTERN);
-  await signInWithoutSync(device, backend, phone);
+  await submitSignIn(device, backend, phone);
   await captureScreen(device, 'chats-loading');
 
   await page.goto('/conversation/a_b');

@@ -15,7 +15,7 @@ import { getRelativeDate, getRelativeStartMs, getTextField } from '../support/bu
 import { getBubble, openChat } from '../support/chat';
 import { expect, test } from '../support/fixtures';
 import { pressDialogButton } from '../support/settings';
-import { signInWithoutSync } from '../support/sign-in';
+import { submitSignIn } from '../support/sign-in';
 import { captureScreen } from './capture';
 import { stallRequests } from './stall-requests';
 
@@ -26,7 +26,7 @@ test('a first sync that times out', async ({ backend, openDevice, language }) =>
   const device = await openDevice();
   const { page, t } = device;
   const listenStall = await stallRequests(device, /google\.firestore/);
-  await signInWithoutSync(device, backend, phone);
+  await submitSignIn(device, backend, phone);
 
   await device.getButton(t('visits.title')).click();
   await captureScreen(device, 'visits-loading');

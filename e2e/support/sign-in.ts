@@ -1,5 +1,5 @@
 import { extractVerificationCode } from '@domain/auth';
-import { waitForListeners } from '@tests/support/wait-for-listeners';
+import { waitForInitialSync } from '@tests/support/wait-for-initial-sync';
 
 import { fetchSmsInbox } from '../../dev/fakes/sms/sms.gateway';
 import { getVerificationRef } from '../../functions/src/auth/verification-record';
@@ -27,7 +27,7 @@ export function enterCode({ page, t }: Device, code: string) {
   return page.getByRole('textbox', { name: t('auth.codeLabel') }).fill(code);
 }
 
-export async function signInWithoutSync(device: Device, backend: BackendContext, phone: string) {
+export async function submitSignIn(device: Device, backend: BackendContext, phone: string) {
   // Without its record, a number can sign in on a second device within the resend interval.
   await getVerificationRef(backend, phone).delete();
   await enterCode(device, await requestCode(device, phone));
@@ -35,8 +35,8 @@ export async function signInWithoutSync(device: Device, backend: BackendContext,
 }
 
 export async function signIn(device: Device, backend: BackendContext, phone: string) {
-  await signInWithoutSync(device, backend, phone);
-  await waitForListeners((sql) =>
+  await submitSignIn(device, backend, phone);
+  await waitForInitialSync((sql) =>
     device.page.evaluate(
       (query) => window.previewDatabase.getAllAsync<{ name: string }>(query, []),
       sql,

@@ -13,7 +13,7 @@ import { connectToEmulators, DEV_APP_CONFIG } from '../../dev/app-config';
 import { createEmulatorContext } from '../../dev/functions/emulator-context';
 import type { AuthenticatedUser } from '../../functions/src/shared/callable';
 import { createFakeDevice } from './fake-device';
-import { waitForListeners } from './wait-for-listeners';
+import { waitForInitialSync } from './wait-for-initial-sync';
 
 /** The project that the Functions emulator serves. Its triggers run. */
 export const emulatorContext = createEmulatorContext();
@@ -58,6 +58,6 @@ export async function createEmulatorClient(
   const session = application.auth.getSession()!;
   await when(session.chats.state$.hasSynced);
   const connection = await device.databaseFiles.open(userId);
-  await waitForListeners((sql) => connection.getAllAsync(sql, []));
+  await waitForInitialSync((sql) => connection.getAllAsync(sql, []));
   return { application, backend, device, session };
 }
