@@ -45,7 +45,9 @@ export type ProviderSummary = z.infer<typeof providerSummarySchema>;
 const searchCursorSchema = z.strictObject({
   distanceKm: z.number().min(0).max(50),
   id: z.string().max(64),
-  /** True if the first page found no listing with every word, and searched by category instead. */
+  /** True while the scan has found no listing with every word, and could search by category. */
+  hasNoMatch: z.boolean().optional(),
+  /** True if the scan ended without such a listing, and the search is by category instead. */
   isFallback: z.boolean().optional(),
 });
 export type SearchCursor = z.infer<typeof searchCursorSchema>;

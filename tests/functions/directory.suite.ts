@@ -7,6 +7,7 @@ import { range } from 'es-toolkit';
 import { createProviderDraft, createPublishedProvider, createUser } from '../../dev/seed/factories';
 import { PETALING_JAYA } from '../../dev/seed/locations';
 import { getProvider } from '../../functions/src/directory/get-provider';
+import { SCAN_LIMIT } from '../../functions/src/directory/nearest-search';
 import { searchProviders } from '../../functions/src/directory/search-providers';
 
 async function createFixture() {
@@ -27,7 +28,28 @@ async function createFixture() {
     const input = { center: PETALING_JAYA, radiusKm: 5, categoryId: null, cursor: null, ...fields };
     return (await searchProviders(context, input, seeker)).providers.map(({ name }) => name);
   }
-  return { context, seeker, addProvider, searchNames };
+  /** Adds listings at equal steps within 4 km. */
+  async function addListings(count, fields = {}) {
+    const batch = context.firestore.batch();
+    for (const index of range(count)) {
+      const position = offsetNorth(PETALING_JAYA, (4 * index) / count);
+      const listing = createIndexedListing({ ...position, ...fields });
+      batch.set(context.firestore.doc(`providerListings/provider-${index}`), listing);
+    }
+    await batch.commit();
+  }
+  async function searchAllPages(text) {
+    const input = { center: PETALING_JAYA, radiusKm: 5, categoryId: null, text };
+    const namesByPage = [];
+    let cursor = null;
+    do {
+      const page = await searchProviders(context, { ...input, cursor }, seeker);
+      namesByPage.push(page.providers.map(({ name }) => name));
+      cursor = page.nextCursor;
+    } while (cursor !== null);
+    return namesByPage;
+  }
+  return { context, seeker, addProvider, addListings, searchNames, searchAllPages };
 }
 
 describe('searchProviders', () => {
@@ -104,23 +126,34 @@ describe('searchProviders', () => {
   });
 
   test('pages through the named category if no listing has every word', async () => {
-    const { context, seeker } = await createFixture();
-    const batch = context.firestore.batch();
-    for (const index of range(SEARCH_PAGE_SIZE + 1)) {
-      const listing = createIndexedListing(offsetNorth(PETALING_JAYA, index / 10));
-      batch.set(context.firestore.doc(`providerListings/provider-${index}`), listing);
+    const { addListings, searchAllPages } = await createFixture();
+    await addListings(SEARCH_PAGE_SIZE + 1);
+
+    const pages = await searchAllPages('plumber Puchong');
+
+    expect(pages.map((names) => names.length)).toEqual([SEARCH_PAGE_SIZE, 1]);
+  });
+
+  describe('when more listings than the scan limit have one of the words', () => {
+    async function createDenseFixture() {
+      const fixture = await createFixture();
+      await fixture.addListings(2 * SCAN_LIMIT, { name: 'Puchong Cakes', categoryId: 'cakes' });
+      await fixture.addProvider('Roslan', 1);
+      return fixture;
     }
-    await batch.commit();
-    const input = { center: PETALING_JAYA, radiusKm: 5, categoryId: null, text: 'plumber Puchong' };
 
-    const firstPage = await searchProviders(context, { ...input, cursor: null }, seeker);
-    const lastPage = await searchProviders(
-      context,
-      { ...input, cursor: firstPage.nextCursor },
-      seeker,
-    );
+    test('lists the named category after the last empty page', async () => {
+      const { searchAllPages } = await createDenseFixture();
 
-    expect([firstPage.providers.length, lastPage.providers.length]).toEqual([SEARCH_PAGE_SIZE, 1]);
+      expect(await searchAllPages('plumber Puchong')).toEqual([[], ['Roslan']]);
+    });
+
+    test('omits the named category if an earlier page had a match', async () => {
+      const { addProvider, searchAllPages } = await createDenseFixture();
+      await addProvider('Hafiz Puchong', 0.1);
+
+      expect(await searchAllPages('plumber Puchong')).toEqual([['Hafiz Puchong'], []]);
+    });
   });
 
   test("stays within Firestore's limit on filters for a word of many categories", async () => {

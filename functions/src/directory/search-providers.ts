@@ -1,5 +1,5 @@
 import type { CallableOutput, ParsedCallableInput } from '@domain/callables';
-import { providerSummarySchema } from '@domain/directory';
+import { providerSummarySchema, type SearchCursor } from '@domain/directory';
 import { omit } from 'es-toolkit';
 import { z } from 'zod';
 
@@ -11,25 +11,27 @@ import { omitInactivePromotions } from './listings';
 import { findNearest } from './nearest-search';
 import { createFallbackPlan, createSearchPlan, type SearchPlan } from './search-plan';
 
+type SearchPage = CallableOutput<'searchProviders'>;
+
 const indexedSummarySchema = providerSummarySchema.extend({ searchKeys: z.array(z.string()) });
 
 export async function searchProviders(
   { firestore, getNowMs }: BackendContext,
   { center, radiusKm, categoryId, text = '', cursor }: ParsedCallableInput<'searchProviders'>,
   { userId }: AuthenticatedUser,
-): Promise<CallableOutput<'searchProviders'>> {
+): Promise<SearchPage> {
   const blockPeerIds = await listBlockPeerIds(firestore, userId);
 
-  async function findPage({
-    queryKeys,
-    isMatch,
-  }: SearchPlan): Promise<CallableOutput<'searchProviders'>> {
+  async function findPage(
+    { queryKeys, isMatch }: SearchPlan,
+    startCursor: SearchCursor | null,
+  ): Promise<SearchPage> {
     const listings = filterBySearchKeys(firestore.collection('providerListings'), queryKeys);
     const index = createFirestoreIndex(listings, indexedSummarySchema);
     const { entries, nextCursor, isTruncated } = await findNearest(index, {
       center,
       radiusKm,
-      cursor,
+      cursor: startCursor,
       isMatch: (listing) => !blockPeerIds.has(listing.id) && isMatch(listing),
     });
     const providers = entries.map((listing) =>
@@ -38,15 +40,18 @@ export async function searchProviders(
     return { providers, nextCursor, isTruncated };
   }
 
-  async function findFallbackPage(): Promise<CallableOutput<'searchProviders'>> {
-    const plan = createFallbackPlan(text, categoryId);
-    if (plan === null) return { providers: [], nextCursor: null, isTruncated: false };
-    const page = await findPage(plan);
-    return { ...page, nextCursor: page.nextCursor && { ...page.nextCursor, isFallback: true } };
+  const fallbackPlan = createFallbackPlan(text, categoryId);
+  if (fallbackPlan && cursor?.isFallback) {
+    return setCursorFlag(await findPage(fallbackPlan, cursor), 'isFallback');
   }
 
-  if (cursor?.isFallback) return findFallbackPage();
-  const page = await findPage(createSearchPlan(text, categoryId));
-  const hasNoMatch = cursor === null && page.providers.length === 0 && page.nextCursor === null;
-  return hasNoMatch ? findFallbackPage() : page;
+  const page = await findPage(createSearchPlan(text, categoryId), cursor);
+  const hasNoMatch = page.providers.length === 0 && (cursor === null || cursor.hasNoMatch);
+  if (!fallbackPlan || !hasNoMatch) return page;
+  if (page.nextCursor) return setCursorFlag(page, 'hasNoMatch');
+  return setCursorFlag(await findPage(fallbackPlan, null), 'isFallback');
+}
+
+function setCursorFlag(page: SearchPage, flag: 'hasNoMatch' | 'isFallback'): SearchPage {
+  return { ...page, nextCursor: page.nextCursor && { ...page.nextCursor, [flag]: true } };
 }
