@@ -37,19 +37,23 @@ function AnchoredList(): ReactNode {
     const viewPosition = anchorMessageId === unreadDivider?.messageId ? 0 : 0.5;
     return index === -1 ? undefined : { index, viewPosition };
   });
+  // A list that mounts after a send is already at its end. The thread store causes such a mount
+  // when the window does not include the newest messages.
   const [initialSentMessageId] = useState(lastSentMessageId);
 
   // A scroll over rows that the list has not measured can stop short, so a jump sets a new anchor.
   const jumpAction = useAction(showLatest);
-  const showSentMessage = useEffectEvent(() => {
-    if (isNearEnd) void listRef.current?.scrollToEnd({ animated: true });
+  const showSentMessage = useEffectEvent((list: LegendListRef) => {
+    const { end: lastVisibleIndex, sizes } = list.getState();
+    const areRowsMeasured = messageIds.slice(lastVisibleIndex, -1).every((id) => sizes.has(id));
+    if (isNearEnd || areRowsMeasured) void list.scrollToEnd({ animated: true });
     else jumpAction.run();
   });
 
   const isSentMessageListed =
     lastSentMessageId !== initialSentMessageId && messageIds.some((id) => id === lastSentMessageId);
   useEffect(() => {
-    if (isSentMessageListed) showSentMessage();
+    if (isSentMessageListed && listRef.current) showSentMessage(listRef.current);
   }, [isSentMessageListed, lastSentMessageId]);
 
   // A scroll event can report a content size from before the list has measured a new page.
