@@ -46,6 +46,17 @@ test('restarts the sync timeout when the connection returns', async () => {
   expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
 });
 
+test('clears an earlier timeout error when the connection returns', async () => {
+  const { connection, setOnline } = await renderBeforeFirstSnapshot();
+  jest.spyOn(connection, 'reconnect').mockResolvedValue();
+  await advanceTime(SYNC_TIMEOUT_MS);
+  await setOnline(false);
+
+  await setOnline(true);
+
+  expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+});
+
 describe('after the first sync times out online', () => {
   beforeEach(async () => {
     await renderBeforeFirstSnapshot();

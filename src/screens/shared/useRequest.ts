@@ -31,6 +31,8 @@ export function useRequest<Value>(
     );
     return () => {
       isCurrent = false;
+      // The key can return to this value, and must then wait for a new response.
+      setResponse(undefined);
     };
   }, [fetchValue, keyText, requestId]);
 
