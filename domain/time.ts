@@ -22,3 +22,8 @@ export function toTimestampParts(micros: EpochMicros): TimestampParts {
 export function toDate(micros: EpochMicros): Date {
   return new Date(micros / 1_000);
 }
+
+/** Returns 0 if the clock has moved back to before `startMs`. */
+export function getElapsedSeconds(startMs: number): number {
+  return Math.max(Math.floor((Date.now() - startMs) / SECOND_MS), 0);
+}

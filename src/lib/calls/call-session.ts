@@ -1,6 +1,6 @@
 import { type CallLog, type EndReason, RECONNECT_TIMEOUT_MS, RING_TIMEOUT_MS } from '@domain/call';
 import { getErrorCode } from '@domain/errors';
-import { SECOND_MS } from '@domain/time';
+import { getElapsedSeconds, SECOND_MS } from '@domain/time';
 import { observable, when } from '@legendapp/state';
 import { once } from 'es-toolkit/function';
 
@@ -83,10 +83,7 @@ export function startCallSession(
 
   function markEnded(ending: CallEnding): void {
     const { connectedAtMs } = call;
-    const durationSeconds =
-      connectedAtMs === null
-        ? null
-        : Math.max(Math.floor((Date.now() - connectedAtMs) / SECOND_MS), 0);
+    const durationSeconds = connectedAtMs === null ? null : getElapsedSeconds(connectedAtMs);
     updateCall({ phase: 'ended', ending, durationSeconds });
   }
 

@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@domain/time';
+import { getElapsedSeconds } from '@domain/time';
 import type { TFunction } from 'i18next';
 import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,9 +32,7 @@ export function useCallStatus(call: Call): string {
   const { t } = useTranslation();
   const { phase, connectedAtMs } = call;
   const elapsedSeconds = useSyncExternalStore(subscribeToClock, () =>
-    phase === 'active' && connectedAtMs !== null
-      ? Math.max(Math.floor((Date.now() - connectedAtMs) / SECOND_MS), 0)
-      : null,
+    phase === 'active' && connectedAtMs !== null ? getElapsedSeconds(connectedAtMs) : null,
   );
   return elapsedSeconds === null ? describeCallPhase(t, call) : formatCallTimer(elapsedSeconds);
 }
