@@ -41,10 +41,13 @@ function readVariable(name: string): string {
   return value;
 }
 
-/** Android obtains no push token without this file. Only a development build may omit it. */
+/** Android obtains no push token without this file. Only a build for the emulators may omit it. */
 function readGoogleServicesFile(): string | undefined {
   const filePath = readVariable('GOOGLE_SERVICES_FILE');
-  return filePath === 'unused' ? undefined : filePath;
+  if (filePath !== 'unused') return filePath;
+  const projectId = readVariable('FIREBASE_PROJECT_ID');
+  if (projectId === 'unused') return undefined;
+  throw new Error(`GOOGLE_SERVICES_FILE must be a file path for the project ${projectId}.`);
 }
 
 const config: ExpoConfig = {

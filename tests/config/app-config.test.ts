@@ -154,4 +154,10 @@ describe('variables', () => {
 
     expect(appConfig.android.googleServicesFile).toBe(expectedPath);
   });
+
+  test('a build for a real project rejects GOOGLE_SERVICES_FILE=unused', () => {
+    const variables = { FIREBASE_PROJECT_ID: 'dekat', GOOGLE_SERVICES_FILE: 'unused' };
+
+    expect(() => evaluateConfig(variables)).toThrow('GOOGLE_SERVICES_FILE');
+  });
 });
