@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
 import { LANGUAGES } from '@domain/language';
+import { difference, range, uniq } from 'es-toolkit';
 
 import * as translations from '@/i18n/translations';
 
@@ -23,18 +24,27 @@ test.each(LANGUAGES.filter((language) => language !== 'en'))(
   },
 );
 
-test('the source uses every key', () => {
-  const source = readdirSync('src', { recursive: true })
-    .filter((path) => /(?<!\.test|\.suite)\.tsx?$/.test(path))
-    .map((path) => readFileSync(`src/${path}`, 'utf8'))
+function readSource(directory: string) {
+  return readdirSync(directory, { recursive: true })
+    .filter((path) => /(?<!\.test|\.suite)\.tsx?$/.test(path) && !path.includes('translations/'))
+    .map((path) => readFileSync(`${directory}/${path}`, 'utf8'))
     .join('\n');
-  // A template such as `errors.${code}` uses every key that starts with its fixed part.
-  const keyPrefixes = Array.from(source.matchAll(/`(\w+\.[\w-]*)\$\{/g), (match) => match[1]);
+}
 
-  const unusedKeys = Object.keys(listPlaceholdersByKey('en'))
-    .map((key) => key.replace(/_other$/, ''))
-    .filter((key) => !source.includes(`'${key}'`))
-    .filter((key) => !keyPrefixes.some((prefix) => key.startsWith(prefix)));
+/** Fills each template, such as `safety.${value}Reason`, with every digit and string literal. */
+function listReferencedKeys(source: string) {
+  const literals = uniq(Array.from(source.matchAll(/'([\w.-]+)'/g), ([, literal]) => literal));
+  const values = [...literals, ...range(10)];
+  const templateKeys = Array.from(source.matchAll(/`(\w+\.\w*)\$\{[^}]+\}(\w*)`/g)).flatMap(
+    ([, prefix, suffix]) => values.map((value) => `${prefix}${value}${suffix}`),
+  );
+  return [...literals, ...templateKeys];
+}
 
-  expect(unusedKeys).toEqual([]);
+test('the source uses every key', () => {
+  const keys = Object.keys(listPlaceholdersByKey('en')).map((key) => key.replace(/_other$/, ''));
+
+  const referencedKeys = listReferencedKeys(readSource('src') + readSource('domain'));
+
+  expect(difference(keys, referencedKeys)).toEqual([]);
 });
