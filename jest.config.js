@@ -16,8 +16,8 @@ const REACT_NATIVE_PACKAGES = [
 
 // Android renders every route, and repeats the flows whose code depends on the platform.
 const SCREEN_TESTS = {
-  ios: '*',
-  android: '{routes,message-actions,ProviderScreen}',
+  ios: '!(android-*)',
+  android: '{android-*,routes,message-actions,ProviderScreen}',
 };
 
 /** Babel, the preset's transformer, takes 100 seconds for each platform with an empty cache. */

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createChatFixture } from '@tests/support/fake-client';
 import { pressControl } from '@tests/support/press-control';
 import { layOutLists, renderApp } from '@tests/support/render-app';
-import { Linking, Platform } from 'react-native';
+import { Linking } from 'react-native';
 
 import { PETALING_JAYA } from '../../../dev/seed/locations';
 
@@ -80,9 +80,5 @@ test("opens a sent location in the phone's maps app", async () => {
 
   await pressControl('Open in maps');
 
-  expect(openUrl).toHaveBeenCalledWith(
-    Platform.OS === 'android'
-      ? 'geo:3.2,101.7?q=3.2,101.7'
-      : 'https://maps.apple.com/?daddr=3.2,101.7',
-  );
+  expect(openUrl).toHaveBeenCalledWith('https://maps.apple.com/?daddr=3.2,101.7');
 });
