@@ -73,6 +73,8 @@ test.describe('for the other user', () => {
 
   const getPdfButton = () =>
     recipient.page.getByRole('article').getByRole('button', { name: PDF_FILE.name });
+  const readViewedPhoto = async () =>
+    decode(await readOpenedFile(recipient, recipient.getButton('Share')));
 
   test.beforeAll(async ({ devicePool }) => {
     await attachFiles(sender, 'photosAndVideos', [PHOTO_PATH, VIDEO_PATH]);
@@ -86,12 +88,16 @@ test.describe('for the other user', () => {
     expect(await readOpenedFile(recipient, getPdfButton())).toEqual(PDF_FILE.buffer);
   });
 
-  test('a photo arrives upright, 1600 pixels high and without EXIF data', async () => {
+  test('a photo arrives upright and 1600 pixels high', async () => {
     await recipient.getButton('Open photo').click();
 
-    const photo = decode(await readOpenedFile(recipient, recipient.getButton('Share')));
+    const photo = await readViewedPhoto();
 
-    expect([photo.width, photo.height, photo.exifBuffer]).toEqual([1000, 1600, undefined]);
+    expect([photo.width, photo.height]).toEqual([1000, 1600]);
+  });
+
+  test('a photo arrives without EXIF data', async () => {
+    expect((await readViewedPhoto()).exifBuffer).toBeUndefined();
   });
 
   test('a video plays after a swipe in the media viewer', async () => {

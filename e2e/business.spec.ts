@@ -72,29 +72,41 @@ test.describe('a plumber who publishes 2 km away', () => {
   });
 });
 
-test('a promotion that ended yesterday shows no badge and is not on the profile', async ({
-  backend,
-  signInAs,
-}) => {
-  const location = createRandomCenter();
-  for (const [displayName, title, endDayOffset] of [
-    ['Hafiz', '15% off repairs', -1],
-    ['Roslan', 'Free inspection', 1],
-  ] as const) {
-    await createPublishedProvider(backend, await createUser(backend, { displayName }), {
-      ...location,
-      promotions: [
-        { title, detail: '', startsOn: getRelativeDate(-7), endsOn: getRelativeDate(endDayOffset) },
-      ],
-    });
-  }
-  const seeker = await signInAs('Aisyah', { settings: { location } });
+test.describe('a promotion that ended yesterday', () => {
+  let seeker: SignedInDevice;
 
-  await seeker.openTab('Directory');
-  await expect(seeker.getButton(/Roslan Plumbing/)).toContainText('Free inspection');
-  await expect(seeker.getButton(/Hafiz Plumbing/)).not.toContainText('15% off repairs');
+  shareDevices(async ({ backend, devicePool }) => {
+    const location = createRandomCenter();
+    for (const [displayName, title, endDayOffset] of [
+      ['Hafiz', '15% off repairs', -1],
+      ['Roslan', 'Free inspection', 1],
+    ] as const) {
+      await createPublishedProvider(backend, await createUser(backend, { displayName }), {
+        ...location,
+        promotions: [
+          {
+            title,
+            detail: '',
+            startsOn: getRelativeDate(-7),
+            endsOn: getRelativeDate(endDayOffset),
+          },
+        ],
+      });
+    }
+    seeker = await devicePool.signInAs('Aisyah', { settings: { location } });
+  });
 
-  await seeker.getButton(/Hafiz Plumbing/).click();
-  await expect(seeker.page.getByRole('heading', { name: 'Hafiz Plumbing' })).toBeVisible();
-  await expect(seeker.page.getByText('15% off repairs')).toHaveCount(0);
+  test('has no badge in the list', async () => {
+    await seeker.openTab('Directory');
+
+    await expect(seeker.getButton(/Roslan Plumbing/)).toContainText('Free inspection');
+    await expect(seeker.getButton(/Hafiz Plumbing/)).not.toContainText('15% off repairs');
+  });
+
+  test('is not on the profile', async () => {
+    await seeker.getButton(/Hafiz Plumbing/).click();
+
+    await expect(seeker.page.getByRole('heading', { name: 'Hafiz Plumbing' })).toBeVisible();
+    await expect(seeker.page.getByText('15% off repairs')).toHaveCount(0);
+  });
 });

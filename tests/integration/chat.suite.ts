@@ -12,19 +12,39 @@ async function createUsers() {
   };
 }
 
-test('moves a message through sent, delivered and read', async () => {
-  const { user, peer } = await createUsers();
-  const conversationId = await createConversation(emulatorContext, { user, peer });
-  const thread = await openThread(await createEmulatorClient(user), conversationId);
+describe("a message's status", () => {
+  async function sendMessage() {
+    const { user, peer } = await createUsers();
+    const conversationId = await createConversation(emulatorContext, { user, peer });
+    const thread = await openThread(await createEmulatorClient(user), conversationId);
+    await thread.sendText('Hi');
+    return { peer, conversationId, thread };
+  }
 
-  await thread.sendText('Hi');
-  await waitUntil(() => expect(thread.listStatuses()).toEqual(['sent']));
+  test('is "sent" while the app of the recipient is closed', async () => {
+    const { thread } = await sendMessage();
 
-  const recipient = await createEmulatorClient(peer);
-  await waitUntil(() => expect(thread.listStatuses()).toEqual(['delivered']));
+    await waitUntil(() => expect(thread.listStatuses()).toEqual(['sent']));
+  });
 
-  (await openThread(recipient, conversationId)).markRead();
-  await waitUntil(() => expect(thread.listStatuses()).toEqual(['read']));
+  test('is "delivered" when the recipient launches the app', async () => {
+    const { peer, thread } = await sendMessage();
+    await waitUntil(() => expect(thread.listStatuses()).toEqual(['sent']));
+
+    await createEmulatorClient(peer);
+
+    await waitUntil(() => expect(thread.listStatuses()).toEqual(['delivered']));
+  });
+
+  test('is "read" when the recipient reads the thread', async () => {
+    const { peer, conversationId, thread } = await sendMessage();
+    await waitUntil(() => expect(thread.listStatuses()).toEqual(['sent']));
+    const peerThread = await openThread(await createEmulatorClient(peer), conversationId);
+
+    peerThread.markRead();
+
+    await waitUntil(() => expect(thread.listStatuses()).toEqual(['read']));
+  });
 });
 
 test('a lost acknowledgement gives one message and one unread', async () => {
