@@ -1,4 +1,4 @@
-import type { Membership } from '@domain/conversation';
+import { isReceivedEnquiry, type Membership } from '@domain/conversation';
 import type { Visit } from '@domain/visit';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -60,7 +60,7 @@ function VisitDetails({ visit, membership }: { visit: Visit; membership: Members
         <VisitSummary visit={visit} />
         <View style={styles.chips}>
           <Chip icon="message-text-outline" label={t('provider.chat')} onPress={openChat} />
-          {visit.address !== null && (
+          {visit.address !== null && isReceivedEnquiry(membership) && (
             <Chip
               icon="directions"
               label={t('provider.directions')}

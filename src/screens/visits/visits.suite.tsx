@@ -211,6 +211,18 @@ test.each([
   expect(screen.getByText(expectedStatus)).toBeOnTheScreen();
 });
 
+test.each([
+  ['provider', 1],
+  ['customer', 0],
+] as const)('shows the %s %i button for directions to the job', async (role, expectedCount) => {
+  const { client, createRequest } = await createVisitFixture(role);
+
+  await renderApp(client, `/visits/${createRequest().id}`);
+  await screen.findByText('Fix the sink');
+
+  expect(screen.queryAllByRole('button', { name: 'Directions' })).toHaveLength(expectedCount);
+});
+
 describe('the Visits list', () => {
   async function renderList() {
     const { client, createRequest } = await createVisitFixture('provider');
