@@ -26,10 +26,18 @@ async function captureTheme(page: Page, name: string, theme: string) {
   expect.soft(await findSeriousViolations(page), `${name}.${theme}`).toEqual([]);
 }
 
+async function captureBothThemes(page: Page, name: string) {
+  await captureTheme(page, name, 'light');
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await page.waitForTimeout(RESTYLE_SETTLE_MS);
+  await captureTheme(page, name, 'dark');
+  await page.emulateMedia({ colorScheme: 'light' });
+}
+
 /**
- * Writes screenshots/<name>.<variant>.png. The English project writes the light, dark and
- * large-text variants, and runs axe in both themes. Large text moves the content, so
- * `scrollToSubject` runs again for that variant.
+ * Writes screenshots/<name>.<variant>.png. The English project writes both themes and runs axe on
+ * them. English and Malay also have a large-text variant. Large text moves the content, so
+ * `scrollToSubject` runs again for it.
  */
 export async function captureScreen(
   { page }: Device,
@@ -39,18 +47,13 @@ export async function captureScreen(
   const project = test.info().project.name.replace('screenshots-', '');
   await scrollToSubject?.();
   await page.waitForTimeout(ANIMATION_SETTLE_MS);
-  if (project !== 'english') return saveScreenshot(page, name, project);
-
-  await captureTheme(page, name, 'light');
-
-  await page.emulateMedia({ colorScheme: 'dark' });
-  await page.waitForTimeout(RESTYLE_SETTLE_MS);
-  await captureTheme(page, name, 'dark');
-  await page.emulateMedia({ colorScheme: 'light' });
+  if (project === 'english') await captureBothThemes(page, name);
+  else await saveScreenshot(page, name, project);
+  if (project === 'chinese') return;
 
   const restoreTextScale = await scaleText(page, LARGE_TEXT_SCALE);
   await scrollToSubject?.();
   await page.waitForTimeout(RESTYLE_SETTLE_MS);
-  await saveScreenshot(page, name, 'large-text');
+  await saveScreenshot(page, name, `${project}-large-text`);
   await restoreTextScale();
 }
