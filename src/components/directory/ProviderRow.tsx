@@ -7,7 +7,7 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { RADII, SCREEN_MARGIN } from '@/constants/layout';
-import { MAX_COMPACT_TEXT_SCALE, TEXT_VARIANTS } from '@/constants/typography';
+import { MAX_COMPACT_TEXT_SCALE } from '@/constants/typography';
 import { useLanguage } from '@/i18n/useLanguage';
 
 import { BusinessTile } from '../avatars/BusinessTile';
@@ -18,6 +18,9 @@ import { Tag } from '../ui/Tag';
 import { Touchable } from '../ui/Touchable';
 
 const TILE_SIZE = 72;
+
+/** The largest text scale at which "Perkhidmatan" fits beside the tile at 320 points. */
+const MAX_TEXT_SCALE = 1.75;
 
 /** The height at the default text size. */
 export const PROVIDER_ROW_HEIGHT = 94;
@@ -44,7 +47,7 @@ export function ProviderRow({
   const language = useLanguage();
   const [promotion] = filterActivePromotions(provider.promotions, provider.timeZone, new Date());
   const categoryName = category && getCategoryName(category, language);
-  const maxTextScale = isCompact ? MAX_COMPACT_TEXT_SCALE : TEXT_VARIANTS.body.maxScale;
+  const maxTextScale = isCompact ? MAX_COMPACT_TEXT_SCALE : MAX_TEXT_SCALE;
   return (
     <Touchable onPress={onPress} style={[styles.row, style]}>
       <BusinessTile category={category} photoPath={provider.photoPaths[0]} size={TILE_SIZE} />

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { MIN_TOUCH_SIZE, RADII } from '@/constants/layout';
+import { MAX_COMPACT_TEXT_SCALE } from '@/constants/typography';
 
 import { AppText } from './AppText';
 import { playHaptic } from './haptics';
@@ -53,12 +54,19 @@ export function Chip({
           weight={isSelected ? 'semibold' : 'medium'}
           color={color}
           numberOfLines={1}
+          maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}
           style={styles.label}
         >
           {label}
         </AppText>
         {suffix !== undefined && (
-          <AppText variant="secondary" weight="medium" color={color} style={styles.suffix}>
+          <AppText
+            variant="secondary"
+            weight="medium"
+            color={color}
+            maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}
+            style={styles.suffix}
+          >
             {suffix}
           </AppText>
         )}

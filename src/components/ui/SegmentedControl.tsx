@@ -10,8 +10,8 @@ import { Touchable } from './Touchable';
 
 const TRACK_PADDING = 4;
 
-/** The largest text scale at which five labels, such as "25 km", do not touch. */
-const MAX_TEXT_SCALE = 1.4;
+/** The largest text scale at which five labels, such as "25 km", do not touch at 320 points. */
+const MAX_TEXT_SCALE = 1.2;
 
 interface SegmentedControlProps<Value extends string | number> {
   label: string;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
-import type { TextVariant } from '@/constants/typography';
+import { MAX_COMPACT_TEXT_SCALE, type TextVariant } from '@/constants/typography';
 
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
@@ -17,7 +17,12 @@ interface TextLinkProps {
 export function TextLink({ label, onPress, variant }: TextLinkProps): ReactNode {
   return (
     <Touchable onPress={() => onPress()} style={styles.touchTarget}>
-      <AppText variant={variant} weight="semibold" color="accent">
+      <AppText
+        variant={variant}
+        weight="semibold"
+        color="accent"
+        maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -74,7 +74,7 @@ export const business = defineTranslations({
   },
   zh: {
     title: '我的商家',
-    invitation: '提供服务？让附近的人找到你。',
+    invitation: '让附近的顾客找到你。',
     draftStatus: '草稿',
     publishedStatus: '已发布',
     unpublishedStatus: '已下架',

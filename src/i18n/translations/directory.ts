@@ -44,7 +44,7 @@ export const directory = defineTranslations({
   ms: {
     search: 'Cari',
     searchProviders: 'Cari penyedia',
-    searchExamples: 'Tukang paip, aircond, kek…',
+    searchExamples: 'Paip, aircond, kek…',
     nearMe: 'Berdekatan',
     mapPoint: 'Pin peta',
     radius: '{{radiusKm}} km',

@@ -66,7 +66,7 @@ export const errors = defineTranslations({
     'permission-denied': '你没有访问权限。',
     'not-found': '该内容已不存在。',
     'rate-limited': '请求过于频繁，请稍后再试。',
-    unavailable: '无法连接 Dekat，请检查网络后重试。',
+    unavailable: '无法连接 Dekat，请检查网络。',
     'account-inactive': '此账号已被停用或注销。',
     'recipient-unavailable': '无法通过 Dekat 联系对方。',
     'message-to-self': '不能给自己发消息。',

@@ -44,7 +44,13 @@ export function NearMeRow({
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', flexDirection: 'row' },
-  row: { flex: 1 },
+  container: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+  },
+  // At a large text size the link exceeds the remaining width, and moves below the row.
+  row: { flexGrow: 1, width: '72%' },
   link: { paddingRight: 16 },
 });

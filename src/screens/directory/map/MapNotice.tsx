@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { TextLink } from '@/components/ui/TextLink';
+import { MAX_COMPACT_TEXT_SCALE } from '@/constants/typography';
 import { useSession } from '@/state/session/session.context';
 
 import { useEmptyResultActions } from '../empty-results.flows';
@@ -25,8 +26,14 @@ export function MapNotice({ style }: { style: StyleProp<ViewStyle> }): ReactNode
   if (errorCode !== null) {
     return (
       <View role="alert" style={[style, styles.block]}>
-        <AppText weight="semibold">{t('directory.loadFailedTitle')}</AppText>
-        <AppText variant="secondary" color="foregroundMuted">
+        <AppText maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE} weight="semibold">
+          {t('directory.loadFailedTitle')}
+        </AppText>
+        <AppText
+          maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}
+          variant="secondary"
+          color="foregroundMuted"
+        >
           {t(`errors.${errorCode}`)}
         </AppText>
         <View style={styles.actions}>
@@ -42,7 +49,7 @@ export function MapNotice({ style }: { style: StyleProp<ViewStyle> }): ReactNode
   if (status === 'ready' && providerCount === 0) {
     return (
       <View role="status" style={[style, styles.block]}>
-        <AppText weight="semibold">
+        <AppText maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE} weight="semibold">
           {t(isTruncated ? 'directory.emptyTruncatedTitle' : 'directory.emptyTitle')}
         </AppText>
         <View style={styles.actions}>
@@ -55,7 +62,11 @@ export function MapNotice({ style }: { style: StyleProp<ViewStyle> }): ReactNode
   if (providerCount === 0 || !(hasNextPage || isTruncated)) return null;
   return (
     <View role="status" style={[style, styles.line]}>
-      <AppText variant="secondary" style={styles.lineText}>
+      <AppText
+        maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}
+        variant="secondary"
+        style={styles.lineText}
+      >
         {t('directory.showingNearest', { providerCount })}
       </AppText>
       {hasNextPage && (

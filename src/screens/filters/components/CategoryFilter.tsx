@@ -13,6 +13,7 @@ import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADII, SCREEN_MARGIN, SHORT_WINDOW_HEIGHT } from '@/constants/layout';
+import { MAX_COMPACT_TEXT_SCALE } from '@/constants/typography';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useAction } from '@/screens/shared/useAction';
 import { useApplication } from '@/state/application/application.context';
@@ -73,7 +74,9 @@ export function CategoryFilter({ categoryId, onChange }: CategoryFilterProps): R
     <>
       <Touchable aria-label={parentName} onPress={() => chooseCategory()} style={styles.field}>
         <BusinessTile category={parent} size={36} />
-        <AppText style={styles.name}>{parentName}</AppText>
+        <AppText maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE} style={styles.name}>
+          {parentName}
+        </AppText>
         <Icon name="chevron-right" />
       </Touchable>
       {parent && !shouldWrapChips && (
