@@ -13,17 +13,18 @@ test('welcome', async ({ openDevice, language }) => {
   await page.getByRole('textbox').fill('123456789');
   await captureScreen(device, 'welcome');
 
+  const scrollToForm = () => getButton(t('auth.sendCode')).scrollIntoViewIfNeeded();
   const codeRequests = await stallRequests(device, /\/requestCode$/);
   await page.getByRole('textbox').fill('01123456789');
   await getButton(t('auth.sendCode')).click();
-  await captureScreen(device, 'welcome-sending');
+  await captureScreen(device, 'welcome-sending', scrollToForm);
   codeRequests.abortRequests();
   await expect(page.getByRole('alert')).toBeVisible();
-  await captureScreen(device, 'welcome-offline');
+  await captureScreen(device, 'welcome-offline', scrollToForm);
 
   await page.getByRole('textbox').fill('1234');
   await getButton(t('auth.sendCode')).click();
-  await captureScreen(device, 'welcome-invalid');
+  await captureScreen(device, 'welcome-invalid', scrollToForm);
 
   await getButton(LANGUAGE_NAMES[language]).click();
   await captureScreen(device, 'welcome-language');

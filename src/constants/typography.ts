@@ -34,3 +34,6 @@ export const MAX_PHONE_TEXT_SCALE = 1.5;
 
 /** The largest scale of text that cannot scroll, or that shares a line with buttons or a name. */
 export const MAX_COMPACT_TEXT_SCALE = 1.4;
+
+/** The largest text scale at which "Perkhidmatan" fits between a row's icons at 320 points. */
+export const MAX_ROW_TEXT_SCALE = 1.75;

@@ -7,7 +7,7 @@ import { type StyleProp, View, type ViewStyle } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { RADII, SCREEN_MARGIN } from '@/constants/layout';
-import { MAX_COMPACT_TEXT_SCALE } from '@/constants/typography';
+import { MAX_COMPACT_TEXT_SCALE, MAX_ROW_TEXT_SCALE } from '@/constants/typography';
 import { useLanguage } from '@/i18n/useLanguage';
 
 import { BusinessTile } from '../avatars/BusinessTile';
@@ -18,9 +18,6 @@ import { Tag } from '../ui/Tag';
 import { Touchable } from '../ui/Touchable';
 
 const TILE_SIZE = 72;
-
-/** The largest text scale at which "Perkhidmatan" fits beside the tile at 320 points. */
-const MAX_TEXT_SCALE = 1.75;
 
 /** The height at the default text size. */
 export const PROVIDER_ROW_HEIGHT = 94;
@@ -47,7 +44,7 @@ export function ProviderRow({
   const language = useLanguage();
   const [promotion] = filterActivePromotions(provider.promotions, provider.timeZone, new Date());
   const categoryName = category && getCategoryName(category, language);
-  const maxTextScale = isCompact ? MAX_COMPACT_TEXT_SCALE : MAX_TEXT_SCALE;
+  const maxTextScale = isCompact ? MAX_COMPACT_TEXT_SCALE : MAX_ROW_TEXT_SCALE;
   return (
     <Touchable onPress={onPress} style={[styles.row, style]}>
       <BusinessTile category={category} photoPath={provider.photoPaths[0]} size={TILE_SIZE} />
@@ -82,14 +79,7 @@ export function ProviderRow({
         </AppText>
         <View style={styles.highlights}>
           <RatingLabel rating={provider.rating} maxTextScale={maxTextScale} />
-          {promotion && (
-            <Tag
-              label={promotion.title}
-              tone="promotion"
-              icon="tag-outline"
-              maxTextScale={maxTextScale}
-            />
-          )}
+          {promotion && <Tag label={promotion.title} tone="promotion" icon="tag-outline" />}
         </View>
       </View>
     </Touchable>

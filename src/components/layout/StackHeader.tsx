@@ -3,9 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
+import { SCREEN_MARGIN } from '@/constants/layout';
+
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 import { navigateBack } from './navigate-back';
+
+const HORIZONTAL_PADDING = 6;
 
 interface StackHeaderProps {
   title?: string;
@@ -21,7 +25,7 @@ export function StackHeader({ title, children, actions, hasBorder }: StackHeader
   return (
     <View style={[styles.header, hasBorder && styles.border]}>
       <IconButton icon="arrow-left" label={t('common.back')} onPress={navigateBack} />
-      <View style={styles.content}>
+      <View style={[styles.content, !actions && styles.endMargin]}>
         {title === undefined ? (
           children
         ) : (
@@ -41,9 +45,10 @@ const styles = StyleSheet.create((theme) => ({
     flexDirection: 'row',
     gap: 2,
     minHeight: 60,
-    paddingHorizontal: 6,
+    paddingHorizontal: HORIZONTAL_PADDING,
   },
   border: { borderBottomColor: theme.colors.border, borderBottomWidth: 1 },
   content: { flex: 1 },
+  endMargin: { marginRight: SCREEN_MARGIN - HORIZONTAL_PADDING },
   title: { paddingVertical: 4 },
 }));

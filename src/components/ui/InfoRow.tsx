@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import type { ColorName } from '@/constants/colors';
+import { MAX_ROW_TEXT_SCALE } from '@/constants/typography';
 
 import { AppText, type AppTextProps } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -23,7 +24,7 @@ export function InfoRow({
   return (
     <View style={styles.row}>
       <Icon name={icon} size={22} color={iconColor} />
-      <AppText {...textProps} style={styles.text}>
+      <AppText {...textProps} style={styles.text} maxFontSizeMultiplier={MAX_ROW_TEXT_SCALE}>
         {text}
       </AppText>
     </View>

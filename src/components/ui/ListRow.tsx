@@ -3,6 +3,7 @@ import { type AccessibilityProps, View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { RADII, WRAPPING_FILL_STYLE } from '@/constants/layout';
+import { MAX_ROW_TEXT_SCALE } from '@/constants/typography';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -13,6 +14,7 @@ export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-ch
   onPress: () => void;
   /** A longer label ends in an ellipsis. There is no limit by default. */
   maxLabelLines?: number;
+  maxTextScale?: number;
   description?: string;
   icon?: IconName;
   /** Content before the label that is not an icon, such as an avatar. */
@@ -31,6 +33,7 @@ export function ListRow({
   label,
   onPress,
   maxLabelLines,
+  maxTextScale = MAX_ROW_TEXT_SCALE,
   description,
   icon,
   leading,
@@ -60,17 +63,22 @@ export function ListRow({
             color={color}
             weight={isSelected ? 'semibold' : 'regular'}
             numberOfLines={maxLabelLines}
+            maxFontSizeMultiplier={maxTextScale}
           >
             {label}
           </AppText>
           {description !== undefined && (
-            <AppText variant="secondary" color="foregroundMuted">
+            <AppText
+              variant="secondary"
+              color="foregroundMuted"
+              maxFontSizeMultiplier={maxTextScale}
+            >
               {description}
             </AppText>
           )}
         </View>
         {value !== undefined && (
-          <AppText variant="secondary" color="foregroundMuted">
+          <AppText variant="secondary" color="foregroundMuted" maxFontSizeMultiplier={maxTextScale}>
             {value}
           </AppText>
         )}

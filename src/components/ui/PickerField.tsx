@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
 import { RADII } from '@/constants/layout';
+import { MAX_ROW_TEXT_SCALE } from '@/constants/typography';
 
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
@@ -40,7 +41,11 @@ export function PickerField({
         style={[styles.control, !!error && styles.invalid]}
       >
         <Icon name={icon} size={22} color={error ? 'error' : 'foregroundMuted'} />
-        <AppText color={value ? 'foreground' : 'foregroundMuted'} style={styles.value}>
+        <AppText
+          color={value ? 'foreground' : 'foregroundMuted'}
+          style={styles.value}
+          maxFontSizeMultiplier={MAX_ROW_TEXT_SCALE}
+        >
           {text}
         </AppText>
         <Icon name="chevron-right" size={22} />

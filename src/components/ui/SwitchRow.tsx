@@ -13,6 +13,9 @@ const THUMB_OFFSET = 20;
 const TRACK_BORDER_WIDTH = 2;
 const TRACK_PADDING = 1;
 
+/** The largest text scale at which "Pemberitahuan" fits between an icon and the switch. */
+const MAX_TEXT_SCALE_WITH_ICON = 1.3;
+
 interface SwitchRowProps extends Pick<ListRowProps, 'icon' | 'label' | 'description'> {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
@@ -34,6 +37,7 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
   return (
     <ListRow
       {...rowProps}
+      maxTextScale={rowProps.icon ? MAX_TEXT_SCALE_WITH_ICON : undefined}
       role="switch"
       aria-checked={isOn}
       onPress={handlePress}

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { type ColorName, type Tone, TONES } from '@/constants/colors';
 import { createBrandCorners } from '@/constants/layout';
-import { TEXT_VARIANTS } from '@/constants/typography';
+import { MAX_COMPACT_TEXT_SCALE } from '@/constants/typography';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -20,7 +20,7 @@ export function Tag({
   label,
   tone = 'neutral',
   icon,
-  maxTextScale = TEXT_VARIANTS.caption.maxScale,
+  maxTextScale = MAX_COMPACT_TEXT_SCALE,
 }: TagProps): ReactNode {
   const { content, container } = TONES[tone];
   return (

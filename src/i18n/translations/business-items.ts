@@ -38,7 +38,7 @@ export const businessItems = defineTranslations({
     remove: 'Buang',
     offeringsLabel: 'Produk dan perkhidmatan',
     addOffering: 'Tambah produk atau servis',
-    offeringTitle: 'Produk/perkhidmatan',
+    offeringTitle: 'Produk atau servis',
     kindLabel: 'Jenis',
     serviceKind: 'Perkhidmatan',
     productKind: 'Produk',

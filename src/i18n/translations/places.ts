@@ -25,7 +25,7 @@ export const places = defineTranslations({
     positionUnavailable: 'Lokasi anda tidak dapat dikesan. Pastikan lokasi dihidupkan.',
     deniedTitle: 'Lokasi dimatikan untuk Dekat',
     deniedMessage: 'Benarkan lokasi dalam Tetapan untuk menggunakan kedudukan anda.',
-    searchPlaceholder: 'Kawasan atau alamat',
+    searchPlaceholder: 'Kawasan/alamat',
     recent: 'Terkini',
     nearby: 'Kawasan berdekatan',
     popular: 'Kawasan popular',

@@ -59,11 +59,7 @@ export function CountryScreen(): ReactNode {
                   </AppText>
                 }
                 label={name}
-                trailing={
-                  <AppText variant="secondary" color="foregroundMuted">
-                    {callingCode}
-                  </AppText>
-                }
+                value={callingCode}
                 isSelected={region === selectedRegion}
                 onPress={() => selectRegion(region)}
               />

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native-unistyles';
 import { Screen } from '@/components/layout/Screen';
 import { AppText } from '@/components/ui/AppText';
 import { ListGroup } from '@/components/ui/ListRow';
+import { MAX_COMPACT_TEXT_SCALE } from '@/constants/typography';
 import { LanguageRow } from '@/screens/shared/LanguageRow';
 import { ProfileForm } from '@/screens/shared/ProfileForm';
 import { useProfileForm } from '@/screens/shared/useProfileForm';
@@ -23,7 +24,9 @@ export function ProfileSetupScreen(): ReactNode {
             <AppText role="heading" variant="title">
               {t('profile.setupTitle')}
             </AppText>
-            <AppText color="foregroundMuted">{t('profile.setupMessage')}</AppText>
+            <AppText color="foregroundMuted" maxFontSizeMultiplier={MAX_COMPACT_TEXT_SCALE}>
+              {t('profile.setupMessage')}
+            </AppText>
           </View>
         }
       >

@@ -9,6 +9,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touchable } from '@/components/ui/Touchable';
 import { createBrandCorners } from '@/constants/layout';
+import { MAX_ROW_TEXT_SCALE } from '@/constants/typography';
 import { useSession } from '@/state/session/session.context';
 
 /** Opens My business. It shows the profile's name and status, or an invitation to create one. */
@@ -30,7 +31,11 @@ export function MyBusinessCard(): ReactNode {
       <Icon name="storefront-outline" size={28} color="accent" />
       <View style={styles.text}>
         <AppText weight="semibold">{t('business.title')}</AppText>
-        <AppText variant="secondary" color="foregroundMuted">
+        <AppText
+          variant="secondary"
+          color="foregroundMuted"
+          maxFontSizeMultiplier={MAX_ROW_TEXT_SCALE}
+        >
           {[name, statusText].filter(Boolean).join(' · ') || t('business.invitation')}
         </AppText>
       </View>

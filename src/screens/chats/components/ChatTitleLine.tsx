@@ -43,9 +43,7 @@ export function ChatTitleLine({
           numberOfLines={1}
           style={styles.title}
         />
-        {isReceivedEnquiry(membership) && (
-          <Tag label={t('chat.enquiry')} maxTextScale={MAX_COMPACT_TEXT_SCALE} />
-        )}
+        {isReceivedEnquiry(membership) && <Tag label={t('chat.enquiry')} />}
       </View>
       {displayedAt !== undefined && (
         <AppText

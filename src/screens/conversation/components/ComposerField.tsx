@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native-unistyles';
 
 import { AppTextInput } from '@/components/ui/AppTextInput';
 import { TRANSITION_DURATION_MS } from '@/constants/layout';
+import { MAX_COMPACT_TEXT_SCALE, TEXT_VARIANTS } from '@/constants/typography';
 
 interface ComposerFieldProps {
   label: string;
@@ -40,6 +41,8 @@ export function ComposerField({
         aria-label={label}
         multiline
         placeholder={label}
+        // At a larger scale, the placeholder would break beside the buttons of an empty field.
+        maxFontSizeMultiplier={value === '' ? MAX_COMPACT_TEXT_SCALE : TEXT_VARIANTS.body.maxScale}
         readOnly={isReadOnly}
         value={value}
         onChangeText={onChangeText}

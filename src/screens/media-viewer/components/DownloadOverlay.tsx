@@ -13,6 +13,9 @@ import { formatFileSize } from '@/i18n/format-file-size';
 import { useAction } from '@/screens/shared/useAction';
 import type { AttachmentFile } from '@/screens/shared/useAttachmentFile';
 
+/** A taller error would push the button under the caption bar. */
+const MAX_ERROR_TEXT_SCALE = 1.2;
+
 interface DownloadOverlayProps {
   file: AttachmentFile;
   sizeBytes: number;
@@ -49,7 +52,7 @@ export function DownloadOverlay({ file, sizeBytes }: DownloadOverlayProps): Reac
 function DownloadError({ message }: { message: string }): ReactNode {
   useAnnouncement(message);
   return (
-    <AppText role="alert" color="onImage" isCentered>
+    <AppText role="alert" color="onImage" isCentered maxFontSizeMultiplier={MAX_ERROR_TEXT_SCALE}>
       {message}
     </AppText>
   );
