@@ -20,7 +20,7 @@ function createUserLog() {
     discardedIds: new Set<string>(),
     /** The messages that a discard or a clear removed from the outbox. The server may have them. */
     dequeuedIds: new Set<string>(),
-    /** The messages that a user's thread showed when they cleared it. */
+    /** The messages that a user's thread showed when they cleared it, or that they had discarded. */
     clearedIds: Object.fromEntries(USER_IDS.map((userId) => [userId, new Set<string>()])),
     /** The time of the newest message that a user's device knew when they cleared the thread. */
     clearedAt: Object.fromEntries(USER_IDS.map((userId) => [userId, 0])),
@@ -102,6 +102,9 @@ function createActions(
       for (const { id, sendState } of thread) {
         log.clearedIds[userId].add(id);
         if (sendState !== 'sent') log.dequeuedIds.add(id);
+      }
+      for (const id of log.discardedIds) {
+        if (log.messages.get(id)!.senderId === userId) log.clearedIds[userId].add(id);
       }
     },
     async restart({ durationMs }) {
