@@ -23,6 +23,12 @@ export interface DevicePool {
   closeDevices: () => Promise<void>;
 }
 
+/** A string is the display name of a new user. */
+export async function resolveUser(backend: BackendContext, userOrName: string | SeededUser) {
+  if (typeof userOrName !== 'string') return userOrName;
+  return createUser(backend, { displayName: userOrName });
+}
+
 /** A reused page keeps the compiled bundle, so the app starts in a third of the time. */
 export function createDevicePool(browser: Browser, backend: BackendContext): DevicePool {
   const idlePages: Record<Language, DevicePage[]> = { en: [], ms: [], zh: [], id: [] };
@@ -42,10 +48,7 @@ export function createDevicePool(browser: Browser, backend: BackendContext): Dev
   }
 
   async function signInAs(userOrName: string | SeededUser, options: DeviceOptions = {}) {
-    const user =
-      typeof userOrName === 'string'
-        ? await createUser(backend, { displayName: userOrName })
-        : userOrName;
+    const user = await resolveUser(backend, userOrName);
     await backend.firestore
       .doc(`users/${user.userId}`)
       .update({ language: options.language ?? 'en' });
