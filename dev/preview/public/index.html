@@ -33,6 +33,12 @@
       textarea {
         field-sizing: content;
       }
+      /* A covered screen keeps its layout, as on a phone. Otherwise its list measures each row as 0
+         and loads every page. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>
