@@ -40,14 +40,17 @@ export async function searchProviders(
     return { providers, nextCursor, isTruncated };
   }
 
-  const fallbackPlan = createFallbackPlan(text, categoryId);
-  if (fallbackPlan && cursor?.isFallback) {
-    return setCursorFlag(await findPage(fallbackPlan, cursor), 'isFallback');
+  if (cursor?.isFallback) {
+    const plan = createFallbackPlan(text, categoryId);
+    if (plan) return setCursorFlag(await findPage(plan, cursor), 'isFallback');
   }
 
   const page = await findPage(createSearchPlan(text, categoryId), cursor);
   const hasNoMatch = page.providers.length === 0 && (cursor === null || cursor.hasNoMatch);
-  if (!fallbackPlan || !hasNoMatch) return page;
+  if (!hasNoMatch) return page;
+
+  const fallbackPlan = createFallbackPlan(text, categoryId);
+  if (!fallbackPlan) return page;
   if (page.nextCursor) return setCursorFlag(page, 'hasNoMatch');
   return setCursorFlag(await findPage(fallbackPlan, null), 'isFallback');
 }
