@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 
-import { TEXT_VARIANTS } from '@/constants/typography';
 import { useLanguage } from '@/i18n/useLanguage';
 
 import { AppText } from '../ui/AppText';
@@ -12,14 +11,11 @@ import { Icon } from '../ui/Icon';
 
 interface RatingLabelProps {
   rating: Rating;
-  maxTextScale?: number;
+  maxTextScale: number;
 }
 
 /** A star with "4.9 (38)", or "New" for a provider without reviews. */
-export function RatingLabel({
-  rating,
-  maxTextScale = TEXT_VARIANTS.secondary.maxScale,
-}: RatingLabelProps): ReactNode {
+export function RatingLabel({ rating, maxTextScale }: RatingLabelProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   if (rating.reviewCount === 0) {
