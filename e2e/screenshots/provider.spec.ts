@@ -33,10 +33,7 @@ test('a profile and the Saved list', async ({ signInAs }) => {
   await profileStall.allowRequests();
   await getButton(t('common.tryAgain')).click();
   await expect(getButton(t('provider.coverLabel')).locator('img').last()).toBeVisible();
-  // Images load lazily, so one in the hidden Directory list may never complete.
-  await page.waitForFunction(() =>
-    [...document.images].every((image) => image.complete || !image.checkVisibility()),
-  );
+  await page.waitForFunction(() => [...document.images].every((image) => image.complete));
   await captureScreen(device, 'provider-top');
 
   await getButton(t('provider.save')).click();
